@@ -1,0 +1,18 @@
+const MB = 1024 * 1024;
+
+/** Sizes above real use. The server refuses anything past them. */
+export const LIMITS = {
+  documentBytes: 100 * MB,
+  /** Also the most that a KMZ or xlsx file may unpack to. */
+  routeFileBytes: 50 * MB,
+  routePoints: 200_000,
+  viaPoints: 1_000,
+  conditions: 5_000,
+  conditionChars: 4_000,
+  notesChars: 10_000,
+  lineChars: 300,
+  axles: 100,
+  contacts: 100,
+  documents: 200,
+  tripEventsPerRecord: 2_000,
+} as const;

@@ -1,0 +1,78 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { idSchema, latLonSchema } from './common';
+import { coverSheetSchema } from './permit';
+import { conditionSchema } from './route';
+import { axleSchema, dimensionsSchema } from './vehicle';
+
+/** The line from one via point to the next, both ends included. */
+export const legSchema = z.object({
+  /** A `gap` joins two imported pieces and has to be routed or confirmed. */
+  kind: z.enum(['routed', 'freehand', 'imported', 'gap']),
+  points: z.array(latLonSchema).min(2).max(LIMITS.routePoints),
+  /** The dispatcher has accepted this leg's gap or long straight piece. */
+  confirmed: z.boolean(),
+});
+export type Leg = z.infer<typeof legSchema>;
+
+export const draftRouteSchema = z.object({
+  vias: z.array(latLonSchema).max(LIMITS.viaPoints),
+  /** One fewer than `vias`. */
+  legs: z.array(legSchema).max(LIMITS.viaPoints),
+});
+export type DraftRoute = z.infer<typeof draftRouteSchema>;
+
+export const draftConditionSchema = conditionSchema.omit({ order: true }).extend({
+  /** `unplaced` has text but no place yet; `offRoute` was left behind when the route changed. */
+  placement: z.enum(['placed', 'unplaced', 'offRoute']),
+});
+export type DraftCondition = z.infer<typeof draftConditionSchema>;
+
+/** A vehicle as far as it is known. Release holds it to `vehicleProfileSchema`. */
+export const draftVehicleSchema = dimensionsSchema
+  .partial()
+  .extend({ axles: z.array(axleSchema.partial({ loadT: true })).max(LIMITS.axles) });
+export type DraftVehicle = z.infer<typeof draftVehicleSchema>;
+
+/** A dispatcher's working copy. Drivers see none of it until it is released as a revision. */
+export const draftSchema = z.object({
+  cover: coverSheetSchema,
+  vehicle: draftVehicleSchema,
+  permitDocumentId: idSchema.nullable(),
+  route: draftRouteSchema,
+  conditions: z.array(draftConditionSchema).max(LIMITS.conditions),
+  /** Fields read from the PDF by machine that no person has confirmed, such as `cover.number`. */
+  unchecked: z.array(z.string().max(40)).max(40),
+});
+export type Draft = z.infer<typeof draftSchema>;
+
+/** Saving names the version that was edited; a stale one is a 409 `conflict`. */
+export const versionedDraftSchema = z.object({ version: z.int(), draft: draftSchema });
+export type VersionedDraft = z.infer<typeof versionedDraftSchema>;
+
+export const releaseRequestSchema = z.object({
+  version: z.int(),
+  allConditionsTransferred: z.literal(true),
+});
+
+export function emptyDraft(): Draft {
+  return {
+    cover: {
+      title: '',
+      number: '',
+      authority: '',
+      haulier: '',
+      validFrom: null,
+      validTo: null,
+      timeZone: 'Europe/Berlin',
+      startAddress: '',
+      endAddress: '',
+      loadDescription: '',
+    },
+    vehicle: { axles: [] },
+    permitDocumentId: null,
+    route: { vias: [], legs: [] },
+    conditions: [],
+    unchecked: [],
+  };
+}

@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import { latLonSchema } from './common';
+
+export const placeSchema = latLonSchema.extend({ label: z.string() });
+export type Place = z.infer<typeof placeSchema>;
+
+export const mapInfoSchema = z.object({
+  /** West, south, east, north. */
+  bounds: z.tuple([z.number(), z.number(), z.number(), z.number()]),
+  maxZoom: z.int(),
+  attribution: z.string(),
+});
+export type MapInfo = z.infer<typeof mapInfoSchema>;
+
+/** What a device needs to know to download a revision's map and check it. */
+export const corridorInfoSchema = z.object({
+  sizeBytes: z.int(),
+  md5: z.string(),
+  /** The parts of the route that will have no background. */
+  uncovered: z.array(z.object({ fromM: z.number(), toM: z.number() })),
+});
+export type CorridorInfo = z.infer<typeof corridorInfoSchema>;

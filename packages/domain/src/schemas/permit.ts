@@ -1,0 +1,134 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { PHONE_PATTERN } from '../rules/phone';
+import { daySchema, editOf, idSchema, instantSchema, lineSchema } from './common';
+import { conditionSchema, maneuverSchema, routePointSchema, routeSectionSchema } from './route';
+import { vehicleProfileSchema } from './vehicle';
+
+export const PERMIT_STATUSES = [
+  'draft',
+  'ready',
+  'inTrip',
+  'completed',
+  'expired',
+  'withdrawn',
+] as const;
+export type PermitStatus = (typeof PERMIT_STATUSES)[number];
+
+function isTimeZone(timeZone: string) {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const coverSheetSchema = z.object({
+  title: lineSchema,
+  number: lineSchema,
+  authority: lineSchema,
+  haulier: lineSchema,
+  /** Whole days in `timeZone`, both included. Null only in a draft. */
+  validFrom: daySchema.nullable(),
+  validTo: daySchema.nullable(),
+  timeZone: z.string().max(64).refine(isTimeZone, 'timeZone'),
+  startAddress: lineSchema,
+  endAddress: lineSchema,
+  loadDescription: z.string().trim().max(LIMITS.notesChars),
+});
+export type CoverSheet = z.infer<typeof coverSheetSchema>;
+
+const notesSchema = z.string().max(LIMITS.notesChars, 'tooLong');
+
+export const permitSchema = coverSheetSchema.extend({
+  id: z.string(),
+  companyId: z.string(),
+  timeZone: z.string(),
+  /** For a share holder these are their own notes, not the owner's. */
+  notes: notesSchema,
+  status: z.enum(PERMIT_STATUSES),
+  /** 0 until the first release. */
+  revision: z.int(),
+  /** True where the caller holds another company's permit through a share code. */
+  shared: z.boolean(),
+  lengthM: z.number(),
+  conditionCount: z.int(),
+  /** Moves on with every change to the permit, its notes, contacts, axles or documents. */
+  updatedAt: instantSchema,
+});
+export type Permit = z.infer<typeof permitSchema>;
+
+export const contactSchema = z.object({
+  id: idSchema,
+  role: lineSchema,
+  label: lineSchema,
+  phone: z.string().regex(PHONE_PATTERN, 'phone'),
+});
+export type Contact = z.infer<typeof contactSchema>;
+
+export const DOCUMENT_KINDS = ['permit', 'exemption70', 'own'] as const;
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+
+export const documentSchema = z.object({
+  id: idSchema,
+  permitId: z.string(),
+  kind: z.enum(DOCUMENT_KINDS),
+  fileName: z.string(),
+  mimeType: z.string(),
+  /** A path on the server, fetched with the caller's token. */
+  remoteRef: z.string(),
+  sizeBytes: z.int(),
+  /** Hex. MD5 is what a phone's file system can compute without reading the file into memory. */
+  md5: z.string(),
+  protected: z.boolean(),
+  /** A permit PDF that a later revision replaced. */
+  superseded: z.boolean(),
+  /** Added by a share holder, and seen by nobody else. */
+  personal: z.boolean(),
+  addedAt: instantSchema,
+});
+export type PermitDocument = z.infer<typeof documentSchema>;
+
+/** Everything about a permit but its route: small, and open to change between revisions. */
+export const permitDetailsSchema = z.object({
+  permit: permitSchema,
+  /** As approved. Null only in a draft. */
+  vehicleProfile: vehicleProfileSchema.nullable(),
+  /** What a driver entered, shown beside the approved values. */
+  vehicleEdit: vehicleProfileSchema.nullable(),
+  contacts: z.array(contactSchema),
+  documents: z.array(documentSchema),
+});
+export type PermitDetails = z.infer<typeof permitDetailsSchema>;
+
+/** The large, immutable part of a revision. All lists are empty before the first release. */
+export const approvedRouteSchema = z.object({
+  routePoints: z.array(routePointSchema),
+  /** General conditions first, then by chainage. */
+  conditions: z.array(conditionSchema),
+  maneuvers: z.array(maneuverSchema),
+  roads: z.array(routeSectionSchema),
+});
+export type ApprovedRoute = z.infer<typeof approvedRouteSchema>;
+
+export const bundleSchema = permitDetailsSchema.extend(approvedRouteSchema.shape);
+export type Bundle = z.infer<typeof bundleSchema>;
+
+export const notesEditSchema = editOf(notesSchema);
+export const vehicleEditSchema = editOf(vehicleProfileSchema.nullable());
+/** A null `base` adds the contact, a null `value` deletes it. */
+export const contactEditSchema = editOf(contactSchema.nullable());
+
+export const revisionInfoSchema = z.object({
+  revision: z.int(),
+  releasedAt: instantSchema,
+  releasedBy: z.string(),
+});
+export type RevisionInfo = z.infer<typeof revisionInfoSchema>;
+
+export const pushMessageSchema = z.object({
+  type: z.literal('permitChanged'),
+  permitId: z.string(),
+});
+export type PushMessage = z.infer<typeof pushMessageSchema>;

@@ -1,0 +1,79 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { idSchema, instantSchema, latLonSchema } from './common';
+
+export const TRIP_STATES = ['toStart', 'onRoute', 'deviated', 'finished', 'aborted'] as const;
+export type TripState = (typeof TRIP_STATES)[number];
+export const tripModeSchema = z.enum(['transport', 'escort']);
+export type TripMode = z.infer<typeof tripModeSchema>;
+
+export const tripEventSchema = z.object({
+  /** Counts up from 0 within a trip, so that an event sent twice is stored once. */
+  seq: z.int32().min(0),
+  at: instantSchema,
+  type: z.enum([
+    'joined',
+    'announced',
+    /** What became of an announcement in the voice queue: see `delivery`. */
+    'delivered',
+    'passed',
+    'missed',
+    'deviated',
+    'returned',
+    'wrongWay',
+    'overspeed',
+    'gpsLost',
+    'gpsFound',
+    'paused',
+    'resumed',
+    'permitChanged',
+    'revisionTaken',
+    'finished',
+    'aborted',
+  ]),
+  chainageM: z.number().optional(),
+  conditionId: idSchema.optional(),
+  stage: z.enum(['advance', 'reminder', 'repeat', 'inForce', 'briefing']).optional(),
+  delivery: z.enum(['spoken', 'voiceOff', 'failed']).optional(),
+  speedKmh: z.number().optional(),
+  /** The place was estimated, not measured. */
+  estimated: z.boolean().optional(),
+  position: latLonSchema.optional(),
+  revision: z.int32().optional(),
+});
+export type TripEvent = z.infer<typeof tripEventSchema>;
+
+export const tripSchema = z.object({
+  id: idSchema,
+  permitId: z.string().max(80),
+  revision: z.int32().min(1).default(1),
+  mode: tripModeSchema,
+  state: z.enum(TRIP_STATES),
+  startedAt: instantSchema,
+  endedAt: instantSchema.nullable().default(null),
+  announcedConditionIds: z.array(idSchema).max(2 * LIMITS.conditions),
+  deviationCount: z.int32().min(0),
+  progressM: z.number().min(0).default(0),
+  /** The latest position only: no movement trace is kept. */
+  position: latLonSchema.nullable().default(null),
+  /** Counts up with every record of a trip, so that a late one cannot undo a newer one. */
+  version: z.int32().min(0).default(0),
+});
+export type Trip = z.infer<typeof tripSchema>;
+
+/** The body of `POST /trips`: the trip as it stands, with the events not yet acknowledged. */
+export const tripRecordSchema = tripSchema.extend({
+  events: z.array(tripEventSchema).max(LIMITS.tripEventsPerRecord).default([]),
+});
+export type TripRecord = z.infer<typeof tripRecordSchema>;
+
+export const tripOverviewSchema = tripSchema.omit({ announcedConditionIds: true }).extend({
+  userId: z.string(),
+  driverName: z.string(),
+  permitTitle: z.string(),
+  permitNumber: z.string(),
+  latestRevision: z.int(),
+  lengthM: z.number(),
+  lastContactAt: instantSchema,
+});
+export type TripOverview = z.infer<typeof tripOverviewSchema>;
