@@ -1,0 +1,2 @@
+export * from './node-index';
+export * from './read-osm';
