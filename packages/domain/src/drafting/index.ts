@@ -1,1 +1,4 @@
-export {};
+export * from './doubts';
+export * from './line';
+export * from './passes';
+export * from './release';

@@ -22,9 +22,17 @@ export const draftRouteSchema = z.object({
 });
 export type DraftRoute = z.infer<typeof draftRouteSchema>;
 
+/** A place on the ground and the direction in which the route passed it. */
+const anchorSchema = latLonSchema.extend({ headingDeg: z.number().min(0).max(360) });
+export type Anchor = z.infer<typeof anchorSchema>;
+
 export const draftConditionSchema = conditionSchema.omit({ order: true }).extend({
   /** `unplaced` has text but no place yet; `offRoute` was left behind when the route changed. */
   placement: z.enum(['placed', 'unplaced', 'offRoute']),
+  /** With `lat` and `lon`, what finds the place again on a changed route. */
+  headingDeg: anchorSchema.shape.headingDeg.optional(),
+  /** Where a stretch ends. Without it, the stretch keeps its length. */
+  endAnchor: anchorSchema.optional(),
 });
 export type DraftCondition = z.infer<typeof draftConditionSchema>;
 
