@@ -1,0 +1,51 @@
+import { expect, it } from 'vitest';
+import { summariseTrip } from '../src';
+
+const condition = (id, chainageM) => ({ id, chainageM, text: id });
+const conditions = ['bridge', 'lane', 'stop', 'gate'].map((id, i) => condition(id, 1000 * (i + 1)));
+const at = (seq) => new Date(seq * 1000).toISOString();
+const events = [
+  { type: 'announced', conditionId: 'bridge', stage: 'advance', chainageM: 700 },
+  { type: 'delivered', conditionId: 'bridge', delivery: 'spoken' },
+  { type: 'announced', conditionId: 'bridge', stage: 'reminder', chainageM: 950 },
+  { type: 'delivered', conditionId: 'bridge', delivery: 'failed' },
+  { type: 'passed', conditionId: 'bridge', speedKmh: 12 },
+  { type: 'overspeed', conditionId: 'bridge' },
+  { type: 'deviated', chainageM: 1500 },
+  { type: 'returned', chainageM: 2500 },
+  { type: 'missed', conditionId: 'lane' },
+  { type: 'announced', conditionId: 'stop', chainageM: 2700, estimated: true },
+  { type: 'delivered', conditionId: 'stop', delivery: 'voiceOff' },
+  { type: 'deviated', chainageM: 2800 },
+].map((event, seq) => ({ ...event, seq, at: at(seq) }));
+
+it('says what became of each condition', () => {
+  const summary = summariseTrip(events, conditions);
+  expect(summary.conditions).toMatchObject([
+    {
+      outcome: 'passed',
+      announcedAt: at(0),
+      announcedBeforeM: 300,
+      delivery: 'spoken',
+      passedSpeedKmh: 12,
+      overspeed: true,
+    },
+    { outcome: 'missed', announcedAt: null, delivery: null },
+    { outcome: 'announced', delivery: 'voiceOff', estimated: true },
+    { outcome: 'notReached' },
+  ]);
+  expect(summary.counts).toEqual({ announced: 2, spoken: 1, missed: 1, overspeed: 1, offRoute: 2 });
+});
+
+it('pairs each deviation with its return', () => {
+  expect(summariseTrip(events, conditions).deviations).toMatchObject([
+    { chainageM: 1500, returnedAt: at(7), returnedChainageM: 2500 },
+    { chainageM: 2800, returnedAt: null },
+  ]);
+});
+
+it('does not depend on the order in which events arrived', () => {
+  expect(summariseTrip([...events].reverse(), conditions)).toEqual(
+    summariseTrip(events, conditions),
+  );
+});
