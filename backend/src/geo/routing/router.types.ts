@@ -1,0 +1,26 @@
+import type {
+  Inspection,
+  InspectionRequest,
+  LatLon,
+  Maneuver,
+  RoutePoint,
+  RouteRequest,
+  RouteSection,
+  TruckRoute,
+} from '@otn/domain';
+
+export interface RouteDescription {
+  maneuvers: Maneuver[];
+  roads: RouteSection[];
+}
+
+/** Every method may throw a `RoutingError`. */
+export interface Router {
+  /** A route that keeps to every limit of the map. */
+  truckRoute(request: RouteRequest): Promise<TruckRoute>;
+  /** The line along the roads between two places, whatever the load. */
+  leg(from: RouteRequest['from'], to: LatLon): Promise<LatLon[]>;
+  /** The turns and roads of a given line, at that line's own chainage. */
+  describe(route: readonly RoutePoint[]): Promise<RouteDescription>;
+  inspect(request: InspectionRequest): Promise<Inspection>;
+}

@@ -1,0 +1,17 @@
+import { MAX_ROUTED_WEIGHT_T } from '@otn/domain';
+
+const MESSAGES = {
+  overWeight: `Nothing over ${MAX_ROUTED_WEIGHT_T} t is routed. Drive the approved permit route.`,
+  outsideMap: 'The start or the destination is outside the map, or far from any road.',
+  noRoute: 'There is no way through for this vehicle with these options.',
+  unavailable: 'The routing service cannot be reached.',
+};
+
+export class RoutingError extends Error {
+  constructor(
+    readonly code: keyof typeof MESSAGES,
+    options?: ErrorOptions,
+  ) {
+    super(MESSAGES[code], options);
+  }
+}
