@@ -1,0 +1,100 @@
+import { placeAt, routeLengthM, type LatLon, type RoutePoint } from '@otn/domain';
+import type { Page } from '@playwright/test';
+import { computeDestinationPoint } from 'geolib';
+
+export interface TestFix extends LatLon {
+  speedMps?: number;
+  headingDeg?: number;
+  accuracyM?: number;
+}
+
+interface Leg {
+  fromM?: number;
+  toM?: number;
+  speedKmh?: number;
+  /** To the right of the route. */
+  offsetM?: number;
+}
+
+export function fixAt(route: RoutePoint[], chainageM: number, offsetM = 0): TestFix {
+  const place = placeAt(route, chainageM);
+  const { latitude, longitude } = computeDestinationPoint(place, offsetM, place.headingDeg + 90);
+  return { lat: latitude, lon: longitude, headingDeg: place.headingDeg };
+}
+
+/**
+ * A receiver for fast drives, installed before the page loads. Each fix moves the page's `Date`
+ * on by a second but takes only `realMs`, so timers are not hurried and animations keep running.
+ * Between two calls the page's `Date` stands still, so a slow test does not read as lost GPS.
+ */
+export async function installGps(page: Page, { realMs = 8 } = {}) {
+  await page.context().grantPermissions(['geolocation']);
+  await page.addInitScript(() => {
+    const RealDate = Date;
+    let nowMs = Number(sessionStorage.gpsNowMs) || null;
+    const now = () => nowMs ?? RealDate.now();
+    window.Date = new Proxy(RealDate, {
+      construct: (target, args) => Reflect.construct(target, args.length ? args : [now()]),
+      get: (target, key) => (key === 'now' ? now : target[key]),
+    });
+
+    const watchers = new Map();
+    let lastWatchId = 0;
+    const asking = [];
+    const latest = () => ({ coords: JSON.parse(sessionStorage.gpsCoords), timestamp: now() });
+    Object.assign(navigator.geolocation, {
+      watchPosition: (listener) => (watchers.set(++lastWatchId, listener), lastWatchId),
+      clearWatch: (id) => watchers.delete(id),
+      getCurrentPosition: (listener) =>
+        sessionStorage.gpsCoords ? listener(latest()) : asking.push(listener),
+    });
+    Object.assign(window, {
+      gpsWatchers: watchers,
+      gpsSecond(fix) {
+        sessionStorage.gpsNowMs = nowMs = now() + 1000;
+        if (!fix) return;
+        sessionStorage.gpsCoords = JSON.stringify({
+          latitude: fix.lat,
+          longitude: fix.lon,
+          accuracy: fix.accuracyM ?? 5,
+          speed: fix.speedMps ?? null,
+          heading: fix.headingDeg ?? null,
+        });
+        for (const listener of [...asking.splice(0), ...watchers.values()]) listener(latest());
+      },
+    });
+  });
+
+  /** One fix a second; null is a second without one. */
+  const feed = (fixes: (TestFix | null)[]) =>
+    page.evaluate(
+      async ({ fixes, realMs }) => {
+        for (const fix of fixes) {
+          (window as any).gpsSecond(fix);
+          await new Promise((resolve) => setTimeout(resolve, realMs));
+        }
+      },
+      { fixes, realMs },
+    );
+  const watched = () => page.waitForFunction(() => (window as any).gpsWatchers.size > 0);
+
+  return {
+    feed,
+    /** Also gives the answer to a request for the current position. */
+    stand: (at: TestFix, seconds = 1) => feed(Array(seconds).fill({ ...at, speedMps: 0 })),
+    /** Waits until the app follows the position, then drives the route or a part of it. */
+    async drive(route: RoutePoint[], leg: Leg = {}) {
+      const { fromM = 0, toM = routeLengthM(route), speedKmh = 54, offsetM = 0 } = leg;
+      const speedMps = speedKmh / 3.6;
+      const fixes = Array.from(
+        { length: Math.floor((toM - fromM) / speedMps) + 1 },
+        (_, second) => ({
+          ...fixAt(route, fromM + second * speedMps, offsetM),
+          speedMps,
+        }),
+      );
+      await watched();
+      await feed(fixes);
+    },
+  };
+}
