@@ -8,7 +8,7 @@ export const places = pgTable(
     name: text('name').notNull(),
     /** What tells it from others of its name: a town, a district or a motorway. May be empty. */
     area: text('area').notNull(),
-    /** Name, area and other names in their folded spelling. */
+    /** Folded words: those of its names, a `|`, and those that only narrow a search. */
     terms: text('terms').notNull(),
     /** From 0 to 1. Decides between equally good matches. */
     importance: real('importance').notNull(),

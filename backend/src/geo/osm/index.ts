@@ -1,2 +1,3 @@
 export * from './node-index';
 export * from './read-osm';
+export * from './shapes';
