@@ -1,1 +1,1 @@
-export {};
+export type { GuidanceEvent } from './events';

@@ -1,0 +1,40 @@
+import type { LatLon, TripMode } from '@otn/domain';
+import type { GuidedRoute } from './route/prepare';
+
+/** A position as the receiver reports it. Null, negative and NaN extras count as unknown. */
+export interface Fix extends LatLon {
+  /** When it was measured, in epoch milliseconds. */
+  t: number;
+  accuracyM?: number | null;
+  speedMps?: number | null;
+  headingDeg?: number | null;
+}
+
+export interface GuidanceOptions {
+  /** An escort is never told that a stretch has ended. The default is `transport`. */
+  mode?: TripMode;
+  /** A stretch ends when the rear has left it. */
+  vehicleLengthM?: number;
+  /** Free navigation joins its route anywhere without asking. The default is `permit`. */
+  kind?: 'permit' | 'free';
+}
+
+interface Timed {
+  /** The caller's clock, in epoch milliseconds. */
+  now: number;
+  /** No tick can be promised, so whatever falls due before the next fix is said now. */
+  timersFrozen?: boolean;
+}
+
+export type GuidanceInput = Timed &
+  (
+    | { type: 'fixes'; fixes: readonly Fix[] }
+    | { type: 'tick' }
+    | { type: 'pause' }
+    | { type: 'resume' }
+    /** Accepts the standing offer to join in mid-route. */
+    | { type: 'joinHere' }
+    | { type: 'end' }
+    /** Given with the new route: a revision, or free navigation's new way. */
+    | { type: 'changeRoute'; previous: GuidedRoute }
+  );

@@ -1,0 +1,67 @@
+import { routeLengthM, type Condition, type Maneuver, type RoutePoint } from '@otn/domain';
+import { buildGrid, type Grid } from './grid';
+
+export const REMINDER_M = 50;
+
+/** A place at which a condition is to be spoken. */
+export interface Cue {
+  atM: number;
+  /** Into `GuidedRoute.conditions`. */
+  index: number;
+  stage: 'advance' | 'reminder';
+}
+
+/** A route with its look-up tables. It is never stored: prepare it again after a restart. */
+export interface GuidedRoute {
+  points: readonly RoutePoint[];
+  lengthM: number;
+  /** Those that have a place, in driving order. */
+  conditions: readonly Condition[];
+  maneuvers: readonly Maneuver[];
+  cues: readonly Cue[];
+  grid: Grid;
+}
+
+export function prepareRoute(source: {
+  routePoints: readonly RoutePoint[];
+  conditions?: readonly Condition[];
+  maneuvers?: readonly Maneuver[];
+}): GuidedRoute {
+  const points = source.routePoints;
+  if (points.length < 2) throw new RangeError('A route needs at least two points.');
+  const lengthM = routeLengthM(points);
+  const conditions = (source.conditions ?? [])
+    .filter(({ general }) => !general)
+    .sort((a, b) => a.chainageM - b.chainageM || a.order - b.order);
+
+  const cues: Cue[] = [];
+  conditions.forEach(({ chainageM, triggerBeforeM }, index) => {
+    const placeM = Math.min(chainageM, lengthM);
+    cues.push(
+      { atM: placeM - Math.max(triggerBeforeM, REMINDER_M), index, stage: 'advance' },
+      { atM: placeM - REMINDER_M, index, stage: 'reminder' },
+    );
+  });
+  cues.sort((a, b) => a.atM - b.atM || a.index - b.index || a.stage.localeCompare(b.stage));
+
+  return {
+    points,
+    lengthM,
+    conditions,
+    maneuvers: [...(source.maneuvers ?? [])].sort((a, b) => a.chainageM - b.chainageM),
+    cues,
+    grid: buildGrid(points),
+  };
+}
+
+/** The index of the first item at or after a chainage. */
+export function firstFrom(items: readonly { chainageM: number }[], chainageM: number): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (items[middle]!.chainageM < chainageM) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
