@@ -1,4 +1,11 @@
+export * from './carry';
 export * from './doubts';
-export * from './line';
+export { confirmLeg, importedRoute, type ImportedPiece, legAt, splitRoute } from './legs';
+export { draftLine, measureDraft, viaChainages } from './line';
+export * from './merge';
+export * from './passages';
 export * from './passes';
+export * from './placing';
 export * from './release';
+export * from './vias';
+export * from './wording';

@@ -11,7 +11,7 @@ const AGREES_M = 0.05;
 /** …and tells two passes apart if it is this near to one of them. */
 const NAMES_PASS_M = 30;
 
-export interface Extent {
+interface Extent {
   chainageM: number;
   endChainageM?: number;
 }

@@ -69,7 +69,8 @@ export const releaseBlockers = (draft: Draft): ReleaseBlocker[] => [
 ];
 
 function wordsOf(condition: DraftCondition) {
-  const { placement, headingDeg, endAnchor, endChainageM, general, ...words } = condition;
+  const { placement, headingDeg, endAnchor, endChainageM, general, sourceOffset, ...words } =
+    condition;
   return words;
 }
 

@@ -33,6 +33,8 @@ export const draftConditionSchema = conditionSchema.omit({ order: true }).extend
   headingDeg: anchorSchema.shape.headingDeg.optional(),
   /** Where a stretch ends. Without it, the stretch keeps its length. */
   endAnchor: anchorSchema.optional(),
+  /** Letters and digits before it on `sourcePage`. Permits repeat one sentence for many places. */
+  sourceOffset: z.int().min(0).optional(),
 });
 export type DraftCondition = z.infer<typeof draftConditionSchema>;
 

@@ -1,0 +1,54 @@
+import { placeAt, routeLengthM } from '../geometry/chainage';
+import type { DraftCondition } from '../schemas/draft';
+import { DEFAULT_TRIGGER_BEFORE_M, type RoutePoint } from '../schemas/route';
+
+type Words = Pick<DraftCondition, 'id' | 'text' | 'language'> & Partial<DraftCondition>;
+
+export const unplacedCondition = (words: Words): DraftCondition => ({
+  category: 'other',
+  triggerBeforeM: DEFAULT_TRIGGER_BEFORE_M,
+  chainageM: 0,
+  lat: 0,
+  lon: 0,
+  placement: 'unplaced',
+  ...words,
+});
+
+export const hasPlace = (condition: DraftCondition): boolean =>
+  !condition.general && condition.placement === 'placed';
+
+export const stretchLengthM = ({ chainageM, endChainageM }: DraftCondition): number | undefined =>
+  endChainageM === undefined ? undefined : endChainageM - chainageM;
+
+/** Ends a placed condition's stretch at a chainage, at most the route's end. No end, or one before the start, makes it a point. */
+export function endStretch(
+  condition: DraftCondition,
+  route: readonly RoutePoint[],
+  atM: number | undefined,
+): DraftCondition {
+  const { endChainageM: _end, endAnchor: _anchor, ...point } = condition;
+  const endChainageM = Math.min(atM ?? 0, routeLengthM(route));
+  if (endChainageM <= condition.chainageM) return point;
+  return { ...point, endChainageM, endAnchor: placeAt(route, endChainageM) };
+}
+
+/** Puts a condition at a chainage. A stretch keeps its length, unless `endM` says where it ends. */
+export function placeCondition(
+  condition: DraftCondition,
+  route: readonly RoutePoint[],
+  chainageM: number,
+  endM?: number,
+): DraftCondition {
+  const { general: _general, ...rest } = condition;
+  const placed = { ...rest, ...placeAt(route, chainageM), chainageM, placement: 'placed' as const };
+  return endStretch(placed, route, endM ?? chainageM + (stretchLengthM(condition) ?? 0));
+}
+
+/** As a dispatcher works through them: what needs a place, then general ones, then by chainage. */
+export function inWorkingOrder(conditions: readonly DraftCondition[]): DraftCondition[] {
+  const rank = (condition: DraftCondition) => {
+    if (hasPlace(condition)) return condition.chainageM;
+    return condition.general ? -1 : -2;
+  };
+  return [...conditions].sort((a, b) => rank(a) - rank(b));
+}

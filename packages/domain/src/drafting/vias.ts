@@ -1,0 +1,105 @@
+import { bearingDeg, distanceM, measureRoute, routeLengthM } from '../geometry/chainage';
+import type { LatLon } from '../schemas/common';
+import type { DraftRoute, Leg } from '../schemas/draft';
+import type { RouteRequest } from '../schemas/routing';
+import { cutLeg, legOf, plainPoint, spliceLegs } from './legs';
+import { draftLine } from './line';
+
+/** How new pieces of line are made. */
+export interface Pen {
+  kind: 'routed' | 'freehand';
+  /** The way along the roads. Its ends lie on the nearest road, not on the points asked for. */
+  plan(from: RouteRequest['from'], to: LatLon): Promise<LatLon[]>;
+}
+
+/** Moving a point of an imported line redraws this much to either side, or as far as it moved. */
+const REDRAWN_M = 150;
+
+/** The end of a leg, with its heading if it ends on a road: a long load cannot turn on the spot. */
+function leaving(leg: Leg): RouteRequest['from'] {
+  const [before, end] = draftLine({ legs: [leg] }).slice(-2);
+  const isRoad = leg.kind === 'routed' || leg.kind === 'imported';
+  if (!before || !end || !isRoad) return leg.points.at(-1)!;
+  return { ...end, headingDeg: bearingDeg(before, end) };
+}
+
+async function connect(
+  pen: Pen,
+  kind: Leg['kind'],
+  from: RouteRequest['from'],
+  to: LatLon,
+): Promise<Leg> {
+  const points = kind === 'routed' ? await pen.plan(from, to) : [from, to];
+  // Two points that snap to one place on a road give a way of no length.
+  return legOf(kind, (points.length > 1 ? points : [from, from]).map(plainPoint));
+}
+
+const startOf = ({ legs, vias }: DraftRoute, leg: number) =>
+  leg > 0 ? leaving(legs[leg - 1]!) : vias[0]!;
+
+export async function appendVia(route: DraftRoute, point: LatLon, pen: Pen): Promise<DraftRoute> {
+  if (route.vias.length === 0) return { vias: [plainPoint(point)], legs: [] };
+  const end = route.legs.length;
+  return spliceLegs(route, end, 0, [await connect(pen, pen.kind, startOf(route, end), point)]);
+}
+
+/** Makes one leg anew, along the roads or straight, as the pen says. */
+export async function redrawLeg(route: DraftRoute, index: number, pen: Pen): Promise<DraftRoute> {
+  const leg = await connect(pen, pen.kind, startOf(route, index), route.vias[index + 1]!);
+  return spliceLegs(route, index, 1, [leg]);
+}
+
+/** Imported geometry is the authority's line, so only the part next to the point is given up. */
+export async function moveVia(
+  route: DraftRoute,
+  via: number,
+  point: LatLon,
+  pen: Pen,
+): Promise<DraftRoute> {
+  const arriving = route.legs[via - 1];
+  const departing = route.legs[via];
+  if (!arriving && !departing) return { vias: [plainPoint(point)], legs: [] };
+  const reachM = Math.max(REDRAWN_M, distanceM(route.vias[via]!, point));
+  const kindFor = (leg: Leg) => (leg.kind === 'imported' ? pen.kind : leg.kind);
+  const legs: Leg[] = [];
+
+  if (arriving) {
+    const [kept] =
+      arriving.kind === 'imported'
+        ? cutLeg(arriving, routeLengthM(measureRoute(arriving.points)) - reachM)
+        : [];
+    const from = kept ? leaving(kept) : startOf(route, via - 1);
+    legs.push(...(kept ? [kept] : []), await connect(pen, kindFor(arriving), from, point));
+  }
+  if (departing) {
+    const [, kept] = departing.kind === 'imported' ? cutLeg(departing, reachM) : [];
+    const from = arriving ? leaving(legs.at(-1)!) : point;
+    const to = kept?.points[0] ?? route.vias[via + 1]!;
+    legs.push(await connect(pen, kindFor(departing), from, to), ...(kept ? [kept] : []));
+  }
+  return spliceLegs(route, arriving ? via - 1 : via, arriving && departing ? 2 : 1, legs);
+}
+
+/** The point where an imported line meets another kind of leg holds that line in place. */
+export function canRemoveVia({ legs }: DraftRoute, via: number): boolean {
+  const arriving = legs[via - 1];
+  const departing = legs[via];
+  if (!arriving || !departing) return true;
+  return (arriving.kind === 'imported') === (departing.kind === 'imported');
+}
+
+/** Removing the first or last point removes its leg. Between imported legs the line stays. */
+export async function removeVia(route: DraftRoute, via: number, pen: Pen): Promise<DraftRoute> {
+  const arriving = route.legs[via - 1];
+  const departing = route.legs[via];
+  if (!canRemoveVia(route, via)) return route;
+  if (route.legs.length < 2) return { vias: route.vias.filter((_, at) => at !== via), legs: [] };
+  if (!arriving || !departing) return spliceLegs(route, arriving ? via - 1 : via, 1, []);
+
+  const kind = arriving.kind === departing.kind ? arriving.kind : pen.kind;
+  const leg =
+    kind === 'imported'
+      ? legOf(kind, draftLine({ legs: [arriving, departing] }))
+      : await connect(pen, kind, startOf(route, via - 1), route.vias[via + 1]!);
+  return spliceLegs(route, via - 1, 2, [leg]);
+}
