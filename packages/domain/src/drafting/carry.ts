@@ -1,9 +1,9 @@
 import { placeAt, routeLengthM } from '../geometry/chainage';
-import type { Anchor, Draft, DraftCondition, DraftRoute } from '../schemas/draft';
+import type { Draft, DraftCondition, DraftRoute } from '../schemas/draft';
 import type { RoutePoint } from '../schemas/route';
 import { isSamePoint, measureDraft } from './line';
 import { ON_ROUTE_M } from './locate';
-import { passesNear } from './passes';
+import { passesNear, type Place } from './passes';
 
 /** Two versions of a route, which differ only between a shared head and a shared tail. */
 interface Change {
@@ -37,13 +37,13 @@ function changeBetween(before: readonly RoutePoint[], after: readonly RoutePoint
   };
 }
 
-const chainagesPast = (route: readonly RoutePoint[], anchor: Anchor) =>
+const chainagesPast = (route: readonly RoutePoint[], anchor: Place) =>
   passesNear(route, anchor, ON_ROUTE_M)
     .map((pass) => pass.chainageM)
     .sort((a, b) => a - b);
 
 /** Only the new part is searched, so that a place never hops to another pass that was there before. */
-function follow(change: Change, anchor: Anchor, chainageM: number): number | undefined {
+function follow(change: Change, anchor: Place, chainageM: number): number | undefined {
   if (chainageM <= change.headM) return chainageM;
   if (chainageM >= change.tailM) return Math.min(chainageM + change.shiftM, change.afterM);
   const was = chainagesPast(change.removed, anchor);
@@ -55,7 +55,7 @@ function follow(change: Change, anchor: Anchor, chainageM: number): number | und
 }
 
 /** What was left behind is taken up again once a change brings the route past it, exactly once. */
-function pickUp(change: Change, after: readonly RoutePoint[], anchors: Anchor[]): number[] {
+function pickUp(change: Change, after: readonly RoutePoint[], anchors: Place[]): number[] {
   const wasAway = anchors.some((anchor) => chainagesPast(change.before, anchor).length === 0);
   const now = anchors.map((anchor) => chainagesPast(after, anchor));
   return wasAway && now.every((passes) => passes.length === 1) ? now.flat() : [];
@@ -70,7 +70,7 @@ function carry(
   const isPlaced = placement === 'placed' && change.before.length > 1;
   const anchorAt = (atM: number) => (isPlaced ? placeAt(change.before, atM) : undefined);
   const headingDeg = condition.headingDeg ?? anchorAt(chainageM)?.headingDeg;
-  if (placement === 'unplaced' || headingDeg === undefined) return condition;
+  if (placement === 'unplaced') return condition;
 
   const start = { lat, lon, headingDeg };
   const endAnchor =
@@ -78,6 +78,9 @@ function carry(
   const anchored = { ...condition, headingDeg, ...(endAnchor && { endAnchor }) };
   const leftBehind = { ...anchored, placement: 'offRoute' as const };
   const anchors = endAnchor ? [start, endAnchor] : [start];
+
+  // A stretch from a table has a length but no end on the ground yet, so a person places it.
+  if (endChainageM !== undefined && !endAnchor) return leftBehind;
 
   const [startM, endM] = isPlaced
     ? [follow(change, start, chainageM), endAnchor && follow(change, endAnchor, endChainageM!)]

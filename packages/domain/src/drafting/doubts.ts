@@ -1,7 +1,7 @@
 import { distanceM } from '../geometry/chainage';
+import { LONG_STRAIGHT_M } from '../importing/straight-legs';
 import type { Leg } from '../schemas/draft';
 
-export const LONG_STRAIGHT_M = 1_000;
 /** No road runs dead straight for this long, so no confirmation makes such a piece drivable. */
 export const LONGEST_CONFIRMABLE_M = 10_000;
 

@@ -1,11 +1,13 @@
 export * from './carry';
 export * from './doubts';
-export { confirmLeg, importedRoute, type ImportedPiece, legAt, splitRoute } from './legs';
+export * from './imports';
+export { confirmLegs, legAt, splitRoute } from './legs';
 export { draftLine, measureDraft, viaChainages } from './line';
 export * from './merge';
 export * from './passages';
-export * from './passes';
+export { type Pass, passesMeant, passesNear } from './passes';
 export * from './placing';
 export * from './release';
+export * from './typed-place';
 export * from './vias';
 export * from './wording';

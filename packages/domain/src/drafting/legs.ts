@@ -1,9 +1,8 @@
 import { distanceM, measureRoute, placeAt, segmentAt } from '../geometry/chainage';
-import { LIMITS } from '../limits';
 import type { LatLon } from '../schemas/common';
 import type { DraftRoute, Leg } from '../schemas/draft';
-import { legDoubt, LONG_STRAIGHT_M } from './doubts';
-import { draftLine, isSamePoint, viaChainages } from './line';
+import { legDoubt } from './doubts';
+import { isSamePoint, viaChainages } from './line';
 import { ON_ROUTE_M } from './locate';
 
 export const plainPoint = ({ lat, lon }: LatLon): LatLon => ({ lat, lon });
@@ -85,41 +84,7 @@ export function splitRoute(
   return { route: spliceLegs(route, index, 1, parts), via: index + 1 };
 }
 
-export function confirmLeg(route: DraftRoute, index: number): DraftRoute {
-  return spliceLegs(route, index, 1, [{ ...route.legs[index]!, confirmed: true }]);
-}
-
-/** Cuts a line so that each long straight piece is a leg, to be routed or confirmed by itself. */
-function isolateStraights(line: LatLon[]): Leg[] {
-  const legs: Leg[] = [];
-  let start = 0;
-  const closeAt = (end: number) => {
-    if (end > start) legs.push(legOf('imported', line.slice(start, end + 1)));
-    start = end;
-  };
-  for (let index = 1; index < line.length; index++) {
-    if (distanceM(line[index - 1]!, line[index]!) <= LONG_STRAIGHT_M) continue;
-    closeAt(index - 1);
-    closeAt(index);
-  }
-  closeAt(line.length - 1);
-  return legs;
-}
-
-export interface ImportedPiece {
-  points: readonly LatLon[];
-  /** The points are turns or stops, and what lies between them is unknown. */
-  turnsOnly?: boolean;
-}
-
-/** A file's lines as one route, in the order given. Null if that takes more via points than allowed. */
-export function importedRoute(pieces: readonly ImportedPiece[]): DraftRoute | null {
-  const route = joinLegs(
-    pieces.flatMap(({ points, turnsOnly }) => {
-      const line = draftLine({ legs: [legOf('imported', points.map(plainPoint))] });
-      if (!turnsOnly) return isolateStraights(line);
-      return line.slice(1).map((point, index) => legOf('gap', [line[index]!, point]));
-    }),
+export const confirmLegs = (route: DraftRoute, indexes: readonly number[]): DraftRoute =>
+  joinLegs(
+    route.legs.map((leg, index) => (indexes.includes(index) ? { ...leg, confirmed: true } : leg)),
   );
-  return route.vias.length > LIMITS.viaPoints ? null : route;
-}

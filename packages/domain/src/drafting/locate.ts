@@ -1,8 +1,7 @@
 import { distanceM, placeAt, routeLengthM } from '../geometry/chainage';
-import type { LatLon } from '../schemas/common';
 import type { DraftCondition } from '../schemas/draft';
 import type { RoutePoint } from '../schemas/route';
-import { passesNear } from './passes';
+import { passesNear, type Place } from './passes';
 
 /** How far two drawings of one road may lie apart, such as a recorded track and the map's line. */
 export const ON_ROUTE_M = 15;
@@ -18,7 +17,7 @@ interface Extent {
 
 function chainageOf(
   route: readonly RoutePoint[],
-  place: LatLon & { headingDeg?: number },
+  place: Place,
   statedM: number,
 ): number | undefined {
   const isInRange = statedM <= routeLengthM(route);

@@ -10,6 +10,9 @@ export interface Pass extends LatLon {
   offsetM: number;
 }
 
+/** A place on the ground, with the direction of travel there if it is known. */
+export type Place = LatLon & { headingDeg?: number };
+
 /** Good to half a percent, which is ample for choosing a segment. Chainage does not rest on it. */
 const METRES_PER_DEGREE = 111_200;
 /** Tells a road from the one that crosses it, and from its own opposite carriageway. */
@@ -54,11 +57,7 @@ function nearSegments(route: readonly RoutePoint[], place: LatLon, radiusM: numb
 }
 
 /** Each time that a route comes within `radiusM` of a place (in its heading, if given), nearest first. */
-export function passesNear(
-  route: readonly RoutePoint[],
-  place: LatLon & { headingDeg?: number },
-  radiusM: number,
-): Pass[] {
+export function passesNear(route: readonly RoutePoint[], place: Place, radiusM: number): Pass[] {
   const { headingDeg } = place;
   const candidates = nearSegments(route, place, radiusM)
     .filter(

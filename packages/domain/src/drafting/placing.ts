@@ -2,6 +2,9 @@ import { placeAt, routeLengthM } from '../geometry/chainage';
 import type { DraftCondition } from '../schemas/draft';
 import { DEFAULT_TRIGGER_BEFORE_M, type RoutePoint } from '../schemas/route';
 
+/** How far beside the route a permit's coordinates may lie, such as those of a bridge's pier. */
+export const STATED_PLACE_REACH_M = 60;
+
 type Words = Pick<DraftCondition, 'id' | 'text' | 'language'> & Partial<DraftCondition>;
 
 export const unplacedCondition = (words: Words): DraftCondition => ({

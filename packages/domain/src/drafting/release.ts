@@ -1,7 +1,7 @@
 import { distanceM, placeAt, routeLengthM } from '../geometry/chainage';
 import { LIMITS } from '../limits';
 import type { Draft, DraftCondition, DraftRoute } from '../schemas/draft';
-import type { Condition } from '../schemas/route';
+import { type Condition, conditionSchema } from '../schemas/route';
 import { vehicleProfileSchema } from '../schemas/vehicle';
 import { legDoubt, type LegDoubt } from './doubts';
 import { measureDraft } from './line';
@@ -68,11 +68,8 @@ export const releaseBlockers = (draft: Draft): ReleaseBlocker[] => [
   ...conditionBlockers(draft),
 ];
 
-function wordsOf(condition: DraftCondition) {
-  const { placement, headingDeg, endAnchor, endChainageM, general, sourceOffset, ...words } =
-    condition;
-  return words;
-}
+const wordsSchema = conditionSchema.omit({ order: true, general: true, endChainageM: true });
+const wordsOf = (condition: DraftCondition) => wordsSchema.parse(condition);
 
 /**
  * The conditions as drivers get them: general ones first, then by chainage, which is measured

@@ -24,7 +24,6 @@ export type DraftRoute = z.infer<typeof draftRouteSchema>;
 
 /** A place on the ground and the direction in which the route passed it. */
 const anchorSchema = latLonSchema.extend({ headingDeg: z.number().min(0).max(360) });
-export type Anchor = z.infer<typeof anchorSchema>;
 
 export const draftConditionSchema = conditionSchema.omit({ order: true }).extend({
   /** `unplaced` has text but no place yet; `offRoute` was left behind when the route changed. */
@@ -35,6 +34,8 @@ export const draftConditionSchema = conditionSchema.omit({ order: true }).extend
   endAnchor: anchorSchema.optional(),
   /** Letters and digits before it on `sourcePage`. Permits repeat one sentence for many places. */
   sourceOffset: z.int().min(0).optional(),
+  /** From an imported table, such as "km 43,2". It helps a person find the place. */
+  roadMarker: z.string().max(LIMITS.lineChars).optional(),
 });
 export type DraftCondition = z.infer<typeof draftConditionSchema>;
 

@@ -1,0 +1,267 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import {
+  conditionFromRow,
+  conditionSchema,
+  type Draft,
+  emptyDraft,
+  findPassages,
+  isSameDraft,
+  lettersOf,
+  measureDraft,
+  mergeDrafts,
+  readTypedPlace,
+  releaseBlockers,
+  releasedConditions,
+  suggestFromText,
+  unwrapText,
+  withRoute,
+} from '../src';
+import { at, draftOn, routeVia, words } from './drafting-support';
+
+const straight = routeVia([
+  [0, 0],
+  [5000, 0],
+]);
+const bothWays = routeVia([
+  [0, 0],
+  [2000, 0],
+  [0, 0],
+]);
+const change = (draft: Draft, index: number, values): Draft => ({
+  ...draft,
+  conditions: draft.conditions.map((each, at) => (at === index ? { ...each, ...values } : each)),
+});
+
+describe('release', () => {
+  it('names all that an empty draft lacks', () => {
+    expect(new Set(releaseBlockers(emptyDraft()).map(({ code }) => code))).toEqual(
+      new Set(['noPermitDocument', 'coverMissing', 'vehicle', 'noRoute']),
+    );
+  });
+
+  it('waits for unchecked fields, swapped dates and conditions without words or place', () => {
+    const draft = change(draftOn(straight, 100), 0, { text: ' ' });
+    draft.conditions.push(words('loose'));
+    expect(
+      releaseBlockers({
+        ...draft,
+        unchecked: ['cover.number'],
+        cover: { ...draft.cover, validTo: '2026-01-01' },
+      }),
+    ).toEqual([
+      { code: 'validityOrder' },
+      { code: 'unchecked', field: 'cover.number' },
+      { code: 'noText', conditionId: 'c0' },
+      { code: 'unplaced', conditionId: 'loose' },
+    ]);
+  });
+
+  it('refuses legs that do not meet', () => {
+    const legs = [
+      ...straight.legs,
+      ...routeVia([
+        [5000, 900],
+        [6000, 900],
+      ]).legs,
+    ];
+    expect(releaseBlockers(draftOn({ ...straight, legs }))).toEqual([
+      { code: 'brokenRoute', leg: 1 },
+    ]);
+  });
+
+  it('lists general conditions first, then by chainage, with nothing of the editor left', () => {
+    const draft = draftOn(straight, [3000, 3200], 1000);
+    draft.conditions.push({ ...words('night'), general: true });
+    const released = releasedConditions(draft);
+    expect(released.map(({ id, order, chainageM }) => [id, order, chainageM])).toEqual([
+      ['night', 0, 0],
+      ['c1', 1, 1000],
+      ['c0', 2, 3000],
+    ]);
+    expect(released[2].endChainageM).toBe(3200);
+    released.forEach((condition) => conditionSchema.strict().parse(condition));
+  });
+
+  it('measures chainages itself, whatever the client states', () => {
+    const anyM = fc.integer({ min: 0, max: 9000 });
+    fc.assert(
+      fc.property(anyM, anyM, (chainageM, endChainageM) => {
+        const [condition] = releasedConditions(
+          change(draftOn(straight, [1000, 1200]), 0, { chainageM, endChainageM }),
+        );
+        expect(condition.chainageM).toBeCloseTo(1000, 1);
+        expect(condition.endChainageM).toBeCloseTo(1200, 1);
+      }),
+    );
+  });
+
+  it.each([
+    ['lies beside the route', straight, at(500, 100)],
+    ['names neither of two passes', bothWays, { chainageM: 1900, headingDeg: undefined }],
+  ])('blocks a condition said to be placed that %s', (_, route, values) => {
+    expect(releaseBlockers(change(draftOn(route, 500), 0, values))).toEqual([
+      { code: 'offRoute', conditionId: 'c0' },
+    ]);
+  });
+});
+
+describe('a typed place', () => {
+  const route = measureDraft(bothWays);
+  it.each([
+    ['1250', { chainagesM: [1250] }],
+    ['1 250 m', { chainagesM: [1250] }],
+    ['43,2 m', { chainagesM: [43.2] }],
+    ['km 1,2', { problem: 'roadMarker' }],
+    ['43,2', { problem: 'roadMarker' }],
+    ['1.250', { problem: 'ambiguousNumber' }],
+    ['9000', { problem: 'beyondEnd' }],
+    ['48.1, 11.5', { problem: 'notOnRoute' }],
+    ['49,5001 11,0100', { chainagesM: [expect.closeTo(724, -1), expect.closeTo(3276, -1)] }],
+  ])('reads %s', (typed, place) => expect(readTypedPlace(typed, route)).toEqual(place));
+});
+
+describe('a row of a table', () => {
+  const fromRow = (values, route = straight) =>
+    conditionFromRow(
+      { row: 2, text: 'Langsam', category: 'speed', general: false, problems: [], ...values },
+      measureDraft(route),
+      { id: 'a', language: 'de' },
+    );
+
+  it('is placed by metres or by coordinates', () => {
+    expect(fromRow({ chainageM: 900, endChainageM: 950 })).toMatchObject({
+      placement: 'placed',
+      chainageM: 900,
+      endChainageM: 950,
+    });
+    expect(fromRow({ position: at(700, 20) }).chainageM).toBeCloseTo(700, -1);
+    expect(fromRow({ position: at(700, 0), chainageM: 3300 }, bothWays).chainageM).toBeCloseTo(
+      3300,
+      -1,
+    );
+  });
+
+  it('waits for a person where the place is in doubt', () => {
+    expect(fromRow({ roadMarker: 'km 1,2' })).toMatchObject({
+      placement: 'unplaced',
+      roadMarker: 'km 1,2',
+    });
+    expect(fromRow({ chainageM: 7000 }).placement).toBe('unplaced');
+    expect(fromRow({ position: at(700, 0) }, bothWays).placement).toBe('offRoute');
+    expect(fromRow({ position: at(700, 0), chainageM: 2000 }).placement).toBe('offRoute');
+  });
+
+  it('finds its coordinates on a route that is drawn later', () => {
+    const early = {
+      ...emptyDraft(),
+      conditions: [fromRow({ position: at(700, 5) }, emptyDraft().route)],
+    };
+    expect(withRoute(early, straight).conditions[0]).toMatchObject({
+      placement: 'placed',
+      chainageM: expect.closeTo(700, -1),
+    });
+  });
+});
+
+describe("a condition's words", () => {
+  it.each([
+    [
+      'BW 6433-512 bei km 43,2 mit höchstens 5 km/h befahren',
+      { category: 'bridge', speedLimitKmh: 5 },
+    ],
+    [
+      'Die Talbrücke ist in Schrittgeschwindigkeit zu befahren',
+      { category: 'bridge', speedLimitKmh: 5 },
+    ],
+    ['In der Brückenstraße gilt Tempo 30', { category: 'speed', speedLimitKmh: 30 }],
+    ['Ab km 43,2 den rechten Fahrstreifen benutzen', { category: 'lane' }],
+    ['Ein Abstand von 50 m ist einzuhalten', { category: 'other' }],
+    ['Vor dem Bahnübergang anhalten', { category: 'stop' }],
+    ['Police escort, 7.5 km/h', { category: 'escort', speedLimitKmh: 7.5 }],
+    ['Mindestgeschwindigkeit 60 km/h', { category: 'other' }],
+    ['60 km/h, bei Nässe 40 km/h', { category: 'other' }],
+  ])('suggest: %s', (text, suggestion) => expect(suggestFromText(text)).toEqual(suggestion));
+
+  it("lose only the page's line breaks", () => {
+    expect(
+      unwrapText('Die Zu-\nund Abfahrt ist im Fahr-\nstreifen der Rhein-\nBrücke\n zu  nehmen. '),
+    ).toBe('Die Zu- und Abfahrt ist im Fahrstreifen der Rhein-Brücke zu nehmen.');
+    fc.assert(fc.property(fc.string(), (text) => lettersOf(unwrapText(text)) === lettersOf(text)));
+  });
+
+  it('account for one occurrence each in the permit', () => {
+    const pages = ['Deckblatt', 'A: Im Allein-\ngang. B: Im Alleingang. C: Im', 'Alleingang.'].map(
+      lettersOf,
+    );
+    const text = 'Im Alleingang.';
+    const found = (conditions) =>
+      findPassages(pages, conditions).map(({ conditionId, page, offset }) => [
+        conditionId,
+        page,
+        offset,
+      ]);
+    expect(found([{ id: 'b', text, sourcePage: 2, sourceOffset: 14 }])).toEqual([['b', 2, 14]]);
+    expect(
+      found([
+        { id: 'x', text },
+        { id: 'a', text, sourcePage: 2, sourceOffset: 1 },
+        { id: 'y', text },
+        { id: 'z', text },
+        { id: 'n', text: 'Neu' },
+      ]),
+    ).toEqual([
+      ['a', 2, 1],
+      ['x', 2, 14],
+      ['y', 2, 27],
+    ]);
+  });
+});
+
+describe("two dispatchers' edits", () => {
+  const base = draftOn(straight, 1000, 2000);
+
+  it('combine where one changed the route and the other its conditions', () => {
+    const theirs = withRoute(
+      base,
+      routeVia([
+        [-500, 0],
+        [0, 0],
+        [5000, 0],
+      ]),
+    );
+    const mine = change(draftOn(straight, 1000, 2000, 3000), 0, { text: 'Neu' });
+    const { draft, ...parts } = mergeDrafts({ base, mine, theirs }, 'mine');
+    expect(parts).toEqual({ theirs: [{ part: 'route' }], clashes: [] });
+    expect(draft.conditions[0].text).toBe('Neu');
+    expect(draft.conditions.map((each) => Math.round(each.chainageM / 10))).toEqual([
+      150, 250, 350,
+    ]);
+  });
+
+  it('clash where both changed one thing, and keep the rest of both', () => {
+    const mine = {
+      ...change(base, 0, { text: 'Meins' }),
+      cover: { ...base.cover, haulier: 'Wir' },
+    };
+    const theirs = {
+      ...base,
+      conditions: base.conditions.slice(1),
+      cover: { ...base.cover, number: '2' },
+    };
+    for (const [winner, count] of [
+      ['mine', 2],
+      ['theirs', 1],
+    ] as const) {
+      const { draft, clashes } = mergeDrafts({ base, mine, theirs }, winner);
+      expect(clashes).toEqual([{ part: 'condition', text: 'Meins' }]);
+      expect(draft.cover).toMatchObject({ haulier: 'Wir', number: '2' });
+      expect(draft.conditions).toHaveLength(count);
+    }
+  });
+
+  it('are the same where the server only trimmed a value', () => {
+    expect(isSameDraft(base, { ...base, cover: { ...base.cover, title: 'Trafo ' } })).toBe(true);
+    expect(isSameDraft(base, change(base, 0, { text: 'x' }))).toBe(false);
+  });
+});
