@@ -144,7 +144,8 @@ export class Gazetteer {
 
   /** Equal labels get their district, and those still equal their coordinates. */
   private toldApart(found: Found[]): Found[] {
-    const district = ({ at, area, name }: Found) => this.localities.nearestDistrict(at, area ?? name);
+    const district = ({ at, area, name }: Found) =>
+      this.localities.nearestDistrict(at, area ?? name);
     const position = ({ at }: Found) => `${at[1].toFixed(3)} ${at[0].toFixed(3)}`;
     for (const detailOf of [district, position]) {
       for (const alike of groupBy(found, ({ name, area }) => `${name}|${area}`).values()) {

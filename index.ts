@@ -1,2 +1,0 @@
-export { Gazetteer } from './gazetteer';
-export { writePlaces } from './places-file';
