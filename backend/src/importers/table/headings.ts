@@ -1,0 +1,60 @@
+import type { ConditionColumn } from '@otn/domain';
+
+/** Lower-case letters and digits only, with each umlaut spelled one way. */
+export const fold = (text: string) =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[äöü]/g, (umlaut) => `${umlaut.normalize('NFD')[0]}e`)
+    .replace(/ß/g, 'ss')
+    .replace(/[^\p{L}\d]/gu, '');
+
+/**
+ * Folded headings, the surest first. "Position" and "Entfernung" are left out on purpose: as often
+ * as not they are a running number, or the distance from the row above.
+ */
+const HEADINGS: Record<ConditionColumn, string> = {
+  text: 'auflagentext conditiontext wortlaut wording text fahrauflage fahrauflagen auflage auflagen condition conditions beschreibung description',
+  category: 'category kategorie auflagenart art typ type kind',
+  general: 'general allgemein',
+  chainageM:
+    'chainage metresfromstart metersfromstart meterabstart mabstart distancefromstart entfernungabstart entfernungvomstart fromstart abstart streckenmeter metres meters meter positionm fromm vonm startm beginnm',
+  endChainageM: 'endchainage chainageend bismeter tometres tom bism endm endem',
+  lat: 'lat latitude breitengrad geografischebreite',
+  lon: 'lon lng long longitude laengengrad geografischelaenge',
+  coordinates: 'coordinates koordinaten koordinate gps latlon latlng',
+  roadMarker: 'roadmarker station stationierung',
+  triggerBeforeM: 'triggerbefore trigger announcebefore lead vorlauf ansagevor vorwarnung',
+  speedLimitKmh:
+    'speedlimit speed hoechstgeschwindigkeit geschwindigkeit tempolimit tempo vmax kmh',
+  sourcePage: 'sourcepage page seite pdfseite',
+  language: 'language sprache',
+};
+/** What may follow a heading. With any other unit the column is not understood, and says so. */
+const UNITS = ['', 'm', 'inm', 'meter', 'metres', 'kmh', 'inkmh', 'wgs84'];
+const KILOMETRES = /km(?!h)|kilomet/;
+
+const KNOWN = new Map(
+  Object.entries(HEADINGS).flatMap(([column, headings]) =>
+    headings
+      .split(' ')
+      .flatMap((heading, rank) =>
+        UNITS.map((unit) => [heading + unit, { column: column as ConditionColumn, rank }] as const),
+      ),
+  ),
+);
+
+/** Which cell of a row holds which column, if these cells are its headings. */
+export function columnsOf(cells: readonly unknown[]): Map<ConditionColumn, number> {
+  const matches = cells.flatMap((cell, index) => {
+    if (typeof cell !== 'string' || cell.length > 60) return [];
+    const heading = fold(cell);
+    const match = KILOMETRES.test(heading)
+      ? { column: 'roadMarker' as const, rank: 0 }
+      : KNOWN.get(heading);
+    return match ? { ...match, index } : [];
+  });
+  // Of two columns for one value, the later entry of the map wins: the surer, then the left one.
+  matches.sort((a, b) => b.rank - a.rank || b.index - a.index);
+  return new Map(matches.map(({ column, index }) => [column, index]));
+}

@@ -1,0 +1,50 @@
+import { LIMITS, type ConditionRow, type ConditionTable } from '@otn/domain';
+import { Refusal } from '../refusal';
+import { columnsOf } from './headings';
+import { readRow } from './row';
+import { sheetsOf, type Cell } from './sheets';
+
+const isFilled = (cell: Cell) => String(cell).trim() !== '';
+
+/** More cells than headings: an unquoted separator has cut the text or shifted the values. */
+const shiftedRow = (row: number, cells: Cell[]): ConditionRow => ({
+  row,
+  text: '',
+  category: 'other',
+  general: false,
+  problems: [{ column: 'text', code: 'unreadable', value: cells.join(' | ').slice(0, 80) }],
+});
+
+/** Reads xlsx, CSV or cells pasted from a spreadsheet, from the row with the most known headings. */
+export async function readConditionTable(bytes: Buffer, encoding: string): Promise<ConditionTable> {
+  const [best] = (await sheetsOf(bytes, encoding))
+    .flatMap((sheet) => sheet.top.map((cells, at) => ({ sheet, at, columns: columnsOf(cells) })))
+    .filter(({ columns }) => columns.has('text'))
+    .sort((a, b) => b.columns.size - a.columns.size);
+  if (!best) throw new Refusal('noTextColumn');
+
+  const { sheet, at, columns } = best;
+  const headings = sheet.top[at]!;
+  const headingLine = headings.join();
+  const filled = sheet
+    .rows()
+    .map((cells, index) => ({ cells, row: index + 1 }))
+    .slice(at + 1)
+    .filter(({ cells }) => cells.some(isFilled) && cells.join() !== headingLine);
+  if (filled.length === 0) throw new Refusal('noRows');
+  if (filled.length > LIMITS.conditions) {
+    throw new Refusal('tooLarge', `over ${LIMITS.conditions} conditions`);
+  }
+
+  const used = new Set(columns.values());
+  return {
+    rows: filled.map(({ cells, row }) =>
+      cells.slice(headings.length).some(isFilled)
+        ? shiftedRow(row, cells)
+        : readRow(row, (column) => cells[columns.get(column) ?? -1] ?? ''),
+    ),
+    ignoredColumns: headings
+      .filter((heading, index) => !used.has(index) && isFilled(heading))
+      .map((heading) => String(heading).trim().slice(0, LIMITS.lineChars)),
+  };
+}

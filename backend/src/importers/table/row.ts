@@ -1,0 +1,111 @@
+import {
+  conditionSchema,
+  latLonSchema,
+  LIMITS,
+  parseAngle,
+  parseCoordinates,
+  parseDecimal,
+  parseMetres,
+  type CellProblem,
+  type ConditionCategory,
+  type ConditionColumn,
+  type ConditionRow,
+} from '@otn/domain';
+import type { ZodType } from 'zod';
+import { fold } from './headings';
+import type { Cell } from './sheets';
+
+/** Folded words for each meaning. */
+const CATEGORIES: Record<ConditionCategory | 'general', string> = {
+  speed: 'speed speedlimit geschwindigkeit tempo tempolimit',
+  lane: 'lane spur fahrspur fahrstreifen',
+  bridge: 'bridge bruecke bauwerk bw',
+  escort: 'escort police begleitung begleitfahrzeug polizei polizeibegleitung',
+  stop: 'stop stopp halt anhalten',
+  other: 'other sonstige sonstiges andere',
+  general: 'general allgemein',
+};
+const ANSWERS = { yes: 'yes y ja j x 1 true wahr', no: 'no n nein 0 false falsch' };
+const LANGUAGES = { de: 'german deutsch', en: 'english englisch' };
+/** What people write in a cell that they mean to leave empty. */
+const NOTHING = /^(\p{Pd}*|n\/?a|null|k\. ?a\.)$/iu;
+
+const meaningOf = <Meaning extends string>(words: Record<Meaning, string>, text: string) =>
+  (Object.keys(words) as Meaning[]).find((key) => words[key].split(' ').includes(fold(text)));
+
+/** Reads one row. A cell that cannot be taken for certain is left out and named in `problems`. */
+export function readRow(row: number, cellOf: (column: ConditionColumn) => Cell): ConditionRow {
+  const problems: CellProblem[] = [];
+  const textOf = (column: ConditionColumn) => String(cellOf(column)).trim();
+  const isEmpty = (column: ConditionColumn) => NOTHING.test(textOf(column));
+  const refuse = (column: ConditionColumn, code: CellProblem['code']) =>
+    void problems.push({ column, code, value: textOf(column).slice(0, 80) });
+
+  function read<Value>(column: ConditionColumn, parse: (text: string) => Value | null | undefined) {
+    if (isEmpty(column)) return undefined;
+    return parse(textOf(column)) ?? refuse(column, 'unreadable');
+  }
+  function checked(column: ConditionColumn, schema: ZodType, value: number | undefined) {
+    if (Number.isNaN(value)) return refuse(column, 'unreadable');
+    return value === undefined || schema.safeParse(value).success
+      ? value
+      : refuse(column, 'outOfRange');
+  }
+  function metres(column: 'chainageM' | 'endChainageM' | 'triggerBeforeM') {
+    const cell = cellOf(column);
+    const typed = typeof cell === 'number' ? { metres: cell } : read(column, parseMetres);
+    if (typed && 'problem' in typed) return refuse(column, typed.problem);
+    return checked(column, conditionSchema.shape[column], typed?.metres);
+  }
+  function decimal(column: 'speedLimitKmh' | 'sourcePage', words: RegExp) {
+    const value = read(column, (text) => parseDecimal(text.replace(words, '')));
+    return checked(column, conditionSchema.shape[column], value);
+  }
+  function place() {
+    if (isEmpty('lat') && isEmpty('lon')) return read('coordinates', parseCoordinates);
+    const [lat, lon] = (['lat', 'lon'] as const).map((axis) =>
+      isEmpty(axis)
+        ? refuse(axis, 'missing')
+        : checked(axis, latLonSchema.shape[axis], parseAngle(textOf(axis), axis)),
+    );
+    return lat === undefined || lon === undefined ? undefined : { lat, lon };
+  }
+
+  let text = textOf('text').replace(/\r\n?/g, '\n').normalize();
+  if (!text) refuse('text', 'missing');
+  if (text.length > LIMITS.conditionChars) text = refuse('text', 'tooLong') ?? '';
+
+  const chainageM = metres('chainageM');
+  let endChainageM = metres('endChainageM');
+  if (endChainageM !== undefined && endChainageM < (chainageM ?? 0)) {
+    endChainageM = refuse('endChainageM', 'endBeforeStart');
+  }
+  const position = place();
+
+  // A general condition is never announced on the road, so any hint of a place rules it out.
+  const category = read('category', (word) => meaningOf(CATEGORIES, word)) ?? 'other';
+  const saysGeneral = read('general', (word) => meaningOf(ANSWERS, word)) === 'yes';
+  const hasPlace =
+    (chainageM !== 0 && !isEmpty('chainageM')) ||
+    !(['lat', 'lon', 'coordinates', 'roadMarker'] as const).every(isEmpty);
+  if (saysGeneral && hasPlace) refuse('general', 'unreadable');
+  const general = (saysGeneral || category === 'general') && !hasPlace;
+
+  return {
+    row,
+    text,
+    category: category === 'general' ? 'other' : category,
+    general,
+    ...(!general && { chainageM, endChainageM, position }),
+    roadMarker: read('roadMarker', (marker) => marker.slice(0, LIMITS.lineChars)),
+    triggerBeforeM: metres('triggerBeforeM'),
+    speedLimitKmh: decimal('speedLimitKmh', /km\/?h$/i),
+    sourcePage: decimal('sourcePage', /^(seite|page|[sp]\.)/i),
+    language: read(
+      'language',
+      (word) =>
+        meaningOf(LANGUAGES, word) ?? /^([a-z]{2})([-_]\w+)?$/.exec(word.toLowerCase())?.[1],
+    ),
+    problems,
+  };
+}

@@ -1,0 +1,81 @@
+import { parse } from 'csv-parse/sync';
+import { decodeBuffer } from 'encoding-sniffer';
+import { zipSync } from 'fflate';
+import readWorkbook from 'read-excel-file/node';
+import { isZip, unpack } from '../archive';
+import { Refusal } from '../refusal';
+
+export type Cell = string | number;
+export interface Sheet {
+  /** The first rows, where the headings are looked for. */
+  top: Cell[][];
+  rows(): Cell[][];
+}
+
+const TOP_ROWS = 50;
+/** Empty rows count too. */
+const MAX_ROWS = 50_000;
+const MAX_COLUMNS = 200;
+/** The tab comes first, so that a table of one column is not cut at the commas in its text. */
+const SEPARATORS = ['\t', ';', ',', '|'];
+
+const tooManyCells = () =>
+  new Refusal('tooLarge', `over ${MAX_ROWS} rows or ${MAX_COLUMNS} columns, empty ones included`);
+
+function separatedSheet(text: string, delimiter: string): Sheet {
+  const read = (to: number, skipErrors: boolean): string[][] =>
+    parse(text, {
+      delimiter,
+      to,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      ltrim: true,
+      relax_quotes: true,
+      relax_column_count: true,
+      ignore_last_delimiters: MAX_COLUMNS,
+      skip_records_with_error: skipErrors,
+    });
+  return {
+    top: read(TOP_ROWS, true),
+    rows() {
+      let rows;
+      try {
+        rows = read(MAX_ROWS + 1, false);
+      } catch (error) {
+        throw new Refusal('incompleteFile', (error as Error).message.slice(0, 200));
+      }
+      if (rows.length > MAX_ROWS) throw tooManyCells();
+      return rows;
+    },
+  };
+}
+
+async function workbookSheets(zip: Buffer): Promise<Sheet[]> {
+  const files = unpack(zip, /\.(xml|rels)$/);
+  if (!files.has('xl/workbook.xml')) throw new Refusal('unknownFormat');
+  // The reader fills in every empty cell up to the furthest one, such as XFD1048576.
+  for (const content of files.values()) {
+    for (const [, letters = '', row] of String(content).matchAll(/\sr\s*=\s*["']([A-Z]*)(\d+)/g)) {
+      const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
+      if (Number(row) > MAX_ROWS || column > MAX_COLUMNS) throw tooManyCells();
+    }
+  }
+  const checked = Buffer.from(zipSync(Object.fromEntries(files), { level: 0 }));
+  const sheets = await readWorkbook(checked).catch(() => {
+    throw new Refusal('incompleteFile');
+  });
+  return sheets.map(({ data }) => {
+    const rows = data.map((row) =>
+      row.map((cell) => (typeof cell === 'number' ? cell : String(cell ?? ''))),
+    );
+    return { top: rows.slice(0, TOP_ROWS), rows: () => rows };
+  });
+}
+
+/** Each way to read a file as a grid: a workbook's sheets, or text cut at each usual separator. */
+export async function sheetsOf(bytes: Buffer, encoding: string): Promise<Sheet[]> {
+  if (isZip(bytes)) return workbookSheets(bytes);
+  const text = decodeBuffer(bytes, { defaultEncoding: encoding });
+  if (text.includes('\0') || text.startsWith('%PDF')) throw new Refusal('unknownFormat');
+  if (text.includes('\uFFFD')) throw new Refusal('notUtf8');
+  return SEPARATORS.map((separator) => separatedSheet(text, separator));
+}
