@@ -1,0 +1,109 @@
+import { createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import { deflateSync } from 'node:zlib';
+import { PbfWriter } from 'pbf';
+import type { OsmElement, OsmNode, OsmRelation, OsmWay } from '../osm';
+
+// Field numbers are those of OpenStreetMap's fileformat.proto and osmformat.proto.
+
+const PER_DEGREE = 1e7;
+const MEMBER_TYPES = { node: 0, way: 1, relation: 2 };
+
+type StringId = (text: string) => number;
+
+const deltas = (values: number[]) => values.map((value, index) => value - (values[index - 1] ?? 0));
+
+function message(write: (pbf: PbfWriter) => void): Uint8Array {
+  const pbf = new PbfWriter();
+  write(pbf);
+  return pbf.finish();
+}
+
+function fileBlock(type: 'OSMHeader' | 'OSMData', content: Uint8Array): Buffer {
+  const blob = message((pbf) => {
+    pbf.writeVarintField(2, content.length);
+    pbf.writeBytesField(3, deflateSync(content, { level: 1 }));
+  });
+  const header = message((pbf) => {
+    pbf.writeStringField(1, type);
+    pbf.writeVarintField(3, blob.length);
+  });
+  const headerLength = Buffer.alloc(4);
+  headerLength.writeUInt32BE(header.length);
+  return Buffer.concat([headerLength, header, blob]);
+}
+
+const denseNodes = (nodes: OsmNode[], stringId: StringId) =>
+  message((pbf) => {
+    pbf.writePackedSVarint(1, deltas(nodes.map(({ id }) => id)));
+    pbf.writePackedSVarint(8, deltas(nodes.map(({ lat }) => Math.round(lat * PER_DEGREE))));
+    pbf.writePackedSVarint(9, deltas(nodes.map(({ lon }) => Math.round(lon * PER_DEGREE))));
+    pbf.writePackedVarint(
+      10,
+      nodes.flatMap(({ tags }) => (tags ? [...Object.entries(tags).flat().map(stringId), 0] : 0)),
+    );
+  });
+
+const wayOrRelation = (element: OsmWay | OsmRelation, stringId: StringId) =>
+  message((pbf) => {
+    pbf.writeVarintField(1, element.id);
+    pbf.writePackedVarint(2, Object.keys(element.tags ?? {}).map(stringId));
+    pbf.writePackedVarint(3, Object.values(element.tags ?? {}).map(stringId));
+    if (element.type === 'way') return pbf.writePackedSVarint(8, deltas(element.refs));
+    const { members } = element;
+    pbf.writePackedVarint(
+      8,
+      members.map(({ role }) => stringId(role)),
+    );
+    pbf.writePackedSVarint(9, deltas(members.map(({ ref }) => ref)));
+    pbf.writePackedVarint(
+      10,
+      members.map(({ type }) => MEMBER_TYPES[type]),
+    );
+  });
+
+function primitiveBlock(elements: OsmElement[]): Uint8Array {
+  // Entry 0 is reserved: it ends a node's tags.
+  const strings = [''];
+  const ids = new Map<string, number>();
+  const stringId: StringId = (text) => {
+    if (!ids.has(text)) ids.set(text, strings.push(text) - 1);
+    return ids.get(text)!;
+  };
+  const nodes = elements.filter((element) => element.type === 'node');
+  const group = (field: number, items: Uint8Array[]) =>
+    message((pbf) => items.forEach((item) => pbf.writeBytesField(field, item)));
+  const encoded = (type: 'way' | 'relation') =>
+    elements.flatMap((element) =>
+      element.type === type ? [wayOrRelation(element, stringId)] : [],
+    );
+  const groups = [
+    group(2, nodes.length > 0 ? [denseNodes(nodes, stringId)] : []),
+    group(3, encoded('way')),
+    group(4, encoded('relation')),
+  ];
+  return message((pbf) => {
+    pbf.writeBytesField(
+      1,
+      message((table) => strings.forEach((text) => table.writeStringField(1, text))),
+    );
+    for (const bytes of groups) if (bytes.length > 0) pbf.writeBytesField(2, bytes);
+  });
+}
+
+/** Writes an `.osm.pbf`. Nodes come first, then ways, then relations, each in order of ID. */
+export async function writeOsm(
+  file: string,
+  blocks: Iterable<OsmElement[]> | AsyncIterable<OsmElement[]>,
+) {
+  await pipeline(async function* () {
+    const header = message((pbf) => {
+      pbf.writeStringField(4, 'OsmSchema-V0.6');
+      pbf.writeStringField(4, 'DenseNodes');
+    });
+    yield fileBlock('OSMHeader', header);
+    for await (const block of blocks) {
+      if (block.length > 0) yield fileBlock('OSMData', primitiveBlock(block));
+    }
+  }, createWriteStream(file));
+}

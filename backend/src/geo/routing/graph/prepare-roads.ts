@@ -1,0 +1,67 @@
+import { driveSide, iso1A2Code } from '@rapideditor/country-coder';
+import {
+  NodeIndex,
+  readOsm,
+  type LonLat,
+  type OsmElement,
+  type OsmWay,
+  type Tags,
+} from '../../osm';
+import { hasLimit, withPlainLimits } from './limit-tags';
+
+/** Left out, so that a line is never matched to the cycle path beside its road. */
+const PATHS = new Set([
+  'footway',
+  'path',
+  'cycleway',
+  'steps',
+  'bridleway',
+  'corridor',
+  'platform',
+]);
+const TRUCK_TOLL_KEYS = ['toll:hgv', 'toll:N3', 'toll:N2'];
+
+const isDrivable = ({ highway, route }: Tags) =>
+  highway ? !PATHS.has(highway) : route === 'ferry' || route === 'shuttle_train';
+
+function hasTruckToll(tags: Tags, place: LonLat): boolean {
+  const stated = TRUCK_TOLL_KEYS.flatMap((key) => tags[key] ?? []);
+  if (stated.length > 0) return stated.includes('yes');
+  // German motorways and federal roads carry truck toll by law, and are rarely tagged so.
+  const isFederal = tags.highway?.startsWith('motorway') || /(^|;) ?B ?\d/.test(tags.ref ?? '');
+  return isFederal === true && iso1A2Code(place) === 'DE';
+}
+
+/**
+ * An extract's roads, with everything that binds a truck spelt as Valhalla reads it. Left to
+ * itself, Valhalla misses several kinds of limit and toll, and assumes left-hand traffic.
+ */
+export async function* prepareRoads(file: string): AsyncGenerator<OsmElement[]> {
+  const places = new NodeIndex();
+  const limitedNodes = new Map<number, Tags>();
+
+  function prepareWay(way: OsmWay): OsmWay[] {
+    if (!way.tags || !isDrivable(way.tags)) return [];
+    const known = way.refs.find((ref) => places.get(ref));
+    if (known === undefined) return [];
+    const place = places.get(known)!;
+    const nodeTags = way.refs.flatMap((ref) => limitedNodes.get(ref) ?? []);
+    const tags: Tags = {
+      driving_side: driveSide(place) ?? 'right',
+      ...withPlainLimits(way.tags, nodeTags),
+    };
+    if (hasTruckToll(tags, place)) tags.toll = 'yes';
+    return [{ ...way, tags }];
+  }
+
+  for await (const block of readOsm(file)) {
+    yield block.flatMap((element): OsmElement[] => {
+      if (element.type === 'way') return prepareWay(element);
+      if (element.type === 'node') {
+        places.add(element);
+        if (element.tags && hasLimit(element.tags)) limitedNodes.set(element.id, element.tags);
+      }
+      return [element];
+    });
+  }
+}

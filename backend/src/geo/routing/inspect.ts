@@ -1,0 +1,46 @@
+import { measureRoute, routeLengthM, type Inspection, type InspectionRequest } from '@otn/domain';
+import { exceededLimits, type Load } from './limits';
+import { APPROVED, inTurn, matchLine, type MatchedRoad } from './match';
+import { joinTouching, roadChain, toSection } from './sections';
+import type { Valhalla } from './valhalla/client';
+
+/** Map matching does not tell a road's limits, so each road is looked up at its middle. */
+async function limitsOn(valhalla: Valhalla, roads: MatchedRoad[], load: Load) {
+  if (roads.length === 0 || Object.keys(load).length === 0) return [];
+  const locations = roads.map(({ middle }) => ({
+    ...middle,
+    radius: 2,
+    search_cutoff: 5,
+    node_snap_tolerance: 0,
+    minimum_reachability: 0,
+  }));
+  const found = await inTurn(() => valhalla('locate', { ...APPROVED, locations, verbose: true }));
+  return roads.flatMap((road, index) => {
+    const candidate = found[index]?.edges?.find(({ edge_id }) => edge_id.value === road.id);
+    const limits = candidate ? exceededLimits(candidate, load) : [];
+    return limits.map(({ kind, limit }) => ({ ...toSection(road), kind, limit }));
+  });
+}
+
+/** The roads and bridges along a line, and the map's limits that a load exceeds on it. */
+export async function inspectRoute(
+  valhalla: Valhalla,
+  { points, vehicle }: InspectionRequest,
+): Promise<Inspection> {
+  const route = measureRoute(points);
+  const roads: MatchedRoad[] = [];
+  const limits: Inspection['exceeded'] = [];
+  for await (const piece of matchLine(valhalla, route)) {
+    roads.push(...piece.roads);
+    limits.push(...(await limitsOn(valhalla, piece.roads, vehicle)));
+  }
+
+  const byKind = limits.sort((a, b) => a.kind.localeCompare(b.kind));
+  return {
+    roads: roadChain(roads, routeLengthM(route)),
+    bridges: joinTouching(roads.filter(({ bridge }) => bridge).map(toSection), () => true),
+    exceeded: joinTouching(byKind, (a, b) => a.kind === b.kind && a.limit === b.limit).sort(
+      (a, b) => a.fromM - b.fromM,
+    ),
+  };
+}

@@ -1,0 +1,12 @@
+import { describeRoute } from './describe';
+import { inspectRoute } from './inspect';
+import type { Router } from './router.types';
+import { approvedLeg, truckRoute } from './truck-route';
+import type { Valhalla } from './valhalla/client';
+
+export const createRouter = (valhalla: Valhalla): Router => ({
+  truckRoute: (request) => truckRoute(valhalla, request),
+  leg: (from, to) => approvedLeg(valhalla, from, to),
+  describe: (route) => describeRoute(valhalla, route),
+  inspect: (request) => inspectRoute(valhalla, request),
+});

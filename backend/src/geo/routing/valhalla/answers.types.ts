@@ -1,0 +1,66 @@
+// The parts of Valhalla's answers that are read here.
+
+export interface ValhallaManeuver {
+  type: number;
+  begin_shape_index: number;
+  street_names?: string[];
+  begin_street_names?: string[];
+  roundabout_exit_count?: number;
+  sign?: Partial<
+    Record<`exit_${'number' | 'branch' | 'toward' | 'name'}_elements`, { text: string }[]>
+  >;
+}
+
+export interface TripAnswer {
+  trip: {
+    legs: [{ shape: string; maneuvers?: ValhallaManeuver[] }];
+    warnings?: { code: number }[];
+  };
+}
+
+/** A road in one direction near a place. */
+export interface Candidate {
+  correlated_lat: number;
+  correlated_lon: number;
+  /** Metres from the place. */
+  distance: number;
+  edge_id: { value: number };
+  edge: { toll: boolean; classification: { classification: string } };
+  edge_info: { shape: string };
+  access_restrictions: {
+    type: string;
+    truck: boolean;
+    except_destination: boolean;
+    /** Metres, tonnes or axles for a limit. Other kinds hold other things. */
+    value: unknown;
+  }[];
+}
+
+export type LocateAnswer = { edges: Candidate[] | null; filtered_edges?: Candidate[] }[];
+
+export interface MatchedEdge {
+  id: number;
+  way_id: number;
+  begin_shape_index: number;
+  end_shape_index: number;
+  use: string;
+  names?: string[];
+  bridge?: boolean;
+  roundabout?: boolean;
+}
+
+export interface MatchAnswer {
+  shape: string;
+  edges: MatchedEdge[];
+  matched_points: {
+    type: 'matched' | 'interpolated' | 'unmatched';
+    begin_route_discontinuity?: boolean;
+  }[];
+}
+
+export interface Answers {
+  route: TripAnswer;
+  locate: LocateAnswer;
+  trace_route: TripAnswer;
+  trace_attributes: MatchAnswer;
+}
