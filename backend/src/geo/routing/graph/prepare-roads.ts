@@ -45,7 +45,9 @@ export async function* prepareRoads(file: string): AsyncGenerator<OsmElement[]> 
     const known = way.refs.find((ref) => places.get(ref));
     if (known === undefined) return [];
     const place = places.get(known)!;
-    const nodeTags = way.refs.flatMap((ref) => limitedNodes.get(ref) ?? []);
+    const nodeTags = way.refs
+      .map((ref) => limitedNodes.get(ref))
+      .filter((tags) => tags !== undefined);
     const tags: Tags = {
       driving_side: driveSide(place) ?? 'right',
       ...withPlainLimits(way.tags, nodeTags),
