@@ -44,6 +44,15 @@ function pinTo(road: Candidate, heading: number | undefined): ValhallaLocation {
   return { lat, lon, heading, node_snap_tolerance: 0, minimum_reachability: 0, search_cutoff: 5 };
 }
 
+type RoadTest = (road: Candidate) => boolean;
+
+interface EndRules {
+  mayStartOn: RoadTest;
+  mayEndOn: RoadTest;
+  /** A barred road that the vehicle may drive off, if it stands on no other. */
+  mayLeave: RoadTest;
+}
+
 /**
  * Valhalla checks no limit on a route's first and last road. These locations offer it only roads
  * that are open to the vehicle, or else there is no route.
@@ -52,14 +61,14 @@ export async function openEnds(
   valhalla: Valhalla,
   costing: object,
   { from, to }: Pick<RouteRequest, 'from' | 'to'>,
-  isOpen: Record<'from' | 'to', (road: Candidate) => boolean>,
+  rules: EndRules,
 ): Promise<ValhallaLocation[]> {
   const locate = async (locations: ValhallaLocation[]) =>
     (await valhalla('locate', { ...costing, locations, verbose: true })).map(candidatesOf);
 
   const ends = [
-    { location: toLocation(from), isOpen: isOpen.from, slackM: START_SLACK_M },
-    { location: toLocation(to), isOpen: isOpen.to, slackM: DESTINATION_SLACK_M },
+    { location: toLocation(from), isOpen: rules.mayStartOn, slackM: START_SLACK_M },
+    { location: toLocation(to), isOpen: rules.mayEndOn, slackM: DESTINATION_SLACK_M },
   ];
   const found = await locate(ends.map(({ location }) => location));
   if (found.some((roads) => roads.length === 0)) throw new RoutingError('outsideMap');
@@ -67,7 +76,8 @@ export async function openEnds(
   return Promise.all(
     ends.map(async ({ location, isOpen, slackM }, index) => {
       const nearest = found[index]!;
-      if (nearest.every(isOpen)) return location;
+      const isStart = index === 0;
+if (nearest.every(isOpen) || (isStart && nearest.every(rules.mayLeave))) return location;
 
       const reachM = Math.min(...nearest.map(({ distance }) => distance)) + slackM;
       const [around = []] = await locate([{ ...location, radius: Math.ceil(reachM) }]);

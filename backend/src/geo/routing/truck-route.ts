@@ -56,13 +56,19 @@ export async function truckRoute(valhalla: Valhalla, request: RouteRequest): Pro
   const costing = { costing: 'truck', costing_options: { truck } };
   const fits = (road: Candidate) =>
     exceededLimits(road, load).every(({ exceptForAccess }) => exceptForAccess);
+  // Driving off a street with a weight limit breaks nothing that standing on it has not.
+  const isOnlyTooHeavy = (road: Candidate) =>
+    !fits(road) &&
+    !road.edge.bridge &&
+    exceededLimits(road, load).every(({ kind }) => kind === 'weight' || kind === 'axleLoad');
   const isAvoided = ({ edge }: Candidate) =>
     (avoidTolls && edge.toll) ||
     (avoidMotorways && edge.classification.classification === 'motorway');
 
   const locations = await openEnds(valhalla, costing, request, {
-    from: fits,
-    to: (road) => fits(road) && !isAvoided(road),
+    mayStartOn: fits,
+    mayEndOn: (road) => fits(road) && !isAvoided(road),
+    mayLeave: isOnlyTooHeavy,
   });
   const { trip } = await valhalla('route', { ...costing, locations, directions_type: 'maneuvers' });
   if (trip.warnings?.some(({ code }) => code === EXCLUSIONS_IGNORED_WARNING)) {

@@ -25,7 +25,7 @@ export interface Candidate {
   /** Metres from the place. */
   distance: number;
   edge_id: { value: number };
-  edge: { toll: boolean; classification: { classification: string } };
+  edge: { toll: boolean; bridge: boolean; classification: { classification: string } };
   edge_info: { shape: string };
   access_restrictions: {
     type: string;
