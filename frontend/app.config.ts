@@ -1,0 +1,86 @@
+import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
+
+const APP_ID = 'eu.oversizenavigation.app';
+const ACCENT = '#4A6FE3';
+
+const config: ExpoConfig = {
+  name: 'Oversize Navigation',
+  slug: 'oversize-navigation',
+  version: '0.1.0',
+  scheme: 'oversizenav',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: ACCENT },
+    // Permits and unsent records stay on the device, out of cloud backups.
+    allowBackup: false,
+    // expo-task-manager schedules a persisted job, which Android refuses without this.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  experiments: { typedRoutes: true, reactCompiler: true },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your position keeps you on the approved route and times each condition.',
+        locationAlwaysAndWhenInUsePermission:
+          'With "Always", conditions are spoken while the screen is locked too.',
+        locationAlwaysPermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'The camera reads the QR code of a shared permit.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose a picture to carry with the permit.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      { image: './assets/icon-foreground.png', imageWidth: 220, backgroundColor: ACCENT },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-localization',
+    'expo-font',
+    'expo-image',
+    '@maplibre/maplibre-react-native',
+    '@config-plugins/react-native-blob-util',
+    '@config-plugins/react-native-pdf',
+  ],
+};
+
+// AsyncStorage holds 6 MB on Android unless told, which days of unsent records could fill.
+export default withGradleProperties(config, (android) => {
+  const key = 'AsyncStorage_db_size_in_MB';
+  android.modResults = android.modResults.filter((item) => !('key' in item && item.key === key));
+  android.modResults.push({ type: 'property', key, value: '100' });
+  return android;
+});

@@ -1,0 +1,97 @@
+import type { Tokens } from '@otn/domain';
+import { CanceledError, create, isAxiosError, type AxiosResponse } from 'axios';
+import { API_PATH, API_URL } from '@/config/env';
+import { sessionRefused, subscriptionRefused } from '@/features/auth/account.slice';
+import { store } from '@/store/store';
+import { failureOf } from './failure';
+import { readTokens, saveTokens } from './tokens';
+
+export { failureOf } from './failure';
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** Who was signed in when the request was first made. */
+    userId?: string | null;
+    isRetry?: boolean;
+  }
+}
+
+export const TIMEOUT_MS = 15_000;
+const options = { baseURL: API_URL, allowAbsoluteUrls: false, timeout: TIMEOUT_MS };
+
+/** For the calls that come before a session, or keep one alive. */
+export const openApi = create(options);
+export const api = create(options);
+
+/** A path that the server gave, such as a `remoteRef`, as `api` takes it. */
+export const apiPathOf = (reference: string) =>
+  reference.slice(reference.indexOf(API_PATH) + API_PATH.length);
+
+const currentUserId = () => store.getState().account.user?.id ?? null;
+const bearer = (tokens: Tokens | null) => (tokens ? `Bearer ${tokens.accessToken}` : undefined);
+
+/** One user's request or answer must never reach the next user of the device. */
+function assertSameUser(userId: string | null | undefined) {
+  if (userId !== currentUserId()) throw new CanceledError();
+}
+
+async function renewTokens() {
+  const userId = currentUserId();
+  const refreshToken = (await readTokens())?.refreshToken;
+  try {
+    const { data } = await openApi.post<Tokens>('/auth/refresh', {
+      refreshToken: refreshToken ?? '',
+    });
+    assertSameUser(userId);
+    await saveTokens(data);
+  } catch (error) {
+    assertSameUser(userId);
+    // Only a refusal signs out. A network failure never does.
+    if (failureOf(error).status === 401) store.dispatch(sessionRefused());
+    throw error;
+  }
+}
+
+let renewal: Promise<void> | undefined;
+
+api.interceptors.request.use(async (config) => {
+  config.userId ??= currentUserId();
+  config.headers.Authorization = bearer(await readTokens());
+  assertSameUser(config.userId);
+  return config;
+});
+
+api.interceptors.response.use(
+  (response) => {
+    assertSameUser(response.config.userId);
+    return response;
+  },
+  async (error: unknown) => {
+    if (!isAxiosError(error) || !error.config) throw error;
+    const { config } = error;
+    assertSameUser(config.userId);
+    const { status, code } = failureOf(error);
+    if (status === 403 && code === 'subscription') store.dispatch(subscriptionRefused());
+    if (status !== 401 || config.isRetry) throw error;
+    const isRenewedAlready = bearer(await readTokens()) !== config.headers.Authorization;
+    if (!isRenewedAlready) await (renewal ??= renewTokens().finally(() => (renewal = undefined)));
+    return api.request({ ...config, isRetry: true });
+  },
+);
+
+/** The path of a list's next page, from its `Link` header. */
+export function nextPageOf(response: AxiosResponse): string | undefined {
+  const next = /<([^>]+)>;\s*rel="next"/.exec(String(response.headers.link))?.[1];
+  return next && apiPathOf(next);
+}
+
+/** Follows a list's pages to its end, or until it holds `atMost` items. */
+export async function getAllPages<Item>(path: string, atMost = Infinity): Promise<Item[]> {
+  const items: Item[] = [];
+  for (let next: string | undefined = path; next && items.length < atMost;) {
+    const response: AxiosResponse<Item[]> = await api.get<Item[]>(next);
+    items.push(...response.data);
+    next = nextPageOf(response);
+  }
+  return items;
+}

@@ -1,0 +1,52 @@
+import type { AxiosProgressEvent, AxiosRequestConfig } from 'axios';
+import { uploadBodyOf } from '@/lib/files';
+import { api, TIMEOUT_MS } from './client';
+import { AppError } from './failure';
+
+interface TransferOptions extends AxiosRequestConfig {
+  /** For an answer that the server has to work on first. */
+  silenceMs?: number;
+  onProgress?: (bytes: number, totalBytes: number | undefined) => void;
+}
+
+/** A request that may take any time, and fails only when nothing moves. */
+export async function transfer<Answer>(options: TransferOptions): Promise<Answer> {
+  const { silenceMs = TIMEOUT_MS, onProgress, ...config } = options;
+  const silence = new AbortController();
+  let timer = setTimeout(() => silence.abort(), silenceMs);
+  function noteProgress({ loaded, total }: AxiosProgressEvent, isWatched: boolean) {
+    clearTimeout(timer);
+    timer = setTimeout(() => silence.abort(), silenceMs);
+    if (isWatched) onProgress?.(loaded, total);
+  }
+  const isUpload = config.data !== undefined;
+  try {
+    const response = await api.request<Answer>({
+      ...config,
+      timeout: 0,
+      signal: silence.signal,
+      onUploadProgress: (event) => noteProgress(event, isUpload),
+      onDownloadProgress: (event) => noteProgress(event, !isUpload),
+    });
+    return response.data;
+  } catch (error) {
+    throw silence.signal.aborted ? new AppError('offline', { cause: error }) : error;
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Sends a file's bytes as the body, without reading them into memory. */
+export async function upload<Answer>(
+  options: TransferOptions & { uri: string; mimeType: string },
+): Promise<Answer> {
+  const { uri, mimeType, ...rest } = options;
+  return transfer<Answer>({
+    // The server stores and reads a large file before it answers.
+    silenceMs: 4 * TIMEOUT_MS,
+    ...rest,
+    data: await uploadBodyOf(uri),
+    headers: { 'Content-Type': mimeType },
+    transformRequest: (body: unknown) => body,
+  });
+}

@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { makeStyles, useLayout } from '@/theme';
+import { IconButton } from './Button';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+/** Back, or to Home where the screen was opened by its address. */
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+interface HeaderProps {
+  title: string;
+  /** A small upper-case line over the title. */
+  eyebrow?: string;
+  onBack?: () => void;
+  actions?: ReactNode;
+}
+
+export function Header({ title, eyebrow, onBack, actions }: HeaderProps) {
+  const { t } = useTranslation('common');
+  return (
+    <Row>
+      {onBack && <IconButton raised icon="chevron-back" label={t('back')} onPress={onBack} />}
+      <Stack grow gap="xs">
+        {eyebrow ? (
+          <Text variant="label" numberOfLines={1}>
+            {eyebrow}
+          </Text>
+        ) : null}
+        <Text variant={onBack ? 'heading' : 'title'} numberOfLines={2}>
+          {title}
+        </Text>
+      </Stack>
+      {actions}
+    </Row>
+  );
+}
+
+interface ScreenProps extends Partial<HeaderProps> {
+  /** False where the content scrolls by itself, as a long list or a map does. */
+  scroll?: boolean;
+  /** As wide as a form, not as a page. */
+  narrow?: boolean;
+  /** The edges that no bar already keeps clear. */
+  edges?: Edge[];
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen(props: ScreenProps) {
+  const { title, scroll = true, narrow, edges, footer, children, ...header } = props;
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  const column = [styles.column, isWide && styles.wide, narrow && styles.narrow];
+  return (
+    <SafeAreaView edges={edges} style={styles.page}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {title !== undefined && (
+          <View style={[column, styles.header]}>
+            <Header title={title} {...header} />
+          </View>
+        )}
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill]}>{children}</View>
+        )}
+        {footer ? <View style={column}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, size }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  column: {
+    width: '100%',
+    maxWidth: size.content,
+    alignSelf: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  wide: { paddingHorizontal: space.xxl },
+  narrow: { maxWidth: size.form + 2 * space.xxl },
+  header: { paddingTop: space.xl, paddingBottom: space.sm },
+  content: { flexGrow: 1, paddingBottom: space.xxl },
+}));

@@ -1,0 +1,97 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { makeStyles, useTheme } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** For a search box or a table's cell. Screen readers still get the label. */
+  hideLabel?: boolean;
+  error?: string;
+  hint?: string;
+  icon?: IconName;
+  unit?: string;
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField(props: TextFieldProps) {
+  const { label, hideLabel, error, hint, icon, unit, trailing, style, ...input } = props;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setFocused] = useState(false);
+  const note = error ?? hint;
+  return (
+    <Stack gap="xs" style={style}>
+      {!hideLabel && (
+        <Text variant="smallStrong" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View style={[styles.box, isFocused && styles.focused, !!error && styles.wrong]}>
+        {icon && <Icon name={icon} size={20} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          placeholderTextColor={colors.muted}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline]}
+        />
+        {unit && (
+          <Text tone="neutral" style={styles.unit}>
+            {unit}
+          </Text>
+        )}
+        {trailing}
+      </View>
+      {note ? (
+        <Text
+          variant="small"
+          tone={error ? 'danger' : 'neutral'}
+          role={error ? 'alert' : undefined}
+        >
+          {note}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, size, type }) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  wrong: { borderColor: colors.dangerText },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control - 2,
+    fontFamily: type.body.fontFamily,
+    fontSize: type.body.fontSize,
+    color: colors.ink,
+    // The box shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 2 * size.control, paddingVertical: space.md, textAlignVertical: 'top' },
+  unit: { flexShrink: 0 },
+}));

@@ -1,0 +1,59 @@
+export type Units = 'metric' | 'imperial';
+
+export const METRES_PER_MILE = 1609.344;
+export const METRES_PER_YARD = 0.9144;
+const BYTES_PER_MB = 1_000_000;
+
+function createFormats(language: string, units: Units) {
+  // English here is Europe's: the day before the month, and a 24-hour clock.
+  const locale = language === 'en' ? 'en-GB' : language;
+  const numbers = [0, 1, 2, 3].map(
+    (maximumFractionDigits) => new Intl.NumberFormat(locale, { maximumFractionDigits }),
+  );
+  const date = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+  const clock = { hour: '2-digit', minute: '2-digit' } as const;
+  const days = new Intl.DateTimeFormat(locale, { ...date, timeZone: 'UTC' });
+  const times = new Intl.DateTimeFormat(locale, clock);
+  const moments = new Intl.DateTimeFormat(locale, { ...date, ...clock });
+
+  const number = (value: number, decimals: 0 | 1 | 2 | 3 = 0) => numbers[decimals]!.format(value);
+  const withUnit = (value: number, unit: string, decimals?: 0 | 1 | 2 | 3) =>
+    `${number(value, decimals)}\u00a0${unit}`;
+
+  function distance(metres: number) {
+    const [short, shortUnit, long, longUnit] =
+      units === 'metric'
+        ? [metres, 'm', metres / 1000, 'km']
+        : [metres / METRES_PER_YARD, 'yd', metres / METRES_PER_MILE, 'mi'];
+    if (short < 999.5) return withUnit(short, shortUnit);
+    return withUnit(long, longUnit, long < 100 ? 1 : 0);
+  }
+
+  return {
+    language,
+    units,
+    number,
+    /** A way to drive, in the user's units. */
+    distance,
+    speed: (kmh: number) =>
+      units === 'metric' ? withUnit(kmh, 'km/h') : withUnit((kmh * 1000) / METRES_PER_MILE, 'mph'),
+    /** Chainages and dimensions, which stay metric as the permit states them. */
+    metres: (metres: number, decimals?: 0 | 1 | 2 | 3) => withUnit(metres, 'm', decimals),
+    tonnes: (tonnes: number) => withUnit(tonnes, 't', 3),
+    bytes: (bytes: number) =>
+      bytes < BYTES_PER_MB
+        ? withUnit(Math.ceil(bytes / 1000), 'kB')
+        : withUnit(bytes / BYTES_PER_MB, 'MB', 1),
+    /** A `YYYY-MM-DD` day, which is the same day in every time zone. */
+    day: (day: string) => days.format(new Date(day)),
+    time: (at: string | number) => times.format(new Date(at)),
+    dateTime: (at: string | number) => moments.format(new Date(at)),
+  };
+}
+
+export type Formats = ReturnType<typeof createFormats>;
+
+const made: Record<string, Formats> = {};
+
+export const formatsFor = (language: string, units: Units): Formats =>
+  (made[`${language} ${units}`] ??= createFormats(language, units));

@@ -1,0 +1,10 @@
+/** Each language under its own name, so that a user finds it whatever the app is set to. */
+export const LANGUAGE_NAMES = {
+  de: 'Deutsch',
+  en: 'English',
+} as const;
+
+export type Language = keyof typeof LANGUAGE_NAMES;
+
+export const isLanguage = (code: string | null | undefined): code is Language =>
+  Object.keys(LANGUAGE_NAMES).includes(code ?? '');
