@@ -48,7 +48,11 @@ async function download(url: URL, file: string, onProgress: (step: string) => vo
   }
   await pipeline(reported(response.body), createWriteStream(file));
   // A portal's error page is refused here, before it is kept as this address's map.
-  await readOsm(file).next();
+  await readOsm(file)
+    .next()
+    .catch((cause: unknown) => {
+      throw new Error(`${name} is not an .osm.pbf file.`, { cause });
+    });
 }
 
 /** Finds the extract that `source` names: a file, an address, or else the practice region. */

@@ -25,7 +25,6 @@ export async function describeRoute(
   valhalla: Valhalla,
   route: readonly RoutePoint[],
 ): Promise<RouteDescription> {
-  const lengthM = routeLengthM(route);
   const roads: MatchedRoad[][] = [];
   const matched: Maneuver[] = [];
   const shaped: Maneuver[][] = [];
@@ -35,13 +34,16 @@ export async function describeRoute(
     shaped.push(shapeTurns(route, { fromM: reachedM - FRINGE_M, toM: toM + FRINGE_M }));
   };
 
-  for await (const piece of matchLine(valhalla, route)) {
-    crossGapTo(piece.fromM);
-    matched.push(...(await matchedTurns(valhalla, route, piece)));
-    roads.push(piece.roads);
-    reachedM = piece.toM;
+  for await (const chunk of matchLine(valhalla, route)) {
+    for (const piece of chunk.pieces) {
+      crossGapTo(piece.fromM);
+      matched.push(...(await matchedTurns(valhalla, route, piece)));
+      roads.push(piece.roads);
+      reachedM = piece.toM;
+    }
+    crossGapTo(chunk.toM);
+    reachedM = chunk.toM;
   }
-  crossGapTo(lengthM);
 
   const isNew = (turn: Maneuver, index: number, all: Maneuver[]) =>
     turn.chainageM > (all[index - 1]?.chainageM ?? -1) &&
@@ -49,6 +51,6 @@ export async function describeRoute(
   const byChainage = (a: Maneuver, b: Maneuver) => a.chainageM - b.chainageM;
   return {
     maneuvers: [...matched, ...shaped.flat().sort(byChainage).filter(isNew)].sort(byChainage),
-    roads: roadChain(roads.flat(), lengthM),
+    roads: roadChain(roads.flat(), routeLengthM(route)),
   };
 }

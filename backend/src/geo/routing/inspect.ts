@@ -30,9 +30,10 @@ export async function inspectRoute(
   const route = measureRoute(points);
   const roads: MatchedRoad[] = [];
   const limits: Inspection['exceeded'] = [];
-  for await (const piece of matchLine(valhalla, route)) {
-    roads.push(...piece.roads);
-    limits.push(...(await limitsOn(valhalla, piece.roads, vehicle)));
+  for await (const { pieces } of matchLine(valhalla, route)) {
+    const matched = pieces.flatMap((piece) => piece.roads);
+    roads.push(...matched);
+    limits.push(...(await limitsOn(valhalla, matched, vehicle)));
   }
 
   const byKind = limits.sort((a, b) => a.kind.localeCompare(b.kind));

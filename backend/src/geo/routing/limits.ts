@@ -12,10 +12,17 @@ const LIMITS: Record<string, [LimitKind, keyof Load]> = {
   max_axle_load: ['axleLoad', 'axleLoadT'],
 };
 
+/** Valhalla cuts a 32-bit float down to hundredths, which turns a sign's 4.2 into 4.19. */
+function asSigned(stored: number): number {
+  const tenths = Math.ceil(stored * 10) / 10;
+  const wouldStore = Math.trunc(Math.fround(Math.fround(tenths) * 100));
+  return wouldStore === Math.round(stored * 100) ? tenths : stored;
+}
+
 /** The limits of a road that a load exceeds. */
 export const exceededLimits = (road: Candidate, load: Load) =>
   road.access_restrictions.flatMap(({ type, truck, value, except_destination }) => {
     const [kind, measure] = LIMITS[type] ?? [];
     if (!kind || !measure || !truck || (load[measure] ?? 0) <= Number(value)) return [];
-    return [{ kind, limit: Number(value), exceptForAccess: except_destination }];
+    return [{ kind, limit: asSigned(Number(value)), exceptForAccess: except_destination }];
   });

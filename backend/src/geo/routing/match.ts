@@ -1,7 +1,7 @@
 import { placeAt, routeLengthM, type LatLon, type RoutePoint } from '@otn/domain';
 import pLimit from 'p-limit';
 import { chainagesAlong } from './project';
-import { RoutingError } from './routing-error';
+import { MAX_ROUTE_M, RoutingError } from './routing-error';
 import type { MatchAnswer, MatchedEdge } from './valhalla/answers.types';
 import { decodeShape, type Valhalla } from './valhalla/client';
 
@@ -111,11 +111,12 @@ function clip<Part extends Span>(parts: Part[], { fromM, toM }: Span): Part[] {
     .filter((part) => part.toM > part.fromM);
 }
 
-/** The stretches of a line that follow the map's roads, in order and at the line's chainage. */
+/** A line in chunks, each with its stretches that follow the map's roads, at the line's chainage. */
 export async function* matchLine(valhalla: Valhalla, route: readonly RoutePoint[]) {
   const lengthM = routeLengthM(route);
+  if (!(lengthM <= MAX_ROUTE_M)) throw new RoutingError('tooLong');
   for (let fromM = 0; fromM < lengthM; fromM += CHUNK_M) {
-    const chunk = { fromM, toM: fromM + CHUNK_M };
+    const chunk = { fromM, toM: Math.min(lengthM, fromM + CHUNK_M) };
     const firstM = Math.max(0, chunk.fromM - OVERLAP_M);
     const spanM = Math.min(lengthM, chunk.toM + OVERLAP_M) - firstM;
     const steps = Math.ceil(spanM / SAMPLE_M);
@@ -123,8 +124,10 @@ export async function* matchLine(valhalla: Valhalla, route: readonly RoutePoint[
       { length: steps + 1 },
       (_, step) => firstM + (spanM * step) / steps,
     );
-    for (const piece of clip(await matchSamples(valhalla, route, samplesM), chunk)) {
-      yield { ...piece, roads: clip(piece.roads, piece) };
-    }
+    const pieces = clip(await matchSamples(valhalla, route, samplesM), chunk);
+    yield {
+      ...chunk,
+      pieces: pieces.map((piece) => ({ ...piece, roads: clip(piece.roads, piece) })),
+    };
   }
 }

@@ -53,6 +53,8 @@ export async function* prepareRoads(file: string): AsyncGenerator<OsmElement[]> 
       ...withPlainLimits(way.tags, nodeTags),
     };
     if (hasTruckToll(tags, place)) tags.toll = 'yes';
+    // Valhalla drops a road that is closed to everyone, but a permit's line may follow it.
+    if (tags.access === 'no') tags.foot = 'yes';
     return [{ ...way, tags }];
   }
 

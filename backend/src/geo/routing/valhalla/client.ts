@@ -19,7 +19,7 @@ const METHODS = {
 
 /** Valhalla's error codes that are answers, not faults. */
 const REFUSALS: Record<number, RoutingError['code']> = {
-  154: 'noRoute', // Too far apart.
+  154: 'tooLong',
   170: 'noRoute', // In unconnected regions.
   171: 'outsideMap',
   441: 'noRoute',

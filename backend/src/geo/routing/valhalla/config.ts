@@ -1,8 +1,7 @@
 import { join } from 'node:path';
+import { MAX_ROUTE_M } from '../routing-error';
 
 export const GRAPH_TILES = 'tiles';
-
-const MAX_ROUTE_M = 5_000_000;
 
 const costingLimits = {
   max_distance: MAX_ROUTE_M,
