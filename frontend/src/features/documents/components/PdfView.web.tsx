@@ -1,0 +1,60 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, Loading } from '@/components/ui';
+import { showPdf, type PdfViewer } from '../services/pdf-viewer';
+import { PdfFrame } from './PdfFrame';
+import type { PdfPosition, PdfViewProps } from './PdfView.types';
+import { Unreadable } from './Unreadable';
+
+export const PdfView = (props: PdfViewProps) => <Pages key={props.uri} {...props} />;
+
+function Pages({ uri, page, onLoad, onTextLayer }: PdfViewProps) {
+  const { t } = useTranslation('documents');
+  const container = useRef<HTMLDivElement>(null);
+  const [viewer, setViewer] = useState<PdfViewer>();
+  const [position, setPosition] = useState<PdfPosition>();
+  const [hasFailed, setFailed] = useState(false);
+  const loaded = useEffectEvent<NonNullable<typeof onLoad>>((pdf) => onLoad?.(pdf));
+  const textShown = useEffectEvent((pageNumber: number, layer: HTMLElement) =>
+    onTextLayer?.(pageNumber, layer),
+  );
+
+  useEffect(() => {
+    const leaving = new AbortController();
+    showPdf({
+      uri,
+      container: container.current!,
+      signal: leaving.signal,
+      onPosition: setPosition,
+      onLoad: (pdf) => loaded(pdf),
+      onTextLayer: (pageNumber, layer) => textShown(pageNumber, layer),
+    }).then(setViewer, () => setFailed(!leaving.signal.aborted));
+    return () => leaving.abort();
+  }, [uri]);
+
+  useEffect(() => {
+    if (page) viewer?.goTo(page.number);
+  }, [viewer, page]);
+
+  if (hasFailed) return <Unreadable />;
+  const tools = (
+    <>
+      <IconButton icon="remove" label={t('viewer.zoomOut')} onPress={() => viewer?.zoomBy(-1)} />
+      <IconButton icon="add" label={t('viewer.zoomIn')} onPress={() => viewer?.zoomBy(1)} />
+    </>
+  );
+  return (
+    <PdfFrame position={position} tools={tools}>
+      {!viewer && <Loading />}
+      <div
+        ref={container}
+        role="document"
+        aria-label={t('viewer.pages')}
+        tabIndex={0}
+        style={{ position: 'absolute', inset: 0, overflowX: 'auto', overflowY: 'scroll' }}
+      >
+        <div className="pdfViewer" />
+      </div>
+    </PdfFrame>
+  );
+}
