@@ -9,8 +9,11 @@ export interface Phrase {
 
 export type Delivery = NonNullable<TripEvent['delivery']>;
 
-/** Most pressing first. An `alarm` or an `urgent` message cuts off anything after it here. */
-const RANKS = ['alarm', 'urgent', 'first', 'reminder', 'notice'] as const;
+/**
+ * Most pressing first. An `alarm` or an `urgent` message cuts off anything after it here, and
+ * the last two give way to all guidance. What is `requested` is spoken even with the voice off.
+ */
+const RANKS = ['alarm', 'urgent', 'first', 'reminder', 'notice', 'requested', 'briefing'] as const;
 export type Rank = (typeof RANKS)[number];
 
 export interface Message {
@@ -51,7 +54,9 @@ interface Turn extends Entry {
 }
 
 const order = ({ message }: Entry) => RANKS.indexOf(message.rank);
-const cutsIn = (entry: Entry) => order(entry) <= RANKS.indexOf('urgent');
+const cuts = (entry: Entry, turn: Turn) =>
+  order(entry) < order(turn) &&
+  (order(entry) <= RANKS.indexOf('urgent') || order(turn) > RANKS.indexOf('notice'));
 
 /** A phone call can end an utterance without a report. This allows for a slow voice warming up. */
 const timeoutMs = (phrase: Phrase) => 4_000 + 1_750 * speakingSeconds(phrase.text);
@@ -80,7 +85,7 @@ export class VoiceQueue {
       this.waiting.push({ message, resumeAt: 0 });
     }
     const { turn } = this;
-    if (turn && this.waiting.some((entry) => cutsIn(entry) && order(entry) < order(turn))) {
+    if (turn && this.waiting.some((entry) => cuts(entry, turn))) {
       this.cutOff(turn);
       this.waiting.unshift({ message: turn.message, resumeAt: turn.index || turn.resumeAt });
     }
@@ -105,7 +110,7 @@ export class VoiceQueue {
       if (!entry) return this.setBusy(false);
       const phrases = entry.message.compose(this.waiting.length > 0);
       if (phrases.length === 0) continue;
-      if (this.speaker.isOn()) {
+      if (this.speaker.isOn() || entry.message.rank === 'requested') {
         this.turn = { ...entry, phrases, index: 0, failed: false };
         this.setBusy(true);
         if (entry.message.rank === 'alarm') this.speaker.tone();

@@ -1,0 +1,51 @@
+import type { Condition, TripEvent, TripMode } from '@otn/domain';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** All that is needed to go on after a restart. The route stays in its own file. */
+export interface StoredTrip {
+  id: string;
+  permitId: string;
+  revision: number;
+  mode: TripMode;
+  startedAt: string;
+  endedAt: string | null;
+  guidance: object;
+  events: TripEvent[];
+  announcedIds: string[];
+  /** Announced, but the voice had not finished with them. */
+  owedIds: string[];
+  /** How many records, and how many events in them, the outbox has been given. */
+  version: number;
+  queuedEvents: number;
+  /** The change to the permit that the driver was last told of. */
+  toldOf: string | null;
+  /** After a long rest the briefing is on offer up to this chainage. */
+  briefingUntilM: number | null;
+  /** Kept at the end for the summary, since the revision's file may then be replaced. */
+  conditions: Condition[];
+}
+
+interface TripState {
+  /** The running trip, or else the last one. */
+  latest: StoredTrip | null;
+}
+
+const initialState: TripState = { latest: null };
+
+export const tripSlice = createSlice({
+  name: 'trip',
+  initialState,
+  reducers: {
+    tripStored: (_, { payload }: PayloadAction<StoredTrip>) => ({ latest: payload }),
+  },
+});
+
+export const { tripStored } = tripSlice.actions;
+
+export const selectLatestTrip = (state: { trip: TripState }) => state.trip.latest;
+
+export const selectRunningTrip = ({ trip: { latest } }: { trip: TripState }) =>
+  latest?.endedAt === null ? latest : null;
+
+export const selectAnnouncedIds = ({ trip: { latest } }: { trip: TripState }, permitId?: string) =>
+  latest && latest.permitId === permitId ? latest.announcedIds : undefined;
