@@ -2,7 +2,7 @@ const REASONS = {
   tooLarge: 'The file is past a limit',
   unknownFormat: 'The file is not in a format that can be imported',
   incompleteFile: 'The file is incomplete or damaged, and nothing was imported',
-  noRoute: 'There is no route in this file',
+  noLine: 'There is no route in this file',
   onlyPlaces: 'There is no route in this file, only places',
   networkLink: 'The file only links to a map elsewhere. Export the route itself as KML',
   noKml: 'There is no KML inside this archive',

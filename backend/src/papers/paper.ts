@@ -13,7 +13,7 @@ const INK = '#111827';
 const MUTED = '#475569';
 const HAIRLINE = '#CBD5E1';
 
-export interface Column {
+interface Column {
   heading: string;
   /** The one column without a width takes what is left. */
   width?: number;
@@ -49,7 +49,7 @@ export class Paper {
   }
 
   /** Starts a new page unless this one has room. */
-  keep(height: number) {
+  private keep(height: number) {
     if (this.pdf.y + height > this.pdf.page.maxY()) this.pdf.addPage();
   }
 
@@ -80,8 +80,25 @@ export class Paper {
     }
   }
 
+  /** A framed square picture, with a hint and large values beside it. */
+  panel(picture: Buffer, hint: string, facts: [label: string, value: string][]) {
+    const [size, padding] = [112, 16];
+    this.pdf.y += 8;
+    this.keep(size + 2 * padding);
+    const top = this.pdf.y;
+    this.pdf.roundedRect(MARGIN, top, this.width, size + 2 * padding, 10).stroke(HAIRLINE);
+    this.pdf.image(picture, MARGIN + padding, top + padding, { width: size });
+    this.style('regular', 10).text(hint, MARGIN + size + 2 * padding, top + padding);
+    for (const [label, value] of facts) {
+      this.style('regular', 8, MUTED).moveDown(0.5).text(label);
+      this.style('bold', 14).text(value);
+    }
+    this.pdf.y = top + size + 2 * padding;
+  }
+
   /** The headings are repeated on every page. The widest column may run on over a page's end. */
-  table(columns: Column[], rows: string[][]) {
+  table(columns: Column[], rows: string[][], whenEmpty: string) {
+    if (rows.length === 0) return this.paragraph(whenEmpty);
     const rest = columns.reduce((left, { width = 0 }) => left - width, this.width);
     const widths = columns.map(({ width }) => width ?? rest);
     const headings = columns.map(({ heading }) => heading);

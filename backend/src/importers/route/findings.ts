@@ -19,7 +19,7 @@ const degrees = (value: unknown) =>
 export class Findings {
   readonly lines: FoundLine[] = [];
   /** What to tell the sender if no line turns up. */
-  otherwise: 'noRoute' | 'onlyPlaces' | 'networkLink' = 'noRoute';
+  otherwise: 'noLine' | 'onlyPlaces' | 'networkLink' = 'noLine';
   line: FoundLine = { name: '', turnPointsOnly: false, pieces: [] };
   private piece: LatLon[] = [];
   private pointsInLine = 0;

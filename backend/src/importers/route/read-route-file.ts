@@ -17,7 +17,7 @@ export function readRouteFile(bytes: Buffer): RouteFile {
     const text = decodeBuffer(document, { defaultEncoding: 'utf-8' }).trimStart();
     if (text.startsWith('<')) readXml(text, found);
     else if (text.startsWith('{')) readGeoJson(text, found);
-    else throw new Refusal(text ? 'unknownFormat' : 'noRoute');
+    else throw new Refusal(text ? 'unknownFormat' : 'noLine');
   }
 
   const lines = linesToChooseFrom(found.lines);

@@ -33,7 +33,7 @@ const kmlReader = (found: Findings): XmlReader => ({
     if (name === 'placemark') found.startLine();
     if (name === 'linestring' || name === 'track') found.startPiece();
     if (name === 'networklink') found.otherwise = 'networkLink';
-    if (name === 'point' && found.otherwise === 'noRoute') found.otherwise = 'onlyPlaces';
+    if (name === 'point' && found.otherwise === 'noLine') found.otherwise = 'onlyPlaces';
   },
   close(name, parent, text) {
     if (name === 'name' && parent === 'placemark') found.line.name = text;
