@@ -1,0 +1,1 @@
+export { OfficeLayout as default } from '@/features/office/pages';

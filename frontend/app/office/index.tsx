@@ -1,0 +1,1 @@
+export { OfficeStart as default } from '@/features/office/pages';

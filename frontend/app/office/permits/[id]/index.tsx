@@ -1,0 +1,1 @@
+export { PermitPage as default } from '@/features/office/pages';

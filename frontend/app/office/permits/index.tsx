@@ -1,0 +1,1 @@
+export { PermitsPage as default } from '@/features/office/pages';

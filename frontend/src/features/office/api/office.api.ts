@@ -1,0 +1,64 @@
+import type { Company, IssuedAccount, NewUser, Permit, Tokens, User } from '@otn/domain';
+import { api } from '@/api/client';
+import { saveTokens } from '@/api/tokens';
+import { transfer } from '@/api/transfer';
+import { uploadPermitPdf } from '@/features/documents/api/upload.api';
+import { saveCopy } from '@/features/documents/services/hand-over';
+
+/** A report of thousands of conditions is typeset before its first byte is sent. */
+const TYPESETTING_MS = 60_000;
+
+const post = async <Answer>(path: string, body?: object) =>
+  (await api.post<Answer>(path, body)).data;
+
+export const createPermit = () => post<Permit>('/permits');
+export const duplicatePermit = (id: string) => post<Permit>(`/permits/${id}/duplicate`);
+export const withdrawPermit = (id: string) => post<Permit>(`/permits/${id}/withdraw`);
+export const deletePermit = (id: string) => api.delete(`/permits/${id}`);
+
+export async function createPermitFrom(file: File, onProgress: (share: number) => void) {
+  const uri = URL.createObjectURL(file);
+  try {
+    return await uploadPermitPdf(
+      { uri, fileName: file.name, mimeType: 'application/pdf' },
+      onProgress,
+    );
+  } finally {
+    URL.revokeObjectURL(uri);
+  }
+}
+
+export const revokeCode = (id: string, code: string) =>
+  api.delete(`/permits/${id}/sharing/codes/${code}`);
+export const revokeHolder = (id: string, userId: string) =>
+  api.delete(`/permits/${id}/sharing/holders/${userId}`);
+
+export const createUser = (user: NewUser) => post<IssuedAccount>('/company/users', user);
+export const changeUser = (id: string, user: NewUser) =>
+  api.patch<User>(`/company/users/${id}`, user);
+export const removeUser = (id: string) => api.delete(`/company/users/${id}`);
+export const resetPassword = (id: string) =>
+  post<IssuedAccount>(`/company/users/${id}/reset-password`);
+
+/** The change ends every session, so this one goes on with the tokens of the answer. */
+export const changePassword = async (change: { currentPassword: string; newPassword: string }) =>
+  saveTokens(await post<Tokens>('/me/password', change));
+
+type CompanyChange = Pick<Company, 'name' | 'subscriptionEnd'>;
+export const createCompany = (company: CompanyChange & { dispatcherEmail: string }) =>
+  post<{ account: IssuedAccount }>('/operator/companies', company);
+export const changeCompany = (id: string, change: CompanyChange) =>
+  api.put(`/operator/companies/${id}`, change);
+
+export async function download(url: string, params: object, fileName: string) {
+  const blob = await transfer<Blob>({
+    url,
+    params,
+    responseType: 'blob',
+    silenceMs: TYPESETTING_MS,
+  });
+  const uri = URL.createObjectURL(blob);
+  await saveCopy({ uri, fileName, mimeType: blob.type });
+  // The browser reads the file some time after the click.
+  setTimeout(() => URL.revokeObjectURL(uri), TYPESETTING_MS);
+}

@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  companyChangeSchema,
+  newCompanySchema,
+  parseDay,
+  type Company,
+  type IssuedAccount,
+} from '@otn/domain';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { ConfirmDialog, FormField } from '@/components/ui';
+import { changeCompany, createCompany } from '../api/office.api';
+import { useChange } from '../hooks/use-office-data';
+import { ErrorNotice } from './Page';
+
+/** Only an empty field means no subscription: a mistyped day must never end one. */
+const typedEnd = z
+  .string()
+  .trim()
+  .refine((typed) => !typed || parseDay(typed), 'day')
+  .transform(parseDay);
+const NEW = newCompanySchema.extend({ subscriptionEnd: typedEnd });
+const CHANGED = companyChangeSchema.extend({
+  subscriptionEnd: typedEnd,
+  dispatcherEmail: z.string(),
+});
+
+interface CompanyDialogProps {
+  /** Without one, a company is added with its first dispatcher. */
+  company?: Company;
+  onIssued: (account: IssuedAccount) => void;
+  onClose: () => void;
+}
+
+export function CompanyDialog({ company, onIssued, onClose }: CompanyDialogProps) {
+  const { t } = useTranslation('office');
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(company ? CHANGED : NEW),
+    defaultValues: {
+      name: company?.name ?? '',
+      subscriptionEnd: company?.subscriptionEnd ?? '',
+      dispatcherEmail: '',
+    },
+  });
+  const saving = useChange(({ dispatcherEmail, ...change }: z.infer<typeof NEW>) =>
+    company
+      ? changeCompany(company.id, change).then(onClose)
+      : createCompany({ ...change, dispatcherEmail }).then(({ account }) => onIssued(account)),
+  );
+  const submit = handleSubmit((values) => saving.mutate(values));
+  const field = { control, onSubmitEditing: () => submit() };
+  return (
+    <ConfirmDialog
+      title={t(company ? 'companies.edit' : 'companies.add')}
+      confirmLabel={t('save')}
+      busy={saving.isPending}
+      onConfirm={submit}
+      onClose={onClose}
+    >
+      <FormField {...field} autoFocus name="name" label={t('users.name')} />
+      <FormField
+        {...field}
+        name="subscriptionEnd"
+        icon="calendar-outline"
+        label={t('subscription.lastDay')}
+        hint={t('subscription.lastDayHint')}
+      />
+      {!company && (
+        <FormField
+          {...field}
+          name="dispatcherEmail"
+          label={t('companies.dispatcherEmail')}
+          inputMode="email"
+        />
+      )}
+      <ErrorNotice error={saving.error} />
+    </ConfirmDialog>
+  );
+}

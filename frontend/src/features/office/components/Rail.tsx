@@ -1,0 +1,123 @@
+import type { User } from '@otn/domain';
+import { Link, usePathname, type Href } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Icon, IconChip, Row, Stack, Text, Touchable, type IconName } from '@/components/ui';
+import { signOut } from '@/features/auth/services/session.service';
+import { makeStyles, useLayout } from '@/theme';
+import { useChange } from '../hooks/use-office-data';
+import { ErrorNotice } from './Page';
+import { PasswordDialog } from './PasswordDialog';
+
+/** In a narrower window the rail shows only its icons, and leaves the room to the tables. */
+const LABELS_FROM_PX = 1100;
+
+interface RailItemProps {
+  icon: IconName;
+  label: string;
+  href?: Href & string;
+  onPress?: () => void;
+}
+
+function RailItem({ icon, label, href, onPress }: RailItemProps) {
+  const styles = useStyles();
+  const pathname = usePathname();
+  const hasLabel = useLayout().width >= LABELS_FROM_PX;
+  const isCurrent = pathname === href || pathname.startsWith(`${href}/`);
+  const tone = isCurrent ? 'accent' : 'neutral';
+  const item = (
+    <Touchable
+      aria-label={label}
+      aria-current={isCurrent ? 'page' : undefined}
+      onPress={onPress}
+      style={StyleSheet.flatten([styles.item, isCurrent && styles.current])}
+    >
+      <Icon name={icon} tone={tone} />
+      {hasLabel && (
+        <Text variant="smallStrong" tone={tone}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+  return href ? (
+    <Link href={href} asChild role="link">
+      {item}
+    </Link>
+  ) : (
+    item
+  );
+}
+
+export function Rail({ user }: { user: User }) {
+  const { t } = useTranslation('office');
+  const styles = useStyles();
+  const hasLabels = useLayout().width >= LABELS_FROM_PX;
+  const [isChangingPassword, setChangingPassword] = useState(false);
+  const leaving = useChange(signOut);
+  const isOperator = user.role === 'operator';
+  return (
+    <ScrollView
+      role="navigation"
+      aria-label={t('rail.office')}
+      style={[styles.rail, hasLabels && styles.wide]}
+      contentContainerStyle={styles.content}
+    >
+      <Row style={styles.brand}>
+        <IconChip name="navigate" />
+        {hasLabels && (
+          <Stack grow gap="xs">
+            <Text variant="strong">{t('rail.office')}</Text>
+            <Text variant="caption" tone="neutral" numberOfLines={1}>
+              {user.name || user.email}
+            </Text>
+          </Stack>
+        )}
+      </Row>
+      <Stack grow gap="xs" style={styles.pages}>
+        {isOperator ? (
+          <RailItem icon="business-outline" label={t('companies.title')} href="/office/companies" />
+        ) : (
+          <>
+            <RailItem icon="documents-outline" label={t('permits.title')} href="/office/permits" />
+            <RailItem icon="navigate-outline" label={t('trips.title')} href="/office/trips" />
+            <RailItem icon="people-outline" label={t('company.title')} href="/office/company" />
+          </>
+        )}
+      </Stack>
+      {!isOperator && <RailItem icon="phone-portrait-outline" label={t('rail.drivers')} href="/" />}
+      <RailItem
+        icon="key-outline"
+        label={t('password.change')}
+        onPress={() => setChangingPassword(true)}
+      />
+      <RailItem icon="log-out-outline" label={t('rail.signOut')} onPress={() => leaving.mutate()} />
+      <ErrorNotice error={leaving.error} />
+      {isChangingPassword && <PasswordDialog onClose={() => setChangingPassword(false)} />}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size, space, radius }) => ({
+  rail: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderRightWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  wide: { width: size.rail },
+  content: { flexGrow: 1, gap: space.xs, padding: space.md },
+  brand: { paddingHorizontal: 2, paddingTop: space.lg, paddingBottom: space.xl },
+  pages: { flexBasis: 'auto' },
+  item: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md + 1,
+    borderRadius: radius.control,
+  },
+  current: { backgroundColor: colors.accentSoft },
+}));

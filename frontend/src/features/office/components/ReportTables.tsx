@@ -1,0 +1,126 @@
+import type { ConditionOutcome, Deviation } from '@otn/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Section, Text } from '@/components/ui';
+import { useFormat } from '@/i18n';
+import type { Tone } from '@/theme';
+import { ShowMore, Table, TwoLines } from './Table';
+
+const ROWS_AT_ONCE = 100;
+const TONES: Record<ConditionOutcome['outcome'], Tone> = {
+  passed: 'success',
+  announced: 'accent',
+  missed: 'danger',
+  notReached: 'neutral',
+};
+
+export function DeviationTable({ deviations }: { deviations: Deviation[] }) {
+  const { t } = useTranslation('office');
+  const format = useFormat();
+  const moment = (at: string, chainageM: number | null) => (
+    <TwoLines
+      main={format.dateTime(at)}
+      detail={chainageM !== null && t('report.at', { place: format.metres(chainageM) })}
+    />
+  );
+  return (
+    <Section title={t('report.deviations')}>
+      {deviations.length === 0 ? (
+        <Text tone="neutral">{t('report.noDeviations')}</Text>
+      ) : (
+        <Table
+          label={t('report.deviations')}
+          items={deviations}
+          keyOf={({ at, kind }) => kind + at}
+          columns={[
+            {
+              heading: t('report.event'),
+              cell: ({ kind, position }) => (
+                <TwoLines
+                  main={t(`report.kinds.${kind}`)}
+                  detail={position && `${position.lat.toFixed(5)}, ${position.lon.toFixed(5)}`}
+                />
+              ),
+            },
+            { heading: t('report.time'), cell: ({ at, chainageM }) => moment(at, chainageM) },
+            {
+              heading: t('report.returned'),
+              cell: ({ returnedAt, returnedChainageM }) =>
+                returnedAt ? moment(returnedAt, returnedChainageM) : '–',
+            },
+          ]}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function OutcomeTable({ outcomes }: { outcomes: ConditionOutcome[] }) {
+  const { t } = useTranslation('office');
+  const format = useFormat();
+  const [shown, setShown] = useState(ROWS_AT_ONCE);
+  return (
+    <Section title={t('report.conditions')}>
+      <Table
+        label={t('report.conditions')}
+        items={outcomes.slice(0, shown)}
+        keyOf={({ condition }) => condition.id}
+        columns={[
+          {
+            heading: t('report.fromStart'),
+            width: 110,
+            cell: ({ condition }) =>
+              condition.general ? t('report.general') : format.metres(condition.chainageM),
+          },
+          { heading: t('report.text'), cell: ({ condition }) => condition.text },
+          {
+            heading: t('report.outcomes.announced'),
+            width: 150,
+            cell: ({ announcedAt, announcedBeforeM: aheadM }) =>
+              announcedAt ? (
+                <TwoLines
+                  main={format.time(announcedAt)}
+                  detail={aheadM !== null && t('report.ahead', { distance: format.metres(aheadM) })}
+                />
+              ) : (
+                '–'
+              ),
+          },
+          {
+            heading: t('report.outcomes.passed'),
+            width: 110,
+            cell: ({ passedAt, passedSpeedKmh: kmh }) =>
+              passedAt ? (
+                <TwoLines main={format.time(passedAt)} detail={kmh !== null && format.speed(kmh)} />
+              ) : (
+                '–'
+              ),
+          },
+          {
+            heading: t('report.outcome'),
+            width: 170,
+            cell: ({ outcome, delivery, overspeed, estimated }) => (
+              <>
+                <Badge label={t(`report.outcomes.${outcome}`)} tone={TONES[outcome]} />
+                {delivery && (
+                  <Badge
+                    label={t(`report.deliveries.${delivery}`)}
+                    tone={delivery === 'spoken' ? 'neutral' : 'warning'}
+                  />
+                )}
+                {overspeed && <Badge label={t('report.overspeed')} tone="danger" />}
+                {estimated && <Badge label={t('report.estimated')} tone="warning" />}
+              </>
+            ),
+          },
+        ]}
+      />
+      <ShowMore
+        list={{
+          hasNextPage: shown < outcomes.length,
+          fetchNextPage: () => setShown(shown + ROWS_AT_ONCE),
+        }}
+      />
+    </Section>
+  );
+}

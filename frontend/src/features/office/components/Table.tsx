@@ -1,0 +1,143 @@
+import { Link, type Href } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button, Text } from '@/components/ui';
+import { makeStyles } from '@/theme';
+
+/** Below this, the column that takes what is left would be unreadable, so the table scrolls. */
+const MIN_REST_PX = 180;
+
+export interface Column<Item> {
+  heading: string;
+  /** In pixels. Columns without one share what is left. */
+  width?: number;
+  cell: (item: Item) => ReactNode;
+}
+
+interface TableProps<Item> {
+  label: string;
+  columns: Column<Item>[];
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  /** Makes the first cell a link that covers its whole row. */
+  hrefOf?: (item: Item) => Href;
+}
+
+const sizeOf = ({ width }: { width?: number }) => (width ? { width } : { flex: 1 });
+
+function TableRow<Item>(props: { item: Item; columns: Column<Item>[]; href?: Href }) {
+  const { item, columns, href } = props;
+  const styles = useStyles();
+  const [isHovered, setHovered] = useState(false);
+  return (
+    <View
+      role="row"
+      onPointerEnter={() => setHovered(true)}
+      onPointerLeave={() => setHovered(false)}
+      style={[styles.row, styles.bodyRow, isHovered && href !== undefined && styles.hovered]}
+    >
+      {columns.map((column, index) => {
+        const value = column.cell(item);
+        const content = typeof value === 'string' ? <Text variant="small">{value}</Text> : value;
+        return (
+          <View key={column.heading} role="cell" style={[styles.cell, sizeOf(column)]}>
+            {href && index === 0 ? (
+              <Link href={href} push style={styles.link}>
+                <View style={styles.linked}>{content}</View>
+                <View style={styles.cover} />
+              </Link>
+            ) : (
+              content
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+export function Table<Item>({ label, columns, items, keyOf, hrefOf }: TableProps<Item>) {
+  const styles = useStyles();
+  const minWidth = columns.reduce((sum, { width = MIN_REST_PX }) => sum + width, 0);
+  return (
+    <ScrollView horizontal style={styles.card} contentContainerStyle={{ width: '100%', minWidth }}>
+      <View role="table" aria-label={label} style={styles.table}>
+        <View role="row" style={styles.row}>
+          {columns.map((column) => (
+            <View key={column.heading} role="columnheader" style={[styles.cell, sizeOf(column)]}>
+              <Text variant="label">{column.heading}</Text>
+            </View>
+          ))}
+        </View>
+        {items.map((item) => (
+          <TableRow key={keyOf(item)} item={item} columns={columns} href={hrefOf?.(item)} />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** A cell's value with a quieter line under it. */
+export function TwoLines({ main, detail }: { main: string; detail?: string | null | false }) {
+  return (
+    <>
+      <Text variant="smallStrong" numberOfLines={2}>
+        {main}
+      </Text>
+      {detail ? (
+        <Text variant="small" tone="neutral" numberOfLines={2}>
+          {detail}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+interface Pages {
+  hasNextPage: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage: () => unknown;
+}
+
+export function ShowMore({ list }: { list: Pages }) {
+  const { t } = useTranslation('office');
+  if (!list.hasNextPage) return null;
+  return (
+    <Button
+      compact
+      variant="secondary"
+      label={t('showMore')}
+      busy={list.isFetchingNextPage}
+      onPress={() => list.fetchNextPage()}
+      style={{ alignSelf: 'center' }}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space, shadow }) => ({
+  card: {
+    flexGrow: 0,
+    flexShrink: 0,
+    backgroundColor: colors.card,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    boxShadow: shadow.card,
+  },
+  table: { flex: 1 },
+  row: { flexDirection: 'row', paddingHorizontal: space.sm },
+  bodyRow: { borderTopWidth: 1, borderColor: colors.hairline },
+  hovered: { backgroundColor: colors.sunken },
+  // Static, so that a link's cover is laid over the row and not over the cell.
+  cell: {
+    position: 'static',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.md,
+  },
+  link: { position: 'static', display: 'flex', minHeight: 24, alignItems: 'center' },
+  linked: { flex: 1, gap: 2 },
+  cover: { ...StyleSheet.absoluteFillObject, zIndex: 1 },
+}));

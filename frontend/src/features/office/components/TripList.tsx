@@ -1,0 +1,112 @@
+import type { TripOverview, TripState } from '@otn/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, ProgressBar, Text, type IconName } from '@/components/ui';
+import { useFormat } from '@/i18n';
+import { useNow } from '@/lib/use-now';
+import type { Tone } from '@/theme';
+import { LIVE, usePagedList } from '../hooks/use-office-data';
+import { usePermitWords } from '../hooks/use-permit-words';
+import { Loaded } from './Page';
+import { ShowMore, Table, TwoLines } from './Table';
+
+/** A running trip reports every 30 s, so after this long its place is no longer known. */
+const SILENT_AFTER_MS = 5 * 60_000;
+
+const LOOKS: Record<TripState, { tone: Tone; icon: IconName }> = {
+  toStart: { tone: 'accent', icon: 'locate' },
+  onRoute: { tone: 'success', icon: 'navigate' },
+  deviated: { tone: 'danger', icon: 'warning' },
+  finished: { tone: 'neutral', icon: 'flag' },
+  aborted: { tone: 'neutral', icon: 'close-circle' },
+};
+
+export const isRunning = ({ state }: TripOverview) => state !== 'finished' && state !== 'aborted';
+
+export function TripStateBadge({ state }: { state: TripState }) {
+  const { t } = useTranslation('office');
+  return <Badge label={t(`trips.states.${state}`)} {...LOOKS[state]} />;
+}
+
+export function TripList({ filters, empty }: { filters: object; empty: ReactNode }) {
+  const { t } = useTranslation('office');
+  const format = useFormat();
+  const { nameOf } = usePermitWords();
+  const nowMs = useNow();
+  const list = usePagedList<TripOverview>('/trips', filters, LIVE);
+
+  const warning = (text: string) => (
+    <Text variant="smallStrong" tone="warning">
+      {text}
+    </Text>
+  );
+  const table = (trips: TripOverview[]) => (
+    <Table
+      label={t('trips.title')}
+      items={trips}
+      keyOf={({ id }) => id}
+      hrefOf={({ id }) => `/office/trips/${id}`}
+      columns={[
+        {
+          heading: t('trips.trip'),
+          cell: (trip) => (
+            <TwoLines
+              main={nameOf({ title: trip.permitTitle, number: trip.permitNumber })}
+              detail={`${trip.driverName} · ${t(`trips.modes.${trip.mode}`)}`}
+            />
+          ),
+        },
+        {
+          heading: t('permits.status'),
+          width: 170,
+          cell: ({ state, deviationCount }) => (
+            <>
+              <TripStateBadge state={state} />
+              {deviationCount > 0 && warning(t('trips.deviationCount', { count: deviationCount }))}
+            </>
+          ),
+        },
+        {
+          heading: t('trips.progress'),
+          width: 170,
+          cell: ({ progressM, lengthM }) => (
+            <>
+              <ProgressBar share={progressM / lengthM} label={t('trips.progress')} />
+              <Text variant="small" tone="neutral">
+                {`${format.distance(progressM)} / ${format.distance(lengthM)}`}
+              </Text>
+            </>
+          ),
+        },
+        {
+          heading: t('trips.lastContact'),
+          width: 170,
+          cell: (trip) => (
+            <>
+              <Text variant="small">{format.dateTime(trip.lastContactAt)}</Text>
+              {isRunning(trip) &&
+                nowMs - Date.parse(trip.lastContactAt) > SILENT_AFTER_MS &&
+                warning(t('trips.silent'))}
+            </>
+          ),
+        },
+        {
+          heading: t('permit.revision'),
+          width: 110,
+          cell: (trip) =>
+            isRunning(trip) && trip.revision < trip.latestRevision
+              ? warning(
+                  t('trips.outdated', { revision: trip.revision, latest: trip.latestRevision }),
+                )
+              : String(trip.revision),
+        },
+      ]}
+    />
+  );
+  return (
+    <>
+      <Loaded query={list}>{(trips) => (trips.length > 0 ? table(trips) : empty)}</Loaded>
+      <ShowMore list={list} />
+    </>
+  );
+}

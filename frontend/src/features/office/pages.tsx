@@ -1,0 +1,15 @@
+import { Redirect } from 'expo-router';
+
+/** In the phone app a dispatcher sees only the drivers' screens. */
+const ToHome = () => <Redirect href="/" />;
+
+export {
+  ToHome as CompaniesPage,
+  ToHome as CompanyPage,
+  ToHome as OfficeLayout,
+  ToHome as OfficeStart,
+  ToHome as PermitPage,
+  ToHome as PermitsPage,
+  ToHome as TripPage,
+  ToHome as TripsPage,
+};

@@ -1,0 +1,93 @@
+import type { Company, IssuedAccount, SystemInfo } from '@otn/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton, Notice, Section } from '@/components/ui';
+import { useFormat } from '@/i18n';
+import { CompanyDialog } from '../components/CompanyDialog';
+import { Facts } from '../components/Facts';
+import { IssuedAccountDialog } from '../components/IssuedAccountDialog';
+import { Loaded, Page } from '../components/Page';
+import { SubscriptionBadge } from '../components/SubscriptionBadge';
+import { Table, TwoLines } from '../components/Table';
+import { useResource } from '../hooks/use-office-data';
+
+function System({ database, durableWrites, region }: SystemInfo) {
+  const { t } = useTranslation('office');
+  return (
+    <>
+      <Facts
+        facts={[
+          [t('system.database'), t(`system.${database}`)],
+          [t('system.region'), region],
+          [t('system.writes'), t(durableWrites ? 'system.durable' : 'system.notDurable')],
+        ]}
+      />
+      {!durableWrites && (
+        <Notice tone="warning" title={t('system.powerCut')} text={t('system.powerCutText')} />
+      )}
+    </>
+  );
+}
+
+/** The operator's page. */
+export function CompaniesScreen() {
+  const { t } = useTranslation('office');
+  const format = useFormat();
+  const companies = useResource<Company[]>('/operator/companies');
+  const system = useResource<SystemInfo>('/operator/system');
+  const [dialog, open] = useState<{ company?: Company } | { account: IssuedAccount }>();
+  const close = () => open(undefined);
+  return (
+    <Page
+      title={t('companies.title')}
+      actions={<Button compact icon="add" label={t('companies.add')} onPress={() => open({})} />}
+    >
+      <Loaded query={companies}>
+        {(items) => (
+          <Table
+            label={t('companies.title')}
+            items={items}
+            keyOf={({ id }) => id}
+            columns={[
+              { heading: t('company.title'), cell: ({ name }) => <TwoLines main={name} /> },
+              {
+                heading: t('subscription.title'),
+                width: 180,
+                cell: (company) => <SubscriptionBadge company={company} />,
+              },
+              {
+                heading: t('subscription.lastDay'),
+                width: 240,
+                cell: ({ subscriptionEnd: end }) => (end ? format.day(end) : '–'),
+              },
+              {
+                heading: t('actions'),
+                width: 110,
+                cell: (company) => (
+                  <IconButton
+                    icon="create-outline"
+                    label={t('editNamed', { name: company.name })}
+                    onPress={() => open({ company })}
+                  />
+                ),
+              },
+            ]}
+          />
+        )}
+      </Loaded>
+      <Section title={t('system.title')}>
+        <Loaded query={system}>{(info) => <System {...info} />}</Loaded>
+      </Section>
+      {dialog &&
+        ('account' in dialog ? (
+          <IssuedAccountDialog account={dialog.account} onClose={close} />
+        ) : (
+          <CompanyDialog
+            company={dialog.company}
+            onIssued={(account) => open({ account })}
+            onClose={close}
+          />
+        ))}
+    </Page>
+  );
+}

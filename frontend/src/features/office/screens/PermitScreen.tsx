@@ -1,0 +1,133 @@
+import { formatPermitId, type PermitDetails, type RevisionInfo } from '@otn/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice, Row, Section, Text } from '@/components/ui';
+import { permitPath, StatusBadge } from '@/features/permits';
+import { useFormat } from '@/i18n';
+import { BackLink } from '../components/BackLink';
+import { Facts } from '../components/Facts';
+import { Loaded, Page } from '../components/Page';
+import { PermitActions } from '../components/PermitActions';
+import { RoutePreview } from '../components/RoutePreview';
+import { ShareDialog } from '../components/ShareDialog';
+import { Table } from '../components/Table';
+import { TripList } from '../components/TripList';
+import { useResource } from '../hooks/use-office-data';
+import { usePermitWords } from '../hooks/use-permit-words';
+
+function Revisions({ permitId }: { permitId: string }) {
+  const { t } = useTranslation('office');
+  const format = useFormat();
+  const revisions = useResource<RevisionInfo[]>(`/permits/${permitId}/revisions`);
+  return (
+    <Section title={t('permit.revisions')}>
+      <Loaded query={revisions}>
+        {(items) => (
+          <Table
+            label={t('permit.revisions')}
+            items={items}
+            keyOf={({ revision }) => String(revision)}
+            columns={[
+              { heading: t('permit.revision'), width: 140, cell: (item) => String(item.revision) },
+              { heading: t('permit.releasedAt'), cell: (item) => format.dateTime(item.releasedAt) },
+              { heading: t('permit.releasedBy'), cell: (item) => item.releasedBy },
+            ]}
+          />
+        )}
+      </Loaded>
+    </Section>
+  );
+}
+
+function Overview({ permit, vehicleProfile: vehicle }: PermitDetails) {
+  const { t } = useTranslation('office');
+  const format = useFormat();
+  const { validityOf } = usePermitWords();
+  const isReleased = permit.revision > 0;
+  const size =
+    vehicle && [vehicle.lengthM, vehicle.widthM, vehicle.heightM].map((m) => format.number(m, 2));
+  return (
+    <>
+      <PermitActions permit={permit} />
+      {!isReleased && <Notice text={t('permit.draftText')} />}
+      {permit.shared && <Notice text={t('permit.receivedText')} />}
+      <Facts
+        facts={[
+          [t('permit.number'), permit.number],
+          [t('permit.id'), formatPermitId(permit.id)],
+          [t('permit.validity'), validityOf(permit)],
+          [t('permit.authority'), permit.authority],
+          [t('permit.start'), permit.startAddress],
+          [t('permit.destination'), permit.endAddress],
+          [
+            t('permit.route'),
+            isReleased
+              ? `${format.distance(permit.lengthM)} · ${t('permit.conditionCount', { count: permit.conditionCount })}`
+              : null,
+          ],
+          [
+            t('permit.vehicle'),
+            size && `${size.join(' × ')} m · ${format.tonnes(vehicle.totalWeightT)}`,
+          ],
+        ]}
+      />
+      {isReleased && <RoutePreview permitId={permit.id} revision={permit.revision} />}
+      {isReleased && (
+        <Section title={t('trips.title')}>
+          <TripList
+            filters={{ permitId: permit.id }}
+            empty={<Text tone="neutral">{t('permit.noTrips')}</Text>}
+          />
+        </Section>
+      )}
+      {isReleased && !permit.shared && <Revisions permitId={permit.id} />}
+    </>
+  );
+}
+
+export function PermitScreen() {
+  const { t } = useTranslation('office');
+  const { id, share } = useLocalSearchParams<{ id: string; share?: string }>();
+  const { nameOf } = usePermitWords();
+  const details = useResource<PermitDetails>(permitPath(id));
+  const permit = details.data?.permit;
+  const isOwn = permit && !permit.shared;
+  const canShare = isOwn && permit.revision > 0 && permit.status !== 'withdrawn';
+  const actions = permit && (
+    <Row wrap gap="sm">
+      <Row>
+        <StatusBadge permit={permit} />
+      </Row>
+      {isOwn && (
+        <Button
+          compact
+          variant={canShare ? 'secondary' : 'primary'}
+          icon="create-outline"
+          label={t('edit')}
+          onPress={() => router.push(`/office/permits/${permit.id}/edit`)}
+        />
+      )}
+      {isOwn && permit.revision > 0 && (
+        <Button
+          compact
+          variant={canShare ? 'primary' : 'secondary'}
+          icon="share-social-outline"
+          label={t('share.open')}
+          onPress={() => router.setParams({ share: '1' })}
+        />
+      )}
+    </Row>
+  );
+  return (
+    <Page
+      title={permit ? nameOf(permit) : t('permit.permit')}
+      above={<BackLink href="/office/permits" label={t('permits.title')} />}
+      actions={actions}
+    >
+      <Loaded query={details}>{(data) => <Overview {...data} />}</Loaded>
+      {isOwn && share && (
+        <ShareDialog permit={permit} onClose={() => router.setParams({ share: undefined })} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,93 @@
+import { summariseTrip, type Condition, type TripEvent, type TripOverview } from '@otn/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Notice, Row } from '@/components/ui';
+import { useFormat } from '@/i18n';
+import { BackLink } from '../components/BackLink';
+import { DownloadButton } from '../components/DownloadButton';
+import { Facts } from '../components/Facts';
+import { Loaded, Page } from '../components/Page';
+import { DeviationTable, OutcomeTable } from '../components/ReportTables';
+import { RoutePreview } from '../components/RoutePreview';
+import { isRunning, TripStateBadge } from '../components/TripList';
+import { LIVE, useResource } from '../hooks/use-office-data';
+import { usePermitWords } from '../hooks/use-permit-words';
+
+interface TripDetails {
+  trip: TripOverview;
+  events: TripEvent[];
+  conditions: Condition[];
+}
+
+function Report({ trip, events, conditions }: TripDetails) {
+  const { t } = useTranslation('office');
+  const format = useFormat();
+  const summary = summariseTrip(events, conditions);
+  return (
+    <>
+      {isRunning(trip) && trip.revision < trip.latestRevision && (
+        <Notice
+          tone="warning"
+          text={t('report.outdated', { revision: trip.revision, latest: trip.latestRevision })}
+        />
+      )}
+      <Facts
+        facts={[
+          [t('roles.driver'), `${trip.driverName} · ${t(`trips.modes.${trip.mode}`)}`],
+          [t('report.started'), format.dateTime(trip.startedAt)],
+          trip.endedAt
+            ? [t('report.ended'), format.dateTime(trip.endedAt)]
+            : [t('trips.lastContact'), format.dateTime(trip.lastContactAt)],
+          [t('permit.revision'), String(trip.revision)],
+          [
+            t('trips.progress'),
+            `${format.distance(trip.progressM)} / ${format.distance(trip.lengthM)}`,
+          ],
+          [t('report.spoken'), `${summary.counts.spoken} / ${summary.conditions.length}`],
+          [t('report.missed'), String(summary.counts.missed)],
+          [t('report.deviations'), String(trip.deviationCount)],
+        ]}
+      />
+      {isRunning(trip) && (
+        <RoutePreview permitId={trip.permitId} revision={trip.revision} vehicleAt={trip.position} />
+      )}
+      <DeviationTable deviations={summary.deviations} />
+      <OutcomeTable outcomes={summary.conditions} />
+    </>
+  );
+}
+
+export function TripScreen() {
+  const { t } = useTranslation('office');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { nameOf } = usePermitWords();
+  const path = `/trips/${encodeURIComponent(id)}`;
+  const details = useResource<TripDetails>(path, LIVE);
+  const trip = details.data?.trip;
+  const actions = trip && (
+    <Row wrap gap="sm">
+      <Row>
+        <TripStateBadge state={trip.state} />
+      </Row>
+      {(['pdf', 'csv'] as const).map((type) => (
+        <DownloadButton
+          key={type}
+          label={t(`report.${type}`)}
+          path={`${path}/report.${type}`}
+          fileName={`${t('report.title')} ${trip.permitNumber} ${trip.startedAt.slice(0, 10)}.${type}`}
+        />
+      ))}
+    </Row>
+  );
+  return (
+    <Page
+      title={
+        trip ? nameOf({ title: trip.permitTitle, number: trip.permitNumber }) : t('report.title')
+      }
+      above={<BackLink href="/office/trips" label={t('trips.title')} />}
+      actions={actions}
+    >
+      <Loaded query={details}>{(data) => <Report {...data} />}</Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,7 @@
+export * from './CompaniesScreen';
+export * from './CompanyScreen';
+export * from './OfficeFrame';
+export * from './PermitScreen';
+export * from './PermitsScreen';
+export * from './TripScreen';
+export * from './TripsScreen';
