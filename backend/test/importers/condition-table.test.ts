@@ -32,6 +32,7 @@ const GERMAN = `Auflagen Tour 7;;;\r\n;;;\r\nMeter ab Start;Auflage;Art;Tempo (k
 it.each([
   ['English CSV', `text,Chainage (m),category,speedLimitKmh\n"${TEXT}",1250.5,bridge,5`],
   ['German Excel in UTF-8', `\uFEFF${GERMAN}`],
+  ['a table with a sum under it', `${GERMAN};Summe;;5`],
   ['German Excel in its code page', Buffer.from(GERMAN, 'latin1'), 'windows-1252'],
   ['Unicode text', Buffer.from(`\uFEFF${GERMAN.replace(/;/g, '\t')}`, 'utf16le')],
   ['pasted cells', ` TEXT \tMeter\tKategorie\tkm/h\n${TEXT} \t1 250,5 m\tBRUECKE\t5\n`],

@@ -6,6 +6,9 @@ import { sheetsOf, type Cell } from './sheets';
 
 const isFilled = (cell: Cell) => String(cell).trim() !== '';
 
+/** What stands under a table and is no condition: a sum, or the end of a pasted code block. */
+const FOOT = /^(total|sum|summe|gesamt|```):?$/i;
+
 /** More cells than headings: an unquoted separator has cut the text or shifted the values. */
 const shiftedRow = (row: number, cells: Cell[]): ConditionRow => ({
   row,
@@ -30,7 +33,8 @@ export async function readConditionTable(bytes: Buffer, encoding: string): Promi
     .rows()
     .map((cells, index) => ({ cells, row: index + 1 }))
     .slice(at + 1)
-    .filter(({ cells }) => cells.some(isFilled) && cells.join() !== headingLine);
+    .filter(({ cells }) => cells.some(isFilled) && cells.join() !== headingLine)
+    .filter(({ cells }) => !FOOT.test(String(cells.find(isFilled)).trim()));
   if (filled.length === 0) throw new Refusal('noRows');
   if (filled.length > LIMITS.conditions) {
     throw new Refusal('tooLarge', `over ${LIMITS.conditions} conditions`);
