@@ -1,32 +1,37 @@
-import type { ApprovedRoute, LatLon } from '@otn/domain';
+import type { LatLon } from '@otn/domain';
 import { View } from 'react-native';
 import { RouteMap } from '@/features/map/components/RouteMap';
+import { useApprovedRoute } from '@/features/permits';
 import { makeStyles } from '@/theme';
+import { Loaded } from './Page';
 
-export function RoutePreview({
-  route,
-  vehicleAt,
-}: {
-  route?: ApprovedRoute;
+interface RoutePreviewProps {
+  permitId: string;
+  revision: number;
   vehicleAt?: LatLon | null;
-}) {
+}
+
+export function RoutePreview({ permitId, revision, vehicleAt }: RoutePreviewProps) {
   const styles = useStyles();
+  const route = useApprovedRoute(permitId, revision);
   return (
     <View style={styles.frame}>
-      {route && (
-        <RouteMap
-          route={route.routePoints}
-          conditions={route.conditions}
-          vehicle={vehicleAt && { ...vehicleAt, headingDeg: 0 }}
-        />
-      )}
+      <Loaded query={route}>
+        {({ routePoints, conditions }) => (
+          <RouteMap
+            route={routePoints}
+            conditions={conditions}
+            vehicle={vehicleAt && { ...vehicleAt, headingDeg: 0 }}
+          />
+        )}
+      </Loaded>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
   frame: {
-    height: 320,
+    minHeight: 320,
     overflow: 'hidden',
     borderRadius: radius.card,
     borderWidth: 1,
