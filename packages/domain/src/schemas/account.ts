@@ -65,3 +65,15 @@ export const companyChangeSchema = z.object({
   subscriptionEnd: daySchema.nullable(),
 });
 export const newCompanySchema = companyChangeSchema.extend({ dispatcherEmail: emailSchema });
+export const createdCompanySchema = z.object({
+  company: companySchema,
+  account: issuedAccountSchema,
+});
+
+export const systemInfoSchema = z.object({
+  database: z.enum(['embedded', 'postgres']),
+  /** Whether a write is on the disk before it is acknowledged. */
+  durableWrites: z.boolean(),
+  region: z.string(),
+});
+export type SystemInfo = z.infer<typeof systemInfoSchema>;

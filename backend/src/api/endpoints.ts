@@ -1,0 +1,8 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+import type { Context } from '../context';
+
+/** One group of routes under `/api/v1`. Each route declares `config: { access }`. */
+export type Endpoints = FastifyPluginAsyncZod<{ context: Context }>;
+
+export const idParams = z.object({ id: z.string() });

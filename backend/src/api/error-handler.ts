@@ -1,0 +1,45 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ApiError, tooLarge, unavailable } from '../errors';
+import { RoutingError } from '../geo/routing/routing-error';
+
+/** SQLSTATE classes for a lost connection or a shutdown, and the socket's own errors. */
+const DATABASE_AWAY = /^(08...|57P0.|53300|E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|\w+UNREACH))$/;
+/** node-postgres gives these no code. */
+const CONNECTION_LOST = /Connection terminated|timeout exceeded|not queryable|read timeout/;
+/** SQLSTATE class for a value that cannot be stored, such as text with a NUL character. */
+const BAD_VALUE = /^22...$/;
+
+function explain(error: FastifyError, request: FastifyRequest): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof RoutingError) {
+    return new ApiError(error.code === 'unavailable' ? 503 : 422, error.code, error.message);
+  }
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') return tooLarge(request.routeOptions.bodyLimit);
+  if (error.statusCode && error.statusCode < 500) {
+    const code = { 404: 'notFound', 413: 'tooLarge' }[error.statusCode] ?? 'invalid';
+    return new ApiError(error.statusCode, code, error.message.slice(0, 500));
+  }
+
+  const { code = '', message } = (error.cause ?? error) as NodeJS.ErrnoException;
+  if (request.raw.readableAborted) return new ApiError(400, 'invalid', 'The upload broke off.');
+  if (BAD_VALUE.test(code)) return new ApiError(400, 'invalid', `A value is refused: ${message}`);
+  if (DATABASE_AWAY.test(code) || CONNECTION_LOST.test(message)) {
+    return unavailable('database', error);
+  }
+  if (code === 'ENOSPC' || code === '53100') {
+    return new ApiError(503, 'unavailable', "The server's disk is full.");
+  }
+  return new ApiError(500, 'internal', 'The server failed. Its log has the details.');
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { status, code, message, details } = explain(error, request);
+  // Drizzle's wrapper quotes the query's values, which do not belong in a log.
+  if (status >= 500)
+    request.log.error({ err: error.cause ?? error, url: request.routeOptions.url });
+  if (details.retryAfterS) reply.header('retry-after', details.retryAfterS);
+  return reply
+    .status(status)
+    .type('application/json')
+    .send({ code, message, ...details });
+}

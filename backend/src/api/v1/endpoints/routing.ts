@@ -1,0 +1,3 @@
+import type { Endpoints } from '../../endpoints';
+
+export const routingEndpoints: Endpoints = async () => {};

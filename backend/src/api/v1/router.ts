@@ -1,0 +1,32 @@
+import { guardRoutes } from '../access';
+import type { Endpoints } from '../endpoints';
+import { authEndpoints } from './endpoints/auth';
+import { companyEndpoints } from './endpoints/company';
+import { importsEndpoints } from './endpoints/imports';
+import { mapEndpoints } from './endpoints/map';
+import { operatorEndpoints } from './endpoints/operator';
+import { papersEndpoints } from './endpoints/papers';
+import { routingEndpoints } from './endpoints/routing';
+import { searchEndpoints } from './endpoints/search';
+import { systemEndpoints } from './endpoints/system';
+
+const GROUPS = [
+  authEndpoints,
+  companyEndpoints,
+  operatorEndpoints,
+  systemEndpoints,
+  routingEndpoints,
+  mapEndpoints,
+  searchEndpoints,
+  importsEndpoints,
+  papersEndpoints,
+];
+
+export const apiV1: Endpoints = async (api, { context }) => {
+  guardRoutes(api, context);
+  // The next user of a shared browser must not find the last one's permits in its cache.
+  api.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  for (const group of GROUPS) api.register(group, { context });
+};

@@ -1,0 +1,18 @@
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+
+interface Rows extends PgQueryResultHKT {
+  type: { rows: this['row'][] };
+}
+
+/**
+ * The database, or a transaction on it. The embedded database has one connection: inside a
+ * transaction, use only the transaction, and wait for nothing slow.
+ */
+export type Db = PgDatabase<Rows>;
+
+export interface Database {
+  db: Db;
+  close(): Promise<void>;
+}
+
+export const CASING = 'snake_case';

@@ -1,0 +1,60 @@
+import type { LatLon, TripEvent, TripMode, TripState } from '@otn/domain';
+import {
+  doublePrecision,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
+import { companies, users } from './accounts';
+import { instant } from './columns';
+import { permits } from './permits';
+
+export const trips = pgTable(
+  'trips',
+  {
+    id: text().primaryKey(),
+    permitId: text()
+      .notNull()
+      .references(() => permits.id),
+    /** The company that owns the permit, which need not be the driver's. */
+    companyId: text()
+      .notNull()
+      .references(() => companies.id),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    /** The one it runs on now, or ended on. */
+    revision: integer().notNull(),
+    /** The oldest one that any of its records named. */
+    firstRevision: integer().notNull(),
+    mode: text().$type<TripMode>().notNull(),
+    state: text().$type<TripState>().notNull(),
+    startedAt: instant().notNull(),
+    endedAt: instant(),
+    announcedConditionIds: json().$type<string[]>().notNull(),
+    deviationCount: integer().notNull(),
+    progressM: doublePrecision().notNull(),
+    position: json().$type<LatLon>(),
+    version: integer().notNull(),
+    lastContactAt: instant().notNull(),
+  },
+  (table) => [
+    index('trips_list').on(table.companyId, table.startedAt, table.id),
+    index('trips_permit').on(table.permitId),
+  ],
+);
+
+export const tripEvents = pgTable(
+  'trip_events',
+  {
+    tripId: text()
+      .notNull()
+      .references(() => trips.id),
+    seq: integer().notNull(),
+    event: json().$type<TripEvent>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.tripId, table.seq] })],
+);

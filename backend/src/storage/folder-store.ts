@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import type { FileStore } from './file-store';
+
+/** Where files are written until they are whole. What a crash leaves there is rubbish. */
+export const PARTIAL_FOLDER = '.partial';
+
+async function flushFolder(path: string) {
+  const folder = await open(path);
+  await folder.sync().finally(() => folder.close());
+}
+
+export function folderStore(root: string): FileStore {
+  return {
+    async put(key, content) {
+      const path = join(root, key);
+      const partial = join(root, PARTIAL_FOLDER, randomUUID());
+      await mkdir(dirname(partial), { recursive: true });
+      try {
+        await pipeline(
+          content instanceof Readable ? content : [content],
+          createWriteStream(partial, { flush: true }),
+        );
+        const created = await mkdir(dirname(path), { recursive: true });
+        await rename(partial, path);
+        await flushFolder(dirname(path));
+        if (created) await flushFolder(dirname(created));
+      } finally {
+        await rm(partial, { force: true });
+      }
+    },
+    read: async (key, range) => (await open(join(root, key))).createReadStream(range),
+    size: (key) =>
+      stat(join(root, key)).then(
+        ({ size }) => size,
+        (error: NodeJS.ErrnoException) => (error.code === 'ENOENT' ? null : Promise.reject(error)),
+      ),
+    remove: (key) => rm(join(root, key), { force: true }),
+  };
+}

@@ -1,0 +1,41 @@
+import { availableParallelism } from 'node:os';
+import { Piscina } from 'piscina';
+import { ApiError } from '../errors';
+import { threadExecArgv, threadFile } from './launch';
+
+const TIME_LIMIT_MS = 120_000;
+const HEAP_LIMIT_MB = 1024;
+
+let pool: Piscina | undefined;
+
+/**
+ * Runs the default export of a `*.task.ts` file off the event loop:
+ * `runTask<typeof release>('services/release.task', draft)`. A thrown error arrives with its
+ * message only, so a task returns its refusals as values.
+ * @param sourcePath below `backend/src`, without the extension
+ */
+export async function runTask<Task extends (input: never) => unknown>(
+  sourcePath: `${string}.task`,
+  input: Parameters<Task>[0],
+): Promise<Awaited<ReturnType<Task>>> {
+  pool ??= new Piscina({
+    minThreads: 0,
+    maxThreads: Math.min(4, Math.max(2, availableParallelism() - 1)),
+    idleTimeout: 300_000,
+    execArgv: threadExecArgv,
+    resourceLimits: { maxOldGenerationSizeMb: HEAP_LIMIT_MB },
+  });
+  const signal = AbortSignal.timeout(TIME_LIMIT_MS);
+  try {
+    return await pool.run(input, { filename: threadFile(sourcePath), signal });
+  } catch (error) {
+    const outOfMemory = (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';
+    if (!signal.aborted && !outOfMemory) throw error;
+    throw new ApiError(413, 'tooLarge', 'This takes more time or memory than the server allows.');
+  }
+}
+
+export async function stopTasks() {
+  await pool?.destroy();
+  pool = undefined;
+}
