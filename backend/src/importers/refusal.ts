@@ -24,3 +24,17 @@ export class Refusal extends Error {
     super(detail ? `${REASONS[code]}: ${detail}.` : `${REASONS[code]}.`);
   }
 }
+
+/** Makes a reader a task for the worker pool, out of which an error brings only its message. */
+export const asTask =
+  <Input, Value>(read: (input: Input) => Value | Promise<Value>) =>
+  async (input: Input): Promise<Outcome<Value>> => {
+    try {
+      return { value: await read(input) };
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      return { refusal: { code: error.code, message: error.message } };
+    }
+  };
+
+export type Outcome<Value> = { value: Value } | { refusal: Pick<Refusal, 'code' | 'message'> };

@@ -1,4 +1,4 @@
-import type { Condition, LatLon } from '@otn/domain';
+import type { ApprovedRoute, LatLon } from '@otn/domain';
 
 /** Control characters have no spelling in XML 1.0 at all. */
 const escaped = (text: string) =>
@@ -9,7 +9,7 @@ const escaped = (text: string) =>
 const place = ({ lat, lon }: LatLon) => `lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"`;
 
 /** A track, since a device would route a GPX route anew. Each placed condition is a waypoint. */
-export function routeGpx(name: string, line: readonly LatLon[], conditions: readonly Condition[]) {
+export function routeGpx({ name, routePoints, conditions }: ApprovedRoute & { name: string }) {
   const waypoints = conditions
     .filter(({ general }) => !general)
     .map(
@@ -22,7 +22,7 @@ export function routeGpx(name: string, line: readonly LatLon[], conditions: read
     '<gpx version="1.1" creator="Oversize Transport Navigation" xmlns="http://www.topografix.com/GPX/1/1">',
     ...waypoints,
     `  <trk><name>${escaped(name)}</name><trkseg>`,
-    ...line.map((point) => `    <trkpt ${place(point)}/>`),
+    ...routePoints.map((point) => `    <trkpt ${place(point)}/>`),
     '  </trkseg></trk>',
     '</gpx>\n',
   ].join('\n');

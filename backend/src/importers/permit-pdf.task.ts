@@ -1,0 +1,4 @@
+import { readPermitPdf } from './permit/read-permit-pdf';
+import { asTask } from './refusal';
+
+export default asTask(readPermitPdf);
