@@ -16,7 +16,9 @@ export const importRouteFile = (bytes: Uint8Array) =>
   runTask<typeof routeFile>('importers/route-file.task', bytes).then(valueOf);
 
 export const importConditionTable = (bytes: Uint8Array, encoding: string) =>
-  runTask<typeof conditionTable>('importers/condition-table.task', { bytes, encoding }).then(valueOf);
+  runTask<typeof conditionTable>('importers/condition-table.task', { bytes, encoding }).then(
+    valueOf,
+  );
 
 export const importPermitPdf = (bytes: Uint8Array) =>
   runTask<typeof permitPdf>('importers/permit-pdf.task', bytes).then(valueOf);

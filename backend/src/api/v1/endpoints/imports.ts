@@ -1,3 +1,49 @@
+import multipart from '@fastify/multipart';
+import { conditionTableSchema, LIMITS, routeFileSchema } from '@otn/domain';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import * as z from 'zod';
+import { ApiError, tooLarge } from '../../../errors';
+import { importConditionTable, importRouteFile } from '../../../importers';
 import type { Endpoints } from '../../endpoints';
 
-export const importsEndpoints: Endpoints = async () => {};
+/** For a CSV file without a byte-order mark. Excel saves in its region's code page. */
+const encodingSchema = z.enum(['utf-8', 'windows-1252', 'windows-1250']).default('utf-8');
+
+async function uploadedFile(request: FastifyRequest): Promise<Buffer> {
+  try {
+    const file = await request.file();
+    if (file) return await file.toBuffer();
+  } catch (error) {
+    if ((error as { statusCode?: number }).statusCode === 413)
+      throw tooLarge(LIMITS.routeFileBytes);
+  }
+  throw new ApiError(400, 'invalid', 'Send the whole file as the multipart field "file".');
+}
+
+export const importsEndpoints: Endpoints = async (api) => {
+  await api.register(multipart, { limits: { fileSize: LIMITS.routeFileBytes, fields: 10 } });
+  const config = { access: 'dispatcher' } as const;
+  const consumes = ['multipart/form-data'];
+
+  api.post(
+    '/route-files',
+    { config, schema: { consumes, response: { 200: routeFileSchema } } },
+    async (request, reply) => {
+      const json = await importRouteFile(await uploadedFile(request));
+      return (reply as FastifyReply).type('application/json').send(json);
+    },
+  );
+
+  api.post(
+    '/condition-tables',
+    {
+      config,
+      schema: {
+        consumes,
+        querystring: z.object({ encoding: encodingSchema }),
+        response: { 200: conditionTableSchema },
+      },
+    },
+    async (request) => importConditionTable(await uploadedFile(request), request.query.encoding),
+  );
+};
