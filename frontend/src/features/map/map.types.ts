@@ -1,11 +1,11 @@
-import type { Condition, LatLon, RoutePoint } from '@otn/domain';
+import type { Condition, LatLon, MapInfo, RoutePoint } from '@otn/domain';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export interface MapVehicle extends LatLon {
   headingDeg: number;
   /** The faster the vehicle, the further ahead the map shows. */
   speedKmh?: number;
-  /** Drawn grey inside a ring, for a place that no fix confirms. */
+  /** Drawn grey and hollow, for a place that no fix confirms. */
   estimated?: boolean;
 }
 
@@ -29,7 +29,7 @@ export interface RouteMapProps {
   onConditionPress?: (id: string) => void;
   /** A stored corridor file, by its relative path. Without it, tiles come from the server. */
   corridorPath?: string | null;
-  /** Glides to each new value. */
+  /** An arrow that glides to each new value while followed, and else a dot. */
   vehicle?: MapVehicle | null;
   /** Keeps the vehicle low in the view, heading up. The map then ignores touches. */
   follow?: boolean;
@@ -41,4 +41,17 @@ export interface RouteMapProps {
   padding?: Partial<MapPadding>;
   /** The default fills the parent. */
   style?: StyleProp<ViewStyle>;
+}
+
+/** West, south, east, north. */
+export type Bounds = MapInfo['bounds'];
+
+export interface MapSize {
+  width: number;
+  height: number;
+}
+
+/** What each platform's `MapSurface` draws. */
+export interface MapSurfaceProps extends RouteMapProps {
+  size: MapSize;
 }

@@ -1,0 +1,4 @@
+import { useTheme } from '@/theme';
+import { mapPalettes, type MapColors } from '@/theme/map-palette';
+
+export const useMapColors = (): MapColors => mapPalettes[useTheme().scheme];

@@ -1,0 +1,74 @@
+import { lineBetween, type Condition, type RoutePoint } from '@otn/domain';
+import type { Feature, FeatureCollection } from 'geojson';
+import { useMemo } from 'react';
+import type { MapColors } from '@/theme/map-palette';
+import type { RouteMapProps } from '../map.types';
+import { collectionOf, lineFeature, pointFeature } from '../style/geo-json';
+import {
+  conditionLayers,
+  highlightLayers,
+  routeLayers,
+  vehicleLayers,
+  type OverlayLayer,
+} from '../style/overlay-layers';
+
+export interface Overlay {
+  id: string;
+  data: FeatureCollection;
+  layersFor: (colors: MapColors) => OverlayLayer[];
+}
+
+const marker = (condition: Condition) =>
+  pointFeature(condition, { kind: 'condition', id: condition.id, text: String(condition.order) });
+
+function routeFeatures(route: readonly RoutePoint[], approved: boolean): Feature[] {
+  if (route.length < 2) return [];
+  return [
+    lineFeature(route, { kind: approved ? 'approved' : 'unapproved' }),
+    pointFeature(route[0]!, { kind: 'start', text: 'A' }),
+    pointFeature(route.at(-1)!, { kind: 'end', text: 'B' }),
+  ];
+}
+
+function conditionFeatures(route: readonly RoutePoint[], condition: Condition): Feature[] {
+  const { general, chainageM, endChainageM } = condition;
+  if (general) return [];
+  if (endChainageM === undefined || route.length < 2) return [marker(condition)];
+  const stretch = lineBetween(route, chainageM, endChainageM);
+  return [marker(condition), lineFeature(stretch, { kind: 'stretch' })];
+}
+
+/** What is drawn over the map, split by how often it changes: a fix renews only the last part. */
+export function useOverlays(props: RouteMapProps): [Overlay, Overlay, Overlay, Overlay] {
+  const { route, approved = true, conditions, selectedConditionId, leftRouteAt } = props;
+  const dot = props.follow ? undefined : props.vehicle;
+  const { lat: leftLat, lon: leftLon } = leftRouteAt ?? {};
+
+  const line = useMemo(() => collectionOf(routeFeatures(route, approved)), [route, approved]);
+  const markers = useMemo(
+    () => collectionOf(conditions?.flatMap((one) => conditionFeatures(route, one)) ?? []),
+    [route, conditions],
+  );
+  const highlights = useMemo(() => {
+    const selected = conditions?.filter(
+      ({ id, general }) => id === selectedConditionId && !general,
+    );
+    const left =
+      leftLat === undefined || leftLon === undefined
+        ? []
+        : [pointFeature({ lat: leftLat, lon: leftLon }, { kind: 'left', text: '!' })];
+    return collectionOf([...(selected ?? []).map(marker), ...left]);
+  }, [conditions, selectedConditionId, leftLat, leftLon]);
+  const vehicle = useMemo(
+    () =>
+      collectionOf(dot ? [pointFeature(dot, { kind: 'vehicle', estimated: !!dot.estimated })] : []),
+    [dot],
+  );
+
+  return [
+    { id: 'route', data: line, layersFor: routeLayers },
+    { id: 'conditions', data: markers, layersFor: conditionLayers },
+    { id: 'highlights', data: highlights, layersFor: highlightLayers },
+    { id: 'vehicle', data: vehicle, layersFor: vehicleLayers },
+  ];
+}

@@ -1,0 +1,86 @@
+import type { CameraOptions, Map as WebMap } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from '@/theme';
+import { loadMapLibre, loadStyle } from '../services/maplibre.web';
+import { BASE_SOURCE } from '../style/label-layers';
+
+/** Sets `data-tiles` to `drawn` once roads of the base map are on the screen, else to `empty`. */
+function reportTiles(map: WebMap, { dataset }: HTMLElement) {
+  const layers = map.getLayersOrder().filter((id) => id.startsWith('street-'));
+  const check = () => {
+    if (!map.isSourceLoaded(BASE_SOURCE)) return;
+    const isDrawn = map.queryRenderedFeatures({ layers }).length > 0;
+    dataset.tiles = isDrawn ? 'drawn' : 'empty';
+    if (isDrawn) map.off('render', check);
+  };
+  map.on('render', check);
+}
+
+/**
+ * Keeps a map in an element. Another scheme or corridor makes a new map with the same view,
+ * so whoever added layers to the old one simply adds them again.
+ */
+export function useWebMap(
+  container: HTMLElement | null,
+  corridorPath: string | null | undefined,
+  onMap: (map: WebMap | null) => void,
+): { hasFailed: boolean } {
+  const { scheme } = useTheme();
+  const { t } = useTranslation('map');
+  const title = t('title');
+  const [hasFailed, setFailed] = useState(false);
+  const lastView = useRef<CameraOptions>({});
+  const handOver = useEffectEvent(onMap);
+
+  useEffect(() => {
+    if (!container) return;
+    const element = container.appendChild(document.createElement('div'));
+    element.style.height = '100%';
+    element.dataset.testid = 'map';
+    let map: WebMap | undefined;
+    let isCurrent = true;
+    const open = async () => {
+      const [maplibre, style] = await Promise.all([
+        loadMapLibre(),
+        loadStyle(scheme, corridorPath),
+      ]);
+      if (!isCurrent) return;
+      const opened = new maplibre.Map({
+        ...lastView.current,
+        container: element,
+        style,
+        attributionControl: false,
+        dragRotate: false,
+        touchPitch: false,
+        maxZoom: 19,
+        locale: { 'Map.Title': title },
+      });
+      map = opened;
+      opened.touchZoomRotate.disableRotation();
+      opened.on('error', (event) => {
+        // Without a network tiles fail by the dozen. The route is drawn all the same.
+        if (!('tile' in event)) console.error(event.error);
+      });
+      await opened.once('style.load');
+      if (!isCurrent) return;
+      reportTiles(opened, element);
+      setFailed(false);
+      handOver(opened);
+    };
+    open().catch(() => setFailed(true));
+
+    return () => {
+      isCurrent = false;
+      element.remove();
+      if (!map) return;
+      const closing = map;
+      lastView.current = { center: closing.getCenter(), zoom: closing.getZoom() };
+      handOver(null);
+      // Effects that hold this map still have to take their layers off it.
+      setTimeout(() => closing.remove(), 1000);
+    };
+  }, [container, scheme, corridorPath, title]);
+
+  return { hasFailed };
+}

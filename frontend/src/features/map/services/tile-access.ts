@@ -1,0 +1,38 @@
+import { TransformRequestManager } from '@maplibre/maplibre-react-native';
+import { api } from '@/api/client';
+import { readTokens } from '@/api/tokens';
+import { API_URL } from '@/config/env';
+import { TILES_PATH } from '../api/map.api';
+
+export const SERVER_TILES = `${API_URL}${TILES_PATH}`;
+
+const HEADER_ID = 'server-tiles';
+const RENEW_EVERY_MS = 30_000;
+
+let openMaps = 0;
+
+async function renewHeader() {
+  // Any call renews a token that has run out. Offline, the map shows what it has cached.
+  await api.get('/map').catch(() => {});
+  const tokens = await readTokens();
+  if (!tokens || openMaps === 0) return;
+  TransformRequestManager.addHeader({
+    id: HEADER_ID,
+    match: `^${SERVER_TILES.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`,
+    name: 'Authorization',
+    value: `Bearer ${tokens.accessToken}`,
+  });
+}
+
+/** MapLibre Native fetches tiles by itself. Until released, it has the token for those alone. */
+export function holdTileAccess(): { ready: Promise<void>; release: () => void } {
+  openMaps++;
+  const timer = setInterval(renewHeader, RENEW_EVERY_MS);
+  return {
+    ready: renewHeader(),
+    release() {
+      clearInterval(timer);
+      if (--openMaps === 0) TransformRequestManager.removeHeader(HEADER_ID);
+    },
+  };
+}
