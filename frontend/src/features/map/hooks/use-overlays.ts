@@ -19,7 +19,11 @@ export interface Overlay {
 }
 
 const marker = (condition: Condition) =>
-  pointFeature(condition, { kind: 'condition', id: condition.id, text: String(condition.order) });
+  pointFeature(condition, {
+    kind: 'condition',
+    id: condition.id,
+    text: String(condition.order + 1),
+  });
 
 function routeFeatures(route: readonly RoutePoint[], approved: boolean): Feature[] {
   if (route.length < 2) return [];

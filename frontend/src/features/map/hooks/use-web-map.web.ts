@@ -1,5 +1,5 @@
 import type { CameraOptions, Map as WebMap } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '@/theme';
 import { loadMapLibre, loadStyle } from '../services/maplibre.web';
@@ -31,7 +31,10 @@ export function useWebMap(
   const title = t('title');
   const [hasFailed, setFailed] = useState(false);
   const lastView = useRef<CameraOptions>({});
-  const handOver = useEffectEvent(onMap);
+  const handOver = useRef(onMap);
+  useEffect(() => {
+    handOver.current = onMap;
+  });
 
   useEffect(() => {
     if (!container) return;
@@ -66,7 +69,7 @@ export function useWebMap(
       if (!isCurrent) return;
       reportTiles(opened, element);
       setFailed(false);
-      handOver(opened);
+      handOver.current(opened);
     };
     open().catch(() => setFailed(true));
 
@@ -76,7 +79,7 @@ export function useWebMap(
       if (!map) return;
       const closing = map;
       lastView.current = { center: closing.getCenter(), zoom: closing.getZoom() };
-      handOver(null);
+      handOver.current(null);
       // Effects that hold this map still have to take their layers off it.
       setTimeout(() => closing.remove(), 1000);
     };
