@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { AppError } from '@/api/failure';
+import { Button, Card, IconChip, Notice, ProgressBar, Row, Stack, Text } from '@/components/ui';
+import { useErrorText, useFormat } from '@/i18n';
+import { useAppSelector } from '@/store';
+import { bytesOf, selectIsOfflineReady, selectOfflineCopy } from '../selectors';
+import { downloadForOffline } from '../services/download.service';
+
+/** Download for offline, for a released permit: its button, its progress and its result. */
+export function OfflineCard({ permitId }: { permitId: string }) {
+  const { t } = useTranslation('offline');
+  const format = useFormat();
+  const errorText = useErrorText();
+  const copy = useAppSelector((state) => selectOfflineCopy(state, permitId));
+  const isReady = useAppSelector((state) => selectIsOfflineReady(state, permitId));
+  const transfer = useAppSelector((state) => state.transfers[permitId]);
+  const isBusy = !isReady && transfer !== undefined && transfer.phase !== 'failed';
+  const state = isReady ? 'ready' : isBusy ? 'loading' : copy ? 'outdated' : 'missing';
+  const progress = transfer?.phase === 'loading' ? transfer : undefined;
+
+  const detail = progress
+    ? t('progress', {
+        done: format.bytes(progress.doneBytes),
+        total: format.bytes(progress.totalBytes),
+      })
+    : t(`${state}.text`, { size: format.bytes(bytesOf(copy ? [copy] : [])) });
+  const uncovered = copy?.uncovered.map(
+    ({ fromM, toM }) => `${format.distance(fromM)} – ${format.distance(toM)}`,
+  );
+
+  return (
+    <Card>
+      <Row>
+        <IconChip
+          name={isReady ? 'checkmark-circle' : 'cloud-download-outline'}
+          tone={isReady ? 'success' : copy ? 'warning' : 'accent'}
+        />
+        <Stack grow gap="xs">
+          <Text variant="strong">{t(`${state}.title`)}</Text>
+          <Text variant="small" tone="neutral">
+            {detail}
+          </Text>
+        </Stack>
+      </Row>
+      {isBusy && (
+        <ProgressBar
+          label={t('loading.title')}
+          share={progress ? progress.doneBytes / progress.totalBytes : 0}
+        />
+      )}
+      {!isReady && transfer?.phase === 'failed' && (
+        <Notice tone="danger" title={t('failed')} text={errorText(new AppError(transfer.code))} />
+      )}
+      {uncovered?.length ? (
+        <Notice tone="warning" text={t('uncovered', { parts: uncovered.join('; ') })} />
+      ) : null}
+      {!isReady && !isBusy && (
+        <Button
+          variant="soft"
+          icon="download-outline"
+          label={t('download')}
+          onPress={() => void downloadForOffline(permitId)}
+        />
+      )}
+    </Card>
+  );
+}

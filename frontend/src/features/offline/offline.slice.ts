@@ -1,0 +1,47 @@
+import type { CorridorInfo } from '@otn/domain';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** A revision that the device holds whole. It is recorded only after every file was checked. */
+export interface OfflineCopy {
+  revision: number;
+  corridorPath: string;
+  uncovered: CorridorInfo['uncovered'];
+  documentIds: string[];
+  /** Every file of the copy by its relative path, with its size in bytes. */
+  files: Record<string, number>;
+}
+
+interface OfflineState {
+  /**
+   * By permit, newest first. An older copy stays while a trip runs on it. An empty list is a
+   * permit whose first download was asked for and is not complete.
+   */
+  copies: Record<string, OfflineCopy[]>;
+}
+
+const initialState: OfflineState = { copies: {} };
+
+export const offlineSlice = createSlice({
+  name: 'offline',
+  initialState,
+  reducers: {
+    copyWanted(state, { payload: permitId }: PayloadAction<string>) {
+      state.copies[permitId] ??= [];
+    },
+    copyCompleted(state, { payload }: PayloadAction<{ permitId: string; copy: OfflineCopy }>) {
+      const { permitId, copy } = payload;
+      const others = state.copies[permitId]?.filter(({ revision }) => revision !== copy.revision);
+      if (others) state.copies[permitId] = [copy, ...others];
+    },
+    copyDropped(state, { payload }: PayloadAction<{ permitId: string; revision: number }>) {
+      const copies = state.copies[payload.permitId];
+      if (!copies) return;
+      state.copies[payload.permitId] = copies.filter(({ revision }) => revision !== payload.revision);
+    },
+    copiesRemoved(state, { payload: permitIds }: PayloadAction<string[]>) {
+      for (const permitId of permitIds) delete state.copies[permitId];
+    },
+  },
+});
+
+export const { copyWanted, copyCompleted, copyDropped, copiesRemoved } = offlineSlice.actions;

@@ -1,0 +1,2 @@
+export * from './components/OutboxNotice';
+export { queueTripRecord } from './services/queue.service';

@@ -1,0 +1,18 @@
+import { useQuery } from '@tanstack/react-query';
+import { useAppSelector } from '@/store';
+import { selectPermit } from '../selectors';
+import { loadApprovedRoute } from '../services/route.service';
+
+/** The route of the given revision, or of the newest that the device knows of. */
+export function useApprovedRoute(id: string, revision?: number) {
+  const newest = useAppSelector((state) => selectPermit(state, id)?.revision);
+  const wanted = revision ?? newest;
+  return useQuery({
+    queryKey: ['approved-route', id, wanted],
+    queryFn: () => loadApprovedRoute(id, wanted!),
+    enabled: wanted !== undefined,
+    // A revision never changes.
+    staleTime: Infinity,
+    structuralSharing: false,
+  });
+}

@@ -1,0 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
+import { useAppSelector } from '@/store';
+import { selectPermitDetails } from '../selectors';
+import { refreshPermit } from '../services/refresh.service';
+
+/** What the device holds at once, refreshed behind it. `error` matters only without `details`. */
+export function usePermitDetails(id: string) {
+  const details = useAppSelector((state) => selectPermitDetails(state, id));
+  const { error, refetch } = useQuery({
+    queryKey: ['permit-refresh', id, details?.permit.updatedAt],
+    queryFn: () => refreshPermit(id).then(() => null),
+    staleTime: 10_000,
+  });
+  return { details, error, retry: () => void refetch() };
+}

@@ -1,0 +1,111 @@
+import { AppError } from '@/api/failure';
+import type { AccountState } from '@/features/auth/account.slice';
+import { restored } from './actions';
+import { readEntry, writeEntries } from './entries';
+import { onWriteByOtherWindow } from './other-windows';
+import { writeEnded } from './storage.slice';
+import { store, type RootState } from './store';
+
+/** Raise it with any change to a stored slice or file, and migrate in `open`. */
+const FORMAT_VERSION = 1;
+const FORMAT_KEY = 'format';
+const ACCOUNT_KEY = 'account';
+
+/** The outbox comes first: where a write is cut short, a record is rather sent twice than lost. */
+const USER_SLICES = ['outbox', 'trip', 'permits', 'offline', 'settings', 'lockout'] as const;
+type StoredSlice = 'account' | (typeof USER_SLICES)[number];
+
+function keysOf(account: AccountState | undefined): [StoredSlice, string][] {
+  const userId = account?.user?.id;
+  const own = userId
+    ? USER_SLICES.map((name): [StoredSlice, string] => [name, `users/${userId}/${name}`])
+    : [];
+  return [...own, ['account', ACCOUNT_KEY]];
+}
+
+/** What the storage holds under each key, by identity, so that only changes are written. */
+const written = new Map<string, unknown>();
+let writing = Promise.resolve();
+let isWriteQueued = false;
+
+async function writeChanges() {
+  isWriteQueued = false;
+  const state = store.getState();
+  const changes = keysOf(state.account)
+    .map(([name, key]): [string, unknown] => [key, state[name]])
+    .filter(([key, value]) => written.get(key) !== value);
+  if (changes.length === 0) return;
+  const note = (isFailing: boolean) =>
+    store.getState().storage.isFailing !== isFailing && store.dispatch(writeEnded({ isFailing }));
+  try {
+    await writeEntries(changes);
+    for (const [key, value] of changes) written.set(key, value);
+    note(false);
+  } catch (error) {
+    note(true);
+    throw new AppError('storageFull', { cause: error });
+  }
+}
+
+/**
+ * Resolves once the present state is written, and rejects if it cannot be. It waits for no
+ * timer, since a locked Android phone pauses them.
+ */
+export function saved(): Promise<void> {
+  if (!isWriteQueued) {
+    isWriteQueued = true;
+    writing = writing.then(writeChanges, writeChanges);
+  }
+  return writing;
+}
+
+async function readSlices(keys: [StoredSlice, string][]): Promise<Partial<RootState>> {
+  const entries = await Promise.all(
+    keys.map(async ([name, key]) => {
+      const value = await readEntry(key);
+      written.set(key, value);
+      return [name, value] as const;
+    }),
+  );
+  return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
+}
+
+async function restore(account: AccountState | undefined) {
+  const slices = await readSlices(keysOf(account).filter(([name]) => name !== 'account'));
+  store.dispatch(restored({ slices: { ...slices, account }, replacesAll: true }));
+}
+
+/** Puts away the last user's state and takes out the next one's, in one step. */
+export async function switchAccount(account: AccountState | undefined) {
+  await saved();
+  await restore(account);
+  await saved();
+}
+
+async function takeUpWrite(key: string) {
+  const { account } = store.getState();
+  const slices = await readSlices(keysOf(account).filter(([, own]) => own === key));
+  if (slices.account && slices.account.user?.id !== account.user?.id) await restore(slices.account);
+  else if (Object.keys(slices).length > 0) store.dispatch(restored({ slices, replacesAll: false }));
+}
+
+async function open() {
+  const format = await readEntry(FORMAT_KEY);
+  if (format === undefined) await writeEntries([[FORMAT_KEY, FORMAT_VERSION]]);
+  // An older app must not write over what a newer one stored.
+  else if (format !== FORMAT_VERSION) throw new AppError('newerStore');
+  const { account } = await readSlices(keysOf(undefined));
+  await restore(account);
+  // A failure shows as `storage.isFailing`, and the next change tries again.
+  store.subscribe(() => void saved().catch(() => {}));
+  onWriteByOtherWindow((key) => void takeUpWrite(key));
+}
+
+let opening: Promise<void> | undefined;
+
+/** Loads the stored state, once. The screens and the background task both wait for it. */
+export const openStore = () =>
+  (opening ??= open().catch((error: unknown) => {
+    opening = undefined;
+    throw error;
+  }));
