@@ -14,7 +14,6 @@ const ES_MODULES = [
 module.exports = {
   preset: 'jest-expo',
   testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
-  resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['<rootDir>/test/support/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': '<rootDir>/assets/$1' },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],

@@ -36,7 +36,9 @@ export async function writeText(path: string, text: string): Promise<void> {
 
 /** Adds to a file that is `offset` bytes long. */
 export async function appendBytes(path: string, offset: number, bytes: ArrayBuffer): Promise<void> {
-  writing(path, bytes.byteLength, (file) => file.write(new Uint8Array(bytes), { append: offset > 0 }));
+  writing(path, bytes.byteLength, (file) =>
+    file.write(new Uint8Array(bytes), { append: offset > 0 }),
+  );
 }
 
 /** Copies what a picker gave, which the system may clear away at any time. */

@@ -43,7 +43,8 @@ export const appendBytes = (path: string, offset: number, bytes: ArrayBuffer) =>
   put(path, offset, new Blob([bytes]));
 
 export const uploadBodyOf = async (uri: string) => (await fetch(uri)).blob();
-export const importFile = async (uri: string, path: string) => put(path, 0, await uploadBodyOf(uri));
+export const importFile = async (uri: string, path: string) =>
+  put(path, 0, await uploadBodyOf(uri));
 
 export async function md5Of(path: string): Promise<string> {
   const [{ md5 }, { bytesToHex }] = await Promise.all([

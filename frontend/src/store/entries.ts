@@ -26,7 +26,8 @@ function partsOf(key: string, value: unknown): [string, string][] {
   const count = Math.ceil(json.length / PART_CHARS);
   return Array.from({ length: count }, (_, index) => [
     partKey(key, index),
-    (index < count - 1 ? CONTINUED : LAST) + json.slice(index * PART_CHARS, (index + 1) * PART_CHARS),
+    (index < count - 1 ? CONTINUED : LAST) +
+      json.slice(index * PART_CHARS, (index + 1) * PART_CHARS),
   ]);
 }
 

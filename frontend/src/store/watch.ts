@@ -1,7 +1,10 @@
 import { store, type RootState } from './store';
 
 /** Calls back now and whenever the selected value changes. */
-export function watch<Value>(select: (state: RootState) => Value, listener: (value: Value) => void) {
+export function watch<Value>(
+  select: (state: RootState) => Value,
+  listener: (value: Value) => void,
+) {
   let last = select(store.getState());
   const stop = store.subscribe(() => {
     const value = select(store.getState());

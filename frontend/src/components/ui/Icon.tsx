@@ -37,3 +37,9 @@ export function IconChip({ size = 44, tone = 'accent', ...icon }: Omit<IconProps
     </View>
   );
 }
+
+/** A tab's icon, filled while the tab is open. */
+export const tabIcon = (name: IconName) =>
+  function TabIcon({ focused, color }: { focused: boolean; color: string }) {
+    return <Icon name={focused ? name : (`${name}-outline` as IconName)} size={24} color={color} />;
+  };

@@ -36,7 +36,9 @@ export const offlineSlice = createSlice({
     copyDropped(state, { payload }: PayloadAction<{ permitId: string; revision: number }>) {
       const copies = state.copies[payload.permitId];
       if (!copies) return;
-      state.copies[payload.permitId] = copies.filter(({ revision }) => revision !== payload.revision);
+      state.copies[payload.permitId] = copies.filter(
+        ({ revision }) => revision !== payload.revision,
+      );
     },
     copiesRemoved(state, { payload: permitIds }: PayloadAction<string[]>) {
       for (const permitId of permitIds) delete state.copies[permitId];

@@ -27,7 +27,11 @@ export const routePath = (permitId: string, revision: number) =>
   `${permitFolder(permitId)}/route-${revision}.json`;
 
 /** Named by its content, so that a newer map never overwrites the one in use. */
-export const corridorFile = (permitId: string, revision: number, info: CorridorInfo): RemoteFile => ({
+export const corridorFile = (
+  permitId: string,
+  revision: number,
+  info: CorridorInfo,
+): RemoteFile => ({
   url: `${permitPath(permitId)}/corridor?revision=${revision}`,
   path: `${permitFolder(permitId)}/map-${info.md5}.pmtiles`,
   sizeBytes: info.sizeBytes,

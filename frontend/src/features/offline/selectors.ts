@@ -14,7 +14,8 @@ export const selectOfflineCopy = (
 export function selectIsOfflineReady(state: RootState, permitId: string): boolean {
   const copy = selectOfflineCopy(state, permitId);
   const documents = state.permits.details[permitId]?.documents;
-  if (!copy || !documents || copy.revision !== state.permits.byId?.[permitId]?.revision) return false;
+  if (!copy || !documents || copy.revision !== state.permits.byId?.[permitId]?.revision)
+    return false;
   return documents.every(({ id }) => copy.documentIds.includes(id));
 }
 

@@ -17,7 +17,13 @@ export interface Settings {
   truck: RouteOptions;
 }
 
-const vehicle = (lengthM: number, widthM: number, heightM: number, totalWeightT: number, loadT: number) => ({
+const vehicle = (
+  lengthM: number,
+  widthM: number,
+  heightM: number,
+  totalWeightT: number,
+  loadT: number,
+) => ({
   lengthM,
   widthM,
   heightM,

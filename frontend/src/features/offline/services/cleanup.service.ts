@@ -13,7 +13,12 @@ function isNeeded(path: string): boolean {
   const isUnsent = state.outbox.edits.some(
     (edit) => edit.kind === 'addDocument' && documentFile(edit.document).path === path,
   );
-  return isUnsent || Object.values(state.offline.copies).flat().some((copy) => path in copy.files);
+  return (
+    isUnsent ||
+    Object.values(state.offline.copies)
+      .flat()
+      .some((copy) => path in copy.files)
+  );
 }
 
 /** The record goes before the files, so that a kill in between never leaves a false tick. */
@@ -24,15 +29,20 @@ async function sweep(folder: string) {
   }
 }
 
-/** Lets go of a permit's older revisions, unless a trip runs on the permit. */
-export async function tidyPermit(permitId: string) {
+async function dropRevisions(permitId: string, end?: number) {
   const state = store.getState();
   if (selectRunningTrip(state)?.permitId === permitId) return;
-  for (const { revision } of state.offline.copies[permitId]?.slice(1) ?? []) {
+  for (const { revision } of state.offline.copies[permitId]?.slice(1, end) ?? []) {
     store.dispatch(copyDropped({ permitId, revision }));
   }
   await sweep(permitFolder(permitId));
 }
+
+/** Keeps the newest revision, and the oldest, against which the driver is shown what changed. */
+export const tidyPermit = (permitId: string) => dropRevisions(permitId, -1);
+
+/** For when the driver has seen what changed. */
+export const dropOlderRevisions = (permitId: string) => dropRevisions(permitId);
 
 export async function removeOffline(permitId: string) {
   if (selectRunningTrip(store.getState())?.permitId === permitId) throw new AppError('tripRunning');
@@ -43,7 +53,9 @@ export async function removeOffline(permitId: string) {
 export async function removeAllOffline() {
   const state = store.getState();
   const tripPermitId = selectRunningTrip(state)?.permitId;
-  store.dispatch(copiesRemoved(Object.keys(state.offline.copies).filter((id) => id !== tripPermitId)));
+  store.dispatch(
+    copiesRemoved(Object.keys(state.offline.copies).filter((id) => id !== tripPermitId)),
+  );
   await sweep(userFolder());
 }
 

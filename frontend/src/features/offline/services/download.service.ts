@@ -70,7 +70,8 @@ export async function downloadForOffline(permitId: string): Promise<void> {
   const report = (transfer?: Transfer) =>
     isSameUser() && store.dispatch(transferChanged({ permitId, transfer }));
   function reportOrStop(transfer: Transfer) {
-    if (!isSameUser() || !store.getState().offline.copies[permitId]) throw new AppError('cancelled');
+    if (!isSameUser() || !store.getState().offline.copies[permitId])
+      throw new AppError('cancelled');
     report(transfer);
   }
 

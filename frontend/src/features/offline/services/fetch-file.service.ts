@@ -9,7 +9,7 @@ const PIECE_BYTES = 2 * 1024 * 1024;
 type OnProgress = (doneBytes: number) => void;
 
 async function complete({ url, path, sizeBytes }: RemoteFile, onProgress?: OnProgress) {
-  for (let offset = (await sizeOf(path)) ?? 0; offset < sizeBytes; ) {
+  for (let offset = (await sizeOf(path)) ?? 0; offset < sizeBytes;) {
     const end = Math.min(sizeBytes, offset + PIECE_BYTES);
     const piece = await transfer<ArrayBuffer>({
       url,

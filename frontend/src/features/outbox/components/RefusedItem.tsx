@@ -14,7 +14,9 @@ function describe(value: string | Contact | VehicleProfile | null, format: Forma
   if ('phone' in value) return [value.role, value.label, value.phone].filter(Boolean).join(', ');
   const size = [value.lengthM, value.widthM, value.heightM].map((m) => format.metres(m, 2));
   const axles = value.axles.map(({ loadT, spacingToNextM }) =>
-    [format.tonnes(loadT), spacingToNextM && format.metres(spacingToNextM, 2)].filter(Boolean).join(' – '),
+    [format.tonnes(loadT), spacingToNextM && format.metres(spacingToNextM, 2)]
+      .filter(Boolean)
+      .join(' – '),
   );
   return `${size.join(' × ')}, ${format.tonnes(value.totalWeightT)}\n${axles.join(' – ')}`;
 }

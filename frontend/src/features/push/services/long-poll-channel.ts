@@ -25,7 +25,8 @@ export function createLongPollChannel(): PushChannel {
       for (const message of data.messages) handlers.forEach((handler) => handler(message));
       void poll(signal);
     } catch {
-      if (!signal.aborted) setTimeout(() => void poll(signal, failures + 1), backoffMs(failures + 1));
+      if (!signal.aborted)
+        setTimeout(() => void poll(signal, failures + 1), backoffMs(failures + 1));
     }
   }
 

@@ -1,0 +1,68 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+
+export const PASSWORD = 'demo-password';
+export const DRIVER = 'driver@demo.example';
+export const DISPATCHER = 'dispatcher@demo.example';
+export const ESCORT = 'escort@partner.example';
+export const EXPIRED = 'driver@expired.example';
+
+/** The real backend, in memory, on a free port of this machine. */
+export async function startStandIn(env: Record<string, string> = {}) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'backend/src/cli.ts', 'stand-in'], {
+    cwd: join(import.meta.dirname, '../..'),
+    env: { ...process.env, PORT: '0', ...env },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  let url: string | undefined;
+  for await (const line of createInterface(child.stdout)) {
+    url = /Listening on (\S+)/.exec(line)?.[1];
+    if (url) break;
+  }
+  if (!url) throw new Error('The stand-in did not start.');
+  child.stdout.resume();
+
+  async function request(method: string, path: string, body?: unknown, token?: string) {
+    const isBytes = body instanceof Uint8Array;
+    const response = await fetch(`${url}/api/v1${path}`, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body !== undefined && {
+          'content-type': isBytes ? 'application/octet-stream' : 'application/json',
+        }),
+      },
+      body: isBytes ? body : JSON.stringify(body),
+    });
+    const text = await response.text();
+    if (!response.ok) throw new Error(`${method} ${path}: ${response.status} ${text}`);
+    return text ? JSON.parse(text) : undefined;
+  }
+
+  /** Calls the API as one of the accounts: `(await server.as(DRIVER))('GET', '/permits')`. */
+  async function as(email: string, password = PASSWORD) {
+    const { accessToken } = await request('POST', '/auth/login', { email, password });
+    return (method: string, path: string, body?: unknown) =>
+      request(method, path, body, accessToken);
+  }
+
+  return {
+    url,
+    as,
+    advanceClock: (advanceMs: number) => request('POST', '/stand-in/clock', { advanceMs }),
+    /** The bundle of the permit that the stand-in starts with. */
+    async demoBundle() {
+      const call = await as(DRIVER);
+      const permits = await call('GET', '/permits');
+      return call('GET', `/permits/${permits.at(-1).id}/bundle`);
+    },
+    async stop() {
+      child.kill('SIGKILL');
+      if (child.exitCode === null && child.signalCode === null) await once(child, 'exit');
+    },
+  };
+}
+
+export type StandIn = Awaited<ReturnType<typeof startStandIn>>;

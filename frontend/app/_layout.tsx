@@ -1,0 +1,18 @@
+import { Stack } from 'expo-router';
+import { AccountGate } from '@/features/auth/components/AccountGate';
+import { StorageWarning } from '@/features/offline/components/StorageWarning';
+import { AppProviders } from '@/providers/AppProviders';
+import { Startup } from '@/providers/Startup';
+
+export default function RootLayout() {
+  return (
+    <AppProviders>
+      <Startup>
+        <AccountGate>
+          <Stack screenOptions={{ headerShown: false }} />
+          <StorageWarning />
+        </AccountGate>
+      </Startup>
+    </AppProviders>
+  );
+}

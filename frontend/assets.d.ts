@@ -1,0 +1,5 @@
+/** Metro turns an imported asset into a handle. */
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,51 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmDialog, Notice, Stack } from '@/components/ui';
+import { selectRunningTrip } from '@/features/trip/trip.slice';
+import { useErrorText } from '@/i18n';
+import { useAppSelector } from '@/store';
+import { signOut } from '../services/session.service';
+
+/** Asks first where signing out would remove offline permits or leave something unsent. */
+export function SignOutButton() {
+  const { t } = useTranslation('auth');
+  const errorText = useErrorText();
+  const [isAsking, setAsking] = useState(false);
+  const hasCopies = useAppSelector(({ offline }) => Object.keys(offline.copies).length > 0);
+  const hasUnsent = useAppSelector(({ outbox }) => outbox.edits.length + outbox.records.length > 0);
+  const isOnTrip = useAppSelector((state) => !!selectRunningTrip(state));
+  const { mutate, error, isPending } = useMutation({
+    mutationFn: signOut,
+    // The next user starts at Home, not on this one's last page.
+    onSuccess: () => router.replace('/'),
+    onSettled: () => setAsking(false),
+  });
+  const mustAsk = !isOnTrip && (hasCopies || hasUnsent);
+  return (
+    <Stack>
+      {error && <Notice tone="danger" text={errorText(error)} />}
+      <Button
+        variant="dangerOutline"
+        icon="log-out-outline"
+        label={t('signOut')}
+        busy={isPending}
+        onPress={() => (mustAsk ? setAsking(true) : mutate())}
+      />
+      {isAsking && (
+        <ConfirmDialog
+          destructive
+          title={t('signOutTitle')}
+          text={[hasCopies && t('signOutCopies'), hasUnsent && t('signOutUnsent')]
+            .filter(Boolean)
+            .join(' ')}
+          confirmLabel={t('signOut')}
+          busy={isPending}
+          onConfirm={mutate}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Stack>
+  );
+}

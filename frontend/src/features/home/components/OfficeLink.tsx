@@ -1,0 +1,4 @@
+/** In the phone app everybody sees the drivers' screens. */
+export function OfficeLink() {
+  return null;
+}

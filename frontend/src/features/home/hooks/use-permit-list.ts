@@ -1,0 +1,52 @@
+import { statusAt, type Permit, type PermitStatus } from '@otn/domain';
+import { useQuery } from '@tanstack/react-query';
+import { LISTED_PERMITS, searchPermits } from '@/features/permits/api/permits.api';
+import { refreshPermits } from '@/features/permits/services/refresh.service';
+import { useNow } from '@/lib/use-now';
+import { useAppSelector } from '@/store';
+
+/** What can be driven stands first, and within that what is on the device. */
+const RANKS: Record<PermitStatus, number> = {
+  inTrip: 0,
+  ready: 0,
+  completed: 0,
+  draft: 2,
+  expired: 3,
+  withdrawn: 3,
+};
+
+export function usePermitList(search: string) {
+  const byId = useAppSelector((state) => state.permits.byId);
+  const copies = useAppSelector((state) => state.offline.copies);
+  const nowMs = useNow();
+  const stored = Object.values(byId ?? {});
+  const words = search.trim().toLowerCase();
+
+  const refresh = useQuery({
+    queryKey: ['permit-list-refresh'],
+    queryFn: () => refreshPermits().then(() => null),
+  });
+  const older = useQuery({
+    queryKey: ['permit-search', words],
+    queryFn: () => searchPermits(words),
+    enabled: words.length > 1 && stored.length >= LISTED_PERMITS,
+  });
+
+  const rank = (permit: Permit) => RANKS[statusAt(permit, nowMs)] + (copies[permit.id] ? 0 : 1);
+  const permits = stored
+    .filter(({ title, number, startAddress, endAddress }) =>
+      [title, number, startAddress, endAddress].join(' ').toLowerCase().includes(words),
+    )
+    .concat(older.data?.filter(({ id }) => !byId?.[id]) ?? [])
+    .map((permit) => ({ permit, rank: rank(permit) }))
+    .sort((a, b) => a.rank - b.rank || (a.permit.updatedAt < b.permit.updatedAt ? 1 : -1))
+    .map(({ permit }) => permit);
+
+  return {
+    permits,
+    storedCount: stored.length,
+    isLoaded: byId !== null,
+    error: refresh.error,
+    refresh: refresh.refetch,
+  };
+}

@@ -1,0 +1,43 @@
+import { clockRead } from '@/features/auth/account.slice';
+import { selectGate } from '@/features/auth/gate';
+import { closeSession } from '@/features/auth/services/session.service';
+import { createLongPollChannel } from '@/features/push/services/long-poll-channel';
+import { selectLanguage } from '@/features/settings/language';
+import { applyLanguage } from '@/i18n/instance';
+import { queryClient } from '@/providers/query-client';
+import { openStore, store, watch, type RootState } from '@/store';
+import { startSync } from './sync.service';
+
+const selectMustSignOut = (state: RootState) =>
+  state.account.isRefused && selectGate(state) === 'signedOut';
+
+async function start() {
+  await openStore();
+  if (store.getState().account.user) store.dispatch(clockRead(Date.now()));
+  await applyLanguage(selectLanguage(store.getState()));
+  watch(selectLanguage, (language) => void applyLanguage(language));
+  watch(selectMustSignOut, (must) => must && void closeSession());
+
+  let stopSync: (() => void) | undefined;
+  watch(
+    (state) => state.account.user?.id,
+    () => {
+      stopSync?.();
+      queryClient.clear();
+      const hasCompany = !!store.getState().account.user?.companyId;
+      stopSync = hasCompany ? startSync(createLongPollChannel()) : undefined;
+    },
+  );
+}
+
+let starting: Promise<void> | undefined;
+
+/**
+ * All that runs with no screen: the stored state, the language and the link to the server. The
+ * root layout and the background task both wait for it.
+ */
+export const startApp = () =>
+  (starting ??= start().catch((error: unknown) => {
+    starting = undefined;
+    throw error;
+  }));

@@ -1,0 +1,2 @@
+/** Only the website has a page to set up. */
+export function setUpPage() {}

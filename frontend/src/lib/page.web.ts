@@ -1,0 +1,8 @@
+import { i18n } from '@/i18n/instance';
+
+export function setUpPage() {
+  i18n.on('languageChanged', (language) => (document.documentElement.lang = language));
+  // The worker keeps the whole site, so that it starts with no network. Browsers allow one only
+  // over HTTPS and on localhost.
+  if (!__DEV__) void navigator.serviceWorker?.register('/service-worker.js');
+}

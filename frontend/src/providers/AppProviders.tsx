@@ -1,0 +1,41 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import type { PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
+import { Provider } from 'react-redux';
+import { store, useAppSelector } from '@/store';
+import { SchemeContext, themes } from '@/theme';
+import { queryClient } from './query-client';
+
+function Appearance({ children }: PropsWithChildren) {
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const appearance = useAppSelector((state) => state.settings.appearance);
+  const scheme = appearance === 'system' ? system : appearance;
+  const { colors } = themes[scheme];
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const navigationColors = {
+    ...base.colors,
+    primary: colors.accentText,
+    background: colors.page,
+    card: colors.card,
+    text: colors.ink,
+    border: colors.hairline,
+  };
+  return (
+    <SchemeContext value={scheme}>
+      <ThemeProvider value={{ ...base, colors: navigationColors }}>{children}</ThemeProvider>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+    </SchemeContext>
+  );
+}
+
+export function AppProviders({ children }: PropsWithChildren) {
+  return (
+    <Provider store={store}>
+      <QueryClientProvider client={queryClient}>
+        <Appearance>{children}</Appearance>
+      </QueryClientProvider>
+    </Provider>
+  );
+}

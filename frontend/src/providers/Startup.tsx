@@ -1,0 +1,44 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { ErrorState, Screen } from '@/components/ui';
+import { startApp } from '@/features/sync/services/start-app.service';
+import { applyLanguage, deviceLanguage } from '@/i18n/instance';
+import { setUpPage } from '@/lib/page';
+
+void SplashScreen.preventAutoHideAsync();
+setUpPage();
+
+/** Holds the splash screen until the stored state, the texts and the fonts are there. */
+export function Startup({ children }: PropsWithChildren) {
+  const [areFontsLoaded, fontError] = useFonts({
+    Inter_400Regular,
+    Inter_600SemiBold,
+    Inter_800ExtraBold,
+  });
+  const [outcome, setOutcome] = useState<{ error?: unknown }>();
+
+  useEffect(() => {
+    if (outcome) return;
+    startApp().then(
+      () => setOutcome({}),
+      (error: unknown) => applyLanguage(deviceLanguage()).finally(() => setOutcome({ error })),
+    );
+  }, [outcome]);
+
+  const isDone = !!outcome && (areFontsLoaded || !!fontError);
+  useEffect(() => {
+    if (isDone) SplashScreen.hide();
+  }, [isDone]);
+
+  if (!isDone) return null;
+  if (!outcome.error) return children;
+  return (
+    <Screen>
+      <ErrorState error={outcome.error} onRetry={() => setOutcome(undefined)} />
+    </Screen>
+  );
+}

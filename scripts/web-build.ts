@@ -1,0 +1,96 @@
+import { spawnSync } from 'node:child_process';
+import {
+  cpSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { generateSW } from 'workbox-build';
+import { writeMapAssets } from './map-assets';
+
+const root = join(import.meta.dirname, '..');
+const finished = join(root, 'dist/web');
+// Built beside the last build, so that a failed one leaves it whole.
+const out = join(root, 'dist/web-next');
+
+/** Files that libraries load by address. They would otherwise come from a foreign host. */
+const VENDOR = {
+  'pdf.mjs': 'pdfjs-dist/legacy/build/pdf.min.mjs',
+  'pdf.worker.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
+  'pdf_viewer.mjs': 'pdfjs-dist/legacy/web/pdf_viewer.mjs',
+  'pdf_viewer.css': 'pdfjs-dist/legacy/web/pdf_viewer.css',
+  'pdf-wasm': 'pdfjs-dist/wasm',
+  'pdf-fonts': 'pdfjs-dist/standard_fonts',
+  'zxing_reader.wasm': 'zxing-wasm/dist/reader/zxing_reader.wasm',
+};
+
+function exportApp() {
+  const expo = join(root, 'node_modules/expo/bin/cli');
+  const { status } = spawnSync(
+    process.execPath,
+    [expo, 'export', '-p', 'web', '--output-dir', 'dist'],
+    {
+      cwd: join(root, 'frontend'),
+      stdio: ['ignore', 'ignore', 'inherit'],
+      // The website always talks to the server that it came from.
+      env: {
+        ...process.env,
+        CI: '1',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_NO_DOTENV: '1',
+        EXPO_PUBLIC_SERVER_URL: '',
+      },
+    },
+  );
+  if (status !== 0) process.exit(status ?? 1);
+  rmSync(out, { recursive: true, force: true });
+  mkdirSync(join(root, 'dist'), { recursive: true });
+  renameSync(join(root, 'frontend/dist'), out);
+}
+
+async function writeServiceWorker() {
+  const { warnings } = await generateSW({
+    globDirectory: out,
+    globPatterns: ['**/*'],
+    // The default would leave out the fonts, which Expo files under node_modules.
+    globIgnores: [],
+    swDest: join(out, 'service-worker.js'),
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api\//],
+    maximumFileSizeToCacheInBytes: 20_000_000,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    // A new version waits until all tabs are closed, so it never changes under a running trip.
+    clientsClaim: true,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+async function compress(path: string) {
+  const bytes = readFileSync(path);
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 6 };
+  writeFileSync(`${path}.br`, await promisify(brotliCompress)(bytes, { params }));
+  writeFileSync(`${path}.gz`, await promisify(gzip)(bytes));
+}
+
+console.log('Building the website…');
+exportApp();
+for (const [name, source] of Object.entries(VENDOR)) {
+  cpSync(join(root, 'node_modules', source), join(out, 'vendor', name), { recursive: true });
+}
+await writeMapAssets(out);
+await writeServiceWorker();
+await Promise.all(
+  readdirSync(out, { recursive: true, encoding: 'utf8' })
+    .filter((name) => /\.(m?js|css|html|ttf|wasm|pbf)$/.test(name))
+    .map((name) => compress(join(out, name))),
+);
+rmSync(finished, { recursive: true, force: true });
+renameSync(out, finished);
