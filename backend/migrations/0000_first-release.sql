@@ -101,6 +101,7 @@ CREATE TABLE "permits" (
 CREATE TABLE "revisions" (
 	"permit_id" text NOT NULL,
 	"revision" integer NOT NULL,
+	"draft_version" integer NOT NULL,
 	"cover" json NOT NULL,
 	"vehicle_profile" json NOT NULL,
 	"permit_document_id" text,

@@ -24,3 +24,6 @@ export const unavailable = (part: string, cause: unknown) =>
   Object.assign(new ApiError(503, 'unavailable', `The ${part} cannot be reached. Try again.`), {
     cause,
   });
+
+export const tooMany = (limit: number, things: string) =>
+  new ApiError(422, 'tooMany', `A permit holds at most ${limit} ${things}.`, { limit });

@@ -1,7 +1,9 @@
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
+type Result<Row> = { rows: Row[] };
+
 interface Rows extends PgQueryResultHKT {
-  type: { rows: this['row'][] };
+  type: Result<this['row']>;
 }
 
 /**

@@ -16,11 +16,14 @@ export function openEmbedded(start: Start): Database & Pick<Methods, 'snapshot'>
   // There is one connection, so a statement or a whole transaction waits for its turn.
   const inTurn = pLimit(1);
 
-  async function call<Name extends keyof Methods>(name: Name, ...input: Parameters<Methods[Name]>) {
+  async function call<Name extends keyof Methods>(
+    name: Name,
+    ...input: Parameters<Methods[Name]>
+  ): Promise<Awaited<ReturnType<Methods[Name]>>> {
     worker.postMessage([name, ...input]);
     const [{ result, failure }] = await once(worker, 'message');
     if (failure) throw Object.assign(new Error(failure.message), failure);
-    return result as Awaited<ReturnType<Methods[Name]>>;
+    return result;
   }
 
   const query = (text: string, values: unknown[] = [], options?: { rowMode: 'array' | 'object' }) =>

@@ -14,7 +14,7 @@ export const ACCOUNTS = {
 
 /** The stand-in, without a socket. Await it at the top of a test file; it closes by itself. */
 export async function startTestServer() {
-  const { context, close } = await openStandIn(readConfig({}));
+  const { context, permitId, close } = await openStandIn(readConfig({}));
   const app = buildApp(context);
   afterAll(async () => {
     await app.close();
@@ -47,5 +47,5 @@ export async function startTestServer() {
     return client(answer.json().accessToken);
   }
 
-  return { app, context, anonymous: client(), signIn };
+  return { app, context, permitId, anonymous: client(), signIn };
 }

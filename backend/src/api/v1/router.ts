@@ -6,6 +6,12 @@ import { importsEndpoints } from './endpoints/imports';
 import { mapEndpoints } from './endpoints/map';
 import { operatorEndpoints } from './endpoints/operator';
 import { papersEndpoints } from './endpoints/papers';
+import { documentEndpoints } from './endpoints/documents';
+import { draftEndpoints } from './endpoints/drafts';
+import { permitEndpoints } from './endpoints/permits';
+import { pushEndpoints } from './endpoints/push';
+import { shareEndpoints } from './endpoints/sharing';
+import { tripEndpoints } from './endpoints/trips';
 import { routingEndpoints } from './endpoints/routing';
 import { searchEndpoints } from './endpoints/search';
 import { systemEndpoints } from './endpoints/system';
@@ -15,6 +21,12 @@ const GROUPS = [
   companyEndpoints,
   operatorEndpoints,
   systemEndpoints,
+  permitEndpoints,
+  draftEndpoints,
+  documentEndpoints,
+  shareEndpoints,
+  tripEndpoints,
+  pushEndpoints,
   routingEndpoints,
   mapEndpoints,
   searchEndpoints,

@@ -58,6 +58,7 @@ export const revisions = pgTable(
   {
     permitId: permitId(),
     revision: integer().notNull(),
+    draftVersion: integer().notNull(),
     cover: json().$type<CoverSheet>().notNull(),
     vehicleProfile: json().$type<VehicleProfile>().notNull(),
     permitDocumentId: text(),

@@ -1,0 +1,63 @@
+import { LIMITS, permitSchema, releaseRequestSchema, versionedDraftSchema } from '@otn/domain';
+import {
+  createDraft,
+  deleteDraft,
+  duplicatePermit,
+  readDraft,
+  saveDraft,
+} from '../../../services/draft.service';
+import { releaseDraft, withdrawPermit } from '../../../services/release.service';
+import { idParams, type Endpoints } from '../../endpoints';
+
+export const draftEndpoints: Endpoints = async (api, { context }) => {
+  const config = { access: 'dispatcher' } as const;
+  const response = { 200: permitSchema };
+  const params = idParams;
+
+  api.post('/permits', { config, schema: { response } }, ({ caller }) =>
+    createDraft(context, caller),
+  );
+
+  api.get('/permits/:id/draft', { config, schema: { params } }, async (request, reply) =>
+    reply
+      .type('application/json')
+      .send(await readDraft(context, request.caller, request.params.id)),
+  );
+
+  api.put(
+    '/permits/:id/draft',
+    {
+      config,
+      bodyLimit: LIMITS.routeFileBytes,
+      schema: {
+        params,
+        body: versionedDraftSchema,
+        response: { 200: versionedDraftSchema.pick({ version: true }) },
+      },
+    },
+    ({ caller, params, body }) => saveDraft(context, caller, params.id, body),
+  );
+
+  api.post(
+    '/permits/:id/release',
+    { config, schema: { params, body: releaseRequestSchema, response } },
+    ({ caller, params, body }) => releaseDraft(context, caller, params.id, body.version),
+  );
+
+  api.post(
+    '/permits/:id/duplicate',
+    { config, schema: { params, response } },
+    ({ caller, params }) => duplicatePermit(context, caller, params.id),
+  );
+
+  api.post(
+    '/permits/:id/withdraw',
+    { config, schema: { params, response } },
+    ({ caller, params }) => withdrawPermit(context, caller, params.id),
+  );
+
+  api.delete('/permits/:id', { config, schema: { params } }, async ({ caller, params }, reply) => {
+    await deleteDraft(context, caller, params.id);
+    return reply.status(204).send();
+  });
+};

@@ -1,0 +1,51 @@
+import {
+  conditionSchema,
+  tripEventSchema,
+  tripOverviewSchema,
+  tripRecordSchema,
+} from '@otn/domain';
+import * as z from 'zod';
+import { listTrips, recordTrip, tripReport } from '../../../services/trip.service';
+import { idParams, type Endpoints } from '../../endpoints';
+import { paged, pageQuery } from '../../paging';
+
+/** Room for the most events and announced conditions that a record may hold. */
+const RECORD_BYTES = 2 * 2 ** 20;
+
+const listQuery = pageQuery.extend({
+  permitId: z.string().optional(),
+  running: z.stringbool().optional(),
+});
+
+const reportSchema = z.object({
+  trip: tripOverviewSchema,
+  events: tripEventSchema.array(),
+  conditions: conditionSchema.array(),
+  timeZone: z.string(),
+});
+
+export const tripEndpoints: Endpoints = async (api, { context }) => {
+  const config = { access: 'dispatcher' } as const;
+
+  api.post(
+    '/trips',
+    // A subscription that lapses during a trip must not cost its record.
+    { config: { access: 'employee' }, bodyLimit: RECORD_BYTES, schema: { body: tripRecordSchema } },
+    async ({ caller, body }, reply) => {
+      await recordTrip(context, caller, body);
+      return reply.status(204).send();
+    },
+  );
+
+  api.get(
+    '/trips',
+    { config, schema: { querystring: listQuery, response: { 200: tripOverviewSchema.array() } } },
+    async ({ caller, query }, reply) => paged(reply, await listTrips(context, caller, query)),
+  );
+
+  api.get(
+    '/trips/:id',
+    { config, schema: { params: idParams, response: { 200: reportSchema } } },
+    ({ caller, params }) => tripReport(context, caller, params.id),
+  );
+};

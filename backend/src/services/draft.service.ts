@@ -1,0 +1,155 @@
+import { randomUUID } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
+import {
+  emptyDraft,
+  LIMITS,
+  measureDraft,
+  PERMIT_ID_ALPHABET,
+  PERMIT_ID_LENGTH,
+  routeLengthM,
+  type Contact,
+  type Draft,
+  type VersionedDraft,
+} from '@otn/domain';
+import { and, eq, isNull, ne, or } from 'drizzle-orm';
+import type { Context } from '../context';
+import { documents, drafts, permits } from '../db/schema/permits';
+import { ApiError, tooMany } from '../errors';
+import { importPermitPdf } from '../importers';
+import { audit } from './audit.service';
+import { announceChange } from './change.service';
+import { removeFileIfUnused } from './document.service';
+import { coverColumns, toPermit } from './permit-mapper';
+import { findOwnPermit, requireOwner, updatePermit, withPermit } from './permit.service';
+import { randomText } from './random-text';
+import type { Caller } from './session.service';
+import { inTransaction } from './transaction';
+import { storeUpload, type Content } from './upload';
+
+type Attachment = Omit<typeof documents.$inferInsert, 'permitId'>;
+
+export const staleDraft = () =>
+  new ApiError(409, 'conflict', 'Somebody else has saved this draft in the meantime.');
+
+/** What the list shows of a permit that has never been released. */
+const draftColumns = (id: string, draft: Draft) => ({
+  ...coverColumns(id, draft.cover),
+  lengthM: routeLengthM(measureDraft(draft.route)),
+  conditionCount: draft.conditions.length,
+  permitDocumentId: draft.permitDocumentId,
+});
+
+export const createDraft = (
+  context: Context,
+  caller: Caller,
+  draft = emptyDraft(),
+  { files = [], contacts = [] }: { files?: Attachment[]; contacts?: Contact[] } = {},
+) =>
+  inTransaction(context, async (tx) => {
+    const id = randomText(PERMIT_ID_ALPHABET, PERMIT_ID_LENGTH);
+    const companyId = caller.companyId!;
+    const updatedAt = tx.clock.now();
+    const [row] = await tx.db
+      .insert(permits)
+      .values({ id, companyId, status: 'draft', contacts, updatedAt, ...draftColumns(id, draft) })
+      .returning();
+    await tx.db.insert(drafts).values({ permitId: id, version: 1, body: JSON.stringify(draft) });
+    for (const file of files) await tx.db.insert(documents).values({ ...file, permitId: id });
+    await announceChange(tx, id, [companyId]);
+    return toPermit({ ...row!, shared: false }, updatedAt);
+  });
+
+export async function createDraftFromPdf(
+  context: Context,
+  caller: Caller,
+  fileName: string,
+  content: Content,
+) {
+  const upload = await storeUpload(context.files, content, { pdfOnly: true });
+  const read = await importPermitPdf(await buffer(await context.files.read(upload.fileKey))).catch(
+    async (error: unknown) => {
+      await context.files.remove(upload.fileKey);
+      throw error;
+    },
+  );
+  const id = randomUUID();
+  const blank = emptyDraft();
+  const draft: Draft = {
+    ...blank,
+    cover: { ...blank.cover, title: fileName.replace(/\.pdf$/i, ''), ...read.cover },
+    vehicle: { ...blank.vehicle, ...read.vehicle },
+    permitDocumentId: id,
+    unchecked: read.unchecked,
+  };
+  const pdf = { ...upload, id, kind: 'permit', fileName, addedAt: context.clock.now() } as const;
+  return {
+    ...(await createDraft(context, caller, draft, { files: [pdf] })),
+    hasText: read.hasText,
+  };
+}
+
+export async function storedDraft({ db }: Context, permitId: string) {
+  const [row] = await db.select().from(drafts).where(eq(drafts.permitId, permitId));
+  return row!;
+}
+
+/** @returns a `VersionedDraft` as JSON text */
+export async function readDraft(context: Context, caller: Caller, id: string) {
+  const permit = await findOwnPermit(context, caller, id);
+  const { version, body } = await storedDraft(context, permit.id);
+  return `{"version":${version},"draft":${body}}`;
+}
+
+export function saveDraft(
+  context: Context,
+  caller: Caller,
+  id: string,
+  { version, draft }: VersionedDraft,
+) {
+  // Neighbouring legs both hold the point at which they meet.
+  const pointCount = draft.route.legs.reduce((sum, leg) => sum + leg.points.length - 1, 1);
+  if (pointCount > LIMITS.routePoints) throw tooMany(LIMITS.routePoints, 'route points');
+
+  return withPermit(context, caller, id, async (tx, permit) => {
+    requireOwner(permit);
+    const [saved] = await tx.db
+      .update(drafts)
+      .set({ version: version + 1, body: JSON.stringify(draft) })
+      .where(and(eq(drafts.permitId, permit.id), eq(drafts.version, version)))
+      .returning({ version: drafts.version });
+    if (!saved) throw staleDraft();
+    if (permit.revision === 0) await updatePermit(tx, permit.id, draftColumns(permit.id, draft));
+    return saved;
+  });
+}
+
+/** Copies the draft, contacts and documents, but no superseded PDF, note, holder or trip. */
+export const duplicatePermit = (context: Context, caller: Caller, id: string) =>
+  withPermit(context, caller, id, async (tx, permit) => {
+    const { contacts } = requireOwner(permit);
+    const draft = JSON.parse((await storedDraft(tx, permit.id)).body) as Draft;
+    const isWanted = or(
+      ne(documents.kind, 'permit'),
+      eq(documents.id, draft.permitDocumentId ?? ''),
+    );
+    const rows = await tx.db
+      .select()
+      .from(documents)
+      .where(and(eq(documents.permitId, permit.id), isNull(documents.personalTo), isWanted));
+    const files = rows.map((row) => ({ ...row, pending: false }));
+    return createDraft(tx, caller, draft, { files, contacts });
+  });
+
+export async function deleteDraft(context: Context, caller: Caller, id: string) {
+  const files = await withPermit(context, caller, id, async (tx, permit) => {
+    if (requireOwner(permit).revision > 0) {
+      throw new ApiError(409, 'released', 'A released permit is withdrawn, not deleted.');
+    }
+    const rows = await tx.db.delete(documents).where(eq(documents.permitId, permit.id)).returning();
+    await tx.db.delete(permits).where(eq(permits.id, permit.id));
+    await audit(tx, caller, 'draftDeleted', { permitId: permit.id, title: permit.cover.title });
+    await announceChange(tx, permit.id, [permit.companyId]);
+    return rows;
+  });
+  for (const { fileKey } of files) await removeFileIfUnused(context, fileKey);
+}

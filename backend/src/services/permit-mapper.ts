@@ -1,0 +1,77 @@
+import { TZDate } from '@date-fns/tz';
+import {
+  isProtected,
+  statusAt,
+  type CoverSheet,
+  type Permit,
+  type PermitDocument,
+} from '@otn/domain';
+import type { documents, permits } from '../db/schema/permits';
+
+/** A permit as one caller holds it. For a share holder, `notes` are their own. */
+export type HeldPermit = typeof permits.$inferSelect & { shared: boolean };
+
+export function toPermit(row: HeldPermit, now: Date): Permit {
+  const { id, companyId, cover, notes, revision, shared, lengthM, conditionCount } = row;
+  return {
+    id,
+    companyId,
+    ...cover,
+    notes,
+    status: statusAt({ ...cover, status: row.status }, now.getTime()),
+    revision,
+    shared,
+    lengthM,
+    conditionCount,
+    updatedAt: row.updatedAt.toISOString(),
+  };
+}
+
+export function toDocument(
+  row: typeof documents.$inferSelect,
+  permit: HeldPermit,
+  now: Date,
+): PermitDocument {
+  const { id, permitId, kind, fileName, mimeType, sizeBytes, md5 } = row;
+  const isCurrent = [null, id].includes(permit.permitDocumentId);
+  return {
+    id,
+    permitId,
+    kind,
+    fileName,
+    mimeType,
+    remoteRef: `/api/v1/permits/${permitId}/documents/${id}`,
+    sizeBytes,
+    md5,
+    protected: isProtected(row, permit.cover, now.getTime()),
+    superseded: kind === 'permit' && !row.pending && !isCurrent,
+    personal: row.personalTo !== null,
+    addedAt: row.addedAt.toISOString(),
+  };
+}
+
+/** Folded so that "Nürnberg" and "nuernberg", or "B-14" and "b14", find each other. */
+export const searchWords = (text: string) =>
+  text
+    .toLowerCase()
+    .normalize('NFKD')
+    .replace(/[^\p{L}\p{N}\s]/gu, '')
+    .replace(/([aou])e/g, '$1')
+    .replaceAll('ß', 'ss')
+    .split(/\s+/)
+    .filter(Boolean);
+
+function endOfDay(day: string, timeZone: string) {
+  const [year, month, date] = day.split('-').map(Number);
+  return new Date(new TZDate(year!, month! - 1, date! + 1, timeZone).getTime());
+}
+
+/** The cover sheet with the columns that the list is filtered by. */
+export function coverColumns(id: string, cover: CoverSheet) {
+  const { timeZone, validFrom, validTo, ...words } = cover;
+  return {
+    cover,
+    searchText: searchWords([id, ...Object.values(words)].join(' ')).join(' '),
+    expiresAt: validTo === null ? null : endOfDay(validTo, timeZone),
+  };
+}
