@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Loading } from '@/components/ui';
 import { showPdf, type PdfViewer } from '../services/pdf-viewer';
@@ -14,10 +14,11 @@ function Pages({ uri, page, onLoad, onTextLayer }: PdfViewProps) {
   const [viewer, setViewer] = useState<PdfViewer>();
   const [position, setPosition] = useState<PdfPosition>();
   const [hasFailed, setFailed] = useState(false);
-  const loaded = useEffectEvent<NonNullable<typeof onLoad>>((pdf) => onLoad?.(pdf));
-  const textShown = useEffectEvent((pageNumber: number, layer: HTMLElement) =>
-    onTextLayer?.(pageNumber, layer),
-  );
+  // New callbacks must not load the PDF again.
+  const listeners = useRef({ onLoad, onTextLayer });
+  useEffect(() => {
+    listeners.current = { onLoad, onTextLayer };
+  });
 
   useEffect(() => {
     const leaving = new AbortController();
@@ -26,8 +27,8 @@ function Pages({ uri, page, onLoad, onTextLayer }: PdfViewProps) {
       container: container.current!,
       signal: leaving.signal,
       onPosition: setPosition,
-      onLoad: (pdf) => loaded(pdf),
-      onTextLayer: (pageNumber, layer) => textShown(pageNumber, layer),
+      onLoad: (pdf) => listeners.current.onLoad?.(pdf),
+      onTextLayer: (pageNumber, layer) => listeners.current.onTextLayer?.(pageNumber, layer),
     }).then(setViewer, () => setFailed(!leaving.signal.aborted));
     return () => leaving.abort();
   }, [uri]);

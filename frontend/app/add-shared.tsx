@@ -1,0 +1,1 @@
+export { AddSharedScreen as default } from '@/features/sharing/screens/AddSharedScreen';

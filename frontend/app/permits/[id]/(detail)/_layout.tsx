@@ -1,0 +1,1 @@
+export { PermitTabs as default } from '@/features/permit-detail/screens/PermitTabs';

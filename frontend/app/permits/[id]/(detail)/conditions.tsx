@@ -1,0 +1,1 @@
+export { ConditionsScreen as default } from '@/features/permit-detail/screens/ConditionsScreen';

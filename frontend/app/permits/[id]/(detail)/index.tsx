@@ -1,0 +1,1 @@
+export { CoverSheetScreen as default } from '@/features/cover-sheet/screens/CoverSheetScreen';

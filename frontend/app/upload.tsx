@@ -1,0 +1,1 @@
+export { UploadPermitScreen as default } from '@/features/documents/screens/UploadPermitScreen';

@@ -1,0 +1,94 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { contactSchema, LIMITS, normalisePhone, type Contact } from '@otn/domain';
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { Button, ConfirmDialog, FormField, Notice } from '@/components/ui';
+import { DiscardDialog } from '@/features/permit-detail/components/UnsavedGuard';
+import { useLeaveWarning } from '@/features/permit-detail/hooks/use-leave-warning';
+import { removeContact, saveContact } from '@/features/permits';
+import { useErrorText } from '@/i18n';
+
+const typedContactSchema = contactSchema.extend({
+  phone: z.string().overwrite(normalisePhone).pipe(contactSchema.shape.phone),
+});
+
+interface ContactDialogProps {
+  permitId: string;
+  /** Null for a new one. */
+  contact: Contact | null;
+  onClose: () => void;
+}
+
+export function ContactDialog({ permitId, contact, onClose }: ContactDialogProps) {
+  const { t } = useTranslation(['contacts', 'common']);
+  const errorText = useErrorText();
+  const [question, setQuestion] = useState<'discard' | 'delete'>();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(typedContactSchema),
+    defaultValues: contact ?? { id: randomUUID(), label: '', role: '', phone: '' },
+  });
+  const { isDirty } = formState;
+  const change = useMutation({
+    mutationFn: (value: Contact | null) =>
+      value ? saveContact(permitId, value, contact) : removeContact(permitId, contact!.id),
+    onSuccess: onClose,
+    onError: () => setQuestion(undefined),
+  });
+  const submit = handleSubmit((value) => change.mutate(value));
+  const field = { control, maxLength: LIMITS.lineChars, onSubmitEditing: () => submit() };
+  useLeaveWarning(isDirty);
+
+  return (
+    <ConfirmDialog
+      title={t(contact ? 'editTitle' : 'add')}
+      confirmLabel={t('common:save')}
+      busy={change.isPending}
+      onConfirm={submit}
+      onClose={isDirty ? () => setQuestion('discard') : onClose}
+    >
+      <FormField
+        {...field}
+        name="phone"
+        label={t('phone')}
+        hint={t('phoneHint')}
+        inputMode="tel"
+        autoComplete="off"
+      />
+      <FormField
+        {...field}
+        name="label"
+        label={t('label')}
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <FormField {...field} name="role" label={t('role')} hint={t('roleHint')} />
+      {change.error && <Notice tone="danger" text={errorText(change.error)} />}
+      {contact && (
+        <Button
+          compact
+          variant="dangerOutline"
+          label={t('delete')}
+          onPress={() => setQuestion('delete')}
+        />
+      )}
+      {/* Inside this dialog, because iOS shows a second one only on top of the first. */}
+      {question === 'discard' && (
+        <DiscardDialog onKeep={() => setQuestion(undefined)} onDiscard={onClose} />
+      )}
+      {question === 'delete' && (
+        <ConfirmDialog
+          destructive
+          title={t('deleteTitle')}
+          text={t('deleteText')}
+          confirmLabel={t('common:delete')}
+          onConfirm={() => change.mutate(null)}
+          onClose={() => setQuestion(undefined)}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}

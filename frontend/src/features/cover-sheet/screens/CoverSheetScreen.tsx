@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { Stack } from '@/components/ui';
+import { OfflineCard } from '@/features/offline';
+import { OutboxNotice } from '@/features/outbox';
+import { PermitNotices } from '@/features/permit-detail/components/PermitNotices';
+import { PermitTab } from '@/features/permit-detail/components/PermitTab';
+import { RevisionNotice } from '@/features/permit-detail/components/RevisionNotice';
+import { TripActions } from '@/features/permit-detail/components/TripActions';
+import { useShownPermit } from '@/features/permit-detail/hooks/use-shown-permit';
+import { useLayout } from '@/theme';
+import { CoverSheetFacts } from '../components/CoverSheetFacts';
+import { Notes } from '../components/Notes';
+
+const TWO_COLUMNS_FROM_PX = 1000;
+
+export function CoverSheetScreen() {
+  const { permit } = useShownPermit();
+  const isReleased = permit.revision > 0;
+  const hasColumns = useLayout().width >= TWO_COLUMNS_FROM_PX && isReleased;
+
+  return (
+    <PermitTab>
+      <PermitNotices permit={permit} />
+      <RevisionNotice permit={permit} />
+      <OutboxNotice permitId={permit.id} />
+      <Stack gap="xl" style={hasColumns && styles.columns}>
+        {isReleased && (
+          <Stack grow={hasColumns}>
+            <OfflineCard permitId={permit.id} />
+            <TripActions permit={permit} />
+          </Stack>
+        )}
+        <Stack gap="lg" grow={hasColumns}>
+          <CoverSheetFacts permit={permit} />
+          <Notes permit={permit} />
+        </Stack>
+      </Stack>
+    </PermitTab>
+  );
+}
+
+const styles = StyleSheet.create({ columns: { flexDirection: 'row-reverse' } });

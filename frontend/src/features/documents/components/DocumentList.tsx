@@ -1,0 +1,78 @@
+import { DOCUMENT_KINDS, isProtected, type PermitDetails, type PermitDocument } from '@otn/domain';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Dialog, EmptyState, ListCard, Notice, Stack } from '@/components/ui';
+import { OutboxNotice } from '@/features/outbox';
+import { openDocument } from '@/features/permits';
+import { useErrorText } from '@/i18n';
+import { useNow } from '@/lib/use-now';
+import { saveCopy } from '../services/hand-over';
+import { AddDocumentDialog } from './AddDocumentDialog';
+import { DeleteDocumentDialog } from './DeleteDocumentDialog';
+import { DocumentRow } from './DocumentRow';
+
+/** What the police ask for comes first, and what no longer counts comes last. */
+const rankOf = ({ kind, superseded }: PermitDocument) =>
+  superseded ? DOCUMENT_KINDS.length : DOCUMENT_KINDS.indexOf(kind);
+
+export function DocumentList({ details: { permit, documents } }: { details: PermitDetails }) {
+  const { t } = useTranslation('documents');
+  const errorText = useErrorText();
+  const nowMs = useNow();
+  const [isAdding, setAdding] = useState(false);
+  const [deleting, setDeleting] = useState<PermitDocument>();
+  const sorted = [...documents].sort(
+    (a, b) => rankOf(a) - rankOf(b) || b.addedAt.localeCompare(a.addedAt),
+  );
+  const permitPdf = sorted.find(({ kind, superseded }) => kind === 'permit' && !superseded);
+  const download = useMutation({
+    mutationFn: async (document: PermitDocument) =>
+      saveCopy({ ...document, uri: await openDocument(document) }),
+  });
+  const stopDeleting = () => setDeleting(undefined);
+
+  function refusalOf(document: PermitDocument) {
+    if (isProtected(document, permit, nowMs)) return t('remove.refused');
+    return permit.shared && !document.personal ? t('remove.notYours') : undefined;
+  }
+  const refusal = deleting && refusalOf(deleting);
+
+  return (
+    <Stack gap="lg">
+      <OutboxNotice permitId={permit.id} />
+      {sorted.length === 0 ? (
+        <EmptyState icon="folder" title={t('empty.title')} text={t('empty.text')} />
+      ) : (
+        <ListCard>
+          {sorted.map((document) => (
+            <DocumentRow
+              key={document.id}
+              document={document}
+              isLocked={isProtected(document, permit, nowMs)}
+              onDelete={() => setDeleting(document)}
+            />
+          ))}
+        </ListCard>
+      )}
+      <Button variant="soft" icon="add" label={t('add.title')} onPress={() => setAdding(true)} />
+      {permitPdf && (
+        <Button
+          variant="secondary"
+          icon="download-outline"
+          label={t('downloadPermit')}
+          busy={download.isPending}
+          onPress={() => download.mutate(permitPdf)}
+        />
+      )}
+      {download.error && <Notice tone="danger" text={errorText(download.error)} />}
+      {download.data && <Notice tone="success" text={t('downloaded')} />}
+      {isAdding && <AddDocumentDialog permitId={permit.id} onClose={() => setAdding(false)} />}
+      {refusal ? (
+        <Dialog title={t('remove.refusedTitle')} text={refusal} onClose={stopDeleting} />
+      ) : (
+        deleting && <DeleteDocumentDialog document={deleting} onClose={stopDeleting} />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ApprovedRoute } from '@otn/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, ErrorState, Loading } from '@/components/ui';
+import { useApprovedRoute } from '@/features/permits';
+import { useShownPermit } from '../hooks/use-shown-permit';
+import { PermitTab } from './PermitTab';
+
+type Content = (route: ApprovedRoute) => ReactNode;
+
+/** A tab that shows some part of the approved route, once there is one and it has loaded. */
+export function RouteTab({ children }: { children: Content }) {
+  const { t } = useTranslation('permit');
+  const { permit } = useShownPermit();
+  return (
+    <PermitTab scroll={false}>
+      {permit.revision > 0 ? (
+        <Loaded content={children} />
+      ) : (
+        <EmptyState icon="map" title={t('route.none')} text={t('state.draft.text')} />
+      )}
+    </PermitTab>
+  );
+}
+
+function Loaded({ content }: { content: Content }) {
+  const { permit } = useShownPermit();
+  const { data, error, refetch } = useApprovedRoute(permit.id);
+  if (data) return content(data);
+  return error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />;
+}

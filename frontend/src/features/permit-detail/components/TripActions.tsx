@@ -1,0 +1,52 @@
+import type { Permit } from '@otn/domain';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Row, Stack } from '@/components/ui';
+import { selectRunningTrip } from '@/features/trip/trip.slice';
+import { useAppSelector } from '@/store';
+
+/** Start trip is never disabled: the departure screen says what stands in its way. */
+export function TripActions({ permit }: { permit: Permit }) {
+  const { t } = useTranslation('permit');
+  const isDriving = useAppSelector((state) => selectRunningTrip(state)?.permitId === permit.id);
+
+  if (isDriving) {
+    return (
+      <Button
+        icon="navigate"
+        label={t('actions.resume')}
+        onPress={() => router.navigate('/drive')}
+      />
+    );
+  }
+  return (
+    <Stack>
+      <Button
+        icon="navigate"
+        label={t('actions.start')}
+        onPress={() => router.push(`/permits/${permit.id}/depart`)}
+      />
+      <Row wrap>
+        <Button
+          compact
+          variant="secondary"
+          icon="play-outline"
+          label={t('actions.simulate')}
+          onPress={() => router.push(`/permits/${permit.id}/simulate`)}
+          style={styles.half}
+        />
+        <Button
+          compact
+          variant="secondary"
+          icon="flag-outline"
+          label={t('actions.toStart')}
+          onPress={() => router.push(`/permits/${permit.id}/to-start`)}
+          style={styles.half}
+        />
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flexGrow: 1 } });

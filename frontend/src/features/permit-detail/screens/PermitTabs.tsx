@@ -1,0 +1,89 @@
+import { Tabs, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { ErrorState, goBack, Icon, Loading, Screen } from '@/components/ui';
+import { usePermitDetails } from '@/features/permits';
+import { useLayout, useTheme } from '@/theme';
+import { useTabBarOptions } from '@/theme/use-tab-bar-options';
+import { UnsavedGuard } from '../components/UnsavedGuard';
+import { ShownPermit } from '../hooks/use-shown-permit';
+import { fitTabs } from '../tab-widths';
+
+const TABS = [
+  { name: 'index', text: 'cover', icon: 'reader' },
+  { name: 'vehicle', text: 'vehicle', icon: 'bus' },
+  { name: 'route', text: 'route', icon: 'map' },
+  { name: 'conditions', text: 'conditions', icon: 'megaphone' },
+  { name: 'documents', text: 'documents', icon: 'folder' },
+  { name: 'contacts', text: 'contacts', icon: 'call' },
+] as const;
+
+export function PermitTabs() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { details, error, retry } = usePermitDetails(id);
+
+  if (!details) {
+    return (
+      <Screen title="" onBack={goBack}>
+        {error ? <ErrorState error={error} onRetry={retry} /> : <Loading />}
+      </Screen>
+    );
+  }
+  return (
+    <ShownPermit key={id} value={details}>
+      <UnsavedGuard>
+        <SixTabs id={id} />
+      </UnsavedGuard>
+    </ShownPermit>
+  );
+}
+
+function SixTabs({ id }: { id: string }) {
+  const { t } = useTranslation('permit');
+  const barOptions = useTabBarOptions();
+  const { isWide } = useLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const { size } = useTheme();
+  const labels = TABS.map(({ text }) => t(`tabs.${text}`));
+
+  function phoneOptions(name: string, openName: string | undefined) {
+    const indexOf = (wanted?: string) => TABS.findIndex((tab) => tab.name === wanted);
+    const bar = { widthPx: width, touchPx: size.touch, fontScale };
+    const { widthPx, hasLabel } = fitTabs(labels, indexOf(openName), bar)[indexOf(name)]!;
+    return {
+      tabBarItemStyle: { flexBasis: widthPx },
+      // The label may use the item's padding.
+      tabBarLabelStyle: [barOptions.tabBarLabelStyle, { width: widthPx, maxWidth: widthPx }],
+      ...(!hasLabel && { tabBarLabel: () => null }),
+    };
+  }
+
+  return (
+    <Tabs
+      // Back leaves the permit, whichever tab is open.
+      backBehavior="none"
+      screenOptions={({ route, navigation }) => {
+        const { routes, index } = navigation.getState();
+        return {
+          ...barOptions,
+          ...(!isWide && phoneOptions(route.name, routes[index]?.name)),
+        };
+      }}
+    >
+      {TABS.map(({ name, icon }, index) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          initialParams={{ id }}
+          options={{
+            title: labels[index],
+            tabBarAccessibilityLabel: labels[index],
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,50 @@
+import { formatPermitId, type ShareCode } from '@otn/domain';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { Button, Dialog, ErrorState, Loading } from '@/components/ui';
+import { useFormat } from '@/i18n';
+import { createShareCode } from '../api/sharing.api';
+import { ShareCodeFacts } from './ShareCodeFacts';
+
+export function ShareDialog({ permitId, onClose }: { permitId: string; onClose: () => void }) {
+  const { t } = useTranslation('sharing');
+  const format = useFormat();
+  // One code for each opening: it must not change while it is being read out.
+  const { data, error, refetch } = useQuery({
+    queryKey: ['newShareCode', permitId],
+    queryFn: () => createShareCode(permitId),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+  const copy = useMutation({
+    mutationFn: ({ code, expiresAt }: ShareCode) =>
+      setStringAsync(
+        t('share.message', {
+          permitId: formatPermitId(permitId),
+          code,
+          expiry: format.dateTime(expiresAt),
+        }),
+      ),
+  });
+
+  return (
+    <Dialog title={t('share.title')} text={data && t('share.text')} onClose={onClose}>
+      {data ? (
+        <>
+          <ShareCodeFacts permitId={permitId} share={data} />
+          <Button
+            variant="soft"
+            icon={copy.data ? 'checkmark' : 'copy-outline'}
+            label={t(copy.data ? 'share.copied' : 'share.copy')}
+            onPress={() => copy.mutate(data)}
+          />
+        </>
+      ) : error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <Loading />
+      )}
+    </Dialog>
+  );
+}

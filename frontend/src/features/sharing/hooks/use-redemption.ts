@@ -1,0 +1,38 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { failureOf } from '@/api/failure';
+import { permitsReceived } from '@/features/permits/permits.slice';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { redeemShareCode } from '../api/sharing.api';
+import { codeAccepted, minutesLocked, serverLocked, wrongCodeTried } from '../lockout.slice';
+
+/** Redeems share codes, and keeps count of the wrong ones. */
+export function useRedemption() {
+  const dispatch = useAppDispatch();
+  const lockout = useAppSelector((state) => state.lockout);
+  const [nowMs, setNowMs] = useState(Date.now);
+  const lockedMinutes = minutesLocked(lockout, nowMs);
+  const isLocked = lockedMinutes > 0;
+
+  useEffect(() => {
+    if (!isLocked) return;
+    const timer = setInterval(() => setNowMs(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, [isLocked]);
+
+  const redemption = useMutation({
+    mutationFn: redeemShareCode,
+    onSuccess(permit) {
+      dispatch(codeAccepted());
+      dispatch(permitsReceived([permit]));
+    },
+    onError(error) {
+      const { code, retryAfterS } = failureOf(error);
+      const nowMs = Date.now();
+      setNowMs(nowMs);
+      if (code === 'locked') dispatch(serverLocked({ nowMs, retryAfterS }));
+      if (code === 'wrongCode' || code === 'unknownPermit') dispatch(wrongCodeTried({ nowMs }));
+    },
+  });
+  return { redemption, lockedMinutes };
+}
