@@ -78,7 +78,8 @@ export class Gazetteer {
       }
     }
     const settlements = this.settlements.map((place) => {
-      const town = this.localities.municipalityAt(place.at);
+      const municipality = this.localities.municipalityAt(place.at);
+      const town = municipality && this.localities.usualName(municipality, place.at);
       return { ...place, area: town === place.name ? undefined : town };
     });
     const streets = [...this.streetParts.values()]
@@ -115,7 +116,11 @@ export class Gazetteer {
 
   /** A street that runs on into the next town starts its house numbers again there. */
   private streetsOf(parts: StreetPart[]): Found[] {
-    for (const part of parts) part.town ??= this.localities.municipalityAt(part.points[0]!);
+    for (const part of parts) {
+      const at = part.points[0]!;
+      const town = this.localities.municipalityAt(at) ?? part.town;
+      part.town = town && this.localities.usualName(town, at);
+    }
     const placed = parts.filter(({ town }) => town);
     const townOf = ({ town, points }: StreetPart) =>
       town ?? least(placed, (other) => roughDistanceM(points[0]!, other.points[0]!))?.town;

@@ -1,5 +1,6 @@
 import { isInside, type LonLat } from '../osm';
 import { Grid, least, roughDistanceM } from './nearby';
+import { foldWords } from './spelling';
 
 /** How far each kind of place typically reaches, and how much it counts in a search. */
 export const PLACE_KINDS = new Map([
@@ -39,6 +40,16 @@ export class Localities {
   /** Certain, but only where the extract holds the boundary. */
   municipalityAt(at: LonLat): string | undefined {
     return [...this.municipalities.around([at])].find(({ ring }) => isInside(at, ring))?.name;
+  }
+
+  /** Addresses write one town in many ways: "Lauf a.d.Pegnitz", "Lauf an der Pegnitz". */
+  usualName(town: string, at: LonLat): string {
+    const endsOf = (name: string) => {
+      const words = foldWords(name);
+      return `${words[0]} ${words.at(-1)}`;
+    };
+    const ends = endsOf(town);
+    return this.nearest(at, ({ name }) => name[0] === town[0] && endsOf(name) === ends) ?? town;
   }
 
   nearestTown(at: LonLat): string | undefined {

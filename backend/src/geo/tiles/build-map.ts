@@ -11,7 +11,7 @@ import { MAX_ZOOM, OSM_ATTRIBUTION } from './tile-archive';
 import { boundsOf } from './tile-grid';
 
 /** Raise it when `buildMap` writes something else, so that cached regions are built again. */
-export const MAP_FORMAT = 1;
+export const MAP_FORMAT = 2;
 
 export const mapFiles = (dir: string) => ({
   tilesFile: join(dir, 'map.pmtiles'),

@@ -1,3 +1,32 @@
+import { mapInfoSchema } from '@otn/domain';
+import { Compression } from 'pmtiles';
+import * as z from 'zod';
 import type { Endpoints } from '../../endpoints';
 
-export const mapEndpoints: Endpoints = async () => {};
+const index = z.coerce.number().int().min(0);
+const tileParams = z
+  .object({ z: index.max(24), x: index, y: index })
+  .refine((tile) => Math.max(tile.x, tile.y) < 2 ** tile.z, 'There is no such tile.');
+
+export const mapEndpoints: Endpoints = async (api, { context }) => {
+  const config = { access: 'member' } as const;
+
+  api.get(
+    '/map',
+    { config, schema: { summary: 'What the map covers', response: { 200: mapInfoSchema } } },
+    async () => context.region.tiles.info,
+  );
+
+  api.get(
+    '/map/tiles/:z/:x/:y',
+    { config, schema: { summary: 'A Shortbread vector tile, or 204', params: tileParams } },
+    async ({ params }, reply) => {
+      const { tiles } = context.region;
+      const tile = await tiles.read(params.z, params.x, params.y);
+      reply.header('cache-control', 'private, max-age=600');
+      if (!tile) return reply.status(204).send();
+      if (tiles.tileCompression === Compression.Gzip) reply.header('content-encoding', 'gzip');
+      return reply.type('application/vnd.mapbox-vector-tile').send(tile);
+    },
+  );
+};

@@ -1,3 +1,28 @@
+import { LIMITS, latSchema, lonSchema, placeSchema } from '@otn/domain';
+import * as z from 'zod';
+import { searchPlaces } from '../../../geo/search';
 import type { Endpoints } from '../../endpoints';
 
-export const searchEndpoints: Endpoints = async () => {};
+export const searchEndpoints: Endpoints = async (api, { context }) => {
+  api.get(
+    '/geo/search',
+    {
+      config: { access: 'member' },
+      schema: {
+        summary: 'Find places, streets, houses and junctions. Those near lat and lon come first',
+        querystring: z.object({
+          q: z.string().max(LIMITS.lineChars),
+          lat: z.coerce.number().pipe(latSchema).optional(),
+          lon: z.coerce.number().pipe(lonSchema).optional(),
+        }),
+        response: { 200: z.array(placeSchema) },
+      },
+    },
+    ({ query: { q, lat, lon } }) =>
+      searchPlaces(
+        context.db,
+        q,
+        lat === undefined || lon === undefined ? undefined : { lat, lon },
+      ),
+  );
+};

@@ -1,0 +1,2 @@
+export { loadPlaces } from './load-places';
+export { searchPlaces } from './search-places';
