@@ -4,11 +4,14 @@ import { mkdtemp, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
-import type { CorridorInfo, RoutePoint } from '@otn/domain';
+import type { CorridorInfo } from '@otn/domain';
 import type { Context } from '../context';
 import { writeCorridor } from '../geo/tiles';
+import { findPermit } from './permit.service';
+import { approvedRoute, findRevision } from './revision.service';
+import type { Caller } from './session.service';
 
-export type StoredCorridor = CorridorInfo & { fileKey: string };
+type StoredCorridor = CorridorInfo & { fileKey: string };
 
 /** Raise it when `writeCorridor` writes something else, so that stored ones are cut again. */
 const CORRIDOR_FORMAT = 1;
@@ -16,21 +19,25 @@ const CORRIDOR_FORMAT = 1;
 const inProgress = new Map<string, Promise<StoredCorridor>>();
 
 /** The map along a released route. It is cut once for each revision and map, then kept. */
-export function corridorOf(
-  context: Pick<Context, 'files' | 'region'>,
-  { permitId, revision }: { permitId: string; revision: number },
-  loadRoute: () => Promise<readonly RoutePoint[]>,
+export async function corridorOf(
+  context: Context,
+  caller: Caller,
+  permitId: string,
+  wantedRevision?: number,
 ): Promise<StoredCorridor> {
+  const permit = await findPermit(context, caller, permitId);
+  const { revision } = await findRevision(context, permit, wantedRevision);
   const { files, region } = context;
-  const key = `corridors/${permitId}-${revision}-${region.tiles.id}-${CORRIDOR_FORMAT}`;
+  const key = `corridors/${permit.id}-${revision}-${region.tiles.id}-${CORRIDOR_FORMAT}`;
   const infoKey = `${key}.json`;
 
   async function findOrCut(): Promise<StoredCorridor> {
     if (await files.size(infoKey)) return (await json(await files.read(infoKey))) as StoredCorridor;
+    const { routePoints } = await approvedRoute(context, permit, revision);
     const folder = await mkdtemp(join(tmpdir(), 'corridor-'));
     try {
       const file = join(folder, 'corridor.pmtiles');
-      const { uncovered } = await writeCorridor(region.tiles, await loadRoute(), file);
+      const { uncovered } = await writeCorridor(region.tiles, routePoints, file);
       const md5 = await md5Of(file);
       // Named by content and stored before its record, so that two processes cannot mix theirs.
       const fileKey = `${key}-${md5}.pmtiles`;
