@@ -16,7 +16,7 @@ interface UserDialogProps {
 
 export function UserDialog({ user, onIssued, onClose }: UserDialogProps) {
   const { t } = useTranslation('office');
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<NewUser>({
     resolver: zodResolver(newUserSchema),
     defaultValues: {
       name: user?.name ?? '',

@@ -1,9 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /** Takes a file dropped anywhere in the window. Returns whether one is being held over it. */
 export function useDroppedFile(onFile: (file: File) => void): boolean {
   const [isOver, setOver] = useState(false);
-  const take = useEffectEvent(onFile);
   useEffect(() => {
     const listening = new AbortController();
     const on = (type: 'dragover' | 'dragleave' | 'drop', listener: (event: DragEvent) => void) =>
@@ -20,9 +19,9 @@ export function useDroppedFile(onFile: (file: File) => void): boolean {
     on('dragleave', (event) => setOver(event.relatedTarget !== null));
     on('drop', ({ dataTransfer }) => {
       setOver(false);
-      if (dataTransfer?.files[0]) take(dataTransfer.files[0]);
+      if (dataTransfer?.files[0]) onFile(dataTransfer.files[0]);
     });
     return () => listening.abort();
-  }, []);
+  }, [onFile]);
   return isOver;
 }
