@@ -17,7 +17,6 @@ export function DownloadButton(props: DownloadButtonProps) {
   const { i18n } = useTranslation();
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: () => download(path, { ...params, language: i18n.language }, fileName),
-    networkMode: 'always',
   });
   return (
     <>

@@ -19,7 +19,6 @@ export function useResource<Data>(path: string, options?: Options) {
   return useQuery({
     queryKey: ['office', path],
     queryFn: async ({ signal }) => (await api.get<Data>(path, { signal })).data,
-    staleTime: 0,
     ...options,
   });
 }
@@ -37,7 +36,6 @@ export function usePagedList<Item>(path: string, filters: object, options?: Opti
     getNextPageParam: (page) => page.next,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
     placeholderData: keepPreviousData,
-    staleTime: 0,
     ...options,
   });
 }
@@ -50,8 +48,6 @@ export function useChange<Result, Input = void>(
   const client = useQueryClient();
   return useMutation({
     mutationFn: (input: Input) => change(input),
-    // Without a network the change fails at once, and is not sent at some later moment.
-    networkMode: 'always',
     onSuccess: (result) => onDone?.(result),
     onSettled: () => void client.invalidateQueries({ queryKey: ['office'] }),
   });

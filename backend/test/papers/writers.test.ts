@@ -1,0 +1,95 @@
+import { emptyDraft } from '@otn/domain';
+import { parse } from 'csv-parse/sync';
+import { expect, it } from 'vitest';
+import { pdfLines } from '../../src/importers/permit/pdf-lines';
+import { readRouteFile } from '../../src/importers/route/read-route-file';
+import { routeGpx } from '../../src/papers/gpx';
+import { handoutPdf } from '../../src/papers/handout';
+import { tripReportCsv, tripReportPdf } from '../../src/papers/trip-report';
+
+const condition = (id, text) => ({
+  id,
+  text,
+  category: 'bridge',
+  chainageM: 1000,
+  lat: 49,
+  lon: 11,
+});
+const textOf = async (pdf) => (await pdfLines(await pdf)).join('\n');
+
+const report = {
+  trip: {
+    permitTitle: 'Trafo',
+    permitNumber: '+1',
+    driverName: '@driver',
+    mode: 'transport',
+    state: 'finished',
+    revision: 1,
+    startedAt: '2027-07-01T22:00:00Z',
+    endedAt: null,
+    progressM: 2000,
+    lengthM: 2000,
+  },
+  conditions: [condition('a', '=1+1;=2+2,"x"')],
+  events: [
+    { type: 'announced', conditionId: 'a', chainageM: 700 },
+    { type: 'delivered', conditionId: 'a', delivery: 'spoken' },
+    { type: 'passed', conditionId: 'a', speedKmh: 4.6 },
+    { type: 'deviated', chainageM: 1500 },
+  ].map((event, seq) => ({ ...event, seq, at: `2027-07-01T22:3${seq}:00Z` })),
+  timeZone: 'Europe/Berlin',
+};
+
+it("writes a CSV report in the permit's zone, with no cell that runs as a formula", () => {
+  const csv = tripReportCsv({ ...report, language: 'de-AT' });
+  expect(parse(csv, { bom: true, columns: true, delimiter: ';' })).toMatchObject([
+    {
+      Text: `'=1+1;=2+2,"x"`,
+      Zeit: '02.07.2027 00:30:00',
+      'Meter vorher': '300',
+      Stimme: 'Gesprochen',
+      'Tempo (km/h)': '5',
+      Fahrer: "'@driver",
+      Bescheidnummer: "'+1",
+    },
+    { Eintrag: 'Strecke verlassen', 'Meter ab Start': '1500' },
+  ]);
+});
+
+it('labels a report in English for a language that papers lack', async () => {
+  const text = await textOf(tripReportPdf({ ...report, language: 'hu' }));
+  for (const words of ['TRIP REPORT', '02/07/2027 00:30:00', '5 km/h', 'Left the route']) {
+    expect(text).toContain(words);
+  }
+});
+
+it('prints every word of every condition, across pages and alphabets', async () => {
+  const conditions = [
+    ...Array.from({ length: 60 }, (_, at) => condition(`c${at}`, `Nr${at}x Łódź Győr Русе`)),
+    condition('long', `${'Wort\n'.repeat(200)}Schluss`),
+    condition('last', 'Letzte'),
+  ];
+  const permit = {
+    ...emptyDraft().cover,
+    id: 'ABCDEFGHJ',
+    revision: 2,
+    lengthM: 2000,
+    status: 'withdrawn',
+  };
+  const text = await textOf(
+    handoutPdf({ permit, contacts: [], roads: [], conditions, language: 'de' }),
+  );
+  expect(text.match(/Nr\d+x Łódź Győr Русе/g)).toHaveLength(60);
+  expect(text.match(/Wort/g)).toHaveLength(200);
+  expect(text).toMatch(/ZURÜCKGEZOGEN[^]*Schluss[^]*Letzte/);
+});
+
+it('exports GPX that reads back as the same line, whatever the texts hold', () => {
+  const routePoints = [49, 49.0012345].map((lat) => ({ lat, lon: 11 }));
+  const conditions = [condition('a', 'Höhe < 4 m & </desc>\u0001')];
+  const gpx = routeGpx({ name: 'A & <B>', routePoints, conditions });
+  expect(gpx).not.toContain('\u0001');
+  expect(readRouteFile(Buffer.from(gpx)).lines).toMatchObject([
+    { name: 'A & <B>', points: routePoints },
+  ]);
+});
