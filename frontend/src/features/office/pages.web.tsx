@@ -2,8 +2,13 @@ import { Redirect } from 'expo-router';
 import { lazy } from 'react';
 
 /** One chunk for all pages: what two chunks share would be loaded with the sign-in page. */
-const page = (name: keyof typeof import('./screens')) =>
-  lazy(async () => ({ default: (await import('./screens'))[name] }));
+function page(name: keyof typeof import('./screens')) {
+  const Screen = lazy(async () => ({ default: (await import('./screens'))[name] }));
+  // The router loads a route lazily too, and React refuses a lazy component that yields another.
+  return function OfficePage() {
+    return <Screen />;
+  };
+}
 
 export const OfficeStart = () => <Redirect href="/office/permits" />;
 export const OfficeLayout = page('OfficeFrame');
