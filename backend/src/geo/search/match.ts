@@ -3,7 +3,7 @@ import type { PlaceEntry } from './gazetteer';
 import { foldWords, isNumber, wordCost } from './spelling';
 
 const UNKNOWN_NUMBER_COST = 0.8;
-const UNTYPED_WORD_COST = 0.15;
+const UNTYPED_WORD_COST = 0.1;
 
 /** Each word, and each two neighbours written as one: "Markt Platz" is also "Marktplatz". */
 const withCompounds = (words: string[]) => [

@@ -61,6 +61,7 @@ export const mapEndpoints: Endpoints = async (api, { context }) => {
         response: { 200: corridorInfoSchema },
       },
     },
-    ({ caller, params, query }) => corridorOf(context, caller, params.id, query.revision),
+    async ({ caller, params, query }) =>
+      corridorInfoSchema.parse(await corridorOf(context, caller, params.id, query.revision)),
   );
 };

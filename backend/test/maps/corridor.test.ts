@@ -1,0 +1,87 @@
+import { join } from 'node:path';
+import { measureRoute, placeAt, routeLengthM } from '@otn/domain';
+import fc from 'fast-check';
+import { computeDestinationPoint } from 'geolib';
+import { Compression } from 'pmtiles';
+import { expect, it } from 'vitest';
+import { openTiles, writeCorridor } from '../../src/geo/tiles';
+import { scratchFolder, tileAt } from './fixtures';
+
+const file = join(await scratchFolder(), 'corridor.pmtiles');
+
+/** A map whose every tile holds its own address. */
+const mapOf = (bounds, has = (_tile) => true): any => ({
+  info: { bounds },
+  tileCompression: Compression.None,
+  metadata: { vector_layers: [{ id: 'streets' }] },
+  read: async (...tile) => (has(tile) ? Buffer.from(tile.join('/')) : undefined),
+});
+const WORLD = mapOf([-180, -85, 180, 85]);
+const eastwards = (fromLon, toLon) =>
+  measureRoute([fromLon, toLon].map((lon) => ({ lon, lat: 50 })));
+
+it('holds every place within 2 km at every zoom, however long the segments', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.record({
+        lat: fc.integer({ min: -600, max: 700 }),
+        headingDeg: fc.nat(359),
+        lengthM: fc.integer({ min: 10, max: 20_000 }),
+        probes: fc.array(fc.tuple(fc.nat(100), fc.nat(359), fc.nat(14)), {
+          minLength: 20,
+          maxLength: 20,
+        }),
+      }),
+      async ({ lat, headingDeg, lengthM, probes }) => {
+        const start = { lat: lat / 10, lon: 9.3 };
+        const end = computeDestinationPoint(start, lengthM, headingDeg);
+        const route = measureRoute([start, { lat: end.latitude, lon: end.longitude }]);
+        expect(await writeCorridor(WORLD, route, file)).toEqual({ uncovered: [] });
+        const corridor = await openTiles(file);
+        for (const [percent, sideDeg, zoom] of probes) {
+          const edge = computeDestinationPoint(
+            placeAt(route, (lengthM * percent) / 100),
+            2000,
+            sideDeg,
+          );
+          for (const tile of [14, zoom].map((z) => tileAt([edge.longitude, edge.latitude], z))) {
+            expect(String(await corridor.read(...tile))).toBe(tile.join('/'));
+          }
+        }
+        await corridor.close();
+      },
+    ),
+    { numRuns: 15 },
+  ));
+
+it('leaves out what is far from the route', async () => {
+  await writeCorridor(WORLD, eastwards(9, 9.2), file);
+  const corridor = await openTiles(file);
+  expect(await corridor.read(...tileAt([9.1, 50.04]))).toBeUndefined();
+  await corridor.close();
+});
+
+it('names the parts beyond the map, and those over a hole in it', async () => {
+  const hole = tileAt([9.2, 50]).join();
+  const route = eastwards(9, 9.4);
+  const metresAt = (lon) => expect.closeTo(((lon - 9) / 0.4) * routeLengthM(route), -3.6);
+  const map = mapOf([9.1, 49, 9.3, 51], (tile) => tile.join() !== hole);
+  expect((await writeCorridor(map, route, file)).uncovered).toEqual([
+    { fromM: 0, toM: metresAt(9.1) },
+    { fromM: metresAt(9.19), toM: metresAt(9.21) },
+    { fromM: metresAt(9.3), toM: routeLengthM(route) },
+  ]);
+});
+
+it('gives a readable file for a route wholly outside the map', async () => {
+  const route = eastwards(9, 9.1);
+  const { uncovered } = await writeCorridor(
+    mapOf([1, 42, 2, 43], () => false),
+    route,
+    file,
+  );
+  expect(uncovered).toEqual([{ fromM: 0, toM: routeLengthM(route) }]);
+  const corridor = await openTiles(file);
+  expect(await corridor.read(...tileAt([9, 50]))).toBeUndefined();
+  await corridor.close();
+});
