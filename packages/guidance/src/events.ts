@@ -8,7 +8,7 @@ export type EventBody =
   /** `bypassed`: the vehicle went another way. `unheard`: it drove past unannounced. */
   | { type: 'missed'; conditionId: string; reason: 'bypassed' | 'unheard' }
   | { type: 'passed'; conditionId: string; speedKmh: number }
-  /** `conditionIds` are stretches that hold here; `aheadIds` were announced and are still to come. */
+  /** `conditionIds` are stretches that hold here; `aheadIds` are close ahead, with no stage left. */
   | {
       type: 'inForce';
       cause: 'joined' | 'rejoined' | 'resumed' | 'routeChanged';

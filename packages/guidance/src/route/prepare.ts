@@ -1,5 +1,6 @@
 import { routeLengthM, type Condition, type Maneuver, type RoutePoint } from '@otn/domain';
 import { buildGrid, type Grid } from './grid';
+import { headingOf, offsetOf } from './plane';
 
 export const REMINDER_M = 50;
 
@@ -15,11 +16,27 @@ export interface Cue {
 export interface GuidedRoute {
   points: readonly RoutePoint[];
   lengthM: number;
+  /** Of each segment. One of no length has that of its neighbour. */
+  headingsDeg: Float32Array;
   /** Those that have a place, in driving order. */
   conditions: readonly Condition[];
   maneuvers: readonly Maneuver[];
   cues: readonly Cue[];
   grid: Grid;
+}
+
+function headingsOf(points: readonly RoutePoint[]): Float32Array {
+  const headings = new Float32Array(points.length - 1);
+  for (let segment = 0; segment < headings.length; segment++) {
+    const from = points[segment]!;
+    const to = points[segment + 1]!;
+    if (to.chainageM === from.chainageM) headings[segment] = headings[segment - 1] ?? 0;
+    else {
+      headings[segment] = headingOf(offsetOf(from, to));
+      if (from.chainageM === 0) headings.fill(headings[segment]!, 0, segment);
+    }
+  }
+  return headings;
 }
 
 export function prepareRoute(source: {
@@ -47,6 +64,7 @@ export function prepareRoute(source: {
   return {
     points,
     lengthM,
+    headingsDeg: headingsOf(points),
     conditions,
     maneuvers: [...(source.maneuvers ?? [])].sort((a, b) => a.chainageM - b.chainageM),
     cues,

@@ -1,0 +1,24 @@
+import type { GuidanceEvent } from './events';
+import type { Fix, GuidanceOptions } from './inputs';
+import type { GuidedRoute } from './route/prepare';
+import { startGuidance } from './state';
+import { step, type StepResult } from './step';
+
+/** Runs a track as a fresh trip on its own clock, with a tick at every moment that falls due. */
+export function* replayTrack(
+  route: GuidedRoute,
+  fixes: Iterable<Fix>,
+  options?: GuidanceOptions,
+): Generator<GuidanceEvent> {
+  let result: StepResult | undefined;
+  for (const fix of fixes) {
+    result ??= { state: startGuidance(route, fix.t, options), events: [], nextDueAt: null };
+    while (result.nextDueAt !== null && result.nextDueAt < fix.t) {
+      result = step(route, result.state, { type: 'tick', now: result.nextDueAt });
+      yield* result.events;
+    }
+    const now = Math.max(fix.t, result.state.clock.now);
+    result = step(route, result.state, { type: 'fixes', fixes: [fix], now });
+    yield* result.events;
+  }
+}

@@ -1,0 +1,140 @@
+import type { GuidanceEvent } from './events';
+import type { Fix, GuidanceInput } from './inputs';
+import { clamp } from './route/plane';
+import type { GuidedRoute } from './route/prepare';
+import { placeOf, setStatus, type Run } from './run';
+import { isOver, type GuidanceState } from './state';
+import { advanceClock, syncClock } from './tracking/clock';
+import { isWrongWay } from './tracking/direction';
+import { follow } from './tracking/follow';
+import { chainageAt, haltMotion, momentAt } from './tracking/motion';
+import { canFollow, isPosition, readFix } from './tracking/receiver';
+import { joinHere, seekReturn, seekStart } from './tracking/search';
+import { acceptSignal, signalDueAt, watchSilence } from './tracking/signal';
+import { announce, recap } from './trip/announce';
+import { changeRoute } from './trip/change-route';
+import { pause, resume, watchRest } from './trip/rest';
+import { warnToSlowDown } from './trip/speed';
+import { announceTurns } from './trip/turns';
+
+export interface StepResult {
+  state: GuidanceState;
+  events: GuidanceEvent[];
+  /** When to send a tick if no fix comes first, in epoch milliseconds. */
+  nextDueAt: number | null;
+}
+
+/** What happened longer ago than this is history. */
+const LATE_MS = 4_000;
+/** Turns and limits need no finer timing than this. It is longer than the usual fix interval. */
+const HEARTBEAT_MS = 1_250;
+/** Keeps rounding from leaving a cue just short of due at its own moment. */
+const HAIR_M = 1e-3;
+
+/** The whole engine. It never changes its arguments. */
+export function step(route: GuidedRoute, before: GuidanceState, input: GuidanceInput): StepResult {
+  if (isOver(before)) return { state: before, events: [], nextDueAt: null };
+  const state = { ...before };
+  if (Number.isFinite(input.now)) advanceClock(state, input.now);
+  const { now } = state.clock;
+  const run: Run = { route, state, events: [], t: now, late: false, recap: null };
+
+  if (input.type === 'fixes') takeFixes(run, input.fixes);
+  else if (input.type === 'pause') pause(run);
+  else if (input.type === 'resume') resume(run);
+  else if (input.type === 'joinHere') joinHere(run);
+  else if (input.type === 'changeRoute') changeRoute(run, input.previous);
+  else if (input.type === 'end') {
+    state.motion = haltMotion(state.motion, now);
+    setStatus(run, state.status === 'toStart' ? 'aborted' : 'finished', true);
+  }
+
+  run.t = now;
+  run.late = false;
+  if (!isOver(state)) watchSilence(run);
+  if (state.status === 'onRoute') speak(run, input.timersFrozen ?? false);
+  if (run.events.length > 0) judgeStaleness(run, before);
+  return { state, events: run.events, nextDueAt: nextDueAt(run) };
+}
+
+function takeFixes(run: Run, delivered: readonly Fix[]): void {
+  const { state } = run;
+  const fixes = delivered.filter(isPosition);
+  if (fixes.length === 0) return;
+  if (fixes.length > 1) fixes.sort((a, b) => a.t - b.t);
+  const clock = (state.clock = syncClock(state.clock, fixes[fixes.length - 1]!.t));
+  for (const fix of fixes) {
+    const t = fix.t + clock.skewMs;
+    if (isOver(state) || (clock.fixAt !== null && t <= clock.fixAt)) continue;
+    clock.fixAt = run.t = t;
+    run.late = clock.now - t > LATE_MS;
+    watchSilence(run);
+    if (acceptSignal(run, fix)) takeFix(run, fix, t);
+  }
+}
+
+function takeFix(run: Run, fix: Fix, t: number): void {
+  const { state } = run;
+  let previous = state.reading;
+  if (previous && !canFollow(previous, fix, t)) {
+    const { stray } = state;
+    if (!stray || !canFollow(stray, fix, t)) {
+      state.stray = { t, lat: fix.lat, lon: fix.lon };
+      return;
+    }
+    previous = readFix(stray, stray.t, null);
+  }
+  const reading = readFix(fix, t, previous);
+  state.reading = reading;
+  state.stray = null;
+
+  if (state.status === 'toStart') seekStart(run, reading, previous);
+  else if (state.status === 'deviated') seekReturn(run, reading);
+  else if (t > state.motion.t) follow(run, reading, previous);
+  if (!isOver(state)) watchRest(run, reading, previous);
+}
+
+/** Speaks for the present moment only, so a late batch or a late tick says nothing stale. */
+function speak(run: Run, timersFrozen: boolean): void {
+  const { route, state, t } = run;
+  const m = placeOf(route, state, t);
+  const leadMs = timersFrozen ? 1000 * clamp(state.reading?.intervalS || 1, 0.2, 5) : 0;
+  const reachM = Math.max(m, placeOf(route, state, t + leadMs)) + HAIR_M;
+  recap(run, m);
+  if (state.motion.v < -1) return;
+  warnToSlowDown(run, m, reachM);
+  announce(run, m, reachM);
+  announceTurns(run, m, reachM);
+}
+
+/** Of what a batch went through, what still holds at its end is news, and nothing else is. */
+function judgeStaleness({ events, state }: Run, before: GuidanceState): void {
+  const isNews: Partial<Record<GuidanceEvent['type'], boolean>> = {
+    state: state.status !== before.status,
+    gps: (state.gps === 'good') !== (before.gps === 'good'),
+    estimatingStopped: state.gps === 'lost',
+    wrongWay: isWrongWay(state),
+    joinOffered: state.offer !== null,
+    notBegun: state.offer !== null,
+    resumed: true,
+  };
+  for (let i = events.length - 1; i >= 0; i--) {
+    const event = events[i]!;
+    if (event.type === 'missed') event.stale = false;
+    const holds = isNews[event.type];
+    if (holds === undefined) continue;
+    event.stale = !holds;
+    isNews[event.type] = false;
+  }
+}
+
+function nextDueAt({ route, state, t }: Run): number | null {
+  if (isOver(state)) return null;
+  let dueAt = signalDueAt(state);
+  const { motion } = state;
+  if (state.status === 'onRoute' && chainageAt(motion, Infinity) > chainageAt(motion, t)) {
+    const cue = route.cues[state.nextCue];
+    dueAt = Math.min(dueAt, t + HEARTBEAT_MS, cue ? momentAt(motion, cue.atM) : Infinity);
+  }
+  return dueAt === Infinity ? null : Math.max(Math.ceil(dueAt), Math.floor(t) + 1);
+}
