@@ -42,7 +42,9 @@ export const install = () =>
   });
 
 export const buildWeb = () =>
-  refresh('dist/web/.built', ['frontend', 'packages', 'scripts'], () => run('npm run -s build:web'));
+  refresh('dist/web/.built', ['frontend', 'packages', 'scripts'], () =>
+    run('npm run -s build:web'),
+  );
 
 export const buildServer = () =>
   refresh('dist/server/.built', ['backend', 'packages'], () => run('npm run -s build:server'));

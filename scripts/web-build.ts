@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import {
   cpSync,
   mkdirSync,
@@ -12,6 +12,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { EXPO } from './expo';
 import { writeMapAssets } from './map-assets';
 
 const root = join(import.meta.dirname, '..');
@@ -31,25 +32,7 @@ const VENDOR = {
 };
 
 function exportApp() {
-  const expo = join(root, 'node_modules/expo/bin/cli');
-  const { status } = spawnSync(
-    process.execPath,
-    [expo, 'export', '-p', 'web', '--output-dir', 'dist'],
-    {
-      cwd: join(root, 'frontend'),
-      stdio: ['ignore', 'ignore', 'inherit'],
-      // The website always talks to the server that it came from.
-      env: {
-        ...process.env,
-        CI: '1',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_NO_DOTENV: '1',
-        EXPO_PUBLIC_SERVER_URL: '',
-      },
-    },
-  );
-  if (status !== 0) process.exit(status ?? 1);
+  execFileSync(process.execPath, [EXPO.cli, 'export', '-p', 'web'], EXPO.options);
   rmSync(out, { recursive: true, force: true });
   mkdirSync(join(root, 'dist'), { recursive: true });
   renameSync(join(root, 'frontend/dist'), out);
