@@ -3,7 +3,7 @@ import { join, resolve } from 'node:path';
 import { buildGraph, GRAPH_FORMAT } from '../routing/graph/build-graph';
 import { createRouter } from '../routing/router';
 import type { Router } from '../routing/router.types';
-import { localValhalla, remoteValhalla } from '../routing/valhalla/client';
+import { localValhalla, remoteValhalla, type Valhalla } from '../routing/valhalla/client';
 import { buildMap, MAP_FORMAT, mapFiles, openTiles, type TileArchive } from '../tiles';
 import { buildOnce } from './build-once';
 import { obtainExtract } from './extract';
@@ -26,6 +26,8 @@ export interface Region {
   name: string;
   isPractice: boolean;
   router: Router;
+  /** What the router calls. Its bare answers are not safe for a truck. */
+  valhalla: Valhalla;
   tiles: TileArchive;
   placesFile: string;
   close(): Promise<void>;
@@ -58,6 +60,7 @@ export async function openRegion({
     name,
     isPractice: !source,
     router: createRouter(valhalla),
+    valhalla,
     tiles,
     placesFile: map.placesFile,
     close: () => tiles.close(),

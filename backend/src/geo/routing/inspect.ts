@@ -1,8 +1,25 @@
-import { measureRoute, routeLengthM, type Inspection, type InspectionRequest } from '@otn/domain';
+import { setImmediate } from 'node:timers/promises';
+import { measureRoute, routeLengthM } from '@otn/domain';
+import type { Inspection, InspectionRequest, LatLon, RoutePoint } from '@otn/domain';
 import { exceededLimits, type Load } from './limits';
 import { APPROVED, inTurn, matchLine, type MatchedRoad } from './match';
 import { joinTouching, roadChain, toSection } from './sections';
 import type { Valhalla } from './valhalla/client';
+
+const SLICE_POINTS = 2_000;
+
+/** Measuring the longest line at once would hold other requests for half a second. */
+async function measureInSlices(line: LatLon[]): Promise<RoutePoint[]> {
+  const route = measureRoute(line.slice(0, 1));
+  while (route.length < line.length) {
+    const { seq, chainageM } = route.at(-1)!;
+    for (const point of measureRoute(line.slice(seq, seq + SLICE_POINTS)).slice(1)) {
+      route.push({ ...point, seq: seq + point.seq, chainageM: chainageM + point.chainageM });
+    }
+    await setImmediate();
+  }
+  return route;
+}
 
 /** Map matching does not tell a road's limits, so each road is looked up at its middle. */
 async function limitsOn(valhalla: Valhalla, roads: MatchedRoad[], load: Load) {
@@ -27,7 +44,7 @@ export async function inspectRoute(
   valhalla: Valhalla,
   { points, vehicle }: InspectionRequest,
 ): Promise<Inspection> {
-  const route = measureRoute(points);
+  const route = await measureInSlices(points);
   const roads: MatchedRoad[] = [];
   const limits: Inspection['exceeded'] = [];
   for await (const { pieces } of matchLine(valhalla, route)) {

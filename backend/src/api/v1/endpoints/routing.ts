@@ -1,3 +1,45 @@
+import {
+  inspectionRequestSchema,
+  inspectionSchema,
+  legRequestSchema,
+  LIMITS,
+  plannedLegSchema,
+  routeRequestSchema,
+  truckRouteSchema,
+} from '@otn/domain';
 import type { Endpoints } from '../../endpoints';
 
-export const routingEndpoints: Endpoints = async () => {};
+/** One point as JSON, with every digit of a double. */
+const POINT_BYTES = 64;
+
+export const routingEndpoints: Endpoints = async (api, { context }) => {
+  const { router } = context.region;
+
+  api.post(
+    '/route',
+    {
+      config: { access: 'member' },
+      schema: { body: routeRequestSchema, response: { 200: truckRouteSchema } },
+    },
+    ({ body }) => router.truckRoute(body),
+  );
+
+  api.post(
+    '/route/leg',
+    {
+      config: { access: 'dispatcher' },
+      schema: { body: legRequestSchema, response: { 200: plannedLegSchema } },
+    },
+    async ({ body }) => ({ points: await router.leg(body.from, body.to) }),
+  );
+
+  api.post(
+    '/route/inspect',
+    {
+      config: { access: 'dispatcher' },
+      bodyLimit: LIMITS.routePoints * POINT_BYTES,
+      schema: { body: inspectionRequestSchema, response: { 200: inspectionSchema } },
+    },
+    ({ body }) => router.inspect(body),
+  );
+};
