@@ -20,7 +20,7 @@ CREATE TABLE "failed_attempts" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "secrets" (
+CREATE TABLE "server_values" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
 );

@@ -5,9 +5,10 @@ import { jwtVerify, SignJWT } from 'jose';
 import { DAY_MS, fromNow, MINUTE_MS } from '../clock';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { companies, secrets, sessions, users } from '../db/schema/accounts';
+import { companies, serverValues, sessions, users } from '../db/schema/accounts';
 import { ApiError } from '../errors';
 import { audit } from './audit.service';
+import { rememberOnce } from './server-values';
 import { subscriptionOf } from './subscription';
 
 const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
@@ -34,11 +35,8 @@ const signedOut = () => new ApiError(401, 'unauthorized', 'Sign in again.');
 /** Generated at the first start, and shared by all API processes through the database. */
 export async function loadSigningKey(db: Db): Promise<Uint8Array> {
   const name = 'signing-key';
-  await db
-    .insert(secrets)
-    .values({ name, value: randomBytes(32).toString('base64') })
-    .onConflictDoNothing();
-  const [secret] = await db.select().from(secrets).where(eq(secrets.name, name));
+  await rememberOnce(db, name, randomBytes(32).toString('base64'));
+  const [secret] = await db.select().from(serverValues).where(eq(serverValues.name, name));
   return Buffer.from(secret!.value, 'base64');
 }
 

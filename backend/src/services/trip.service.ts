@@ -1,5 +1,5 @@
 import { normalisePermitId, type Condition, type TripOverview, type TripRecord } from '@otn/domain';
-import { and, desc, eq, inArray, isNotNull, not, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, not, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import { users } from '../db/schema/accounts';
 import { holders, permits, revisions } from '../db/schema/permits';
@@ -119,9 +119,7 @@ const selectTrips = ({ db }: Context) =>
     .select({
       trip: trips,
       driverName: displayName,
-      permitTitle: sql<string>`${revisions.cover} ->> 'title'`,
-      permitNumber: sql<string>`${revisions.cover} ->> 'number'`,
-      timeZone: sql<string>`${revisions.cover} ->> 'timeZone'`,
+      cover: revisions.cover,
       latestRevision: permits.revision,
       lengthM: revisions.lengthM,
     })
@@ -135,13 +133,15 @@ const selectTrips = ({ db }: Context) =>
 
 function toOverview({
   trip,
-  timeZone,
+  cover,
   ...named
 }: Awaited<ReturnType<typeof selectTrips>>[0]): TripOverview {
   const { companyId, firstRevision, announcedConditionIds, ...shown } = trip;
   return {
     ...shown,
     ...named,
+    permitTitle: cover.title,
+    permitNumber: cover.number,
     startedAt: trip.startedAt.toISOString(),
     endedAt: trip.endedAt?.toISOString() ?? null,
     lastContactAt: trip.lastContactAt.toISOString(),
@@ -193,6 +193,6 @@ export async function tripReport(context: Context, caller: Caller, id: string) {
     trip: toOverview(row),
     events,
     conditions: [...conditions.values()],
-    timeZone: row.timeZone,
+    timeZone: row.cover.timeZone,
   };
 }

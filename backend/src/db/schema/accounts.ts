@@ -48,7 +48,8 @@ export const failedAttempts = pgTable('failed_attempts', {
   expiresAt: instant().notNull(),
 });
 
-export const secrets = pgTable('secrets', {
+/** What all API processes must agree on, such as the signing key. */
+export const serverValues = pgTable('server_values', {
   name: text().primaryKey(),
   value: text().notNull(),
 });
