@@ -2,6 +2,7 @@ import { buildApp } from './app';
 import { MINUTE_MS, systemClock } from './clock';
 import type { Config } from './config';
 import type { Context } from './context';
+import { loadPlaces } from './geo/search';
 import { openLoadedRegion } from './loaded-region';
 import { createFirstAccounts, createRegionDemo } from './seed/first-start';
 import { STAND_IN_PASSWORD } from './seed/stand-in-accounts';
@@ -28,7 +29,7 @@ async function listen(context: Context, closeStores: () => Promise<unknown>) {
     HOUSEKEEPING_INTERVAL_MS,
   );
 
-  let stopping: Promise<never> | undefined;
+  let stopping: Promise<void> | undefined;
   async function stop() {
     clearInterval(timer);
     setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
@@ -45,6 +46,7 @@ export async function serve(config: Config) {
   const region = await openLoadedRegion(config, console.log);
   const { db, files, close } = await openStores(config);
   await upgradeSchema(db, config, console.log);
+  await loadPlaces(db, region);
   const signingKey = await loadSigningKey(db);
   const context = { config, clock: systemClock, db, files, region, signingKey };
 
