@@ -1,4 +1,5 @@
 import type * as MapLibre from 'maplibre-gl';
+import { failureOf } from '@/api/failure';
 import { readBlob } from '@/lib/files.web';
 import type { Scheme } from '@/theme';
 import { fetchTile } from '../api/map.api';
@@ -9,6 +10,16 @@ const loadStyleSheet = (href: string) =>
     document.head.append(Object.assign(link, { rel: 'stylesheet', href, onload, onerror }));
   });
 
+const serverTile: MapLibre.AddProtocolAction = async ({ url }, { signal }) => {
+  try {
+    return { data: await fetchTile(url.replace('server://', ''), signal) };
+  } catch (error) {
+    // MapLibre copies the error to its worker, and itself throws on one of axios's.
+    const plain = new Error(`The tile ${url} is missing: ${failureOf(error).code}`);
+    throw signal.aborted ? Object.assign(plain, { name: 'AbortError' }) : plain;
+  }
+};
+
 async function load() {
   const [kit] = await Promise.all([
     import('./map-kit.web'),
@@ -16,9 +27,7 @@ async function load() {
   ]);
   kit.maplibre.setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
   // Through the app's client, tiles get the token and its renewal, and no other address does.
-  kit.maplibre.addProtocol('server', async ({ url }, { signal }) => ({
-    data: await fetchTile(url.replace('server://', ''), signal),
-  }));
+  kit.maplibre.addProtocol('server', serverTile);
   const archives = new kit.Protocol();
   kit.maplibre.addProtocol('pmtiles', archives.tile);
   return { ...kit, archives };

@@ -90,7 +90,7 @@ export function routeLayers(colors: MapColors): OverlayLayer[] {
       id: 'route-direction',
       source: 'route',
       type: 'symbol',
-      minzoom: 12,
+      minzoom: 13.5,
       filter: is('approved'),
       beforeId: FIRST_LABEL_LAYER,
       layout: {
