@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { AccountGate } from '@/features/auth/components/AccountGate';
 import { StorageWarning } from '@/features/offline/components/StorageWarning';
+import { TripResumer } from '@/features/trip/components/TripResumer';
 import { AppProviders } from '@/providers/AppProviders';
 import { Startup } from '@/providers/Startup';
 
@@ -10,6 +11,7 @@ export default function RootLayout() {
       <Startup>
         <AccountGate>
           <Stack screenOptions={{ headerShown: false }} />
+          <TripResumer />
           <StorageWarning />
         </AccountGate>
       </Startup>

@@ -1,4 +1,5 @@
 import type { Condition, TripEvent, TripMode } from '@otn/domain';
+import type { GuidanceState } from '@otn/guidance';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** All that is needed to go on after a restart. The route stays in its own file. */
@@ -9,7 +10,7 @@ export interface StoredTrip {
   mode: TripMode;
   startedAt: string;
   endedAt: string | null;
-  guidance: object;
+  guidance: GuidanceState;
   events: TripEvent[];
   announcedIds: string[];
   /** Announced, but the voice had not finished with them. */

@@ -12,7 +12,7 @@ export function LimitSign({ limitKmh, size = 44 }: { limitKmh: number; size?: nu
   const { units, number } = useFormat();
   const figure = number(limitIn(units, limitKmh), 1);
   const unit = units === 'metric' ? 'km/h' : 'mph';
-  const fontSize = Math.max(12, size * (figure.length > 2 ? 0.32 : 0.42));
+  const fontSize = Math.max(12, size * ([0.54, 0.44][figure.length - 1] ?? 0.32));
   return (
     <View
       role="img"
@@ -30,7 +30,12 @@ export function LimitSign({ limitKmh, size = 44 }: { limitKmh: number; size?: nu
     >
       <Text
         allowFontScaling={false}
-        style={{ fontFamily: font.heavy, fontSize, lineHeight: size * 0.6, color: colors.paperInk }}
+        style={{
+          fontFamily: font.heavy,
+          fontSize,
+          lineHeight: size * 0.66,
+          color: colors.paperInk,
+        }}
       >
         {figure}
       </Text>

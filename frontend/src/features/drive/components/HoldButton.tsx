@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Easing, Pressable } from 'react-native';
+import { makeStyles, useTheme } from '@/theme';
+import { GlanceText } from './Glance';
+
+const HOLD_MS = 2_000;
+
+/** Acts after being held for two seconds, so that a bump in the road cannot press it. */
+export function HoldButton({ label, onHeld }: { label: string; onHeld: () => void }) {
+  const { t } = useTranslation('drive');
+  const styles = useStyles();
+  const { onDanger } = useTheme().colors;
+  const [held] = useState(() => new Animated.Value(0));
+  const fillTo = (toValue: number, duration: number) =>
+    Animated.timing(held, { toValue, duration, easing: Easing.linear, useNativeDriver: false });
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      accessibilityHint={t('hold')}
+      accessibilityActions={[{ name: 'longpress', label }]}
+      onAccessibilityAction={onHeld}
+      delayLongPress={HOLD_MS}
+      onLongPress={onHeld}
+      onPressIn={() => fillTo(1, HOLD_MS).start()}
+      onPressOut={() => fillTo(0, 150).start()}
+      style={styles.button}
+    >
+      <Animated.View style={[styles.fill, { transform: [{ scaleX: held }] }]} />
+      <GlanceText heavy size={19} color={onDanger} numberOfLines={1} selectable={false}>
+        {label}
+      </GlanceText>
+      <GlanceText size={14} color={onDanger} numberOfLines={1} selectable={false}>
+        {t('hold')}
+      </GlanceText>
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  button: {
+    flex: 1,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.danger,
+    overflow: 'hidden',
+  },
+  fill: { position: 'absolute', inset: 0, backgroundColor: colors.scrim, transformOrigin: 'left' },
+}));

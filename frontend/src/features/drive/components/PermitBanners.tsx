@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmDialog, ErrorState, Fact, Loading } from '@/components/ui';
+import { OfflineCard, selectOfflineCopy } from '@/features/offline';
+import { selectPermit, useApprovedRoute } from '@/features/permits';
+import { RevisionChanges } from '@/features/trip/components/RevisionChanges';
+import { useObservable } from '@/features/trip/hooks/use-observable';
+import type { PermitTrip } from '@/features/trip/services/permit-trip';
+import { permitTrouble } from '@/features/trip/services/permit-trouble';
+import type { StoredTrip } from '@/features/trip/trip.slice';
+import { useFormat } from '@/i18n';
+import { useAppSelector } from '@/store';
+import { Banner } from './Banner';
+
+const STANDSTILL_KMH = 3;
+
+interface Props {
+  trip: PermitTrip;
+  stored: StoredTrip;
+}
+
+function RevisionDialog({ trip, stored, onClose }: Props & { onClose: () => void }) {
+  const { t } = useTranslation('drive');
+  const { day } = useFormat();
+  const { revision, validFrom, validTo } = useAppSelector((s) => selectPermit(s, stored.permitId))!;
+  const isStored = useAppSelector(
+    (s) => selectOfflineCopy(s, stored.permitId)?.revision === revision,
+  );
+  const { data: route, error, refetch } = useApprovedRoute(stored.permitId, revision);
+  return (
+    <ConfirmDialog
+      title={t('changes.title', { revision })}
+      confirmLabel={t('changes.take')}
+      disabled={!route || !isStored}
+      onConfirm={() => {
+        trip.takeRevision(revision, route!);
+        onClose();
+      }}
+      onClose={onClose}
+    >
+      {!isStored && <OfflineCard permitId={stored.permitId} />}
+      {route && <RevisionChanges before={trip.route} after={route} />}
+      {!route && (error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />)}
+      <Fact
+        label={t('depart.validity')}
+        value={validFrom && validTo && `${day(validFrom)} – ${day(validTo)}`}
+      />
+    </ConfirmDialog>
+  );
+}
+
+/** What a permit trip asks of its driver: a changed permit, a place to join, the briefing. */
+export function PermitBanners({ trip, stored }: Props) {
+  const { t } = useTranslation('drive');
+  const { metres } = useFormat();
+  const { speedKmh, joinAtM, paused, chainageM } = useObservable(trip.guidance.scene).view;
+  const trouble = useAppSelector((state) => {
+    const permit = selectPermit(state, stored.permitId);
+    return permit && permitTrouble(permit, stored.revision, Date.now());
+  });
+  const [showsChanges, setShowsChanges] = useState(false);
+  const isStanding = speedKmh < STANDSTILL_KMH;
+  // Driving on takes the dialog off the screen without a touch.
+  if (showsChanges && !isStanding) setShowsChanges(false);
+  const offersBriefing =
+    (paused || chainageM < (stored.briefingUntilM ?? -1)) &&
+    trip.route.conditions.some(({ general }) => general);
+
+  return (
+    <>
+      {trouble && (
+        <Banner tone="danger" icon="document-text" title={t(trouble)} text={t('stopSafely')}>
+          {trouble === 'permitChanged' && isStanding && (
+            <Button
+              variant="secondary"
+              label={t('changes.see')}
+              onPress={() => setShowsChanges(true)}
+            />
+          )}
+        </Banner>
+      )}
+      {joinAtM !== null && (
+        <Banner
+          tone="warning"
+          icon="enter"
+          title={t('join.title')}
+          text={t('join.text', { place: metres(joinAtM) })}
+        >
+          <Button label={t('join.here')} onPress={() => trip.guidance.command('joinHere')} />
+        </Banner>
+      )}
+      {offersBriefing && (
+        <Button
+          variant="secondary"
+          icon="play"
+          label={t('briefing.play')}
+          onPress={() => trip.brief()}
+        />
+      )}
+      {showsChanges && (
+        <RevisionDialog trip={trip} stored={stored} onClose={() => setShowsChanges(false)} />
+      )}
+    </>
+  );
+}

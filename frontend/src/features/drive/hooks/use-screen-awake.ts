@@ -1,0 +1,20 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect, useId } from 'react';
+import { AppState } from 'react-native';
+
+/** A browser may refuse the lock, and drops it whenever the page is hidden. */
+export function useScreenAwake() {
+  const tag = useId();
+  useEffect(() => {
+    const refused = () => {};
+    const keepAwake = () => activateKeepAwakeAsync(tag).catch(refused);
+    void keepAwake();
+    const returns = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void keepAwake();
+    });
+    return () => {
+      returns.remove();
+      deactivateKeepAwake(tag).catch(refused);
+    };
+  }, [tag]);
+}

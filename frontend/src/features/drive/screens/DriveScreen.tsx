@@ -1,0 +1,89 @@
+import { useQuery } from '@tanstack/react-query';
+import { Redirect, Stack, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
+import { Button, EmptyState, ErrorState, Loading, Row, Screen } from '@/components/ui';
+import { selectOfflineCopy } from '@/features/offline';
+import { useObservable } from '@/features/trip/hooks/use-observable';
+import { abandonTrip, activeTrip, resumeTrip } from '@/features/trip/services/trips';
+import { selectLatestTrip, type StoredTrip } from '@/features/trip/trip.slice';
+import { useAppSelector } from '@/store';
+import { CallDispatcher } from '../components/CallDispatcher';
+import { DriveLayout } from '../components/DriveLayout';
+import { HoldButton } from '../components/HoldButton';
+import { LocationBanner } from '../components/LocationBanner';
+import { PermitBanners } from '../components/PermitBanners';
+import { TripControls } from '../components/TripControls';
+
+function RunningTrip({ stored }: { stored: StoredTrip }) {
+  const { t } = useTranslation('drive');
+  const { id, permitId, revision, mode } = stored;
+  const trip = useObservable(activeTrip);
+  const corridorPath = useAppSelector(
+    (state) => selectOfflineCopy(state, permitId, revision)?.corridorPath,
+  );
+  const resumed = useQuery({
+    queryKey: ['resumed', id],
+    queryFn: () => resumeTrip().then(() => id),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const back = BackHandler.addEventListener('hardwareBackPress', () => true);
+      return () => back.remove();
+    }, []),
+  );
+
+  if (trip?.id !== id) {
+    if (resumed.isFetching) return <Loading />;
+    if (!resumed.error) {
+      return (
+        <Screen narrow>
+          <EmptyState icon="browsers" title={t('elsewhere.title')}>
+            <Button label={t('elsewhere.here')} onPress={() => resumed.refetch()} />
+          </EmptyState>
+        </Screen>
+      );
+    }
+    const footer = (
+      <Row>
+        <HoldButton label={t('endTrip')} onHeld={abandonTrip} />
+      </Row>
+    );
+    return (
+      <Screen narrow footer={footer}>
+        <ErrorState error={resumed.error} onRetry={resumed.refetch} />
+      </Screen>
+    );
+  }
+  return (
+    <DriveLayout
+      scene={trip.guidance.scene}
+      corridorPath={corridorPath}
+      label={mode === 'escort' ? t('mode.escort') : undefined}
+      banners={
+        <>
+          <LocationBanner />
+          <PermitBanners trip={trip} stored={stored} />
+        </>
+      }
+      help={<CallDispatcher permitId={permitId} />}
+      controls={<TripControls guidance={trip.guidance} permitId={permitId} />}
+    />
+  );
+}
+
+export function DriveScreen() {
+  const stored = useAppSelector(selectLatestTrip);
+  if (!stored) return <Redirect href="/" />;
+  if (stored.endedAt) return <Redirect href="/trip-summary" />;
+  return (
+    <>
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <RunningTrip stored={stored} />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import Slider from '@react-native-community/slider';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Choice, IconButton, Row, Stack, Text } from '@/components/ui';
+import { useObservable } from '@/features/trip/hooks/use-observable';
+import { useFormat } from '@/i18n';
+import { useTheme } from '@/theme';
+import { RATES, type SimulationPlayer } from '../services/simulation-player';
+
+export function SimulationControls({ player }: { player: SimulationPlayer }) {
+  const { t } = useTranslation('drive');
+  const { colors, size } = useTheme();
+  const { metres } = useFormat();
+  const { playing, rate, announcedAtM } = useObservable(player.controls);
+  const { chainageM } = useObservable(player.scene).view;
+  /** The thumb stays under the finger while the vehicle drives on. */
+  const [heldAtM, setHeldAtM] = useState<number | null>(null);
+  const places = announcedAtM.map((atM) => metres(atM)).join(' · ');
+  return (
+    <Stack gap="xs">
+      <Row gap="sm">
+        <IconButton
+          raised
+          tone="accent"
+          icon={playing ? 'pause' : 'play'}
+          label={t(playing ? 'simulation.pause' : 'simulation.play')}
+          onPress={playing ? player.pause : player.play}
+        />
+        <Slider
+          aria-label={t('simulation.position')}
+          style={{ flex: 1, height: size.touch }}
+          maximumValue={player.lengthM}
+          value={heldAtM ?? chainageM}
+          tapToSeek
+          onSlidingStart={setHeldAtM}
+          onSlidingComplete={(atM) => {
+            player.seek(atM);
+            setHeldAtM(null);
+          }}
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={colors.outline}
+          thumbTintColor={colors.accent}
+        />
+        <Text variant="smallStrong" testID="chainage" style={{ minWidth: 68, textAlign: 'right' }}>
+          {metres(chainageM)}
+        </Text>
+      </Row>
+      <Row gap="sm" wrap>
+        <Choice
+          label={t('simulation.rate')}
+          options={RATES.map((value) => ({ value, label: `${value}×` }))}
+          value={rate}
+          onChange={player.setRate}
+        />
+        {(['deviation', 'tunnel'] as const).map((incident) => (
+          <Button
+            key={incident}
+            compact
+            variant="secondary"
+            label={t(`simulation.${incident}`)}
+            onPress={() => player.show(incident)}
+            style={{ flexGrow: 1, paddingHorizontal: 6 }}
+          />
+        ))}
+      </Row>
+      <Text variant="caption" tone="neutral" numberOfLines={1} testID="announced-at">
+        {places ? t('simulation.announcedAt', { places }) : t('simulation.noRecord')}
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState, ErrorState, goBack, Loading, Screen } from '@/components/ui';
+import { selectOfflineCopy } from '@/features/offline';
+import { useApprovedRoute, usePermitDetails } from '@/features/permits';
+import { selectRunningTrip } from '@/features/trip/trip.slice';
+import { useAppSelector } from '@/store';
+import { Simulation } from '../components/Simulation';
+
+export function SimulationScreen({ permitId }: { permitId: string }) {
+  const { t } = useTranslation('drive');
+  const { details, error: detailsError, retry } = usePermitDetails(permitId);
+  const { data: route, error, refetch } = useApprovedRoute(permitId);
+  const corridorPath = useAppSelector((state) => selectOfflineCopy(state, permitId)?.corridorPath);
+  // A simulated announcement could be taken for a real one.
+  const isDriving = useAppSelector((state) => selectRunningTrip(state) !== null);
+
+  if (!isDriving && details && route && route.routePoints.length > 1) {
+    return (
+      <Simulation
+        plan={route}
+        vehicleLengthM={details.vehicleProfile?.lengthM}
+        corridorPath={corridorPath}
+        onClose={goBack}
+      />
+    );
+  }
+  const failure = details ? error : detailsError;
+  const obstacle = isDriving ? 'driving' : details?.permit.revision === 0 ? 'noRoute' : null;
+  return (
+    <Screen title={t('simulation.title')} onBack={goBack}>
+      {obstacle && <EmptyState icon="map" title={t(`simulation.${obstacle}`)} />}
+      {!obstacle &&
+        (failure ? (
+          <ErrorState error={failure} onRetry={details ? refetch : retry} />
+        ) : (
+          <Loading />
+        ))}
+    </Screen>
+  );
+}

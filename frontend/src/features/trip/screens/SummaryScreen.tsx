@@ -1,0 +1,135 @@
+import { summariseTrip, type ConditionOutcome, type Deviation } from '@otn/domain';
+import { Redirect, router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import {
+  Badge,
+  Button,
+  Card,
+  ListCard,
+  ListRow,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from '@/components/ui';
+import { ConditionCard } from '@/features/conditions/components/ConditionCard';
+import { OutboxNotice } from '@/features/outbox';
+import { useFormat } from '@/i18n';
+import { useAppSelector } from '@/store';
+import { useTheme } from '@/theme';
+import { selectLatestTrip } from '../trip.slice';
+
+function Outcome({ condition, outcome, announcedAt, delivery, ...passing }: ConditionOutcome) {
+  const { t } = useTranslation('drive');
+  const { time, speed } = useFormat();
+  const { passedSpeedKmh, overspeed, estimated } = passing;
+  const isSpoken = delivery === 'spoken';
+  return (
+    <ConditionCard condition={condition}>
+      <Row wrap gap="sm">
+        {announcedAt && (
+          <Badge
+            tone={isSpoken ? 'success' : 'warning'}
+            icon={isSpoken ? 'volume-high' : 'volume-mute'}
+            label={t(isSpoken ? 'summary.spokenAt' : 'summary.shownAt', {
+              time: time(announcedAt),
+            })}
+          />
+        )}
+        {passedSpeedKmh !== null && (
+          <Badge
+            icon="speedometer"
+            label={t('summary.passedAt', { speed: speed(passedSpeedKmh) })}
+          />
+        )}
+        {overspeed && <Badge tone="danger" icon="warning" label={t('status.tooFast')} />}
+        {outcome === 'missed' && <Badge tone="danger" icon="close" label={t('summary.missed')} />}
+        {outcome === 'notReached' && <Badge label={t('summary.notReached')} />}
+        {estimated && <Badge tone="warning" icon="cellular" label={t('summary.estimated')} />}
+      </Row>
+    </ConditionCard>
+  );
+}
+
+function DeviationRow({ kind, at, chainageM, returnedAt }: Deviation) {
+  const { t } = useTranslation('drive');
+  const { time, metres } = useFormat();
+  const facts = [
+    time(at),
+    chainageM !== null && metres(chainageM),
+    returnedAt && t('summary.returnedAt', { time: time(returnedAt) }),
+  ];
+  return (
+    <ListRow
+      icon="warning"
+      tone="danger"
+      title={t(kind === 'offRoute' ? 'deviation.title' : 'wrongWay')}
+      subtitle={facts.filter(Boolean).join(' · ')}
+    />
+  );
+}
+
+export function SummaryScreen() {
+  const { t } = useTranslation('drive');
+  const { distance, dateTime, number } = useFormat();
+  const { space } = useTheme();
+  const trip = useAppSelector(selectLatestTrip);
+  if (!trip?.endedAt) return <Redirect href="/" />;
+
+  const { conditions, deviations, counts } = summariseTrip(trip.events, trip.conditions);
+  const figures = {
+    reached: distance(trip.guidance.progressM),
+    spoken: `${number(counts.spoken)} / ${number(conditions.length)}`,
+    deviations: number(deviations.length),
+  };
+  const header = (
+    <Stack gap="lg">
+      <Card>
+        <Row wrap style={{ justifyContent: 'space-between', alignItems: 'flex-start' }}>
+          {(['reached', 'spoken', 'deviations'] as const).map((name) => (
+            <Stack key={name} gap="xs" testID={`summary-${name}`}>
+              <Text variant="label">{t(`summary.${name}`)}</Text>
+              <Text variant="title" role="none">
+                {figures[name]}
+              </Text>
+            </Stack>
+          ))}
+        </Row>
+        <Text variant="small" tone="neutral">
+          {`${dateTime(trip.startedAt)} – ${dateTime(trip.endedAt)}`}
+        </Text>
+      </Card>
+      <OutboxNotice permitId={trip.permitId} />
+      {deviations.length > 0 && (
+        <Section title={t('summary.deviations')}>
+          <ListCard>
+            {deviations.map((deviation) => (
+              <DeviationRow key={`${deviation.kind} ${deviation.at}`} {...deviation} />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+    </Stack>
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      eyebrow={t(`mode.${trip.mode}`)}
+      title={t(trip.guidance.status === 'aborted' ? 'summary.aborted' : 'summary.title')}
+      footer={<Button label={t('summary.done')} onPress={() => router.dismissTo('/')} />}
+    >
+      <FlatList
+        tabIndex={0}
+        data={conditions}
+        initialNumToRender={20}
+        keyExtractor={({ condition }) => condition.id}
+        renderItem={({ item }) => <Outcome {...item} />}
+        ListHeaderComponent={header}
+        contentContainerStyle={{ gap: space.md }}
+      />
+    </Screen>
+  );
+}

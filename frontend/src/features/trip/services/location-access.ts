@@ -1,0 +1,24 @@
+import * as Location from 'expo-location';
+import { Platform } from 'react-native';
+
+/** `off`: allowed, but the device's location is switched off. */
+export type LocationAccess = 'denied' | 'off' | 'whileUsing' | 'always';
+
+export const allowsGuidance = (access: LocationAccess) =>
+  access === 'whileUsing' || access === 'always';
+
+/** A browser gives a page no position once the screen is locked. */
+export const CAN_GUIDE_LOCKED = Platform.OS !== 'web';
+
+export async function checkLocationAccess(): Promise<LocationAccess> {
+  if (!(await Location.getForegroundPermissionsAsync()).granted) return 'denied';
+  if (!(await Location.hasServicesEnabledAsync())) return 'off';
+  if (!CAN_GUIDE_LOCKED) return 'whileUsing';
+  return (await Location.getBackgroundPermissionsAsync()).granted ? 'always' : 'whileUsing';
+}
+
+/** Asks for "while using", which all guidance needs. */
+export async function askLocationAccess(): Promise<LocationAccess> {
+  await Location.requestForegroundPermissionsAsync();
+  return checkLocationAccess();
+}

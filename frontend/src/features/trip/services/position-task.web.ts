@@ -1,0 +1,2 @@
+// A page has no background tasks.
+export {};

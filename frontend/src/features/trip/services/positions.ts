@@ -1,0 +1,78 @@
+import type { Fix } from '@otn/guidance';
+import * as Location from 'expo-location';
+import { AppState } from 'react-native';
+import { setBeating } from '@/features/voice/services/audio-session';
+import { startBackgroundPositions, stopBackgroundPositions } from './background-positions';
+import { receiverClock } from './receiver-clock';
+
+const OPTIONS = {
+  // Android's `Highest` drops fixes under 25 m apart, so crawling would read as lost GPS.
+  accuracy: Location.Accuracy.BestForNavigation,
+  timeInterval: 1_000,
+  distanceInterval: 0,
+  // The same wish, as a browser spells it.
+  enableHighAccuracy: true,
+};
+
+const followers = new Set<(fixes: Fix[]) => void>();
+const offsetFor = receiverClock();
+let watch: Location.LocationSubscription | undefined;
+let returns: { remove(): void } | undefined;
+let changes = Promise.resolve();
+
+/** The watcher and the background task report the same fixes. The engine takes each once. */
+export function deliverLocations(locations: Location.LocationObject[]) {
+  const newest = locations.at(-1);
+  if (!newest) return;
+  const offsetMs = offsetFor(newest.timestamp, Date.now());
+  const fixes = locations.map(({ coords, timestamp }) => ({
+    t: timestamp + offsetMs,
+    lat: coords.latitude,
+    lon: coords.longitude,
+    accuracyM: coords.accuracy,
+    speedMps: coords.speed,
+    headingDeg: coords.heading,
+  }));
+  [...followers].forEach((follower) => follower(fixes));
+}
+
+async function switchOn() {
+  returns ??= AppState.addEventListener('change', (state) => {
+    if (state === 'active') void syncReceiver();
+  });
+  // The watcher is the quicker of the two while the app is visible.
+  watch ??= await Location.watchPositionAsync(OPTIONS, (location) => deliverLocations([location]));
+  await startBackgroundPositions(OPTIONS);
+}
+
+async function switchOff() {
+  watch?.remove();
+  returns?.remove();
+  watch = returns = undefined;
+  await stopBackgroundPositions();
+}
+
+/**
+ * Runs the receiver exactly while somebody follows it. What the system refuses now is tried again
+ * when the app next comes into view; until then the driver sees and hears that GPS is missing.
+ */
+export function syncReceiver() {
+  changes = changes
+    .then(() => {
+      setBeating(followers.size > 0);
+      return followers.size > 0 ? switchOn() : switchOff();
+    })
+    .catch((error) => console.warn('Location:', error));
+  return changes;
+}
+
+export const isFollowed = () => followers.size > 0;
+
+/** Follows the vehicle, with the screen locked too. Returns the way to stop. */
+export function followPositions(follower: (fixes: Fix[]) => void): () => void {
+  followers.add(follower);
+  if (followers.size === 1) void syncReceiver();
+  return () => {
+    if (followers.delete(follower) && followers.size === 0) void syncReceiver();
+  };
+}
