@@ -4,7 +4,6 @@ import {
   Layer,
   Map,
   type LayerProps,
-  type MapProps,
 } from '@maplibre/maplibre-react-native';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,22 +43,32 @@ const OverlaySource = memo(function OverlaySource(
   );
 });
 
+function MovingCamera({ move }: { move: CameraMove }) {
+  const { duration, ...view } = move;
+  const [firstView] = useState(view);
+  const easing = duration === 0 ? undefined : 'center' in move ? 'linear' : 'ease';
+  return (
+    <Camera
+      testID="map-camera"
+      {...move}
+      easing={easing}
+      initialViewState={firstView}
+      maxZoom={19}
+    />
+  );
+}
+
 function MapCamera(props: MapSurfaceProps) {
   const [move, setMove] = useState<CameraMove>();
   useCamera(props, setMove);
-  if (!move) return null;
-  const { duration, ...view } = move;
-  const easing = duration === 0 ? undefined : 'center' in move ? 'linear' : 'ease';
-  return (
-    <Camera testID="map-camera" {...move} easing={easing} initialViewState={view} maxZoom={19} />
-  );
+  return move && <MovingCamera move={move} />;
 }
 
 export default function MapSurface(props: MapSurfaceProps) {
   const { t } = useTranslation('map');
   const { scheme } = useTheme();
   const assets = useMapAssets(props.corridorPath);
-  const style = useMemo<MapProps['mapStyle'] | undefined>(
+  const style = useMemo(
     () => assets && JSON.stringify(baseStyle(scheme, assets)),
     [scheme, assets],
   );
@@ -69,6 +78,8 @@ export default function MapSurface(props: MapSurfaceProps) {
   const canMove = !props.follow;
   return (
     <Map
+      // A running map that is given another style puts its layers back in no certain order.
+      key={style}
       testID="map"
       aria-label={t('title')}
       mapStyle={style}

@@ -18,7 +18,7 @@ export function VehicleArrow({ size, padding, estimated }: VehicleArrowProps) {
   const color = estimated ? colors.vehicleEstimated : colors.vehicle;
   return (
     <View
-      testID="map-vehicle"
+      testID="vehicle-arrow"
       style={{
         position: 'absolute',
         pointerEvents: 'none',
