@@ -6,7 +6,10 @@ import { dirname, join } from 'node:path';
 
 export const root = join(import.meta.dirname, '..');
 
-/** Runs a command in the project's root with its output on standard error, and stops if it fails. */
+/**
+ * Runs a command in the project's root with its output on standard error, and stops if it fails.
+ * @param {string} command
+ */
 export function run(command, { cwd = root, stdout = 2 } = {}) {
   const { status } = spawnSync(command, { cwd, shell: true, stdio: ['ignore', stdout, 'inherit'] });
   if (status !== 0) process.exit(status ?? 1);
@@ -14,6 +17,10 @@ export function run(command, { cwd = root, stdout = 2 } = {}) {
 
 const NOT_SOURCE = new Set(['node_modules', 'dist', 'test', 'android', 'ios']);
 
+/**
+ * @param {string} path
+ * @param {import('node:crypto').Hash} hash
+ */
 function digest(path, hash) {
   for (const entry of readdirSync(join(root, path), { withFileTypes: true })) {
     if (NOT_SOURCE.has(entry.name) || /^\.|\.tsbuildinfo$/.test(entry.name)) continue;
@@ -23,7 +30,12 @@ function digest(path, hash) {
   }
 }
 
-/** Runs the command unless it has already run on the lock file and these folders as they are. */
+/**
+ * Runs the command unless it has already run on the lock file and these folders as they are.
+ * @param {string} stampFile
+ * @param {string[]} folders
+ * @param {() => void} command
+ */
 function refresh(stampFile, folders, command) {
   const hash = createHash('sha256').update(readFileSync(join(root, 'package-lock.json')));
   for (const folder of folders) digest(folder, hash);

@@ -4,4 +4,4 @@ import { buildServer, buildWeb, install } from './prepare.js';
 install();
 buildServer();
 buildWeb();
-await import('../dist/server/cli.js');
+await import(import.meta.resolve('../dist/server/cli.js'));

@@ -1,7 +1,5 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
+import { spawnStandIn } from './stand-in-process';
 
 export const PASSWORD = 'demo-password';
 export const DRIVER = 'driver@demo.example';
@@ -11,18 +9,7 @@ export const EXPIRED = 'driver@expired.example';
 
 /** The real backend, in memory, on a free port of this machine. */
 export async function startStandIn(env: Record<string, string> = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'backend/src/cli.ts', 'stand-in'], {
-    cwd: join(import.meta.dirname, '../..'),
-    env: { ...process.env, PORT: '0', ...env },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  let url: string | undefined;
-  for await (const line of createInterface(child.stdout)) {
-    url = /Listening on (\S+)/.exec(line)?.[1];
-    if (url) break;
-  }
-  if (!url) throw new Error('The stand-in did not start.');
-  child.stdout.resume();
+  const { url, stop } = await spawnStandIn(join(import.meta.dirname, '../..'), env);
 
   async function request(method: string, path: string, body?: unknown, token?: string) {
     const isBytes = body instanceof Uint8Array;
@@ -58,10 +45,7 @@ export async function startStandIn(env: Record<string, string> = {}) {
       const permits = await call('GET', '/permits');
       return call('GET', `/permits/${permits.at(-1).id}/bundle`);
     },
-    async stop() {
-      child.kill('SIGKILL');
-      if (child.exitCode === null && child.signalCode === null) await once(child, 'exit');
-    },
+    stop,
   };
 }
 
