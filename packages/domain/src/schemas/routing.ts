@@ -18,10 +18,15 @@ export const routeOptionsSchema = dimensionsSchema.extend({
 });
 export type RouteOptions = z.infer<typeof routeOptionsSchema>;
 
+const headedPlaceSchema = latLonSchema.extend({
+  headingDeg: z.number().min(0).max(360).optional(),
+});
+
 export const routeRequestSchema = z.object({
   /** The heading keeps a new route from starting with a U-turn. */
-  from: latLonSchema.extend({ headingDeg: z.number().min(0).max(360).optional() }),
-  to: latLonSchema,
+  from: headedPlaceSchema,
+  /** The heading brings a transport to its start facing the right way. */
+  to: headedPlaceSchema,
   options: routeOptionsSchema,
 });
 export type RouteRequest = z.infer<typeof routeRequestSchema>;

@@ -1,0 +1,1 @@
+export { ToStartScreen as default } from '@/features/navigation/screens/ToStartScreen';

@@ -1,0 +1,12 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui';
+import { useObservable } from '@/features/trip/hooks/use-observable';
+import { activeNavigation } from '../services/navigation';
+
+/** Guidance goes on without its screen, so there has to be a way back to it. */
+export function ResumeButton() {
+  const { t } = useTranslation('navigation');
+  if (!useObservable(activeNavigation)) return null;
+  return <Button variant="soft" label={t('resume')} onPress={() => router.push('/navigation')} />;
+}

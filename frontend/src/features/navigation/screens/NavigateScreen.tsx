@@ -1,0 +1,115 @@
+import { MAX_ROUTED_WEIGHT_T, type Place } from '@otn/domain';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  IconButton,
+  ListCard,
+  ListRow,
+  Notice,
+  Screen,
+  Section,
+} from '@/components/ui';
+import { PlaceSearch } from '@/features/search/components/PlaceSearch';
+import { useSettings } from '@/features/settings/hooks/use-settings';
+import { LocationDialog } from '@/features/trip/components/LocationDialog';
+import { allowsGuidance, askLocationAccess } from '@/features/trip/services/location-access';
+import { selectRunningTrip } from '@/features/trip/trip.slice';
+import { useErrorText } from '@/i18n';
+import { useAppSelector } from '@/store';
+import { ResumeButton } from '../components/ResumeButton';
+import { RouteOptionsForm } from '../components/RouteOptionsForm';
+import { draftOf, optionsOf, type OptionsDraft } from '../services/route-options';
+import { startNavigation } from '../services/start-navigation';
+
+/** Free truck navigation: a destination, the truck, and go. */
+export function NavigateScreen() {
+  const { t } = useTranslation(['navigation', 'drive']);
+  const errorText = useErrorText();
+  const [{ truck }, change] = useSettings();
+  const isOnTrip = useAppSelector((state) => selectRunningTrip(state) !== null);
+  const [destination, setDestination] = useState<Place>();
+  const [edited, setEdited] = useState<OptionsDraft>();
+  const draft = edited ?? draftOf(truck);
+  const options = optionsOf(draft);
+  const isTooHeavy = (draft.totalWeightT ?? 0) > MAX_ROUTED_WEIGHT_T;
+
+  const start = useMutation({
+    mutationFn: async ({ label, ...to }: Place) => {
+      const access = await askLocationAccess();
+      if (allowsGuidance(access)) await startNavigation({ label, to, options: options! });
+      return access;
+    },
+    onSuccess: (access) => allowsGuidance(access) && router.push('/navigation'),
+  });
+  const go = () => start.mutate(destination!);
+  const choose = (place: Place | undefined) => {
+    start.reset();
+    setDestination(place);
+  };
+  const edit = (next: OptionsDraft) => {
+    start.reset();
+    setEdited(next);
+    const complete = optionsOf(next);
+    if (complete) change({ truck: complete });
+  };
+
+  const footer = isOnTrip ? (
+    <>
+      <Notice text={t('tripRunning')} />
+      <Button label={t('drive:backToTrip')} onPress={() => router.navigate('/drive')} />
+    </>
+  ) : (
+    <>
+      {isTooHeavy && (
+        <Notice tone="danger" title={t('overWeight.title')} text={t('overWeight.free')} />
+      )}
+      {!isTooHeavy && !options && <Notice tone="warning" text={t('incomplete')} />}
+      {start.error && <Notice tone="danger" text={errorText(start.error)} />}
+      <ResumeButton />
+      <Button
+        icon="navigate"
+        label={t('start')}
+        disabled={!destination || !options || isTooHeavy}
+        busy={start.isPending}
+        onPress={go}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('title')} edges={['top', 'right']} footer={footer}>
+      {destination ? (
+        <Section title={t('destination')}>
+          <ListCard>
+            <ListRow
+              icon="location"
+              title={destination.label}
+              trailing={
+                <IconButton
+                  icon="close"
+                  label={t('otherDestination')}
+                  onPress={() => choose(undefined)}
+                />
+              }
+            />
+          </ListCard>
+        </Section>
+      ) : (
+        <PlaceSearch label={t('destination')} onSelect={choose} />
+      )}
+      <Section title={t('truck')}>
+        <Card>
+          <RouteOptionsForm value={draft} onChange={edit} />
+        </Card>
+      </Section>
+      <Notice tone="neutral" title={t('notApproved')} text={t('signsFirst')} />
+      {(start.data === 'denied' || start.data === 'off') && (
+        <LocationDialog access={start.data} onRetry={go} onClose={start.reset} />
+      )}
+    </Screen>
+  );
+}

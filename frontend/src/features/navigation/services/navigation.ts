@@ -1,0 +1,148 @@
+import {
+  distanceM,
+  type LatLon,
+  type RouteRequest,
+  type TripMode,
+  type TruckRoute,
+} from '@otn/domain';
+import type { GuidanceView } from '@otn/guidance';
+import { failureOf } from '@/api/failure';
+import { selectGate } from '@/features/auth/gate';
+import { LiveGuidance } from '@/features/trip/services/live-guidance';
+import { observable } from '@/features/trip/services/observable';
+import { followPositions } from '@/features/trip/services/positions';
+import { startTrip, type StartBlocker } from '@/features/trip/services/trips';
+import { selectRunningTrip } from '@/features/trip/trip.slice';
+import { voice } from '@/features/voice/services/voice';
+import { currentWording } from '@/features/voice/wording/current-wording';
+import { i18n } from '@/i18n/instance';
+import { store } from '@/store';
+import { requestRoute } from '../api/route.api';
+
+export interface Goal extends Omit<RouteRequest, 'from'> {
+  label: string;
+  /** The trip that takes over at the destination. */
+  trip?: { permitId: string; mode: TripMode };
+}
+
+export interface NavigationStatus {
+  /** Why the latest search for a new route failed. The old route stays. */
+  rerouteError?: unknown;
+  /** Why the permit trip could not take over. */
+  blocker?: StartBlocker | 'failed';
+}
+
+const REROUTE_EVERY_MS = 8_000;
+/** From less far away, the server would give the same answer again. */
+const MOVED_M = 50;
+/** Slower than this, a receiver's heading is noise. */
+const HEADING_FROM_KMH = 7;
+/** Early enough for the trip to be listening when the vehicle passes the start. */
+const HANDOVER_M = 120;
+
+export const originOf = ({ lat, lon }: LatLon, headingDeg: number, speedKmh: number) => ({
+  lat,
+  lon,
+  ...(speedKmh >= HEADING_FROM_KMH && headingDeg >= 0 && { headingDeg }),
+});
+
+export const activeNavigation = observable<Navigation | null>(null);
+
+/** Guidance on a routed way. Unlike a permit's route, it is replaced when the vehicle leaves it. */
+export class Navigation {
+  readonly guidance: LiveGuidance;
+  readonly status = observable<NavigationStatus>({});
+  private askedAtMs = Date.now();
+  private isAsking = false;
+  private hasTriedHandover = false;
+
+  constructor(
+    readonly goal: Goal,
+    route: TruckRoute,
+    /** Where the vehicle was when the server last answered. */
+    private answeredAt: LatLon,
+  ) {
+    this.guidance = new LiveGuidance(route, { kind: 'free', onStep: () => this.review() });
+  }
+
+  start() {
+    activeNavigation.get()?.end();
+    activeNavigation.set(this);
+    this.guidance.start();
+  }
+
+  end() {
+    this.guidance.stop();
+    this.guidance.narrator.hush();
+    if (activeNavigation.get() === this) activeNavigation.set(null);
+  }
+
+  private review() {
+    const state = store.getState();
+    if (selectRunningTrip(state) || selectGate(state) !== 'open') return this.end();
+
+    const view = this.guidance.view();
+    const isNearEnd = view.status === 'onRoute' && view.remainingM <= HANDOVER_M && !view.turn;
+    if (this.goal.trip && !this.hasTriedHandover && (isNearEnd || view.status === 'finished')) {
+      void this.handOver(this.goal.trip);
+    }
+    if (this.needsNewRoute(view)) void this.reroute(view);
+    else if (!isLost(view) && this.status.get().rerouteError)
+      this.report({ rerouteError: undefined });
+  }
+
+  private needsNewRoute(view: GuidanceView) {
+    if (!isLost(view) || !view.position || view.gpsWeak || this.isAsking) return false;
+    const isDue = Date.now() - this.askedAtMs >= REROUTE_EVERY_MS;
+    return isDue && distanceM(view.position, this.answeredAt) >= MOVED_M;
+  }
+
+  private async reroute({ position, headingDeg, speedKmh }: GuidanceView) {
+    const { to, options } = this.goal;
+    const from = originOf(position!, headingDeg, speedKmh);
+    const isStillLost = () => activeNavigation.get() === this && isLost(this.guidance.view());
+    this.isAsking = true;
+    this.askedAtMs = Date.now();
+    try {
+      const route = await requestRoute({ from, to, options });
+      this.answeredAt = from;
+      if (!isStillLost()) return;
+      this.report({ rerouteError: undefined });
+      this.guidance.changePlan(route);
+      if (!isStillLost()) this.say('newRoute');
+    } catch (rerouteError) {
+      if (failureOf(rerouteError).status === 422) this.answeredAt = from;
+      if (!isStillLost()) return;
+      if (!this.status.get().rerouteError) this.say('noNewRoute');
+      this.report({ rerouteError });
+    } finally {
+      this.isAsking = false;
+    }
+  }
+
+  private async handOver({ permitId, mode }: NonNullable<Goal['trip']>) {
+    this.hasTriedHandover = true;
+    // Android lets no background service start while the screen is locked, so it must not stop.
+    const release = followPositions(() => {});
+    const blocker = await startTrip(permitId, mode).catch(() => 'failed' as const);
+    if (blocker) {
+      this.say('tripNotStarted');
+      this.report({ blocker });
+    } else {
+      this.end();
+    }
+    release();
+  }
+
+  private report(changes: NavigationStatus) {
+    this.status.set({ ...this.status.get(), ...changes });
+  }
+
+  private say(remark: 'newRoute' | 'noNewRoute' | 'tripNotStarted') {
+    const text = i18n.t(`navigation:spoken.${remark}`);
+    voice.say({ rank: 'first', compose: () => [currentWording().phrase(text)] });
+  }
+}
+
+const isLost = ({ status, wrongWay }: GuidanceView) =>
+  status === 'deviated' || status === 'toStart' || wrongWay;
