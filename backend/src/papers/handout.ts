@@ -41,7 +41,8 @@ export async function handoutPdf(handout: Handout) {
     [labels.routeLength, `${format.number(permit.lengthM / 1000)} km`],
     [labels.roads, roads.flatMap((road) => road.name || []).join(' → ')],
     [labels.load, permit.loadDescription],
-    [labels.notes, permit.notes],
+    // A sheet with a code goes to other companies, which never see the owner's notes.
+    [labels.notes, share ? '' : permit.notes],
   ]);
 
   if (share) {

@@ -22,9 +22,12 @@ it('exports the released route as GPX, and nothing of a draft', async () => {
 
 it('prints a code only when asked, and only for the owner while it works', async () => {
   const { code } = (await dispatcher.post(`${path}/share`)).json();
+  await dispatcher.put(`${path}/notes`, { base: permit.notes, value: 'Our price' });
+  expect(await textOf(await dispatcher.get(`${path}/handout.pdf`))).toContain('Our price');
   const withCode = [`${path}/handout.pdf?code=${code}`, `${path}/share/${code}/qr.svg`];
   const text = await textOf(await dispatcher.get(withCode[0]));
   expect(text).toContain(code);
+  expect(text).not.toContain('Our price');
   expect(text).toContain(formatPermitId(permitId));
   expect((await dispatcher.get(withCode[1])).body).toBe(await shareQrSvg(permitId, code));
 

@@ -2,6 +2,9 @@ import sax from 'sax';
 import { Refusal } from '../refusal';
 import { MAX_NESTING, type Findings } from './findings';
 
+/** A recorder that logs heights, times and sensors fills 50 MB with about half as many. */
+const MAX_ELEMENTS = 3_000_000;
+
 /** Names come in lower case and without a namespace prefix. */
 interface XmlReader {
   open(name: string, attributes: Record<string, string>): void;
@@ -54,6 +57,7 @@ export function readXml(xml: string, found: Findings) {
   const path: string[] = [];
   let reader: XmlReader | undefined;
   let text = '';
+  let elements = 0;
 
   parser.onopentag = (tag) => {
     const name = tag.name.slice(tag.name.indexOf(':') + 1).toLowerCase();
@@ -64,6 +68,7 @@ export function readXml(xml: string, found: Findings) {
     if (path.push(name) > MAX_NESTING) {
       throw new Refusal('tooLarge', `nested over ${MAX_NESTING} deep`);
     }
+    if (++elements > MAX_ELEMENTS) throw new Refusal('tooLarge', `over ${MAX_ELEMENTS} elements`);
     text = '';
     reader?.open(name, (tag as sax.Tag).attributes);
   };

@@ -16,6 +16,8 @@ const TOP_ROWS = 50;
 /** Empty rows count too. */
 const MAX_ROWS = 50_000;
 const MAX_COLUMNS = 200;
+/** The most text in one row, and in all the top rows together. */
+const MAX_ROW_CHARS = 500_000;
 /** The tab comes first, so that a table of one column is not cut at the commas in its text. */
 const SEPARATORS = ['\t', ';', ',', '|'];
 
@@ -23,8 +25,8 @@ const tooManyCells = () =>
   new Refusal('tooLarge', `over ${MAX_ROWS} rows or ${MAX_COLUMNS} columns, empty ones included`);
 
 function separatedSheet(text: string, delimiter: string): Sheet {
-  const read = (to: number, skipErrors: boolean): string[][] =>
-    parse(text, {
+  const read = (part: string, to: number, skipErrors: boolean): string[][] =>
+    parse(part, {
       delimiter,
       to,
       record_delimiter: ['\r\n', '\n', '\r'],
@@ -32,14 +34,15 @@ function separatedSheet(text: string, delimiter: string): Sheet {
       relax_quotes: true,
       relax_column_count: true,
       ignore_last_delimiters: MAX_COLUMNS,
+      max_record_size: MAX_ROW_CHARS,
       skip_records_with_error: skipErrors,
     });
   return {
-    top: read(TOP_ROWS, true),
+    top: read(text.slice(0, MAX_ROW_CHARS), TOP_ROWS, true),
     rows() {
       let rows;
       try {
-        rows = read(MAX_ROWS + 1, false);
+        rows = read(text, MAX_ROWS + 1, false);
       } catch (error) {
         throw new Refusal('incompleteFile', (error as Error).message.slice(0, 200));
       }

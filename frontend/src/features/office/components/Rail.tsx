@@ -65,7 +65,7 @@ export function Rail({ user }: { user: User }) {
       contentContainerStyle={styles.content}
     >
       <Row style={styles.brand}>
-        <IconChip name="navigate" />
+        <IconChip name="briefcase" />
         {hasLabels && (
           <Stack grow gap="xs">
             <Text variant="strong">{t('rail.office')}</Text>

@@ -41,7 +41,11 @@ function TableRow<Item>(props: { item: Item; columns: Column<Item>[]; href?: Hre
         const value = column.cell(item);
         const content = typeof value === 'string' ? <Text variant="small">{value}</Text> : value;
         return (
-          <View key={column.heading} role="cell" style={[styles.cell, sizeOf(column)]}>
+          <View
+            key={column.heading}
+            role="cell"
+            style={[styles.cell, sizeOf(column), index === 0 && styles.first]}
+          >
             {href && index === 0 ? (
               <Link href={href} push style={styles.link}>
                 <View style={styles.linked}>{content}</View>
@@ -139,5 +143,6 @@ const useStyles = makeStyles(({ colors, radius, space, shadow }) => ({
   },
   link: { position: 'static', display: 'flex', minHeight: 24, alignItems: 'center' },
   linked: { flex: 1, gap: 2 },
-  cover: { ...StyleSheet.absoluteFillObject, zIndex: 1 },
+  first: { zIndex: 1 },
+  cover: StyleSheet.absoluteFillObject,
 }));
