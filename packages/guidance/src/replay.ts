@@ -12,6 +12,7 @@ export function* replayTrack(
 ): Generator<GuidanceEvent> {
   let result: StepResult | undefined;
   for (const fix of fixes) {
+    if (!Number.isFinite(fix.t)) continue;
     result ??= { state: startGuidance(route, fix.t, options), events: [], nextDueAt: null };
     while (result.nextDueAt !== null && result.nextDueAt < fix.t) {
       result = step(route, result.state, { type: 'tick', now: result.nextDueAt });

@@ -32,11 +32,13 @@ export function syncClock(clock: Clock, newestAt: number): Clock {
 
 /** Moves on to `now`. If the device's clock was set back, every remembered time goes with it. */
 export function advanceClock(state: GuidanceState, now: number): void {
-  const byMs = now - state.clock.now;
-  if (byMs > 0) state.clock = { ...state.clock, now };
-  if (byMs > -SET_BACK_MS) return;
+  const elapsedMs = now - state.clock.now;
+  if (elapsedMs > 0) state.clock = { ...state.clock, now };
+  if (elapsedMs > -SET_BACK_MS) return;
 
   const { clock, reading, rest } = state;
+  // How much time really passed is unknown. The usual second between fixes is the best guess.
+  const byMs = elapsedMs - 1_000;
   state.clock = { ...clock, now, fixAt: clock.fixAt === null ? null : clock.fixAt + byMs };
   state.signalAt += byMs;
   state.motion = { ...state.motion, t: state.motion.t + byMs };

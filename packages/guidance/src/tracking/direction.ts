@@ -35,7 +35,7 @@ export function watchDirection(run: Run, reading: Reading, before: Motion): void
   if (state.backM < TURNED_M) return;
 
   const other = matchRoute(route, reading, anywhere(reading, ON_ROUTE_M, m));
-  if (other && isAligned(other)) {
+  if (other && isAligned(other) && Math.abs(other.m - m) > TURNED_M) {
     const skipM = other.m - m;
     const shortTurnM = state.againstM > TURNED_M ? SHORT_TURN_M.driving : SHORT_TURN_M.creeping;
     if (state.unsure || state.againstM > GIVE_IN_M || (skipM > 0 && skipM < shortTurnM)) {

@@ -17,6 +17,8 @@ export interface Motion {
   vv: number;
   va: number;
   aa: number;
+  /** By how much the fixes have lately been ahead of the prediction. */
+  lagM: number;
   /** For how long after `t` the place is estimated on. */
   horizonS: number;
 }
@@ -34,6 +36,7 @@ export interface Measurement {
 /** How long a driver keeps up one acceleration, and how freely it changes (m²/s⁵). */
 const ACCELERATION_LASTS_S = 6;
 const JERK_DENSITY = 0.12;
+const LAG_LASTS_S = 6;
 /** Beyond this, an estimate goes on at the last known speed. */
 const RAMP_S = 1.5;
 
@@ -45,7 +48,20 @@ function horizonOf(v: number, a: number): number {
 export function startMotion(m: number, t: number, v: number, sigmaM: number, sigmaMps = 0.3) {
   const [mm, vv] = [sigmaM ** 2, sigmaMps ** 2];
   const horizonS = horizonOf(v, 0);
-  return { t, m, v, a: 0, mm, mv: 0, ma: 0, vv, va: 0, aa: 0.25, horizonS } satisfies Motion;
+  return {
+    t,
+    m,
+    v,
+    a: 0,
+    mm,
+    mv: 0,
+    ma: 0,
+    vv,
+    va: 0,
+    aa: 0.25,
+    lagM: 0,
+    horizonS,
+  } satisfies Motion;
 }
 
 /** Stands still at the confirmed place. */
@@ -90,6 +106,10 @@ export function updateMotion(p: Motion, seen: Measurement): Motion {
     vv *= left;
   }
 
+  // A lag that lasts and is more than the receiver's error means that the speed misleads.
+  const lagM = p.lagM + Math.min(1, dt / LAG_LASTS_S) * (seen.m - m - p.lagM);
+  mm += dt * (Math.max(0, Math.abs(lagM) - seen.sigmaM) / 2) ** 2;
+
   const spread = mm + seen.sigmaM * seen.sigmaM;
   const surprise = (seen.m - m) / spread;
   m += mm * surprise;
@@ -102,7 +122,7 @@ export function updateMotion(p: Motion, seen: Measurement): Motion {
   mm *= left;
   mv *= left;
   ma *= left;
-  return { t: seen.t, m, v, a, mm, mv, ma, vv, va, aa, horizonS: horizonOf(v, a) };
+  return { t: seen.t, m, v, a, mm, mv, ma, vv, va, aa, lagM, horizonS: horizonOf(v, a) };
 }
 
 /** The chainage at a moment: predicted for the first second, estimated from then on. */

@@ -26,6 +26,8 @@ export interface Reading extends LatLon {
   standing: boolean;
   /** The receiver reports a speed of 0 although the position moves on. */
   speedStuck: boolean;
+  /** By how much the reported speed has lately exceeded that of the positions. */
+  speedGapMps: number;
   /** Where the vehicle was last seen to move, and when. */
   still: LatLon;
   stillAt: number;
@@ -48,6 +50,8 @@ const HARDEST_BRAKING_MPS2 = 8;
 const STILL_FOR_MS = 60_000;
 /** Over a longer interval, the straight line between two fixes says nothing of the direction. */
 const COURSE_KEEPS_S = 20;
+/** Up to this interval, the way between two fixes is a fair measure of the speed. */
+const COMPARABLE_S = 5;
 
 export const known = (value: number | null | undefined): number | null =>
   typeof value === 'number' && value >= 0 && value < Infinity ? value : null;
@@ -84,6 +88,7 @@ export function readFix(fix: Fix, t: number, previous: Reading | null): Reading 
     intervalS: 0,
     standing: saysStopped,
     speedStuck: false,
+    speedGapMps: 0,
     still: here,
     stillAt: t,
     courseDeg: null,
@@ -94,7 +99,8 @@ export function readFix(fix: Fix, t: number, previous: Reading | null): Reading 
   const scale = metresPerDegree(fix.lat);
   reading.movedM = gapM(previous, fix, scale);
   reading.intervalS = (t - previous.t) / 1000;
-  if (!isMoving) judgeStanding(reading, previous, accuracyM);
+  if (isMoving) judgeSpeed(reading, previous, reportedMps);
+  else judgeStanding(reading, previous, accuracyM);
   if (reading.intervalS > COURSE_KEEPS_S) return reading;
 
   const way = offsetOf(previous.courseFrom, fix, scale);
@@ -110,6 +116,16 @@ export function readFix(fix: Fix, t: number, previous: Reading | null): Reading 
     if (opposes(courseDeg!) && opposes(previous.courseDeg)) reading.headingDeg = courseDeg;
   }
   return reading;
+}
+
+/** Drops a speed that the positions keep contradicting, such as one that has frozen. */
+function judgeSpeed(reading: Reading, previous: Reading, reportedMps: number): void {
+  const { movedM, intervalS, sigmaM } = reading;
+  const isComparable = intervalS < COMPARABLE_S;
+  const gapMps = isComparable ? clamp(reportedMps - movedM / intervalS, -8, 8) : 0;
+  const weight = Math.min(1, intervalS / COMPARABLE_S);
+  reading.speedGapMps = previous.speedGapMps + weight * (gapMps - previous.speedGapMps);
+  if (Math.abs(reading.speedGapMps) > 1 + sigmaM / Math.min(1, intervalS)) reading.speedMps = null;
 }
 
 /** Tells a parked vehicle whose position drifts from one that moves with no speed to show for it. */

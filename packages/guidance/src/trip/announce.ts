@@ -61,7 +61,7 @@ export function checkGuesses({ state }: Run, before: Motion): void {
 export function recap(run: Run, m: number): void {
   const { route, state, recap: cause } = run;
   if (!cause) return;
-  for (const index of state.inForce) mark(state, index, Mark.heard);
+  for (const index of state.inForce) mark(state, index, Mark.heard | Mark.settled);
   const conditionIds = state.inForce.map((index) => route.conditions[index]!.id);
   const aheadIds = route.conditions
     .filter(({ chainageM }, index) => chainageM >= m && has(state, index, Mark.reminder))

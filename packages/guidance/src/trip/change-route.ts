@@ -34,7 +34,12 @@ export function changeRoute(run: Run, previous: GuidedRoute): void {
   });
   state.sighting = state.offer = null;
   if (state.status === 'toStart') return;
+  keepPlace(run, previous);
+  state.rest &&= { ...state.rest, chainageM: state.motion.m };
+}
 
+function keepPlace(run: Run, previous: GuidedRoute): void {
+  const { route, state } = run;
   const { motion, reading, turnSaid } = state;
   const oldTurn = previous.maneuvers[state.nextTurn];
   const oldPlace = placeAt(previous.points, motion.m);

@@ -4,7 +4,7 @@ import { ARRIVAL_M, GAP_MS, KMH } from '../rules';
 import { emit, setStatus, type InForceCause, type Run } from '../run';
 import type { GuidanceState } from '../state';
 import { haltMotion, type Motion } from '../tracking/motion';
-import { announce, checkGuesses } from './announce';
+import { announce, checkGuesses, recap } from './announce';
 import { has, mark, Mark } from './marks';
 import { checkPassingSpeed, watchSpeed } from './speed';
 import { rewindTurns } from './turns';
@@ -53,7 +53,7 @@ function pass(run: Run, before: Motion, wasBlind: boolean): void {
     ? (1000 * wayM) / (motion.t - before.t)
     : before.v + (motion.v - before.v) * share;
   const speedKmh = Math.max(0, speedMps) / KMH;
-  mark(state, index, Mark.passed | Mark.settled);
+  mark(state, index, Mark.passed | (has(state, index, Mark.heard) ? Mark.settled : 0));
   emit(run, { type: 'passed', conditionId: condition.id, speedKmh }, wasBlind);
   if (!holds && !wasBlind) checkPassingSpeed(run, condition, speedKmh);
 }
@@ -65,9 +65,8 @@ function leaveStretches(run: Run): void {
     const condition = route.conditions[index]!;
     if (clearedAtM(condition, state) > state.motion.m) continue;
     state.inForce = state.inForce.filter((other) => other !== index);
-    if (!has(state, index, Mark.heard)) {
-      emit(run, { type: 'missed', conditionId: condition.id, reason: 'unheard' });
-    } else if (state.mode === 'transport') {
+    if (!has(state, index, Mark.heard)) miss(run, index, 'unheard');
+    else if (state.mode === 'transport') {
       emit(run, { type: 'stretchEnd', conditionId: condition.id });
     }
   }
@@ -83,7 +82,6 @@ function miss(run: Run, index: number, reason: 'bypassed' | 'unheard'): void {
 export function standAt(run: Run, motion: Motion, cause: InForceCause): void {
   const { route, state } = run;
   const { m } = motion;
-  const leftM = state.motion.m;
   state.motion = motion;
   state.progressM = Math.max(state.progressM, Math.min(m, route.lengthM));
   state.sighting = state.offSince = state.offer = state.overspeed = state.unsure = null;
@@ -96,9 +94,11 @@ export function standAt(run: Run, motion: Motion, cause: InForceCause): void {
   const marks = state.marks.slice();
   for (let index = 0; index < state.nextCondition; index++) {
     const condition = route.conditions[index]!;
-    const isSkipped = cause === 'rejoined' && condition.chainageM >= leftM;
-    if (clearedAtM(condition, state) > m) inForce.push(index);
-    else if (isSkipped && !has(state, index, Mark.settled)) {
+    if (clearedAtM(condition, state) > m) {
+      inForce.push(index);
+      continue;
+    }
+    if (cause === 'rejoined' && !has(state, index, Mark.settled)) {
       emit(run, { type: 'missed', conditionId: condition.id, reason: 'bypassed' });
     }
     marks[index]! |= Mark.settled;
@@ -123,11 +123,8 @@ export function arrive(run: Run): void {
   const { route, state } = run;
   const { m } = state.motion;
   if (!run.late && m >= route.lengthM - ARRIVAL_M) announce(run, m, route.lengthM);
-  for (const index of state.inForce) {
-    if (has(state, index, Mark.heard)) continue;
-    emit(run, { type: 'missed', conditionId: route.conditions[index]!.id, reason: 'unheard' });
-  }
-  for (let index = state.nextCondition; index < route.conditions.length; index++) {
+  if (!run.late) recap(run, m);
+  for (let index = 0; index < route.conditions.length; index++) {
     if (!has(state, index, Mark.heard)) miss(run, index, 'unheard');
   }
   state.motion = haltMotion(state.motion, run.t);
