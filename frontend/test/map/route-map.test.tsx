@@ -134,7 +134,7 @@ it('fits the route, and marks placed conditions and their stretches', async () =
   expect(cameraStop().bounds).toEqual([8, 50, 18, 50].map((degrees) => expect.closeTo(degrees, 2)));
   const features = featuresOf('conditions');
   expect(features.map(({ properties }) => properties)).toEqual([
-    { kind: 'condition', id: 'bridge', text: '2' },
+    { kind: 'condition', id: 'bridge', text: '1' },
     { kind: 'stretch' },
   ]);
   fireEvent.press(screen.getByTestId('map-conditions'), {

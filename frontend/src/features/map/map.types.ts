@@ -22,7 +22,7 @@ export interface RouteMapProps {
   route: readonly RoutePoint[];
   /** False for a routed way, which is drawn dashed. */
   approved?: boolean;
-  /** Markers numbered by `order`, and stretches. General conditions are left out. */
+  /** Markers numbered from 1, and stretches. General conditions are left out. */
   conditions?: readonly Condition[];
   /** Drawn larger: the next or the chosen condition. */
   selectedConditionId?: string | null;

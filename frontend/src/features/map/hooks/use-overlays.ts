@@ -18,13 +18,6 @@ export interface Overlay {
   layersFor: (colors: MapColors) => OverlayLayer[];
 }
 
-const marker = (condition: Condition) =>
-  pointFeature(condition, {
-    kind: 'condition',
-    id: condition.id,
-    text: String(condition.order + 1),
-  });
-
 function routeFeatures(route: readonly RoutePoint[], approved: boolean): Feature[] {
   if (route.length < 2) return [];
   return [
@@ -34,12 +27,17 @@ function routeFeatures(route: readonly RoutePoint[], approved: boolean): Feature
   ];
 }
 
-function conditionFeatures(route: readonly RoutePoint[], condition: Condition): Feature[] {
-  const { general, chainageM, endChainageM } = condition;
-  if (general) return [];
-  if (endChainageM === undefined || route.length < 2) return [marker(condition)];
-  const stretch = lineBetween(route, chainageM, endChainageM);
-  return [marker(condition), lineFeature(stretch, { kind: 'stretch' })];
+function conditionFeatures(route: readonly RoutePoint[], conditions: readonly Condition[] = []) {
+  return conditions
+    .filter(({ general }) => !general)
+    .flatMap(({ id, chainageM, endChainageM, lat, lon }, index) => {
+      const marker = pointFeature({ lat, lon }, { kind: 'condition', id, text: String(index + 1) });
+      if (endChainageM === undefined || route.length < 2) return [marker];
+      return [
+        marker,
+        lineFeature(lineBetween(route, chainageM, endChainageM), { kind: 'stretch' }),
+      ];
+    });
 }
 
 /** What is drawn over the map, split by how often it changes: a fix renews only the last part. */
@@ -50,19 +48,19 @@ export function useOverlays(props: RouteMapProps): [Overlay, Overlay, Overlay, O
 
   const line = useMemo(() => collectionOf(routeFeatures(route, approved)), [route, approved]);
   const markers = useMemo(
-    () => collectionOf(conditions?.flatMap((one) => conditionFeatures(route, one)) ?? []),
+    () => collectionOf(conditionFeatures(route, conditions)),
     [route, conditions],
   );
   const highlights = useMemo(() => {
-    const selected = conditions?.filter(
-      ({ id, general }) => id === selectedConditionId && !general,
+    const selected = markers.features.filter(
+      ({ properties }) => selectedConditionId && properties?.id === selectedConditionId,
     );
     const left =
       leftLat === undefined || leftLon === undefined
         ? []
         : [pointFeature({ lat: leftLat, lon: leftLon }, { kind: 'left', text: '!' })];
-    return collectionOf([...(selected ?? []).map(marker), ...left]);
-  }, [conditions, selectedConditionId, leftLat, leftLon]);
+    return collectionOf([...selected, ...left]);
+  }, [markers, selectedConditionId, leftLat, leftLon]);
   const vehicle = useMemo(
     () =>
       collectionOf(dot ? [pointFeature(dot, { kind: 'vehicle', estimated: !!dot.estimated })] : []),

@@ -66,7 +66,7 @@ export function followMove(
   last: Followed | undefined,
   padding: MapPadding,
 ): CameraMove & { zoom: number } {
-  const wantedZoom = 16.8 - 1.5 * Math.min(1, Math.max(0, vehicle.speedKmh || 0) / 80);
+  const wantedZoom = 16.3 - 1.3 * Math.min(1, Math.max(0, vehicle.speedKmh || 0) / 80);
   const view = {
     center: lonLatOf(vehicle),
     bearing: vehicle.headingDeg || 0,

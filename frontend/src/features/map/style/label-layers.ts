@@ -58,6 +58,8 @@ export function labelLayers(colors: MapColors): SymbolLayerSpecification[] {
     label('label-street', 'street_labels', 13.5, ['has', 'name'], {
       ...alongLine,
       'text-size': ['interpolate', ['linear'], ['zoom'], 15, 12, 18, 15],
+      // Beside the street, where a name cannot look like a gap in the route.
+      'text-offset': [0, -1.1],
     }),
     label(
       'label-road-number',
