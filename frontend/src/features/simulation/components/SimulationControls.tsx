@@ -28,6 +28,9 @@ export function SimulationControls({ player }: { player: SimulationPlayer }) {
         />
         <Slider
           aria-label={t('simulation.position')}
+          aria-valuemin={0}
+          aria-valuemax={Math.round(player.lengthM)}
+          aria-valuenow={Math.round(chainageM)}
           style={{ flex: 1, height: size.touch }}
           maximumValue={player.lengthM}
           value={heldAtM ?? chainageM}
