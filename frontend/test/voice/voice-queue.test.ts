@@ -49,6 +49,14 @@ test('a deviation cuts in mid-sentence, and what was cut off is said again', () 
   expect(deliveries).toEqual(['deviation: spoken', 'lead-in: spoken', 'next: spoken']);
 });
 
+test('"back on the route" is not said again after the deviation that cut it off', () => {
+  const { speaker, queue, message } = setUp();
+  queue.say(message('first', ['returned'], { topic: 'route' }));
+  queue.say(message('alarm', ['deviated'], { topic: 'route' }));
+  speaker.finishAll();
+  expect(speaker.texts()).toEqual(['returned', 'deviated']);
+});
+
 test('one urgent message does not cut off another, but an alarm does', () => {
   const { speaker, queue, message } = setUp();
   queue.say(message('urgent', ['turn']));

@@ -62,7 +62,7 @@ export function DriveLayout(props: DriveLayoutProps) {
   const lines = !isTall ? 2 : beside && inForce.length === 0 ? 6 : 3;
   const edge = GAP * scale;
 
-  const guiding = status === 'onRoute' && !view.wrongWay;
+  const guiding = status === 'onRoute' && !view.wrongWay && !view.paused;
   const hasConditions = plan.conditions?.some(({ general }) => !general);
 
   const cards = (
@@ -73,7 +73,7 @@ export function DriveLayout(props: DriveLayoutProps) {
         inForce.map((stretch, index) => (
           <InForcePanel key={stretch.condition.id} {...stretch} lines={index ? 0 : lines} />
         ))}
-      {hasConditions && status !== 'deviated' && (view.next || inForce.length === 0) && (
+      {hasConditions && status === 'onRoute' && (view.next || inForce.length === 0) && (
         <NextPanel view={view} lines={guiding && inForce.length === 0 ? lines : 0} />
       )}
     </>

@@ -25,7 +25,7 @@ export interface Message {
   compose(pressed: boolean): Phrase[];
   /** Messages of one owner are withdrawn together. */
   owner?: object;
-  /** Replaces a waiting message of the same owner and topic. */
+  /** Replaces a waiting or cut-off message of the same owner and topic. */
   topic?: string;
   onDelivered?(delivery: Delivery): void;
 }
@@ -58,6 +58,9 @@ const cuts = (entry: Entry, turn: Turn) =>
   order(entry) < order(turn) &&
   (order(entry) <= RANKS.indexOf('urgent') || order(turn) > RANKS.indexOf('notice'));
 
+const replaces = (newer: Message, older: Message) =>
+  newer.topic !== undefined && newer.topic === older.topic && newer.owner === older.owner;
+
 /** A phone call can end an utterance without a report. This allows for a slow voice warming up. */
 const timeoutMs = (phrase: Phrase) => 4_000 + 1_750 * speakingSeconds(phrase.text);
 
@@ -76,18 +79,15 @@ export class VoiceQueue {
   /** Messages that fall due together are given together, so that the most pressing leads. */
   say(...messages: Message[]) {
     for (const message of messages) {
-      const { topic, owner } = message;
-      if (topic) {
-        this.waiting = this.waiting.filter(
-          (entry) => entry.message.topic !== topic || entry.message.owner !== owner,
-        );
-      }
+      this.waiting = this.waiting.filter((entry) => !replaces(message, entry.message));
       this.waiting.push({ message, resumeAt: 0 });
     }
     const { turn } = this;
     if (turn && this.waiting.some((entry) => cuts(entry, turn))) {
       this.cutOff(turn);
-      this.waiting.unshift({ message: turn.message, resumeAt: turn.index || turn.resumeAt });
+      if (!this.waiting.some(({ message }) => replaces(message, turn.message))) {
+        this.waiting.unshift({ message: turn.message, resumeAt: turn.index || turn.resumeAt });
+      }
     }
     this.advance();
   }
