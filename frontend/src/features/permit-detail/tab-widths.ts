@@ -1,6 +1,11 @@
-/** Inter at 12 px, on average. */
-const CHARACTER_PX = 6.8;
-const PADDING_PX = 2;
+/** Inter at 12 px, a little generously, so that neighbouring labels never touch. */
+function characterPx(character: string) {
+  if (/[ fijlrtí]/.test(character)) return 4;
+  if (/[mwжмшщюф]/i.test(character)) return 11;
+  return character === character.toLowerCase() ? 7.3 : 8.6;
+}
+
+const labelPx = (label: string) => [...label].reduce((sum, next) => sum + characterPx(next), 0);
 
 interface Bar {
   widthPx: number;
@@ -15,7 +20,7 @@ interface Bar {
  */
 export function fitTabs(labels: string[], openIndex: number, bar: Bar) {
   const wantedPx = labels.map((label) =>
-    Math.max(bar.touchPx, label.length * CHARACTER_PX * bar.fontScale + PADDING_PX),
+    Math.max(bar.touchPx, labelPx(label) * bar.fontScale),
   );
   const allFit = wantedPx.reduce((sum, px) => sum + px) <= bar.widthPx;
   const roomForOnePx = bar.widthPx - (labels.length - 1) * bar.touchPx;

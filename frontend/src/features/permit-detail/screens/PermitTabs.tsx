@@ -43,7 +43,7 @@ function SixTabs({ id }: { id: string }) {
   const barOptions = useTabBarOptions();
   const { isWide } = useLayout();
   const { width, fontScale } = useWindowDimensions();
-  const { size } = useTheme();
+  const { size, font, space } = useTheme();
   const labels = TABS.map(({ text }) => t(`tabs.${text}`));
 
   function phoneOptions(name: string, openName: string | undefined) {
@@ -52,8 +52,11 @@ function SixTabs({ id }: { id: string }) {
     const { widthPx, hasLabel } = fitTabs(labels, indexOf(openName), bar)[indexOf(name)]!;
     return {
       tabBarItemStyle: { flexBasis: widthPx },
-      // The label may use the item's padding.
-      tabBarLabelStyle: [barOptions.tabBarLabelStyle, { width: widthPx, maxWidth: widthPx }],
+      tabBarLabelStyle: [
+        barOptions.tabBarLabelStyle,
+        // Wider than its tab, so that a label which was underestimated is not cut short.
+        { minWidth: widthPx + space.sm, fontFamily: font.regular, letterSpacing: -0.2 },
+      ],
       ...(!hasLabel && { tabBarLabel: () => null }),
     };
   }

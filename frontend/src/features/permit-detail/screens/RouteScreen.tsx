@@ -1,5 +1,5 @@
 import type { ApprovedRoute, RouteSection } from '@otn/domain';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Notice, Row, Stack, Text, Touchable } from '@/components/ui';
@@ -25,6 +25,12 @@ function MapAndSections({ route }: { route: ApprovedRoute }) {
   const [focus, setFocus] = useState<RouteSection>();
   const [conditionId, setConditionId] = useState<string>();
   const condition = route.conditions.find(({ id }) => id === conditionId);
+  const list = useRef<FlatList<RouteSection>>(null);
+
+  function showCondition(id: string) {
+    setConditionId(id === conditionId ? undefined : id);
+    list.current?.scrollToOffset({ offset: 0 });
+  }
 
   return (
     <Stack grow style={isLandscape && styles.sideBySide}>
@@ -35,7 +41,7 @@ function MapAndSections({ route }: { route: ApprovedRoute }) {
           corridorPath={copy?.corridorPath}
           focus={focus}
           selectedConditionId={conditionId}
-          onConditionPress={(id) => setConditionId(id === conditionId ? undefined : id)}
+          onConditionPress={showCondition}
         />
       </View>
       <Stack gap="sm" style={styles.sections}>
@@ -44,6 +50,7 @@ function MapAndSections({ route }: { route: ApprovedRoute }) {
           <Text variant="smallStrong">{format.distance(permit.lengthM)}</Text>
         </Row>
         <FlatList
+          ref={list}
           tabIndex={0}
           style={styles.frame}
           data={route.roads}
