@@ -130,3 +130,19 @@ test('makes a draft of an uploaded permit PDF', async ({ page }) => {
   await page.getByRole('tab', { name: 'Documents' }).click();
   await expect(row(page, 'Bescheid.pdf')).toContainText('Protected');
 });
+
+test('marks a permit PDF that a later revision replaced', async ({ page, server }) => {
+  const { id, office } = await openPermit(page, server, '/documents');
+  const { buffer } = await pdfFile('Nachtrag.pdf', 1);
+  await office('PUT', `/permits/${id}/documents/second?kind=permit&fileName=Nachtrag.pdf`, buffer);
+  const { version, draft } = await office('GET', `/permits/${id}/draft`);
+  const saved = await office('PUT', `/permits/${id}/draft`, {
+    version,
+    draft: { ...draft, permitDocumentId: 'second' },
+  });
+  await office('POST', `/permits/${id}/release`, { ...saved, allConditionsTransferred: true });
+  await page.reload();
+  await expect(row(page, 'Nachtrag.pdf')).not.toContainText('Superseded');
+  await page.getByText('Superseded').click();
+  await expect(page.getByText('Do not show it at a check.')).toBeVisible();
+});

@@ -19,9 +19,7 @@ interface Bar {
  * Where even that is too much, as in Hungarian, only the open tab keeps its label.
  */
 export function fitTabs(labels: string[], openIndex: number, bar: Bar) {
-  const wantedPx = labels.map((label) =>
-    Math.max(bar.touchPx, labelPx(label) * bar.fontScale),
-  );
+  const wantedPx = labels.map((label) => Math.max(bar.touchPx, labelPx(label) * bar.fontScale));
   const allFit = wantedPx.reduce((sum, px) => sum + px) <= bar.widthPx;
   const roomForOnePx = bar.widthPx - (labels.length - 1) * bar.touchPx;
   return wantedPx.map((px, index) => {

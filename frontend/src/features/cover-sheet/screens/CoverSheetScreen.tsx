@@ -4,6 +4,7 @@ import { OfflineCard } from '@/features/offline';
 import { OutboxNotice } from '@/features/outbox';
 import { PermitNotices } from '@/features/permit-detail/components/PermitNotices';
 import { PermitTab } from '@/features/permit-detail/components/PermitTab';
+import { RevisionNotice } from '@/features/permit-detail/components/RevisionNotice';
 import { TripActions } from '@/features/permit-detail/components/TripActions';
 import { useShownPermit } from '@/features/permit-detail/hooks/use-shown-permit';
 import { useLayout } from '@/theme';
@@ -20,6 +21,7 @@ export function CoverSheetScreen() {
   return (
     <PermitTab>
       <PermitNotices permit={permit} />
+      <RevisionNotice permit={permit} />
       <OutboxNotice permitId={permit.id} />
       <Stack gap="xl" style={hasColumns && styles.columns}>
         {isReleased && (

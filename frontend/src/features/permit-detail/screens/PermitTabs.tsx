@@ -1,4 +1,5 @@
 import { Tabs, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { ErrorState, goBack, Icon, Loading, Screen } from '@/components/ui';
@@ -22,23 +23,22 @@ export function PermitTabs() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { details, error, retry } = usePermitDetails(id);
 
-  if (!details) {
-    return (
-      <Screen title="" onBack={goBack}>
-        {error ? <ErrorState error={error} onRetry={retry} /> : <Loading />}
-      </Screen>
-    );
-  }
+  // The tabs stay mounted meanwhile, or the router would drop the open one from the address.
+  const placeholder = (
+    <Screen title="" onBack={goBack}>
+      {error ? <ErrorState error={error} onRetry={retry} /> : <Loading />}
+    </Screen>
+  );
   return (
     <ShownPermit key={id} value={details}>
       <UnsavedGuard>
-        <SixTabs id={id} />
+        <SixTabs id={id} placeholder={details ? undefined : placeholder} />
       </UnsavedGuard>
     </ShownPermit>
   );
 }
 
-function SixTabs({ id }: { id: string }) {
+function SixTabs({ id, placeholder }: { id: string; placeholder?: ReactElement }) {
   const { t } = useTranslation('permit');
   const barOptions = useTabBarOptions();
   const { isWide } = useLayout();
@@ -65,6 +65,7 @@ function SixTabs({ id }: { id: string }) {
     <Tabs
       // Back leaves the permit, whichever tab is open.
       backBehavior="none"
+      screenLayout={({ children }) => placeholder ?? children}
       screenOptions={({ route, navigation }) => {
         const { routes, index } = navigation.getState();
         return {
