@@ -11,7 +11,7 @@ export interface StoredTile {
   bytes: Uint8Array;
 }
 
-export interface ArchiveDescription {
+interface ArchiveDescription {
   bounds: Bounds;
   maxZoom: number;
   /** How the tiles' bytes are already compressed. */

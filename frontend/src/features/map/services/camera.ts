@@ -9,7 +9,7 @@ export type CameraMove = {
   duration: number;
 } & ({ center: [number, number]; zoom: number } | { bounds: Bounds });
 
-export const FOLLOW_PITCH_DEG = 45;
+const FOLLOW_PITCH_DEG = 45;
 /** How far down the uncovered part of the view the vehicle sits. */
 const VEHICLE_DEPTH = 0.74;
 const FIT_MARGIN_PX = 36;
