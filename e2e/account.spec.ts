@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import {
   DISPATCHER,
   downloadForOffline,
@@ -104,4 +105,17 @@ test('two tabs share one store', async ({ page, context }) => {
   await expect(page.getByRole('radio', { name: 'Miles' })).toBeChecked();
   await other.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByLabel('E-mail')).toBeVisible();
+});
+
+test('the sign-in page loads at most 700 kB of gzipped script', async ({ page }) => {
+  const scripts: Promise<Buffer>[] = [];
+  page.on('response', (response) => {
+    if (response.request().resourceType() === 'script') scripts.push(response.body());
+  });
+  await page.goto('/');
+  await expect(page.getByLabel('E-mail')).toBeVisible();
+  const bytes = (await Promise.all(scripts)).reduce((sum, body) => sum + gzipSync(body).length, 0);
+  console.log(`Sign-in script: ${bytes} bytes gzipped`);
+  expect(bytes).toBeGreaterThan(100_000);
+  expect(bytes).toBeLessThanOrEqual(700_000);
 });

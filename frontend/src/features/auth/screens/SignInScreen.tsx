@@ -27,7 +27,7 @@ export function SignInScreen() {
     <Screen narrow>
       <Stack gap="lg" style={styles.form}>
         <Stack gap="sm" style={styles.brand}>
-          <Image source={icon} alt="" style={styles.icon} />
+          <Image source={icon} accessibilityLabel={t('common:appName')} style={styles.icon} />
           <Text variant="label">{t('common:appName')}</Text>
           <Text variant="title" centred>
             {t('title')}
