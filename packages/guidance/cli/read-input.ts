@@ -60,7 +60,7 @@ export function readBundle(file: string) {
     const { message } = error as Error;
     const position = /position (\d+)/.exec(message)?.[1];
     const line = position ? `:${text.slice(0, Number(position)).split('\n').length}` : '';
-    throw new InputError(`${file}${line}: ${message}`);
+    throw new InputError(`${file}${line}: ${message.replace(/\s+/g, ' ')}`);
   }
   return at(file, () => bundleSchema.parse(json));
 }

@@ -28,7 +28,7 @@ export const isEstimating = (state: GuidanceState) =>
 
 export function emit(run: Run, body: EventBody, estimated = isEstimating(run.state)): void {
   const chainageM = placeOf(run.route, run.state, run.t);
-  run.events.push({ ...body, t: run.t, chainageM, estimated, stale: run.late });
+  run.events.push(Object.assign(body, { t: run.t, chainageM, estimated, stale: run.late }));
 }
 
 export function setStatus(run: Run, status: TripState, byHand = false): void {

@@ -2,6 +2,7 @@ import type { GuidanceEvent } from './events';
 import type { Fix, GuidanceInput } from './inputs';
 import { clamp } from './route/plane';
 import type { GuidedRoute } from './route/prepare';
+import { ESTIMATE_FOR_MS, GAP_MS } from './rules';
 import { placeOf, setStatus, type Run } from './run';
 import { isOver, type GuidanceState } from './state';
 import { advanceClock, syncClock } from './tracking/clock';
@@ -101,10 +102,17 @@ function speak(run: Run, timersFrozen: boolean): void {
   const leadMs = timersFrozen ? 1000 * clamp(state.reading?.intervalS || 1, 0.2, 5) : 0;
   const reachM = Math.max(m, placeOf(route, state, t + leadMs)) + HAIR_M;
   recap(run, m);
-  if (state.motion.v < -1) return;
+  if (state.motion.v < -1 || isEstimateVoid(state, t)) return;
   warnToSlowDown(run, m, reachM);
   announce(run, m, reachM);
   announceTurns(run, m, reachM);
+}
+
+/** It has run out, or the first fixes after a gap contradict it and are yet to be confirmed. */
+function isEstimateVoid({ motion, reading }: GuidanceState, t: number): boolean {
+  const isContradicted =
+    reading !== null && reading.t - motion.t > GAP_MS && t - reading.t < 2 * HEARTBEAT_MS;
+  return isContradicted || t - motion.t > ESTIMATE_FOR_MS;
 }
 
 /** Of what a batch went through, what still holds at its end is news, and nothing else is. */

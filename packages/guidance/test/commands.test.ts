@@ -60,10 +60,29 @@ describe('starting and ending', () => {
     expect(startingAt(1000, straight(3000)).drive(100).events).toEqual([]);
   });
 
+  it('becomes a deviation in free navigation if the driver sets off another way', () => {
+    const trip = new Trip(straight(3000), { kind: 'free' });
+    expect(
+      trip.roam([
+        [0, 100],
+        [0, 500],
+      ]).states,
+    ).toEqual(['deviated']);
+  });
+
   it('needs no asking in free navigation', () => {
     const trip = startingAt(1000, straight(3000), { kind: 'free' }).drive(1200);
     expect(trip.events).toMatchObject([{ state: 'onRoute' }]);
   });
+});
+
+it('says nothing for a long-dead estimate when the app reopens hours later', () => {
+  const trip = new Trip(straight(9000, [6600])).drive(400);
+  trip.now += 3 * 3_600_000;
+  trip.dueAt = null;
+  trip.send({ type: 'tick' }).wait(10);
+  expect([trip.said, trip.states]).toEqual([[], ['onRoute']]);
+  expect(trip.view.chainageM).toBeCloseTo(400, -1);
 });
 
 describe('a pause', () => {

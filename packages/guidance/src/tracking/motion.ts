@@ -108,7 +108,7 @@ export function updateMotion(p: Motion, seen: Measurement): Motion {
 
   // A lag that lasts and is more than the receiver's error means that the speed misleads.
   const lagM = p.lagM + Math.min(1, dt / LAG_LASTS_S) * (seen.m - m - p.lagM);
-  mm += dt * (Math.max(0, Math.abs(lagM) - seen.sigmaM) / 2) ** 2;
+  if (seen.v !== null) mm += dt * (Math.max(0, Math.abs(lagM) - seen.sigmaM) / 2) ** 2;
 
   const spread = mm + seen.sigmaM * seen.sigmaM;
   const surprise = (seen.m - m) / spread;

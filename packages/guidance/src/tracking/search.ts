@@ -4,6 +4,7 @@ import { emit, setStatus, type Run } from '../run';
 import { announce } from '../trip/announce';
 import { has, Mark } from '../trip/marks';
 import { arrive, enterRoute, moveTo } from '../trip/progress';
+import { deviate } from './follow';
 import { anywhere, isAligned, matchRoute } from './match';
 import { groundSpeedMps, type Reading } from './receiver';
 import { isConfirmed, isFollowed, motionAt, sight } from './sighting';
@@ -15,6 +16,8 @@ const NOT_BEGUN_M = { first: 200, again: 3_000 };
 const NEAR_START_M = 300;
 /** Within this much of where the route was left, one fix is enough to be back. */
 const SAME_PLACE_M = 150;
+/** Free navigation needs a new way after this much driving without meeting its route. */
+const WENT_ELSEWHERE_M = 300;
 const LAST_STRETCH_M = 2_000;
 const DIRECTION_SHOWS_M = 100;
 
@@ -36,6 +39,8 @@ export function seekStart(run: Run, reading: Reading, previous: Reading | null):
   const isOnWayToStart = match && match.m > 3 * NEAR_START_M && gapM(reading, start) < NEAR_START_M;
   if (!match || isOnWayToStart || (match.angleDeg ?? 0) > 90) {
     state.sighting = state.offer = null;
+    if (!reading.standing) state.offRouteM += reading.movedM;
+    if (state.kind === 'free' && state.offRouteM > WENT_ELSEWHERE_M) deviate(run);
     return;
   }
   const sighting = (state.sighting = sight(state.sighting, match, reading));
