@@ -142,14 +142,14 @@ test('the demo permit is driven to its end, and every condition is heard', async
   server,
 }) => {
   const speech = await listenToSpeech(page);
-  const gps = await installGps(page, { realMs: 40 });
+  const gps = await installGps(page, { realMs: 25 });
   const { routePoints, conditions } = await loadDemoPermit(page, server);
   await button(page, 'Start trip').click();
   await button(page, 'Play sound check').click();
   await expect(page.getByText(/^Played\./)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Start guidance').click();
-  await gps.drive(routePoints);
+  await gps.drive(routePoints, { speedKmh: 72 });
 
   await expect(page.getByRole('heading', { name: 'Trip finished' })).toBeVisible();
   await expect(page.getByTestId('summary-spoken')).toContainText(

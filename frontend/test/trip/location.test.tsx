@@ -33,9 +33,9 @@ test.each([
   expect(await askLocationAccess()).toBe(access);
 });
 
-test("the explanation of a denial links to the app's settings", () => {
+test("the explanation of a denial links to the app's settings", async () => {
   render(<LocationDialog access="denied" onRetry={() => {}} onClose={() => {}} />);
-  fireEvent.press(screen.getByText('Open settings'));
+  fireEvent.press(await screen.findByText('Open settings'));
   expect(openSettings).toHaveBeenCalled();
 });
 

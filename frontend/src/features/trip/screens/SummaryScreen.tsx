@@ -74,7 +74,7 @@ function DeviationRow({ kind, at, chainageM, returnedAt }: Deviation) {
 export function SummaryScreen() {
   const { t } = useTranslation('drive');
   const { distance, dateTime, number } = useFormat();
-  const { space } = useTheme();
+  const { space, type } = useTheme();
   const trip = useAppSelector(selectLatestTrip);
   if (!trip?.endedAt) return <Redirect href="/" />;
 
@@ -91,9 +91,7 @@ export function SummaryScreen() {
           {(['reached', 'spoken', 'deviations'] as const).map((name) => (
             <Stack key={name} gap="xs" testID={`summary-${name}`}>
               <Text variant="label">{t(`summary.${name}`)}</Text>
-              <Text variant="title" role="none">
-                {figures[name]}
-              </Text>
+              <Text style={type.title}>{figures[name]}</Text>
             </Stack>
           ))}
         </Row>
