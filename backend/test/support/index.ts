@@ -1,8 +1,11 @@
 import { afterAll } from 'vitest';
 import { buildApp } from '../../src/app';
 import { readConfig } from '../../src/config';
+import { migrate } from '../../src/db/migrate';
 import { STAND_IN_PASSWORD } from '../../src/seed/stand-in-accounts';
 import { openStandIn } from '../../src/stand-in';
+import { openStores } from '../../src/stores';
+import { freshClusterSettings, hasCluster } from './cluster';
 
 export const ACCOUNTS = {
   dispatcher: 'dispatcher@demo.example',
@@ -12,10 +15,25 @@ export const ACCOUNTS = {
   operator: 'operator@demo.example',
 };
 
-/** The stand-in, without a socket. Await it at the top of a test file; it closes by itself. */
+/**
+ * The stand-in, without a socket, and on PostgreSQL and S3 under `npm run test:cluster`. Await it
+ * at the top of a test file; it closes by itself.
+ */
 export async function startTestServer() {
-  const { context, permitId, close } = await openStandIn(readConfig({}));
+  const config = readConfig(hasCluster ? await freshClusterSettings() : {});
+  const onCluster = async () => {
+    const stores = await openStores(config);
+    await migrate(stores.db);
+    return stores;
+  };
+  const { context, permitId, close } = await openStandIn(
+    config,
+    undefined,
+    hasCluster ? onCluster : undefined,
+  );
   const app = buildApp(context);
+  const routes: string[] = [];
+  app.addHook('onRoute', ({ method, url }) => void routes.push(`${method} ${url}`));
   afterAll(async () => {
     await app.close();
     await close();
@@ -47,5 +65,5 @@ export async function startTestServer() {
     return client(answer.json().accessToken);
   }
 
-  return { app, context, permitId, anonymous: client(), signIn };
+  return { app, context, permitId, routes, client, anonymous: client(), signIn };
 }
