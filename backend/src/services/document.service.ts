@@ -1,4 +1,10 @@
-import { isProtected, LIMITS, type DocumentKind, type PermitDocument } from '@otn/domain';
+import {
+  confirmsName,
+  isProtected,
+  LIMITS,
+  type DocumentKind,
+  type PermitDocument,
+} from '@otn/domain';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { documents } from '../db/schema/permits';
@@ -91,8 +97,6 @@ export async function addDocument(
   );
 }
 
-const asTyped = (name: string) => name.normalize().trim().toLowerCase();
-
 export async function deleteDocument(
   context: Context,
   caller: Caller,
@@ -107,7 +111,7 @@ export async function deleteDocument(
       const message = 'Permit and exemption documents stay until the permit has expired.';
       throw new ApiError(409, 'protected', message);
     }
-    if (asTyped(confirmName) !== asTyped(row.fileName)) {
+    if (!confirmsName(confirmName, row.fileName)) {
       throw new ApiError(422, 'confirmName', "Confirm with the document's name.");
     }
     await tx.db

@@ -3,6 +3,7 @@ export * from './geometry/chainage';
 export * from './importing';
 export * from './limits';
 export * from './routing';
+export * from './rules/confirmation';
 export * from './rules/decimal';
 export * from './rules/phone';
 export * from './rules/share';
