@@ -228,6 +228,15 @@ test('a new route starts in the direction of travel', async () => {
   expect(routePoints[1].lon).toBeGreaterThan(routePoints[0].lon);
 });
 
+test('a route can arrive facing a given way', async () => {
+  const { routePoints } = await route(
+    at(50, 0),
+    { ...at(300, 0), headingDeg: 270 },
+    { heightM: 3 },
+  );
+  expect(routePoints.at(-1).lon).toBeLessThan(routePoints.at(-2).lon);
+});
+
 test('a route to where the truck stands is a line of no length', async () => {
   const { routePoints, lengthM } = await route(at(100, 0), at(100, 0));
   expect([routePoints.length, lengthM]).toEqual([2, 0]);

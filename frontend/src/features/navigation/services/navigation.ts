@@ -36,15 +36,9 @@ const REROUTE_EVERY_MS = 8_000;
 /** From less far away, the server would give the same answer again. */
 const MOVED_M = 50;
 /** Slower than this, a receiver's heading is noise. */
-const HEADING_FROM_KMH = 7;
+export const HEADING_FROM_KMH = 7;
 /** Early enough for the trip to be listening when the vehicle passes the start. */
 const HANDOVER_M = 120;
-
-export const originOf = ({ lat, lon }: LatLon, headingDeg: number, speedKmh: number) => ({
-  lat,
-  lon,
-  ...(speedKmh >= HEADING_FROM_KMH && headingDeg >= 0 && { headingDeg }),
-});
 
 export const activeNavigation = observable<Navigation | null>(null);
 
@@ -53,6 +47,8 @@ export class Navigation {
   readonly guidance: LiveGuidance;
   readonly status = observable<NavigationStatus>({});
   private askedAtMs = Date.now();
+  /** The last one while moving: a truck that has stopped to wait still cannot turn round. */
+  private headingDeg?: number;
   private isAsking = false;
   private hasTriedHandover = false;
 
@@ -82,11 +78,12 @@ export class Navigation {
     if (selectRunningTrip(state) || selectGate(state) !== 'open') return this.end();
 
     const view = this.guidance.view();
+    if (view.speedKmh >= HEADING_FROM_KMH) this.headingDeg = view.headingDeg;
     const isNearEnd = view.status === 'onRoute' && view.remainingM <= HANDOVER_M && !view.turn;
     if (this.goal.trip && !this.hasTriedHandover && (isNearEnd || view.status === 'finished')) {
       void this.handOver(this.goal.trip);
     }
-    if (this.needsNewRoute(view)) void this.reroute(view);
+    if (this.needsNewRoute(view)) void this.reroute(view.position!);
     else if (!isLost(view) && this.status.get().rerouteError)
       this.report({ rerouteError: undefined });
   }
@@ -97,9 +94,9 @@ export class Navigation {
     return isDue && distanceM(view.position, this.answeredAt) >= MOVED_M;
   }
 
-  private async reroute({ position, headingDeg, speedKmh }: GuidanceView) {
+  private async reroute({ lat, lon }: LatLon) {
     const { to, options } = this.goal;
-    const from = originOf(position!, headingDeg, speedKmh);
+    const from = { lat, lon, headingDeg: this.headingDeg };
     const isStillLost = () => activeNavigation.get() === this && isLost(this.guidance.view());
     this.isAsking = true;
     this.askedAtMs = Date.now();
@@ -109,7 +106,8 @@ export class Navigation {
       if (!isStillLost()) return;
       this.report({ rerouteError: undefined });
       this.guidance.changePlan(route);
-      if (!isStillLost()) this.say('newRoute');
+      // From a yard or a car park, each route would be announced and none could be followed.
+      if (distanceM(from, route.routePoints[0]!) < MOVED_M) this.say('newRoute');
     } catch (rerouteError) {
       if (failureOf(rerouteError).status === 422) this.answeredAt = from;
       if (!isStillLost()) return;

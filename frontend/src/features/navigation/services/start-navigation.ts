@@ -2,7 +2,7 @@ import type { Fix } from '@otn/guidance';
 import { AppError } from '@/api/failure';
 import { followPositions } from '@/features/trip/services/positions';
 import { requestRoute } from '../api/route.api';
-import { Navigation, originOf, type Goal } from './navigation';
+import { HEADING_FROM_KMH, Navigation, type Goal } from './navigation';
 
 const FIRST_FIX_MS = 30_000;
 const KMH_PER_MPS = 3.6;
@@ -16,7 +16,11 @@ export async function startNavigation(goal: Goal) {
       timer = setTimeout(() => reject(new AppError('noPosition')), FIRST_FIX_MS);
       release = followPositions((fixes) => resolve(fixes.at(-1)!));
     });
-    const from = originOf(fix, fix.headingDeg ?? -1, (fix.speedMps ?? 0) * KMH_PER_MPS);
+    const { lat, lon, speedMps } = fix;
+    // iOS reports an unknown heading as -1.
+    const headingDeg = fix.headingDeg ?? -1;
+    const isHeaded = headingDeg >= 0 && (speedMps ?? 0) * KMH_PER_MPS >= HEADING_FROM_KMH;
+    const from = { lat, lon, headingDeg: isHeaded ? headingDeg : undefined };
     const route = await requestRoute({ from, to: goal.to, options: goal.options });
     new Navigation(goal, route, from).start();
   } finally {
