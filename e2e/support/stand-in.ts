@@ -21,11 +21,11 @@ export async function startStandIn(env: Record<string, string> = {}) {
           'content-type': isBytes ? 'application/octet-stream' : 'application/json',
         }),
       },
-      body: isBytes ? body : JSON.stringify(body),
+      body: isBytes ? Buffer.from(body) : JSON.stringify(body),
     });
     const text = await response.text();
     if (!response.ok) throw new Error(`${method} ${path}: ${response.status} ${text}`);
-    return text ? JSON.parse(text) : undefined;
+    return response.headers.get('content-type')?.includes('json') ? JSON.parse(text) : text;
   }
 
   /** Calls the API as one of the accounts: `(await server.as(DRIVER))('GET', '/permits')`. */
