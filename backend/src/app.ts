@@ -1,8 +1,8 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
 import { sendError } from './api/error-handler';
+import { checkInput } from './api/input';
 import { serveOpenApi } from './api/openapi';
 import { apiV1 } from './api/v1/router';
 import { serveWebsite } from './api/website';
@@ -35,7 +35,7 @@ export function buildApp(context: Context) {
     // Of silence, so that a slow upload from a cab goes through and a dead one is dropped.
     connectionTimeout: 180_000,
   });
-  app.setValidatorCompiler(validatorCompiler);
+  checkInput(app);
   // Response schemas type the handlers and describe the API. Checking 200,000 points against one
   // at every request would stall the server.
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));

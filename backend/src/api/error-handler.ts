@@ -37,6 +37,8 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   // Drizzle's wrapper quotes the query's values, which do not belong in a log.
   if (status >= 500)
     request.log.error({ err: error.cause ?? error, url: request.routeOptions.url });
+  // Fastify would hang up on a client that is still sending, which then never sees this answer.
+  if (status === 413) reply.removeHeader('connection');
   if (details.retryAfterS) reply.header('retry-after', details.retryAfterS);
   return reply
     .status(status)

@@ -5,15 +5,14 @@ import type { FastifyInstance } from 'fastify';
 import { notFound } from '../errors';
 import { packagePath } from '../paths';
 
-const WEB_ROOT = packagePath('dist/web');
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\./;
 
 /** Serves the web build. A path that names no file is one of the app's pages. */
-export async function serveWebsite(app: FastifyInstance) {
-  const isBuilt = existsSync(WEB_ROOT);
+export async function serveWebsite(app: FastifyInstance, root = packagePath('dist/web')) {
+  const isBuilt = existsSync(root);
   if (isBuilt) {
     await app.register(fastifyStatic, {
-      root: WEB_ROOT,
+      root,
       preCompressed: true,
       cacheControl: false,
       setHeaders(reply, path) {

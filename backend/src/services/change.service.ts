@@ -26,6 +26,16 @@ async function newestSeq(db: Db) {
   return row?.seq ?? 0;
 }
 
+type Change = typeof changes.$inferSelect;
+
+const answerWith = (entries: Change[], cursor: number) => ({
+  cursor: String(entries.reduce((newest, { seq }) => Math.max(newest, seq), cursor)),
+  messages: [...new Set(entries.map(({ permitId }) => permitId))].map((permitId): PushMessage => ({
+    type: 'permitChanged',
+    permitId,
+  })),
+});
+
 /** Answers long polls. One query watches the feed for all of them, whichever process wrote it. */
 export function openChangeFeed({ db }: Context) {
   const wakeUps = new EventEmitter().setMaxListeners(0);
@@ -43,29 +53,19 @@ export function openChangeFeed({ db }: Context) {
       .orderBy(changes.seq)
       .catch(() => []);
     seen = fresh.at(-1)?.seq ?? seen;
-    for (const { audience } of fresh) wakeUps.emit(audience);
+    for (const { audience } of fresh) wakeUps.emit(audience, fresh);
     isLooking = false;
   }
   const timer = setInterval(look, WATCH_INTERVAL_MS).unref();
 
-  async function read(audiences: string[], cursor: number) {
-    const rows = await db
-      .select({ permitId: changes.permitId, seq: max(changes.seq) })
-      .from(changes)
-      .where(and(inArray(changes.audience, audiences), gt(changes.seq, cursor)))
-      .groupBy(changes.permitId);
-    return {
-      cursor: String(rows.reduce((newest, { seq }) => Math.max(newest, seq!), cursor)),
-      messages: rows.map(({ permitId }): PushMessage => ({ type: 'permitChanged', permitId })),
-    };
-  }
-
   return {
     async poll(caller: Caller, cursor?: number) {
-      const newest = await newestSeq(db);
-      seen ??= newest;
-      // A cursor from the future was issued before a backup was restored.
-      if (cursor === undefined || cursor > newest) return { cursor: String(newest), messages: [] };
+      if (cursor === undefined || seen === undefined || cursor > seen) {
+        const newest = await newestSeq(db);
+        seen ??= newest;
+        // A cursor from the future was issued before a backup was restored.
+        if (cursor === undefined || cursor > newest) return answerWith([], newest);
+      }
 
       const audiences = [caller.companyId!, caller.id];
       const waiting = new AbortController();
@@ -73,11 +73,18 @@ export function openChangeFeed({ db }: Context) {
       // Listening starts before reading, so that nothing falls between the two.
       const woken = Promise.race(
         audiences.map((audience) => once(wakeUps, audience, { signal: waiting.signal })),
-      ).catch(() => null);
+      ).catch(() => []);
       try {
-        const answer = await read(audiences, cursor);
-        const isWoken = answer.messages.length === 0 && (await woken);
-        return isWoken ? await read(audiences, cursor) : answer;
+        const missed = await db
+          .select()
+          .from(changes)
+          .where(and(inArray(changes.audience, audiences), gt(changes.seq, cursor)));
+        if (missed.length > 0) return answerWith(missed, cursor);
+        const [fresh = []] = (await woken) as [Change[]?];
+        const mine = fresh.filter(
+          ({ seq, audience }) => seq > cursor && audiences.includes(audience),
+        );
+        return answerWith(mine, cursor);
       } finally {
         clearTimeout(deadline);
         waiting.abort();

@@ -13,6 +13,7 @@ import { packagePath } from '../../src/paths';
 const SUITES = [
   'api',
   'cluster',
+  'operations/command',
   'operations/kills',
   'maps/api',
   'maps/search',

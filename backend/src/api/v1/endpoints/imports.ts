@@ -1,6 +1,7 @@
+import { once } from 'node:events';
 import multipart from '@fastify/multipart';
 import { conditionTableSchema, LIMITS, routeFileSchema } from '@otn/domain';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { ApiError, tooLarge } from '../../../errors';
 import { importConditionTable, importRouteFile } from '../../../importers';
@@ -11,10 +12,16 @@ const encodingSchema = z.enum(['utf-8', 'windows-1252', 'windows-1250']).default
 
 async function uploadedFile(request: FastifyRequest): Promise<Buffer> {
   try {
-    const file = await request.file();
-    if (file) return await file.toBuffer();
+    const part = await request.file();
+    if (part) {
+      // By itself the library reads a body to its end before it refuses it.
+      const overflow = once(part.file, 'limit').then(() =>
+        Promise.reject(tooLarge(LIMITS.routeFileBytes)),
+      );
+      return await Promise.race([part.toBuffer(), overflow]);
+    }
   } catch (error) {
-    if ((error as { statusCode?: number }).statusCode === 413)
+    if (error instanceof ApiError || (error as FastifyError).statusCode === 413)
       throw tooLarge(LIMITS.routeFileBytes);
   }
   throw new ApiError(400, 'invalid', 'Send the whole file as the multipart field "file".');
