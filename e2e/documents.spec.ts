@@ -133,6 +133,7 @@ test('makes a draft of an uploaded permit PDF', async ({ page }) => {
 
 test('marks a permit PDF that a later revision replaced', async ({ page, server }) => {
   const { id, office } = await openPermit(page, server, '/documents');
+  await expect(button(page, 'Add document')).toBeVisible();
   const { buffer } = await pdfFile('Nachtrag.pdf', 1);
   await office('PUT', `/permits/${id}/documents/second?kind=permit&fileName=Nachtrag.pdf`, buffer);
   const { version, draft } = await office('GET', `/permits/${id}/draft`);

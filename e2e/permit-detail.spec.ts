@@ -8,6 +8,7 @@ test('shows six accessible tabs, each at an address that reloads', async ({ page
   for (const name of TABS) {
     const tab = page.getByRole('tab', { name });
     await tab.click();
+    await expect(tab).toHaveAttribute('aria-selected', 'true');
     await page.reload();
     await expect(tab).toHaveAttribute('aria-selected', 'true');
     await expectAccessible(page);
@@ -51,6 +52,7 @@ test('Acceptance check 11: a new contact is listed, and tapping it opens the dia
   server,
 }) => {
   const { office, id, stored } = await openPermit(page, server, '/contacts');
+  await expect(button(page, 'Add contact')).toBeVisible();
   for (const base of (await stored()).contacts) {
     await office('PUT', `/permits/${id}/contacts/${base.id}`, { value: null, base });
   }
@@ -131,4 +133,27 @@ test('says what a new revision changed, until the driver has read it', async ({ 
   await office('POST', `/permits/${id}/withdraw`);
   await expect(page.getByText('This permit was withdrawn')).toBeVisible();
   await expect(button(page, 'Share')).toBeHidden();
+});
+
+test.describe('in German', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('cuts no tab label short on a small phone', async ({ page, server }) => {
+    await openPermit(page, server, '/documents');
+    const labels = page.getByRole('tab').getByText(/^[A-Z][a-z]+$/);
+    // At 320 px the bar is as crowded as it is in Hungarian at 360 px.
+    for (const [width, labelCount] of [
+      [360, 6],
+      [320, 1],
+    ]) {
+      await page.setViewportSize({ width, height: 740 });
+      await expect(labels).toHaveCount(labelCount);
+      const cut = await labels.evaluateAll((all) =>
+        all
+          .filter((label) => label.scrollWidth > label.clientWidth)
+          .map((label) => label.textContent),
+      );
+      expect(cut).toEqual([]);
+    }
+  });
 });

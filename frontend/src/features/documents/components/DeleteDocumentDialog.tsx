@@ -1,13 +1,10 @@
-import type { PermitDocument } from '@otn/domain';
+import { confirmsName, type PermitDocument } from '@otn/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, Notice, Text, TextField } from '@/components/ui';
 import { removeDocument } from '@/features/permits';
 import { useErrorText } from '@/i18n';
-
-/** A Mac spells "ü" in a file's name with two characters, and a phone's keyboard adds capitals. */
-const plain = (name: string) => name.normalize('NFKC').replace(/\s+/g, ' ').trim().toLowerCase();
 
 interface DeleteDocumentDialogProps {
   document: PermitDocument;
@@ -19,9 +16,9 @@ export function DeleteDocumentDialog({ document, onClose }: DeleteDocumentDialog
   const errorText = useErrorText();
   const [typed, setTyped] = useState('');
   const [wasRefused, setRefused] = useState(false);
-  const isConfirmed = plain(typed) === plain(document.fileName);
+  const isConfirmed = confirmsName(typed, document.fileName);
   const remove = useMutation({
-    mutationFn: () => removeDocument(document, document.fileName),
+    mutationFn: () => removeDocument(document, typed),
     onSuccess: onClose,
   });
   const confirm = () => (isConfirmed ? remove.mutate() : setRefused(true));
