@@ -142,7 +142,7 @@ test('the demo permit is driven to its end, and every condition is heard', async
   server,
 }) => {
   const speech = await listenToSpeech(page);
-  const gps = await installGps(page, { realMs: 25 });
+  const gps = await installGps(page, { realMs: 40, burst: 5 });
   const { routePoints, conditions } = await loadDemoPermit(page, server);
   await button(page, 'Start trip').click();
   await button(page, 'Play sound check').click();
@@ -191,4 +191,24 @@ test('a new revision is spoken at once, and taken at standstill', async ({ page,
   await expect.poll(speech.texts).toContain('Rechte Spur benutzen.');
   await expect(page.getByText('The permit has changed')).toBeHidden();
   await expect.poll(() => officeTrips(server)).toMatchObject([{ revision: 2, state: 'onRoute' }]);
+});
+
+test('a second window takes the trip over, so that only one guides', async ({
+  page,
+  context,
+  server,
+}) => {
+  await listenToSpeech(page);
+  const gps = await installGps(page);
+  const { routePoints } = await loadDemoPermit(page, server);
+  await startTrip(page);
+  await gps.drive(routePoints, { toM: 60 });
+
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByTestId('trip-status')).toHaveText('On route');
+  await expect(page.getByText('This trip is being guided in another window')).toBeVisible();
+  await second.close();
+  await button(page, 'Go on here').click();
+  await expect(page.getByTestId('trip-status')).toHaveText('On route');
 });

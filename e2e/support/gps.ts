@@ -26,8 +26,9 @@ export function fixAt(route: RoutePoint[], chainageM: number, offsetM = 0): Test
  * A receiver for fast drives, installed before the page loads. Each fix moves the page's `Date`
  * on by a second but takes only `realMs`, so timers are not hurried and animations keep running.
  * Between two calls the page's `Date` stands still, so a slow test does not read as lost GPS.
+ * Drawing the map without a GPU is what takes the time: `burst` fixes share one frame.
  */
-export async function installGps(page: Page, { realMs = 8 } = {}) {
+export async function installGps(page: Page, { realMs = 8, burst = 1 } = {}) {
   await page.context().grantPermissions(['geolocation']);
   await page.addInitScript(() => {
     const RealDate = Date;
@@ -68,13 +69,13 @@ export async function installGps(page: Page, { realMs = 8 } = {}) {
   /** One fix a second; null is a second without one. */
   const feed = (fixes: (TestFix | null)[]) =>
     page.evaluate(
-      async ({ fixes, realMs }) => {
-        for (const fix of fixes) {
+      async ({ fixes, realMs, burst }) => {
+        for (const [index, fix] of fixes.entries()) {
           (window as any).gpsSecond(fix);
-          await new Promise((resolve) => setTimeout(resolve, realMs));
+          if (index % burst === 0) await new Promise((resolve) => setTimeout(resolve, realMs));
         }
       },
-      { fixes, realMs },
+      { fixes, realMs, burst },
     );
   const watched = () => page.waitForFunction(() => (window as any).gpsWatchers.size > 0);
 
