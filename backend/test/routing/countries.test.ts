@@ -1,9 +1,23 @@
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { localValhalla } from '../../src/geo/routing/valhalla/client';
-import { drawChoice, ROAD, routerOver, truck } from './fixtures';
+import { drawChoice, ROAD, routerOver, scratchDir, truck } from './fixtures';
 
+const actors = vi.hoisted((): WeakRef<object>[] => []);
+vi.mock('@valhallajs/valhallajs', async (original) => {
+  const { Actor } = await original<any>();
+  return {
+    Actor: class extends Actor {
+      constructor(config) {
+        super(config);
+        actors.push(new WeakRef(this));
+      }
+    },
+  };
+});
+
+const unusedDir = await scratchDir();
 const draw = (sketch) => {
   drawChoice(sketch, 0, { highway: 'motorway', ref: 'A 1' });
   sketch.way(
@@ -38,17 +52,10 @@ test("Germany's toll is not assumed elsewhere", async () => {
   expect(lengthM).toBeCloseTo(900, -2);
 });
 
-test('a graph that is opened after another was dropped is its own', async () => {
+test('no actor is ever collected, since a later one could inherit its graph', async () => {
+  localValhalla(unusedDir);
+  await new Promise(setImmediate);
   setFlagsFromString('--expose-gc');
-  const collect = runInNewContext('gc');
-  for (let round = 0; round < 20; round++) {
-    const { dir, at } = [germany, france][round % 2];
-    const [found] = await localValhalla(dir)('locate', {
-      costing: 'truck',
-      locations: [at(50, 0)],
-    });
-    expect(found.edges?.length).toBeGreaterThan(0);
-    collect();
-    await new Promise(setImmediate);
-  }
+  runInNewContext('gc')();
+  expect(actors.map((actor) => actor.deref() !== undefined)).toEqual([true, true, true, true]);
 });
