@@ -10,7 +10,7 @@ export const ground = (east: number, north: number) => ({
   lon: 10 + east / EAST,
 });
 
-export const line = (...corners: number[][]) =>
+const line = (...corners: number[][]) =>
   measureRoute(corners.map(([east, north]) => ground(east, north)));
 
 /** Conditions are given as a chainage, or as their fields. Their IDs are a, b, c, … */

@@ -2,7 +2,7 @@ import type { RoutePoint } from '@otn/domain';
 import { metresPerDegree } from './plane';
 
 /** The grid finds every segment within this distance of a place. */
-export const GRID_REACH_M = 45;
+const GRID_REACH_M = 45;
 
 /** About 220 m by 140 m in Europe. */
 const CELLS_PER_DEGREE = 500;

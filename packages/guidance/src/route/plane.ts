@@ -6,7 +6,7 @@ const ECCENTRICITY_SQUARED = 0.00669437999014;
 const EQUATOR_M_PER_DEGREE = 6378137 * RAD;
 
 /** A vector in the plane that touches the earth at the vehicle. */
-export interface Vector {
+interface Vector {
   east: number;
   north: number;
 }

@@ -12,7 +12,7 @@ export interface Match {
   angleDeg: number | null;
 }
 
-export interface Search {
+interface Search {
   headingDeg: number | null;
   sigmaM: number;
   withinM: number;

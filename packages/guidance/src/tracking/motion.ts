@@ -23,7 +23,7 @@ export interface Motion {
   horizonS: number;
 }
 
-export interface Measurement {
+interface Measurement {
   t: number;
   m: number;
   sigmaM: number;
