@@ -19,10 +19,14 @@ jest.mock('expo-router', () => ({ router: { replace: jest.fn() } }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('react-native-blob-util', () => ({}));
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
-jest.mock('react-native-pdf', () => (props: object) => {
-  const { View } = require('react-native');
-  return <View testID="pdf" {...props} />;
-});
+jest.mock(
+  'react-native-pdf',
+  () =>
+    function Pdf(props: object) {
+      const { View } = require('react-native');
+      return <View testID="pdf" {...props} />;
+    },
+);
 jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: jest.fn() },
   CameraView: (props: object) => {
