@@ -1,11 +1,14 @@
 // npm runs `prepare` after every install in a checkout too, where nothing should be built.
 import { execSync } from 'node:child_process';
 
-const isPacking = ['pack', 'publish'].includes(process.env.npm_command);
+const isPacking = ['pack', 'publish'].includes(process.env.npm_command ?? '');
 // npm sets this while it installs the clone that it makes for a git URL.
 const isFromGit = '_PACOTE_NO_PREPARE_' in process.env;
 
-// The builds report on stderr, since scripts read the tarball's name from stdout.
+/**
+ * The builds report on stderr, since scripts read the tarball's name from stdout.
+ * @param {string} command
+ */
 const run = (command) => execSync(command, { stdio: ['ignore', 2, 2] });
 
 if (isPacking || isFromGit) {
