@@ -2,8 +2,15 @@ import type { Language } from './languages';
 import { loadOfficeTexts } from './office-texts';
 
 const APP_TEXTS: Record<Language, () => Promise<{ default: Record<string, object> }>> = {
+  cs: () => import('../locales/cs'),
   de: () => import('../locales/de'),
   en: () => import('../locales/en'),
+  fr: () => import('../locales/fr'),
+  hu: () => import('../locales/hu'),
+  it: () => import('../locales/it'),
+  lt: () => import('../locales/lt'),
+  nl: () => import('../locales/nl'),
+  pl: () => import('../locales/pl'),
 };
 
 /** A language's texts by namespace. Only the language in use is loaded. */

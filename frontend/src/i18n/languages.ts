@@ -1,7 +1,14 @@
 /** Each language under its own name, so that a user finds it whatever the app is set to. */
 export const LANGUAGE_NAMES = {
+  cs: 'Čeština',
   de: 'Deutsch',
   en: 'English',
+  fr: 'Français',
+  it: 'Italiano',
+  lt: 'Lietuvių',
+  hu: 'Magyar',
+  nl: 'Nederlands',
+  pl: 'Polski',
 } as const;
 
 export type Language = keyof typeof LANGUAGE_NAMES;
