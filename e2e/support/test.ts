@@ -10,7 +10,6 @@ export * from './stand-in';
  * that server for anything.
  */
 export const test = base.extend<{ server: StandIn }>({
-  // eslint-disable-next-line no-empty-pattern
   server: async ({}, use) => {
     const server = await startStandIn();
     await use(server);

@@ -86,11 +86,9 @@ beforeAll(() => applyLanguage('en'));
 beforeEach(() => {
   jest.mocked(api.get).mockReset().mockResolvedValue({});
   jest.mocked(readTokens).mockResolvedValue({ accessToken: 'first' } as any);
-  jest
-    .mocked(Asset.fromModule)
-    .mockImplementation((range): any => ({
-      downloadAsync: async () => ({ localUri: `file:///app/${range}` }),
-    }));
+  jest.mocked(Asset.fromModule).mockImplementation((range): any => ({
+    downloadAsync: async () => ({ localUri: `file:///app/${range}` }),
+  }));
 });
 afterEach(() => jest.useRealTimers());
 

@@ -18,7 +18,7 @@ import { store } from '@/store';
 jest.mock('expo-router', () => ({ router: { replace: jest.fn() } }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('react-native-blob-util', () => ({}));
-jest.mock('@expo/vector-icons/Ionicons', () => () => null);
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock(
   'react-native-pdf',
   () =>

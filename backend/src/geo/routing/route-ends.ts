@@ -77,7 +77,7 @@ export async function openEnds(
     ends.map(async ({ location, isOpen, slackM }, index) => {
       const nearest = found[index]!;
       const isStart = index === 0;
-if (nearest.every(isOpen) || (isStart && nearest.every(rules.mayLeave))) return location;
+      if (nearest.every(isOpen) || (isStart && nearest.every(rules.mayLeave))) return location;
 
       const reachM = Math.min(...nearest.map(({ distance }) => distance)) + slackM;
       const [around = []] = await locate([{ ...location, radius: Math.ceil(reachM) }]);

@@ -15,7 +15,6 @@ export const latLonSchema = z.object({ lat: latSchema, lon: lonSchema });
 export type LatLon = z.infer<typeof latLonSchema>;
 
 export const apiErrorSchema = z.looseObject({ code: z.string(), message: z.string() });
-export type ApiErrorBody = z.infer<typeof apiErrorSchema>;
 
 /**
  * An edit names the value that its author saw. If the server holds neither `base` nor `value`,

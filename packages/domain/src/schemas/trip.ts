@@ -59,7 +59,6 @@ export const tripSchema = z.object({
   /** Counts up with every record of a trip, so that a late one cannot undo a newer one. */
   version: z.int32().min(0).default(0),
 });
-export type Trip = z.infer<typeof tripSchema>;
 
 /** The body of `POST /trips`: the trip as it stands, with the events not yet acknowledged. */
 export const tripRecordSchema = tripSchema.extend({
