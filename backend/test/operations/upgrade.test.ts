@@ -1,0 +1,59 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { sql } from 'drizzle-orm';
+import { extract } from 'tar';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { restoreBackup } from '../../src/backup/backup';
+import { readConfig } from '../../src/config';
+import { openEmbedded } from '../../src/db/embedded';
+import { migrate, migrations } from '../../src/db/migrate';
+import { openStores, upgradeSchema } from '../../src/stores';
+import { everythingSeenBy } from '../support/everything';
+import { cleanUp, scratchFolder, startProcess } from '../support/process';
+
+vi.setConfig({ testTimeout: 180_000 });
+afterAll(cleanUp);
+
+const FIXTURES = join(import.meta.dirname, '../fixtures');
+const releases = readdirSync(FIXTURES).filter((name) => name.endsWith('.tar.br'));
+
+async function unpack(release: string) {
+  const cwd = scratchFolder();
+  await extract({ file: join(FIXTURES, release), cwd, brotli: true });
+  return cwd;
+}
+
+test.each(releases)('the data folder in %s opens with all that it held', async (release) => {
+  const DATA_DIR = await unpack(release);
+  const { password, seen } = JSON.parse(readFileSync(join(DATA_DIR, 'expected.json'), 'utf8'));
+  const server = await startProcess({ DATA_DIR });
+  const office = await server.signIn('dispatcher@demo.example', password);
+  expect(await everythingSeenBy(office)).toMatchObject(seen);
+});
+
+test('a migration is all or nothing, and follows a backup that restores', async () => {
+  const config = readConfig({ DATA_DIR: await unpack(releases.at(-1)!) });
+  const { db, files, close } = await openStores(config);
+  const target = openEmbedded({});
+  onTestFinished(async () => void (await Promise.all([close(), target.close()])));
+  await migrate(db);
+  const eventsIn = async (database) =>
+    (await database.execute(sql`select * from trip_events`)).rows;
+  const before = await eventsIn(db);
+  expect(before).not.toEqual([]);
+
+  let backup = '';
+  const upgradeWith = (...statements: string[]) => {
+    migrations.push({ ...migrations[0], sql: statements });
+    const report = (message: string) => (backup = message.split(' is in ')[1]);
+    return upgradeSchema(db, config, report).finally(() => migrations.pop());
+  };
+  await expect(upgradeWith('delete from trip_events', 'not sql')).rejects.toThrow();
+  expect(await eventsIn(db)).toEqual(before);
+  await upgradeWith('delete from trip_events');
+  expect(await eventsIn(db)).toEqual([]);
+  await expect(migrate(db)).rejects.toThrow('newer release');
+
+  await restoreBackup(target.db, files, backup);
+  expect(await eventsIn(target.db)).toEqual(before);
+});
