@@ -6,6 +6,7 @@ const ToHome = () => <Redirect href="/" />;
 export {
   ToHome as CompaniesPage,
   ToHome as CompanyPage,
+  ToHome as EditorPage,
   ToHome as OfficeLayout,
   ToHome as OfficeStart,
   ToHome as PermitPage,

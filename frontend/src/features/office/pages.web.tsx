@@ -18,3 +18,4 @@ export const TripsPage = page('TripsScreen');
 export const TripPage = page('TripScreen');
 export const CompanyPage = page('CompanyScreen');
 export const CompaniesPage = page('CompaniesScreen');
+export const EditorPage = page('EditorScreen');

@@ -1,5 +1,6 @@
 export * from './carry';
 export * from './doubts';
+export * from './dragging';
 export * from './imports';
 export { confirmLegs, legAt, splitRoute } from './legs';
 export { draftLine, measureDraft, viaChainages } from './line';

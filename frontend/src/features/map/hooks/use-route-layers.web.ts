@@ -5,7 +5,7 @@ import { useMapColors } from './use-map-colors';
 import { useOverlays, type Overlay } from './use-overlays';
 
 /** Layers go with their map, which is made anew for other colours. */
-function useOverlay(map: WebMap | null, { id, data, layersFor }: Overlay) {
+export function useOverlay(map: WebMap | null, { id, data, layersFor }: Overlay) {
   const colors = useMapColors();
   useEffect(() => {
     if (!map) return;

@@ -26,7 +26,12 @@ const byZoom = (far: number, near: number): ExpressionSpecification => [
   near,
 ];
 
-function line(source: string, id: string, kind: string, paint: LineLayerSpecification['paint']) {
+export function line(
+  source: string,
+  id: string,
+  kind: string,
+  paint: LineLayerSpecification['paint'],
+) {
   const layout = { 'line-join': 'round', 'line-cap': 'round' } as const;
   const layer = { id, source, type: 'line', filter: is(kind), layout, paint } as const;
   return { ...layer, beforeId: FIRST_LABEL_LAYER } satisfies OverlayLayer;
@@ -42,7 +47,7 @@ interface PinLook {
 }
 
 /** A disc with the feature's `text` on it. */
-function pin(source: string, id: string, kind: string, look: PinLook): OverlayLayer[] {
+export function pin(source: string, id: string, kind: string, look: PinLook): OverlayLayer[] {
   const { radius, fill, edge, ink, isCrowded = false } = look;
   const rank: ExpressionSpecification = ['to-number', ['get', 'text'], 0];
   return [

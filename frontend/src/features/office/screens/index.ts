@@ -1,3 +1,4 @@
+export * from '@/features/editor/screens/EditorScreen';
 export * from './CompaniesScreen';
 export * from './CompanyScreen';
 export * from './OfficeFrame';

@@ -1,0 +1,56 @@
+import type {
+  ConditionTable,
+  Inspection,
+  InspectionRequest,
+  LatLon,
+  Pen,
+  Permit,
+  PermitDocument,
+  RouteFile,
+  VersionedDraft,
+} from '@otn/domain';
+import { randomUUID } from 'expo-crypto';
+import { transfer } from '@/api/transfer';
+import { permitPath } from '@/features/permits';
+
+/** For the calls that make the server read or match up to 200,000 points before it answers. */
+const SLOW_MS = 120_000;
+
+const post = <Answer>(url: string, data: unknown, params?: object) =>
+  transfer<Answer>({ method: 'post', url, data, params, silenceMs: SLOW_MS });
+
+function formOf(file: Blob) {
+  const form = new FormData();
+  form.append('file', file);
+  return form;
+}
+
+export const fetchDraft = (permitId: string) =>
+  transfer<VersionedDraft>({ url: `${permitPath(permitId)}/draft` });
+
+export const putDraft = (permitId: string, data: VersionedDraft) =>
+  transfer<{ version: number }>({ method: 'put', url: `${permitPath(permitId)}/draft`, data });
+
+export const releaseDraft = (permitId: string, version: number) =>
+  post<Permit>(`${permitPath(permitId)}/release`, { version, allConditionsTransferred: true });
+
+export const uploadPermitDocument = (permitId: string, file: File) =>
+  transfer<PermitDocument>({
+    method: 'put',
+    url: `${permitPath(permitId)}/documents/${randomUUID()}`,
+    params: { kind: 'permit', fileName: file.name },
+    headers: { 'Content-Type': 'application/pdf' },
+    data: file,
+    silenceMs: SLOW_MS,
+  });
+
+export const planLeg: Pen['plan'] = async (from, to) =>
+  (await post<{ points: LatLon[] }>('/route/leg', { from, to })).points;
+
+export const inspectRoute = (request: InspectionRequest) =>
+  post<Inspection>('/route/inspect', request);
+
+export const readRouteFile = (file: Blob) => post<RouteFile>('/route-files', formOf(file));
+
+export const readConditionTable = (file: Blob, encoding?: string) =>
+  post<ConditionTable>('/condition-tables', formOf(file), { encoding });

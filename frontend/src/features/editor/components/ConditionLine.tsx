@@ -1,0 +1,44 @@
+import type { DraftCondition } from '@otn/domain';
+import { useTranslation } from 'react-i18next';
+import { Badge, Card, Row, Stack, Text } from '@/components/ui';
+import { CategoryIcon } from '@/features/conditions/components/CategoryIcon';
+import { LimitSign } from '@/features/conditions/components/LimitSign';
+import { useFormat } from '@/i18n';
+
+export function ConditionLine({
+  condition,
+  onPress,
+}: {
+  condition: DraftCondition;
+  onPress?: () => void;
+}) {
+  const { t } = useTranslation(['editor', 'conditions']);
+  const format = useFormat();
+  const { general, placement, chainageM, endChainageM, speedLimitKmh, sourcePage } = condition;
+  const extent = [chainageM, endChainageM].flatMap((m) =>
+    m === undefined ? [] : format.metres(m),
+  );
+  return (
+    <Card testID="draft-condition" onPress={onPress}>
+      <Row>
+        <CategoryIcon category={condition.category} size={40} />
+        <Stack grow gap="xs">
+          <Row wrap gap="sm">
+            {general || placement === 'placed' ? (
+              <Text variant="smallStrong">
+                {general ? t('conditions:general') : extent.join(' – ')}
+              </Text>
+            ) : (
+              <Badge tone="danger" icon="warning" label={t(`placement.${placement}`)} />
+            )}
+            {sourcePage && <Badge label={t('condition.page', { page: sourcePage })} />}
+          </Row>
+          <Text variant="small" numberOfLines={3}>
+            {condition.text}
+          </Text>
+        </Stack>
+        {speedLimitKmh !== undefined && <LimitSign limitKmh={speedLimitKmh} size={36} />}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { failureOf } from '@/api/failure';
+import { Button, Notice } from '@/components/ui';
+import { useDroppedFile } from '@/features/office/hooks/use-dropped-file';
+import { useErrorText } from '@/i18n';
+import { useEditor } from '../hooks/use-editor';
+import { FILE_ENDINGS, kindOfFile, type FileKind } from '../hooks/use-file-import';
+import { LinesDialog } from './LinesDialog';
+import { TableDialog } from './TableDialog';
+
+/** What Excel writes as plain CSV in western and in central Europe. */
+const ENCODINGS = { western: 'windows-1252', central: 'windows-1250' } as const;
+
+export function FileButton({
+  kind,
+  ...button
+}: { kind: FileKind } & ComponentProps<typeof Button>) {
+  const { files } = useEditor();
+  async function choose() {
+    const { assets } = await getDocumentAsync({ type: FILE_ENDINGS[kind], base64: false });
+    const file = assets?.[0]?.file;
+    if (file) files.mutate({ kind, file });
+  }
+  const isBusy = files.isPending && files.variables.kind === kind;
+  return (
+    <Button compact variant="secondary" busy={isBusy} onPress={() => void choose()} {...button} />
+  );
+}
+
+/** Takes a file dropped anywhere, and shows what became of any file. */
+export function FileImport() {
+  const { t } = useTranslation(['editor', 'common']);
+  const errorText = useErrorText();
+  const { files } = useEditor();
+  const isOver = useDroppedFile((file) => files.mutate({ kind: kindOfFile(file), file }));
+  const { data, error, variables, reset } = files;
+  const close = <Button compact variant="secondary" label={t('common:close')} onPress={reset} />;
+
+  if (isOver) return <Notice icon="download" text={t('files.drop')} />;
+  if (files.isPending)
+    return <Notice text={t('files.reading', { name: files.variables.file.name })} />;
+  if (data?.lines) return <LinesDialog lines={data.lines} onClose={reset} />;
+  if (data?.table) return <TableDialog table={data.table} onClose={reset} />;
+  if (data?.replacedPdf)
+    return (
+      <Notice tone="warning" text={t('pdf.replaced')}>
+        {close}
+      </Notice>
+    );
+  if (!error || !variables) return null;
+  return (
+    <Notice tone="danger" title={variables.file.name} text={errorText(error)}>
+      {failureOf(error).code === 'notUtf8' &&
+        (['western', 'central'] as const).map((region) => (
+          <Button
+            key={region}
+            compact
+            label={t(`files.${region}`)}
+            onPress={() => files.mutate({ ...variables, encoding: ENCODINGS[region] })}
+          />
+        ))}
+      {close}
+    </Notice>
+  );
+}

@@ -1,0 +1,61 @@
+import { prepareRoute, rehearse } from '@otn/guidance';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal } from 'react-native';
+import { Button, Notice, Section } from '@/components/ui';
+import { Simulation } from '@/features/simulation/components/Simulation';
+import { currentWording } from '@/features/voice/wording/current-wording';
+import { useFormat } from '@/i18n';
+import { useEditor } from '../hooks/use-editor';
+import { ShortList } from './ShortList';
+
+/** For a draft that has a route. */
+export function Rehearsal() {
+  const { t } = useTranslation('editor');
+  const format = useFormat();
+  const { points, released, conditions, draft } = useEditor();
+  const [isPlaying, setPlaying] = useState(false);
+  const plan = useMemo(() => ({ routePoints: points, conditions: released }), [points, released]);
+  const findings = useMemo(() => rehearse(prepareRoute(plan), currentWording().speakingMs), [plan]);
+  const stop = () => setPlaying(false);
+  return (
+    <Section title={t('rehearsal.title')}>
+      {findings.length === 0 && <Notice tone="success" text={t('rehearsal.fine')} />}
+      <ShortList items={findings}>
+        {({ conditionId, overrunM, triggerBeforeM }) => (
+          <Notice
+            key={conditionId}
+            tone="warning"
+            title={released.find(({ id }) => id === conditionId)?.text.slice(0, 120)}
+            text={t(triggerBeforeM === null ? 'rehearsal.noRoom' : 'rehearsal.overrun', {
+              distance: format.metres(overrunM),
+            })}
+          >
+            {triggerBeforeM !== null && (
+              <Button
+                compact
+                variant="secondary"
+                label={t('rehearsal.lengthen', { distance: format.metres(triggerBeforeM) })}
+                onPress={() =>
+                  conditions.update(conditionId, (last) => ({ ...last, triggerBeforeM }))
+                }
+              />
+            )}
+          </Notice>
+        )}
+      </ShortList>
+      <Button
+        compact
+        variant="secondary"
+        icon="play"
+        label={t('rehearsal.listen')}
+        onPress={() => setPlaying(true)}
+      />
+      {isPlaying && (
+        <Modal aria-label={t('rehearsal.listen')} onRequestClose={stop}>
+          <Simulation plan={plan} vehicleLengthM={draft.vehicle.lengthM} onClose={stop} />
+        </Modal>
+      )}
+    </Section>
+  );
+}

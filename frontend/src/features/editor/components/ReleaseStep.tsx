@@ -1,0 +1,110 @@
+import type { Draft, ReleaseBlocker } from '@otn/domain';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppError } from '@/api/failure';
+import { Button, ListRow, Notice, Section, Toggle } from '@/components/ui';
+import { refreshPermit } from '@/features/permits';
+import { useErrorText } from '@/i18n';
+import { releaseDraft } from '../api/editor.api';
+import { useEditor, type Step } from '../hooks/use-editor';
+import { Rehearsal } from './Rehearsal';
+import { ShortList } from './ShortList';
+
+function stepOf(blocker: ReleaseBlocker): Step {
+  if ('conditionId' in blocker) return 'conditions';
+  if (blocker.code === 'vehicle' || ('field' in blocker && blocker.field.startsWith('vehicle.')))
+    return 'vehicle';
+  return 'leg' in blocker || blocker.code === 'noRoute' || blocker.code === 'tooManyPoints'
+    ? 'route'
+    : 'cover';
+}
+
+function Blocker({ blocker }: { blocker: ReleaseBlocker }) {
+  const { t } = useTranslation(['editor', 'permit']);
+  const { draft, conditions, goTo, show } = useEditor();
+  const condition =
+    'conditionId' in blocker
+      ? draft.conditions.find(({ id }) => id === blocker.conditionId)
+      : undefined;
+  const step = stepOf(blocker);
+  const field = blocker.code === 'coverMissing' ? t(`permit:cover.${blocker.field}`) : undefined;
+  function open() {
+    goTo(step);
+    if ('leg' in blocker) show(draft.route.legs[blocker.leg]?.points);
+    if (condition) conditions.select(condition.id);
+    if (condition?.placement === 'offRoute') show([condition]);
+  }
+  return (
+    <ListRow
+      icon="alert-circle"
+      tone="danger"
+      title={t(`blocker.${blocker.code}`)}
+      subtitle={field ?? condition?.text.slice(0, 120) ?? t(`steps.${step}`)}
+      onPress={open}
+    />
+  );
+}
+
+export function ReleaseStep() {
+  const { t } = useTranslation('editor');
+  const errorText = useErrorText();
+  const queries = useQueryClient();
+  const { blockers, points, draft, details, session } = useEditor();
+  const { id, revision } = details.permit;
+  // The word is given for the conditions as they were, and any edit of them takes it back.
+  const [confirmed, setConfirmed] = useState<Draft['conditions']>();
+  const isConfirmed = confirmed === draft.conditions;
+  const release = useMutation({
+    async mutationFn() {
+      await session.save();
+      const { base, saveError, conflict } = session.getState();
+      if (saveError) throw saveError;
+      if (conflict) throw new AppError('conflict');
+      await releaseDraft(id, base.version);
+    },
+    onSuccess() {
+      refreshPermit(id).catch(() => {});
+      void queries.invalidateQueries({ refetchType: 'none' });
+      router.navigate(`/office/permits/${id}`);
+    },
+    // A conflict is then shown with what the other dispatcher changed.
+    onError: () => void session.refresh().catch(() => {}),
+  });
+  // One line for all the unchecked fields of a sheet.
+  const listed = blockers.filter(
+    (each) =>
+      each.code !== 'unchecked' ||
+      each ===
+        blockers.find((first) => first.code === 'unchecked' && stepOf(first) === stepOf(each)),
+  );
+
+  return (
+    <>
+      {listed.length > 0 && (
+        <Section title={t('release.blocked')}>
+          <ShortList items={listed}>
+            {(blocker, index) => <Blocker key={index} blocker={blocker} />}
+          </ShortList>
+        </Section>
+      )}
+      {points.length > 1 && <Rehearsal />}
+      <Toggle
+        checkbox
+        label={t('release.confirm')}
+        value={isConfirmed}
+        onChange={(isOn) => setConfirmed(isOn ? draft.conditions : undefined)}
+      />
+      {revision > 0 && <Notice text={t('release.again')} />}
+      {release.error && <Notice tone="danger" text={errorText(release.error)} />}
+      <Button
+        icon="checkmark-done"
+        label={t('release.go', { revision: revision + 1 })}
+        disabled={blockers.length > 0 || !isConfirmed}
+        busy={release.isPending}
+        onPress={() => release.mutate()}
+      />
+    </>
+  );
+}

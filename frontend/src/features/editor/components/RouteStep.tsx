@@ -1,0 +1,179 @@
+import {
+  appendVia,
+  canRemoveVia,
+  confirmLegs,
+  legDoubt,
+  lineBetween,
+  redrawLeg,
+  removeVia,
+  routeLengthM,
+  type LegDoubt,
+} from '@otn/domain';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  Choice,
+  ErrorState,
+  ListRow,
+  Notice,
+  Row,
+  Section,
+  Text,
+} from '@/components/ui';
+import { PlaceSearch } from '@/features/search/components/PlaceSearch';
+import { useErrorText, useFormat } from '@/i18n';
+import { useEditor } from '../hooks/use-editor';
+import { FileButton } from './FileImport';
+import { ShortList } from './ShortList';
+
+const PENS = ['routed', 'freehand'] as const;
+
+function Doubt({ leg, doubt }: { leg: number; doubt: LegDoubt }) {
+  const { t } = useTranslation('editor');
+  const format = useFormat();
+  const { routing, draft, show } = useEditor();
+  const act = (label: string, onPress: () => unknown) => (
+    <Button
+      compact
+      variant="secondary"
+      label={label}
+      disabled={routing.isBusy}
+      onPress={() => void onPress()}
+    />
+  );
+  return (
+    <Notice
+      tone="danger"
+      text={t(`doubt.${doubt.code}`, { from: leg + 1, length: format.distance(doubt.lengthM) })}
+    >
+      <Row wrap gap="sm">
+        {act(t('show'), () => show(draft.route.legs[leg]!.points))}
+        {act(t('doubt.route'), () =>
+          routing.change((route, pen) => redrawLeg(route, leg, pen), 'routed'),
+        )}
+        {doubt.confirmable &&
+          act(t('doubt.confirm'), () => routing.change((route) => confirmLegs(route, [leg])))}
+      </Row>
+    </Notice>
+  );
+}
+
+/** What the map knows of the route, to be held against the permit's wording. */
+function Findings() {
+  const { t } = useTranslation('editor');
+  const format = useFormat();
+  const { inspection, points, show } = useEditor();
+  if (inspection.error) return <ErrorState error={inspection.error} onRetry={inspection.retry} />;
+  if (!inspection.data) return null;
+  const { roads, exceeded } = inspection.data;
+  const names = roads
+    .map(({ name }) => name)
+    .filter(Boolean)
+    .filter((name, index, all) => name !== all[index - 1]);
+  return (
+    <>
+      <Section title={t('route.roads')}>
+        <Card>
+          <Text selectable testID="roads">
+            {names.join(' → ') || t('route.noRoads')}
+          </Text>
+        </Card>
+      </Section>
+      {exceeded.length > 0 && (
+        <Section title={t('route.exceeded')}>
+          <ShortList items={exceeded}>
+            {({ kind, limit, name, fromM, toM }, index) => (
+              <ListRow
+                key={index}
+                icon="warning"
+                tone="warning"
+                title={t(`limit.${kind}`, {
+                  limit:
+                    kind === 'weight' || kind === 'axleLoad'
+                      ? format.tonnes(limit)
+                      : format.metres(limit, 2),
+                })}
+                subtitle={[format.metres(fromM), name].filter(Boolean).join(' · ')}
+                onPress={() => show(lineBetween(points, fromM, toM))}
+              />
+            )}
+          </ShortList>
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function RouteStep() {
+  const { t } = useTranslation('editor');
+  const format = useFormat();
+  const errorText = useErrorText();
+  const { routing, draft, points, via, show } = useEditor();
+  const { route } = draft;
+  const doubts = route.legs.flatMap((each, leg) => {
+    const doubt = legDoubt(each);
+    return doubt ? { leg, doubt } : [];
+  });
+  return (
+    <>
+      <Text variant="heading" testID="route-length">
+        {routing.isBusy
+          ? t('route.planning')
+          : points.length > 0
+            ? format.distance(routeLengthM(points))
+            : t('route.none')}
+      </Text>
+      <Text variant="small" tone="neutral">
+        {t('route.help')}
+      </Text>
+      <Choice
+        label={t('route.pen')}
+        options={PENS.map((value) => ({ value, label: t(`route.${value}`) }))}
+        value={routing.penKind}
+        onChange={routing.setPenKind}
+      />
+      <PlaceSearch
+        label={t(route.vias.length > 0 ? 'route.next' : 'route.start')}
+        near={route.vias.at(-1)}
+        onSelect={(place) => {
+          void routing.change((last, pen) => appendVia(last, place, pen));
+          show([...route.vias, place]);
+        }}
+      />
+      {!!routing.error && <Notice tone="danger" text={errorText(routing.error)} />}
+      <Row wrap gap="sm">
+        <FileButton kind="route" icon="folder-open-outline" label={t('route.import')} />
+        {points.length > 0 && (
+          <Button
+            compact
+            variant="secondary"
+            icon="scan"
+            label={t('route.showAll')}
+            onPress={() => show([...points])}
+          />
+        )}
+        {via >= 0 && canRemoveVia(route, via) && (
+          <Button
+            compact
+            variant="dangerOutline"
+            label={t('route.removeVia', { number: via + 1 })}
+            onPress={() => void routing.change((last, pen) => removeVia(last, via, pen))}
+          />
+        )}
+        {route.vias.length > 0 && (
+          <Button
+            compact
+            variant="plain"
+            label={t('route.clear')}
+            onPress={() => void routing.change(() => ({ vias: [], legs: [] }))}
+          />
+        )}
+      </Row>
+      {doubts.length > 0 && (
+        <ShortList items={doubts}>{(each) => <Doubt key={each.leg} {...each} />}</ShortList>
+      )}
+      <Findings />
+    </>
+  );
+}

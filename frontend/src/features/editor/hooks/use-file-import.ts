@@ -1,0 +1,47 @@
+import { type ConditionTable, type ImportedLine, LIMITS } from '@otn/domain';
+import { useMutation } from '@tanstack/react-query';
+import { AppError } from '@/api/failure';
+import { refreshPermit } from '@/features/permits';
+import { readConditionTable, readRouteFile, uploadPermitDocument } from '../api/editor.api';
+import type { DraftSession } from '../services/draft-session';
+
+export const FILE_ENDINGS = {
+  pdf: ['.pdf'],
+  route: ['.gpx', '.kml', '.kmz', '.geojson', '.json'],
+  table: ['.csv', '.tsv', '.txt', '.xlsx', '.xls', '.ods'],
+};
+export type FileKind = keyof typeof FILE_ENDINGS;
+
+/** Anything unknown is tried as a route, whose reader goes by content. */
+export const kindOfFile = ({ name }: File): FileKind =>
+  (['pdf', 'table'] as const).find((kind) =>
+    FILE_ENDINGS[kind].some((ending) => name.toLowerCase().endsWith(ending)),
+  ) ?? 'route';
+
+interface Upload {
+  kind: FileKind;
+  file: File;
+  encoding?: string;
+}
+
+/** Sends a chosen, dropped or pasted file. A route or table comes back for a preview. */
+export function useFileImport(session: DraftSession, permitId: string) {
+  return useMutation({
+    async mutationFn({
+      kind,
+      file,
+      encoding,
+    }: Upload): Promise<{ lines?: ImportedLine[]; table?: ConditionTable; replacedPdf?: boolean }> {
+      if (file.size === 0) throw new AppError('emptyFile');
+      if (file.size > (kind === 'pdf' ? LIMITS.documentBytes : LIMITS.routeFileBytes))
+        throw new AppError('tooLarge');
+      if (kind === 'route') return readRouteFile(file);
+      if (kind === 'table') return { table: await readConditionTable(file, encoding) };
+      const { id } = await uploadPermitDocument(permitId, file);
+      await refreshPermit(permitId);
+      const replacedPdf = session.getState().draft.permitDocumentId !== null;
+      session.edit((draft) => ({ ...draft, permitDocumentId: id }));
+      return { replacedPdf };
+    },
+  });
+}

@@ -1,0 +1,34 @@
+import { type Draft, draftLine, type DraftRoute } from '@otn/domain';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { inspectRoute } from '../api/editor.api';
+
+const SETTLE_MS = 400;
+
+// A route is too large to be a query's key, and is never changed in place.
+const routeKeys = new WeakMap<DraftRoute, number>();
+let routeCount = 0;
+function keyOf(route: DraftRoute) {
+  if (!routeKeys.has(route)) routeKeys.set(route, ++routeCount);
+  return routeKeys.get(route);
+}
+
+/** The roads, bridges and exceeded limits of the route, asked for once it has stopped changing. */
+export function useInspection({ route, vehicle: { axles, ...dimensions } }: Draft) {
+  const axleLoadT = Math.max(0, ...axles.map((axle) => axle.loadT ?? 0)) || undefined;
+  const vehicle = { ...dimensions, axleLoadT };
+  const key = JSON.stringify([keyOf(route), vehicle]);
+  const [settledKey, setSettledKey] = useState(key);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledKey(key), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [key]);
+
+  const { data, error, refetch } = useQuery({
+    queryKey: ['inspection', key],
+    queryFn: () => inspectRoute({ points: draftLine(route), vehicle }),
+    enabled: key === settledKey && route.legs.length > 0,
+    staleTime: Infinity,
+  });
+  return { data, error, retry: () => void refetch() };
+}

@@ -1,0 +1,49 @@
+import { type Draft, findPassages, lettersOf, type PermitDetails } from '@otn/domain';
+import { useQuery } from '@tanstack/react-query';
+import type { PDFDocumentProxy } from 'pdfjs-dist';
+import { useMemo, useState } from 'react';
+import { openDocument } from '@/features/permits';
+import { guessLanguage } from '../services/language';
+
+async function readPages(pdf: PDFDocumentProxy) {
+  const texts: string[] = [];
+  for (let number = 1; number <= pdf.numPages; number++) {
+    const { items } = await (await pdf.getPage(number)).getTextContent();
+    texts.push(items.map((item) => ('str' in item ? item.str : '')).join(' '));
+  }
+  return { letters: texts.map(lettersOf), language: guessLanguage(texts.join(' ')) };
+}
+
+/** The draft's PDF, its text once the viewer has it, and where the conditions stand in it. */
+export function usePermitPdf(
+  { documents }: PermitDetails,
+  { permitDocumentId, conditions }: Draft,
+) {
+  const document = documents.find((each) => each.id === permitDocumentId);
+  const file = useQuery({
+    queryKey: ['permit-pdf', document?.id],
+    queryFn: () => openDocument(document!),
+    enabled: !!document,
+    staleTime: 'static',
+    gcTime: 0,
+  });
+  const [read, setRead] = useState<Awaited<ReturnType<typeof readPages>> & { uri?: string }>();
+  const [page, setPage] = useState<{ number: number }>();
+  const text = read?.uri === file.data ? read : undefined;
+  return {
+    document,
+    file,
+    // Pages that cannot be read for text are still shown, and conditions are then typed.
+    onLoad: (pdf: PDFDocumentProxy) =>
+      void readPages(pdf).then(
+        (pages) => setRead({ ...pages, uri: file.data }),
+        () => {},
+      ),
+    letters: text?.letters,
+    /** For a new condition whose own words are too few to tell. */
+    language: conditions.at(-1)?.language ?? text?.language ?? 'de',
+    passages: useMemo(() => text && findPassages(text.letters, conditions), [text, conditions]),
+    page,
+    showPage: (number: number) => setPage({ number }),
+  };
+}

@@ -1,0 +1,22 @@
+import { removeVia } from '@otn/domain';
+import { useHotkeys } from 'react-hotkeys-hook';
+import type { Editor } from './use-editor';
+
+export function useShortcuts({ session, conditions, routing, step, via, selected }: Editor) {
+  const everywhere = { enableOnFormTags: true, preventDefault: true, useKey: true };
+  // A dialog has keys of its own.
+  const ignoreEventWhen = () => !!document.querySelector('[aria-modal=true]');
+  useHotkeys('mod+z', session.undo, { ...everywhere, ignoreEventWhen });
+  useHotkeys('mod+y, mod+shift+z', session.redo, { ...everywhere, ignoreEventWhen });
+  useHotkeys('mod+s', () => void session.save(), everywhere);
+  useHotkeys('escape', () => conditions.setAim(undefined), { ignoreEventWhen });
+  useHotkeys(
+    'delete, backspace',
+    () => {
+      if (step === 'route' && via >= 0)
+        void routing.change((route, pen) => removeVia(route, via, pen));
+      if (step === 'conditions' && selected) conditions.remove(selected.id);
+    },
+    { ignoreEventWhen },
+  );
+}

@@ -1,0 +1,76 @@
+import type { PermitDetails } from '@otn/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { ScrollView, View } from 'react-native';
+import { ErrorState, Loading } from '@/components/ui';
+import { usePermitDetails } from '@/features/permits';
+import { makeStyles, useLayout } from '@/theme';
+import { ConditionsStep } from '../components/ConditionsStep';
+import { ConflictDialog } from '../components/ConflictDialog';
+import { FileImport } from '../components/FileImport';
+import { MapPane } from '../components/MapPane';
+import { PassDialog } from '../components/PassDialog';
+import { PdfPane } from '../components/PdfPane';
+import { ReleaseStep } from '../components/ReleaseStep';
+import { RouteStep } from '../components/RouteStep';
+import { CoverStep, ExtrasStep, VehicleStep } from '../components/SheetSteps';
+import { TopBar } from '../components/TopBar';
+import { useDraftSession } from '../hooks/use-draft-session';
+import { EditorContext, useEditorState } from '../hooks/use-editor';
+import { useShortcuts } from '../hooks/use-shortcuts';
+import type { DraftSession } from '../services/draft-session';
+
+const PANELS = {
+  cover: CoverStep,
+  vehicle: VehicleStep,
+  route: RouteStep,
+  conditions: ConditionsStep,
+  extras: ExtrasStep,
+  release: ReleaseStep,
+};
+/** Below this the PDF stands over the map instead of beside it. */
+const THREE_PANES_FROM_PX = 1200;
+
+function Editor({ session, details }: { session: DraftSession; details: PermitDetails }) {
+  const styles = useStyles();
+  const { width, isWide } = useLayout();
+  const editor = useEditorState(session, details);
+  useShortcuts(editor);
+  const { step } = editor;
+  const Panel = PANELS[step];
+  const needsMap = step === 'route' || step === 'conditions' || step === 'release';
+  return (
+    <EditorContext value={editor}>
+      <TopBar />
+      <View style={[styles.fill, isWide && styles.row]}>
+        <View style={[styles.fill, width >= THREE_PANES_FROM_PX && styles.row]}>
+          <PdfPane />
+          {needsMap && <MapPane />}
+        </View>
+        <View style={[styles.panel, isWide ? { width: needsMap ? 400 : '45%' } : styles.fill]}>
+          <FileImport />
+          <ScrollView key={step} tabIndex={0} contentContainerStyle={styles.content}>
+            <Panel />
+          </ScrollView>
+        </View>
+      </View>
+      <PassDialog />
+      <ConflictDialog />
+    </EditorContext>
+  );
+}
+
+export function EditorScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { details, error, retry } = usePermitDetails(id);
+  const session = useDraftSession(id);
+  if (session.data && details) return <Editor key={id} session={session.data} details={details} />;
+  if (session.error) return <ErrorState error={session.error} onRetry={session.refetch} />;
+  return error ? <ErrorState error={error} onRetry={retry} /> : <Loading />;
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  fill: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row' },
+  panel: { borderLeftWidth: 1, borderColor: colors.hairline, backgroundColor: colors.page },
+  content: { padding: space.lg, gap: space.lg },
+}));
