@@ -20,7 +20,7 @@ import { coverColumns, toPermit, type HeldPermit } from './permit-mapper';
 import { findOwnPermit, requireOwner, updatePermit, withPermit } from './permit.service';
 import { findRevision, notReleased } from './revision.service';
 import type { Caller } from './session.service';
-import { statusFromTrips } from './trip.service';
+import { statusFromTrips } from './trip-record.service';
 
 const blocked = (blockers: ReleaseBlocker[]) =>
   new ApiError(422, 'blocked', 'This draft cannot be released yet.', { blockers });

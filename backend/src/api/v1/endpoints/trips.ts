@@ -5,7 +5,8 @@ import {
   tripRecordSchema,
 } from '@otn/domain';
 import * as z from 'zod';
-import { listTrips, recordTrip, tripReport } from '../../../services/trip.service';
+import { recordTrip } from '../../../services/trip-record.service';
+import { listTrips, tripReport } from '../../../services/trip.service';
 import { idParams, type Endpoints } from '../../endpoints';
 import { paged, pageQuery } from '../../paging';
 

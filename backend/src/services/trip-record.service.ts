@@ -1,0 +1,112 @@
+import { normalisePermitId, type TripRecord, type TripState } from '@otn/domain';
+import { and, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { holders, permits } from '../db/schema/permits';
+import { tripEvents, trips } from '../db/schema/trips';
+import { ApiError, notFound } from '../errors';
+import { lockPermit, updatePermit } from './permit.service';
+import type { Caller } from './session.service';
+import { inTransaction } from './transaction';
+
+const END_STATES: TripState[] = ['finished', 'aborted'];
+const hasEnded = (state: TripState) => END_STATES.includes(state);
+export const isEnded = inArray(trips.state, END_STATES);
+
+export async function statusFromTrips({ db }: Context, permitId: string) {
+  const states = await db
+    .selectDistinct({ state: trips.state })
+    .from(trips)
+    .where(and(eq(trips.permitId, permitId), eq(trips.mode, 'transport')));
+  if (states.some(({ state }) => !hasEnded(state))) return 'inTrip';
+  return states.some(({ state }) => state === 'finished') ? 'completed' : 'ready';
+}
+
+async function updatePermitStatus(tx: Context, permitId: string) {
+  const { status } = (await lockPermit(tx, permitId))!;
+  const fromTrips = await statusFromTrips(tx, permitId);
+  if (status === 'withdrawn' || status === fromTrips) return;
+  await updatePermit(tx, permitId, { status: fromTrips });
+}
+
+/** A holder who has been revoked still hands in the trip that they were on. */
+async function drivenPermit({ db }: Context, caller: Caller, record: TripRecord) {
+  const [permit] = await db
+    .select({
+      id: permits.id,
+      companyId: permits.companyId,
+      revision: permits.revision,
+      status: permits.status,
+    })
+    .from(permits)
+    .leftJoin(holders, and(eq(holders.permitId, permits.id), eq(holders.userId, caller.id)))
+    .where(
+      and(
+        eq(permits.id, normalisePermitId(record.permitId)),
+        or(eq(permits.companyId, caller.companyId!), isNotNull(holders.userId)),
+      ),
+    );
+  if (!permit) throw notFound('permit');
+  if (record.revision > permit.revision) throw notFound('revision');
+  return permit;
+}
+
+/** How a record changes a stored trip. `excluded` is the record. */
+function mergeOf({ state, version }: TripRecord) {
+  // An ended trip outranks a running one, and then the version decides.
+  const isNewer = sql`(${hasEnded(state)}::boolean, ${version}::integer) >= (${isEnded}, ${trips.version})`;
+  const newest = (name: string) =>
+    sql`case when ${isNewer} then excluded.${sql.raw(name)} else trips.${sql.raw(name)} end`;
+  return {
+    revision: newest('revision'),
+    state: newest('state'),
+    endedAt: newest('ended_at'),
+    progressM: newest('progress_m'),
+    position: newest('position'),
+    version: newest('version'),
+    announcedConditionIds: sql`(select coalesce(json_agg(distinct id), '[]')
+      from jsonb_array_elements_text(
+        trips.announced_condition_ids::jsonb || excluded.announced_condition_ids::jsonb) as ids (id))`,
+    deviationCount: sql`greatest(trips.deviation_count, excluded.deviation_count)`,
+    firstRevision: sql`least(trips.first_revision, excluded.first_revision)`,
+    lastContactAt: sql`excluded.last_contact_at`,
+  };
+}
+
+/**
+ * Records may arrive twice, late or out of order, and the trip ends up the same. Since a device
+ * sends a record until it is acknowledged, this busiest of writes needs no transaction either.
+ */
+export async function recordTrip(context: Context, caller: Caller, record: TripRecord) {
+  const { db, clock } = context;
+  const { id: permitId, companyId, status } = await drivenPermit(context, caller, record);
+  const { events, ...trip } = record;
+  const [stored] = await db
+    .insert(trips)
+    .values({
+      ...trip,
+      permitId,
+      companyId,
+      userId: caller.id,
+      firstRevision: trip.revision,
+      startedAt: new Date(trip.startedAt),
+      endedAt: trip.endedAt === null ? null : new Date(trip.endedAt),
+      lastContactAt: clock.now(),
+    })
+    .onConflictDoUpdate({
+      target: trips.id,
+      set: mergeOf(record),
+      setWhere: and(eq(trips.userId, caller.id), eq(trips.permitId, permitId)),
+    })
+    .returning({ state: trips.state });
+  if (!stored) throw new ApiError(409, 'idTaken', 'Another trip has this ID.');
+
+  if (events.length > 0) {
+    await db
+      .insert(tripEvents)
+      .values(events.map((event) => ({ tripId: trip.id, seq: event.seq, event })))
+      .onConflictDoNothing();
+  }
+  if (trip.mode === 'transport' && (status !== 'inTrip' || hasEnded(stored.state))) {
+    await inTransaction(context, (tx) => updatePermitStatus(tx, permitId));
+  }
+}
