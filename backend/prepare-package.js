@@ -11,6 +11,14 @@ const isFromGit = '_PACOTE_NO_PREPARE_' in process.env;
  */
 const run = (command) => execSync(command, { stdio: ['ignore', 2, 2] });
 
+// npm passes --global on to that install, which then fetches none of the build tools.
+if (isFromGit && process.env.npm_config_global === 'true') {
+  console.error(
+    'npm cannot build this with --global. Use: npm install -g "$(npm pack -s git+URL)"',
+  );
+  process.exit(1);
+}
+
 if (isPacking || isFromGit) {
   run('npm run build:server');
   run('npm run build:web');
