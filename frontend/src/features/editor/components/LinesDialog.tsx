@@ -5,14 +5,13 @@ import { ConfirmDialog, Notice, Toggle } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { useEditor } from '../hooks/use-editor';
 
-/** A file's lines to choose from. Several are joined in the file's order, with their gaps shown. */
+/** A file's lines to choose one from, the best first. */
 export function LinesDialog({ lines, onClose }: { lines: ImportedLine[]; onClose: () => void }) {
   const { t } = useTranslation('editor');
   const format = useFormat();
   const { routing, draft, goTo, show } = useEditor();
-  const [chosen, setChosen] = useState(lines.slice(0, 1));
-  const picked = lines.filter((line) => chosen.includes(line));
-  const route = picked.length > 0 ? importedRoute(picked) : undefined;
+  const [chosen, setChosen] = useState(lines[0]!);
+  const route = importedRoute([chosen]);
 
   function take() {
     if (!route) return;
@@ -50,10 +49,8 @@ export function LinesDialog({ lines, onClose }: { lines: ImportedLine[]; onClose
           checkbox
           label={line.name || t('lines.unnamed', { number: index + 1 })}
           hint={describe(line)}
-          value={chosen.includes(line)}
-          onChange={(isOn) =>
-            setChosen(isOn ? [...chosen, line] : chosen.filter((each) => each !== line))
-          }
+          value={line === chosen}
+          onChange={() => setChosen(line)}
         />
       ))}
     </ConfirmDialog>

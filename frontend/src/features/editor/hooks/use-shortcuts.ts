@@ -3,12 +3,17 @@ import { useHotkeys } from 'react-hotkeys-hook';
 import type { Editor } from './use-editor';
 
 export function useShortcuts({ session, conditions, routing, step, via, selected }: Editor) {
-  const everywhere = { enableOnFormTags: true, preventDefault: true, useKey: true };
+  // By letter, since Z and Y change places on a German keyboard. A field keeps its own undo.
+  const byLetter = { preventDefault: true, useKey: true };
   // A dialog has keys of its own.
   const ignoreEventWhen = () => !!document.querySelector('[aria-modal=true]');
-  useHotkeys('mod+z', session.undo, { ...everywhere, ignoreEventWhen });
-  useHotkeys('mod+y, mod+shift+z', session.redo, { ...everywhere, ignoreEventWhen });
-  useHotkeys('mod+s', () => void session.save(), everywhere);
+  useHotkeys('mod+z', session.undo, { ...byLetter, ignoreEventWhen });
+  useHotkeys('mod+y, mod+shift+z', session.redo, { ...byLetter, ignoreEventWhen });
+  useHotkeys('mod+s', () => void session.save(), {
+    ...byLetter,
+    enableOnFormTags: true,
+    eventListenerOptions: { capture: true },
+  });
   useHotkeys('escape', () => conditions.setAim(undefined), { ignoreEventWhen });
   useHotkeys(
     'delete, backspace',
