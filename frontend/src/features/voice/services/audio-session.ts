@@ -40,10 +40,13 @@ const setMode = (ducking: boolean) =>
     interruptionMode: ducking ? 'duckOthers' : 'mixWithOthers',
   });
 
-/** Android takes focus when a player starts and gives it back only once all have stopped. */
+/**
+ * Android takes focus when a player starts and gives it back only once all have stopped. iOS shuts
+ * the session 100 ms after any pause unless a player is audible by then, and the voice with it.
+ */
 async function applyWanted() {
   const player = silencePlayer();
-  player.pause();
+  if (Platform.OS === 'android' || !wanted.talking) player.pause();
   await setMode(wanted.talking);
   if (wanted.talking || wanted.beating) player.play();
 }
