@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withGradleProperties } from 'expo/config-plugins';
 
 const APP_ID = 'eu.oversizenavigation.app';
 const ACCENT = '#4A6FE3';
@@ -12,14 +12,22 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { NSLocalNetworkUsageDescription: 'Reaches your company’s server on this network.' },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: ACCENT },
     // Permits and unsent records stay on the device, out of cloud backups.
     allowBackup: false,
-    // expo-task-manager schedules a persisted job, which Android refuses without this.
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    permissions: [
+      // expo-task-manager schedules a persisted job, which Android refuses without this.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      // Undeclared, the notification of a running trip cannot be switched on from Android 13.
+      'android.permission.POST_NOTIFICATIONS',
+    ],
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -78,9 +86,17 @@ const config: ExpoConfig = {
 };
 
 // AsyncStorage holds 6 MB on Android unless told, which days of unsent records could fill.
-export default withGradleProperties(config, (android) => {
+withGradleProperties(config, (android) => {
   const key = 'AsyncStorage_db_size_in_MB';
   android.modResults = android.modResults.filter((item) => !('key' in item && item.key === key));
   android.modResults.push({ type: 'property', key, value: '100' });
+  return android;
+});
+
+// A release build refuses plain HTTP. It is allowed only where the server's address asks for it.
+export default withAndroidManifest(config, (android) => {
+  const isPlain = /^http:/.test(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.modResults);
+  application.$['android:usesCleartextTraffic'] = `${isPlain}`;
   return android;
 });

@@ -4,13 +4,21 @@ import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type PropsWithChildren } from 'react';
+import { Platform } from 'react-native';
+import { AppError } from '@/api/failure';
 import { ErrorState, Screen } from '@/components/ui';
+import { SERVER_URL } from '@/config/env';
 import { startApp } from '@/features/sync/services/start-app.service';
 import { applyLanguage, deviceLanguage } from '@/i18n/instance';
 import { setUpPage } from '@/lib/page';
 
 void SplashScreen.preventAutoHideAsync();
 setUpPage();
+
+async function start() {
+  if (Platform.OS !== 'web' && !/^https?:\/\/./.test(SERVER_URL)) throw new AppError('noServer');
+  await startApp();
+}
 
 /** Holds the splash screen until the stored state, the texts and the fonts are there. */
 export function Startup({ children }: PropsWithChildren) {
@@ -23,7 +31,7 @@ export function Startup({ children }: PropsWithChildren) {
 
   useEffect(() => {
     if (outcome) return;
-    startApp().then(
+    start().then(
       () => setOutcome({}),
       (error: unknown) => applyLanguage(deviceLanguage()).finally(() => setOutcome({ error })),
     );

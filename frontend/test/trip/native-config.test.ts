@@ -1,14 +1,36 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
-let native;
-beforeAll(() => {
+function nativeFilesFor(server: string) {
   const cli = require.resolve('expo/bin/cli');
   const json = execFileSync(process.execPath, [cli, 'config', '--type', 'introspect', '--json'], {
     cwd: path.join(__dirname, '../..'),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_PUBLIC_SERVER_URL: server,
+    },
   });
-  native = JSON.parse(json.toString())._internal.modResults;
+  return JSON.parse(json.toString())._internal.modResults;
+}
+
+let native;
+beforeAll(() => {
+  native = nativeFilesFor('https://permits.example');
+});
+
+test('Android allows plain HTTP only in a build for an http:// server', () => {
+  const allowed = ({ android }) =>
+    android.manifest.manifest.application[0].$['android:usesCleartextTraffic'];
+  expect(allowed(native)).toBe('false');
+  expect(allowed(nativeFilesFor('http://127.0.0.1:3000'))).toBe('true');
+});
+
+test('AsyncStorage has room for days of unsent records on Android', () => {
+  expect(native.android.gradleProperties).toContainEqual(
+    expect.objectContaining({ key: 'AsyncStorage_db_size_in_MB', value: '100' }),
+  );
 });
 
 test('the Android manifest allows guidance while locked, and no microphone', () => {
@@ -22,6 +44,7 @@ test('the Android manifest allows guidance while locked, and no microphone', () 
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'RECEIVE_BOOT_COMPLETED',
+      'POST_NOTIFICATIONS',
     ]),
   );
   expect(asked.filter((name) => /RECORD_AUDIO|STORAGE/.test(name))).toEqual([]);
