@@ -1,3 +1,4 @@
+import '../support/like-hermes';
 import { measureRoute, placeAt } from '@otn/domain';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';

@@ -241,3 +241,17 @@ test('an expired permit starts no trip, and ending before the start aborts one',
   phone.app.activeTrip.get().guidance.command('end');
   expect(phone.records.at(-1)).toMatchObject({ state: 'aborted', endedAt: expect.any(String) });
 });
+
+test('guidance starts on GPS alone, without asking for network location', async () => {
+  phone.hasNetworkLocation = false;
+  await phone.depart(planOf());
+  expect(phone.task).not.toBeNull();
+});
+
+test('leaving the route vibrates once', async () => {
+  await phone.depart(planOf());
+  await phone.drive(0, 400);
+  expect(phone.vibrations).toEqual([]);
+  await phone.drive(400, 800, { offsetM: 120 });
+  expect(phone.vibrations).toEqual(['error']);
+});

@@ -1,3 +1,4 @@
+import '../support/like-hermes';
 import { fixAt } from './road';
 
 export const PERMIT_ID = 'ABC123DEF';
@@ -15,6 +16,9 @@ export function androidPhone() {
     heard: [],
     records: [],
     audio: [],
+    vibrations: [],
+    /** Google's location from Wi-Fi and masts, which the user may switch off. */
+    hasNetworkLocation: true,
     voices: ['de-DE', 'en-GB'],
     /** With timers frozen only native events reach JavaScript. */
     locked: false,
@@ -46,6 +50,10 @@ export function androidPhone() {
     jest.doMock('@/features/sync/services/sync.service', () => ({ startSync: () => () => {} }));
     jest.doMock('@/lib/files', () => ({}));
     jest.doMock('expo-crypto', () => ({ randomUUID: () => `trip-${Date.now()}` }));
+    jest.doMock('expo-haptics', () => ({
+      NotificationFeedbackType: { Error: 'error' },
+      notificationAsync: async (type) => phone.vibrations.push(type),
+    }));
     jest.doMock('expo-task-manager', () => ({
       defineTask: (_, handler) => (native.handler = handler),
     }));
@@ -53,7 +61,10 @@ export function androidPhone() {
       ...jest.requireActual('expo-location/src/Location.types'),
       Accuracy: { BestForNavigation: 6 },
       ActivityType: { AutomotiveNavigation: 2 },
-      watchPositionAsync: async () => ({ remove() {} }),
+      async watchPositionAsync({ mayShowUserSettingsDialog = true }) {
+        if (mayShowUserSettingsDialog && !phone.hasNetworkLocation) throw new Error('Declined');
+        return { remove() {} };
+      },
       startLocationUpdatesAsync: async (_, options) => {
         if (phone.locked) throw new Error('A foreground service cannot start in the background');
         phone.task = options;

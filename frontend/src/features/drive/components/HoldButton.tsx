@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, Pressable } from 'react-native';
+import { vibrateDone } from '@/lib/haptics';
 import { makeStyles, useTheme } from '@/theme';
 import { GlanceText } from './Glance';
 
@@ -22,7 +23,10 @@ export function HoldButton({ label, onHeld }: { label: string; onHeld: () => voi
       accessibilityActions={[{ name: 'longpress', label }]}
       onAccessibilityAction={onHeld}
       delayLongPress={HOLD_MS}
-      onLongPress={onHeld}
+      onLongPress={() => {
+        vibrateDone();
+        onHeld();
+      }}
       onPressIn={() => fillTo(1, HOLD_MS).start()}
       onPressOut={() => fillTo(0, 150).start()}
       style={styles.button}

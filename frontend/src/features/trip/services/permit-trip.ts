@@ -1,6 +1,7 @@
 import type { ApprovedRoute, Condition } from '@otn/domain';
 import type { GuidanceEvent } from '@otn/guidance';
 import { refreshPermits, selectPermit } from '@/features/permits';
+import { vibrateAlarm } from '@/lib/haptics';
 import { store } from '@/store';
 import type { StoredTrip } from '../trip.slice';
 import { LiveGuidance } from './live-guidance';
@@ -77,6 +78,8 @@ export class PermitTrip {
       this.guidance.narrator.hush();
       return this.onSuperseded();
     }
+    if (events.some((event) => event.type === 'state' && event.state === 'deviated'))
+      vibrateAlarm();
     const { position, chainageM, status, leftAt } = this.guidance.scene.get().view;
     // Turns and warnings leave no entry, but must not be said again after a restart either.
     let change: Partial<StoredTrip> | undefined = events.length > 0 ? {} : undefined;

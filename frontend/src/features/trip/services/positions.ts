@@ -10,6 +10,8 @@ const OPTIONS = {
   accuracy: Location.Accuracy.BestForNavigation,
   timeInterval: 1_000,
   distanceInterval: 0,
+  // With Google's network location off, Android would ask for it and give no fix after a "No".
+  mayShowUserSettingsDialog: false,
   // The same wish, as a browser spells it.
   enableHighAccuracy: true,
 };

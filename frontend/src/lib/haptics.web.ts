@@ -1,0 +1,3 @@
+// A browser blocks a vibration that follows no tap.
+export const vibrateDone = () => {};
+export const vibrateAlarm = () => {};
