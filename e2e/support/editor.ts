@@ -2,6 +2,8 @@ import type { LatLon } from '@otn/domain';
 import type { Page } from '@playwright/test';
 import { expect } from './test';
 
+type Pixel = { x: number; y: number };
+
 export const goToStep = (page: Page, name: string) =>
   page.getByRole('radiogroup', { name: 'Steps' }).getByRole('radio', { name }).click();
 
@@ -27,8 +29,8 @@ export async function centreOn(page: Page, place: LatLon) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Drags from a pixel, once the map has drawn something there that can be moved. */
-export async function drag(page: Page, from: { x: number; y: number }, dx: number, dy: number) {
+/** Presses on a pixel, once the map has drawn something there that can be moved. */
+export async function grab(page: Page, from: Pixel) {
   await expect(async () => {
     await page.mouse.move(from.x + 1, from.y);
     await page.mouse.move(from.x, from.y);
@@ -37,6 +39,10 @@ export async function drag(page: Page, from: { x: number; y: number }, dx: numbe
     });
   }).toPass();
   await page.mouse.down();
+}
+
+export async function drag(page: Page, from: Pixel, dx: number, dy: number) {
+  await grab(page, from);
   await page.mouse.move(from.x + dx, from.y + dy, { steps: 4 });
   await page.mouse.up();
 }

@@ -11,6 +11,7 @@ const APP_TEXTS: Record<Language, () => Promise<{ default: Record<string, object
   lt: () => import('../locales/lt'),
   nl: () => import('../locales/nl'),
   pl: () => import('../locales/pl'),
+  uk: () => import('../locales/uk'),
 };
 
 /** A language's texts by namespace. Only the language in use is loaded. */

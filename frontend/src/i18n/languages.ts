@@ -9,6 +9,7 @@ export const LANGUAGE_NAMES = {
   hu: 'Magyar',
   nl: 'Nederlands',
   pl: 'Polski',
+  uk: 'Українська',
 } as const;
 
 export type Language = keyof typeof LANGUAGE_NAMES;
