@@ -11,6 +11,7 @@ const APP_TEXTS: Record<Language, () => Promise<{ default: Record<string, object
   lt: () => import('../locales/lt'),
   nl: () => import('../locales/nl'),
   pl: () => import('../locales/pl'),
+  ro: () => import('../locales/ro'),
   uk: () => import('../locales/uk'),
 };
 

@@ -9,6 +9,7 @@ export const LANGUAGE_NAMES = {
   hu: 'Magyar',
   nl: 'Nederlands',
   pl: 'Polski',
+  ro: 'Română',
   uk: 'Українська',
 } as const;
 
