@@ -51,7 +51,7 @@ export async function drag(page: Page, from: Pixel, dx: number, dy: number) {
 export async function selectInPdf(page: Page, text: string) {
   const line = page.locator('.textLayer span', { hasText: text }).first();
   await expect(async () => {
-    if (!(await line.count())) await page.getByRole('document').press('PageDown');
+    if (!(await line.count())) await page.getByRole('document', { name: 'PDF' }).press('PageDown');
     await line.scrollIntoViewIfNeeded({ timeout: 500 });
   }).toPass();
   const { x, y, width, height } = (await line.boundingBox())!;

@@ -88,7 +88,7 @@ export function MapPane() {
 }
 
 const useStyles = makeStyles(({ space, size }) => ({
-  pane: { flex: 1.15, minWidth: 0 },
+  pane: { flex: 1, minWidth: 0 },
   search: {
     position: 'absolute',
     top: space.sm,

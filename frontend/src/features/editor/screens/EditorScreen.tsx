@@ -1,9 +1,10 @@
 import type { PermitDetails } from '@otn/domain';
 import { useLocalSearchParams } from 'expo-router';
+import { Group, Panel, Separator } from 'react-resizable-panels';
 import { ScrollView, View } from 'react-native';
 import { ErrorState, Loading } from '@/components/ui';
 import { usePermitDetails } from '@/features/permits';
-import { makeStyles, useLayout } from '@/theme';
+import { makeStyles, useLayout, useTheme } from '@/theme';
 import { ConditionsStep } from '../components/ConditionsStep';
 import { ConflictDialog } from '../components/ConflictDialog';
 import { FileImport } from '../components/FileImport';
@@ -29,27 +30,44 @@ const PANELS = {
 };
 /** Below this the PDF stands over the map instead of beside it. */
 const THREE_PANES_FROM_PX = 1200;
+const PANE = { display: 'flex', height: '100%' };
 
 function Editor({ session, details }: { session: DraftSession; details: PermitDetails }) {
   const styles = useStyles();
+  const { colors, space } = useTheme();
   const { width, isWide } = useLayout();
   const editor = useEditorState(session, details);
   useShortcuts(editor);
   const { step } = editor;
-  const Panel = PANELS[step];
+  const StepPanel = PANELS[step];
   const needsMap = step === 'route' || step === 'conditions' || step === 'release';
   return (
     <EditorContext value={editor}>
       <TopBar />
       <View style={[styles.fill, isWide && styles.row]}>
-        <View style={[styles.fill, width >= THREE_PANES_FROM_PX && styles.row]}>
-          <PdfPane />
-          {needsMap && <MapPane />}
-        </View>
+        <Group
+          orientation={width >= THREE_PANES_FROM_PX ? 'horizontal' : 'vertical'}
+          style={{ flex: 1, minWidth: 0 }}
+        >
+          <Panel id="pdf" minSize="15%" style={PANE}>
+            <PdfPane />
+          </Panel>
+          {needsMap && (
+            <>
+              <Separator
+                aria-label="PDF"
+                style={{ flexBasis: space.sm, background: colors.outline }}
+              />
+              <Panel id="map" minSize="25%" style={PANE}>
+                <MapPane />
+              </Panel>
+            </>
+          )}
+        </Group>
         <View style={[styles.panel, isWide ? { width: needsMap ? 400 : '45%' } : styles.fill]}>
           <FileImport />
           <ScrollView key={step} tabIndex={0} contentContainerStyle={styles.content}>
-            <Panel />
+            <StepPanel />
           </ScrollView>
         </View>
       </View>
