@@ -11,6 +11,8 @@ import { Figure, GlanceText, Panel } from './Glance';
 type Ahead = NonNullable<GuidanceView['next']>;
 type InForce = GuidanceView['inForce'][number];
 
+const SMALL_FIGURE = 34;
+
 interface HeadProps {
   condition: Ahead['condition'];
   caption: string;
@@ -19,21 +21,29 @@ interface HeadProps {
   size: number;
 }
 
+/** On a large card the caption has a line of its own, so that no language cuts it short. */
 function Head({ condition, caption, figure, tone, size }: HeadProps) {
   const scale = useScale();
+  const isLarge = size > SMALL_FIGURE;
+  const heading = (
+    <GlanceText heavy size={isLarge ? 19 : 17} tone={tone}>
+      {caption}
+    </GlanceText>
+  );
   return (
-    <Row>
-      <CategoryIcon category={condition.category} tone={tone} size={size * 1.1 * scale} />
-      <Stack grow style={{ gap: 0 }}>
-        <GlanceText heavy size={17} tone={tone} numberOfLines={1}>
-          {caption}
-        </GlanceText>
-        <Figure value={figure} size={size} />
-      </Stack>
-      {condition.speedLimitKmh !== undefined && (
-        <LimitSign limitKmh={condition.speedLimitKmh} size={size * 1.35 * scale} />
-      )}
-    </Row>
+    <Stack style={{ gap: 0 }}>
+      {isLarge && heading}
+      <Row>
+        <CategoryIcon category={condition.category} tone={tone} size={size * scale} />
+        <Stack grow style={{ gap: 0 }}>
+          {!isLarge && heading}
+          <Figure value={figure} size={size} />
+        </Stack>
+        {condition.speedLimitKmh !== undefined && (
+          <LimitSign limitKmh={condition.speedLimitKmh} size={(size + 12) * scale} />
+        )}
+      </Row>
+    </Stack>
   );
 }
 
@@ -50,7 +60,7 @@ export function InForcePanel({ condition, remainingM, lines }: InForce & { lines
         caption={t('inForce', { category })}
         figure={countdown(remainingM)}
         tone="warning"
-        size={lines > 0 ? 52 : 34}
+        size={lines > 0 ? 52 : SMALL_FIGURE}
       />
       {lines > 0 && (
         <GlanceText size={19} numberOfLines={lines}>
@@ -90,7 +100,7 @@ export function NextPanel({ view: { next, afterNext, estimated }, lines }: NextP
         caption={categoryOf(next)}
         figure={`${estimated ? '≈' : ''}${countdown(next.distanceM)}`}
         tone="accent"
-        size={lines > 0 ? 58 : 34}
+        size={lines > 0 ? 58 : SMALL_FIGURE}
       />
       {lines > 0 && (
         <GlanceText size={19} numberOfLines={lines}>
@@ -100,7 +110,7 @@ export function NextPanel({ view: { next, afterNext, estimated }, lines }: NextP
       {lines > 0 && afterNext && (
         <Row gap="sm" style={styles.after}>
           <CategoryIcon category={afterNext.condition.category} tone="neutral" size={32 * scale} />
-          <GlanceText size={17} tone="neutral" numberOfLines={1} style={{ flex: 1 }}>
+          <GlanceText size={17} tone="neutral" style={{ flex: 1 }}>
             {t('then', { category: categoryOf(afterNext) })}
           </GlanceText>
           {afterNext.condition.speedLimitKmh !== undefined && (

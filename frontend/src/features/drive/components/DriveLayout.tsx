@@ -59,7 +59,14 @@ export function DriveLayout(props: DriveLayoutProps) {
   const isTall = height >= TALL_PX;
   // A tablet on its side has room for all cards in one column, which leaves the map its height.
   const oneColumn = beside && isTall;
-  const lines = !isTall ? 2 : beside && inForce.length === 0 ? 6 : 3;
+  const [linesAlone, linesWithNext] = beside
+    ? isTall
+      ? [7, 4]
+      : [6, 4]
+    : isTall
+      ? [4, 3]
+      : [2, 2];
+  const lines = inForce.length === 0 ? linesAlone : linesWithNext;
   const edge = GAP * scale;
 
   const guiding = status === 'onRoute' && !view.wrongWay && !view.paused;

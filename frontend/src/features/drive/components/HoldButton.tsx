@@ -32,10 +32,10 @@ export function HoldButton({ label, onHeld }: { label: string; onHeld: () => voi
       style={styles.button}
     >
       <Animated.View style={[styles.fill, { transform: [{ scaleX: held }] }]} />
-      <GlanceText heavy size={19} color={onDanger} numberOfLines={1} selectable={false}>
+      <GlanceText heavy centred size={17} color={onDanger} selectable={false}>
         {label}
       </GlanceText>
-      <GlanceText size={14} color={onDanger} numberOfLines={1} selectable={false}>
+      <GlanceText centred size={14} color={onDanger} selectable={false}>
         {t('hold')}
       </GlanceText>
     </Pressable>
@@ -48,7 +48,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     paddingVertical: space.xs,
     borderRadius: radius.control,
     backgroundColor: colors.danger,

@@ -42,12 +42,12 @@ export function TripControls({ guidance, permitId }: { guidance: LiveGuidance; p
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   tile: {
-    minWidth: 76,
-    maxWidth: '30%',
+    minWidth: 52,
+    maxWidth: '32%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radius.control,
     backgroundColor: colors.sunken,
   },

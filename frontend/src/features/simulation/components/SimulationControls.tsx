@@ -48,7 +48,7 @@ export function SimulationControls({ player }: { player: SimulationPlayer }) {
           {metres(chainageM)}
         </Text>
       </Row>
-      <Row gap="sm" wrap>
+      <Row gap="xs" wrap>
         <Choice
           label={t('simulation.rate')}
           options={RATES.map((value) => ({ value, label: `${value}×` }))}
@@ -62,7 +62,7 @@ export function SimulationControls({ player }: { player: SimulationPlayer }) {
             variant="secondary"
             label={t(`simulation.${incident}`)}
             onPress={() => player.show(incident)}
-            style={{ flexGrow: 1, paddingHorizontal: 6 }}
+            style={{ flexGrow: 1, paddingHorizontal: 4 }}
           />
         ))}
       </Row>
