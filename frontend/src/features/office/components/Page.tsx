@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { ErrorState, Loading, Notice, Row, Stack, Text } from '@/components/ui';
 import { useErrorText } from '@/i18n';
-import { makeStyles } from '@/theme';
+import { makeStyles, useLayout } from '@/theme';
 
 interface PageProps {
   title: string;
@@ -15,18 +15,27 @@ interface PageProps {
 
 export function Page({ title, above, actions, children }: PageProps) {
   const styles = useStyles();
+  const { isWide } = useLayout();
   useEffect(() => {
     document.title = title;
   }, [title]);
   return (
-    <ScrollView role="main" tabIndex={0} contentContainerStyle={styles.page}>
+    <ScrollView
+      role="main"
+      tabIndex={0}
+      contentContainerStyle={[styles.page, !isWide && styles.narrow]}
+    >
       <Stack gap="xs">
         {above}
         <Row wrap>
-          <Text variant="title" numberOfLines={3} style={styles.title}>
+          <Text variant="title" style={styles.title}>
             {title}
           </Text>
-          {actions}
+          {actions ? (
+            <Row wrap gap="sm" style={styles.actions}>
+              {actions}
+            </Row>
+          ) : null}
         </Row>
       </Stack>
       {children}
@@ -65,5 +74,7 @@ const useStyles = makeStyles(({ space, size }) => ({
     gap: space.xl,
     padding: space.xxl,
   },
+  narrow: { padding: space.lg },
+  actions: { maxWidth: '100%' },
   title: { flexGrow: 1, flexBasis: 280 },
 }));

@@ -50,10 +50,12 @@ function RailItem({ icon, label, href, onPress }: RailItemProps) {
   );
 }
 
+/** A rail on the left, or on a phone a bar at the bottom. */
 export function Rail({ user }: { user: User }) {
   const { t } = useTranslation('office');
   const styles = useStyles();
-  const hasLabels = useLayout().width >= LABELS_FROM_PX;
+  const { width, isWide } = useLayout();
+  const hasLabels = width >= LABELS_FROM_PX;
   const [isChangingPassword, setChangingPassword] = useState(false);
   const leaving = useChange(signOut);
   const isOperator = user.role === 'operator';
@@ -61,21 +63,23 @@ export function Rail({ user }: { user: User }) {
     <ScrollView
       role="navigation"
       aria-label={t('rail.office')}
-      style={[styles.rail, hasLabels && styles.wide]}
-      contentContainerStyle={styles.content}
+      style={[styles.rail, isWide ? styles.beside : styles.below, hasLabels && styles.wide]}
+      contentContainerStyle={isWide ? styles.content : styles.bar}
     >
-      <Row style={styles.brand}>
-        <IconChip name="briefcase" />
-        {hasLabels && (
-          <Stack grow gap="xs">
-            <Text variant="strong">{t('rail.office')}</Text>
-            <Text variant="caption" tone="neutral" numberOfLines={1}>
-              {user.name || user.email}
-            </Text>
-          </Stack>
-        )}
-      </Row>
-      <Stack grow gap="xs" style={styles.pages}>
+      {isWide && (
+        <Row style={styles.brand}>
+          <IconChip name="briefcase" />
+          {hasLabels && (
+            <Stack grow gap="xs">
+              <Text variant="strong">{t('rail.office')}</Text>
+              <Text variant="caption" tone="neutral" numberOfLines={1}>
+                {user.name || user.email}
+              </Text>
+            </Stack>
+          )}
+        </Row>
+      )}
+      <Stack grow gap="xs" style={[styles.pages, !isWide && styles.inRow]}>
         {isOperator ? (
           <RailItem icon="business-outline" label={t('companies.title')} href="/office/companies" />
         ) : (
@@ -103,10 +107,13 @@ const useStyles = makeStyles(({ colors, size, space, radius }) => ({
   rail: {
     flexGrow: 0,
     flexShrink: 0,
-    borderRightWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  beside: { borderRightWidth: 1 },
+  below: { borderTopWidth: 1 },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, padding: space.sm },
+  inRow: { flexDirection: 'row' },
   wide: { width: size.rail },
   content: { flexGrow: 1, gap: space.xs, padding: space.md },
   brand: { paddingHorizontal: 2, paddingTop: space.lg, paddingBottom: space.xl },

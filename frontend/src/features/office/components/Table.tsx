@@ -1,11 +1,11 @@
 import { Link, type Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Text } from '@/components/ui';
-import { makeStyles } from '@/theme';
+import { makeStyles, useLayout } from '@/theme';
 
-/** Below this, the column that takes what is left would be unreadable, so the table scrolls. */
+/** Below this, the column that takes what is left would be unreadable, so the cells are stacked. */
 const MIN_REST_PX = 180;
 
 export interface Column<Item> {
@@ -26,8 +26,15 @@ interface TableProps<Item> {
 
 const sizeOf = ({ width }: { width?: number }) => (width ? { width } : { flex: 1 });
 
-function TableRow<Item>(props: { item: Item; columns: Column<Item>[]; href?: Href }) {
-  const { item, columns, href } = props;
+interface TableRowProps<Item> {
+  item: Item;
+  columns: Column<Item>[];
+  href?: Href;
+  /** The first cell stands over the others, and each of those under its own heading. */
+  stacked: boolean;
+}
+
+function TableRow<Item>({ item, columns, href, stacked }: TableRowProps<Item>) {
   const styles = useStyles();
   const [isHovered, setHovered] = useState(false);
   return (
@@ -35,7 +42,12 @@ function TableRow<Item>(props: { item: Item; columns: Column<Item>[]; href?: Hre
       role="row"
       onPointerEnter={() => setHovered(true)}
       onPointerLeave={() => setHovered(false)}
-      style={[styles.row, styles.bodyRow, isHovered && href !== undefined && styles.hovered]}
+      style={[
+        styles.row,
+        styles.bodyRow,
+        stacked && styles.stackedRow,
+        isHovered && href !== undefined && styles.hovered,
+      ]}
     >
       {columns.map((column, index) => {
         const value = column.cell(item);
@@ -44,8 +56,15 @@ function TableRow<Item>(props: { item: Item; columns: Column<Item>[]; href?: Hre
           <View
             key={column.heading}
             role="cell"
-            style={[styles.cell, sizeOf(column), index === 0 && styles.first]}
+            style={[
+              styles.cell,
+              stacked
+                ? [styles.stackedCell, { flexBasis: (index > 0 && column.width) || '100%' }]
+                : sizeOf(column),
+              index === 0 && styles.first,
+            ]}
           >
+            {stacked && index > 0 && <Text variant="label">{column.heading}</Text>}
             {href && index === 0 ? (
               <Link href={href} push style={styles.link}>
                 <View style={styles.linked}>{content}</View>
@@ -63,10 +82,17 @@ function TableRow<Item>(props: { item: Item; columns: Column<Item>[]; href?: Hre
 
 export function Table<Item>({ label, columns, items, keyOf, hrefOf }: TableProps<Item>) {
   const styles = useStyles();
-  const minWidth = columns.reduce((sum, { width = MIN_REST_PX }) => sum + width, 0);
+  const window = useLayout();
+  const [roomPx, setRoomPx] = useState(window.width);
+  const stacked = roomPx < columns.reduce((sum, { width = MIN_REST_PX }) => sum + width, 0);
   return (
-    <ScrollView horizontal style={styles.card} contentContainerStyle={{ width: '100%', minWidth }}>
-      <View role="table" aria-label={label} style={styles.table}>
+    <View
+      role="table"
+      aria-label={label}
+      style={styles.card}
+      onLayout={({ nativeEvent }) => setRoomPx(nativeEvent.layout.width)}
+    >
+      {!stacked && (
         <View role="row" style={styles.row}>
           {columns.map((column) => (
             <View key={column.heading} role="columnheader" style={[styles.cell, sizeOf(column)]}>
@@ -74,11 +100,17 @@ export function Table<Item>({ label, columns, items, keyOf, hrefOf }: TableProps
             </View>
           ))}
         </View>
-        {items.map((item) => (
-          <TableRow key={keyOf(item)} item={item} columns={columns} href={hrefOf?.(item)} />
-        ))}
-      </View>
-    </ScrollView>
+      )}
+      {items.map((item) => (
+        <TableRow
+          key={keyOf(item)}
+          item={item}
+          columns={columns}
+          href={hrefOf?.(item)}
+          stacked={stacked}
+        />
+      ))}
+    </View>
   );
 }
 
@@ -121,17 +153,23 @@ export function ShowMore({ list }: { list: Pages }) {
 
 const useStyles = makeStyles(({ colors, radius, space, shadow }) => ({
   card: {
-    flexGrow: 0,
-    flexShrink: 0,
+    overflow: 'hidden',
     backgroundColor: colors.card,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.hairline,
     boxShadow: shadow.card,
   },
-  table: { flex: 1 },
   row: { flexDirection: 'row', paddingHorizontal: space.sm },
   bodyRow: { borderTopWidth: 1, borderColor: colors.hairline },
+  // The first row's rule is tucked under the card's edge.
+  stackedRow: { flexWrap: 'wrap', marginTop: -1, paddingVertical: space.sm },
+  stackedCell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'flex-start',
+    paddingVertical: space.sm,
+  },
   hovered: { backgroundColor: colors.sunken },
   // Static, so that a link's cover is laid over the row and not over the cell.
   cell: {

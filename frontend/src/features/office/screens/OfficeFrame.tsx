@@ -3,7 +3,7 @@ import { Suspense } from 'react';
 import { View } from 'react-native';
 import { Loading } from '@/components/ui';
 import { useAppSelector } from '@/store';
-import { makeStyles } from '@/theme';
+import { makeStyles, useLayout } from '@/theme';
 import { Rail } from '../components/Rail';
 
 const OPERATOR_PAGE = '/office/companies';
@@ -12,6 +12,7 @@ const OPERATOR_PAGE = '/office/companies';
 export function OfficeFrame() {
   const styles = useStyles();
   const user = useAppSelector((state) => state.account.user);
+  const { isWide } = useLayout();
   const pathname = usePathname();
   if (!user) return null;
   if (user.role === 'driver') return <Redirect href="/" />;
@@ -20,7 +21,7 @@ export function OfficeFrame() {
     return <Redirect href={isOperator ? OPERATOR_PAGE : '/office/permits'} />;
   }
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, !isWide && styles.barBelow]}>
       {!pathname.endsWith('/edit') && <Rail user={user} />}
       <View style={styles.page}>
         <Suspense fallback={<Loading />}>
@@ -33,5 +34,6 @@ export function OfficeFrame() {
 
 const useStyles = makeStyles(({ colors }) => ({
   frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  barBelow: { flexDirection: 'column-reverse' },
   page: { flex: 1 },
 }));

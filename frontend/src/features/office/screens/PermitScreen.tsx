@@ -94,7 +94,7 @@ export function PermitScreen() {
   const isOwn = permit && !permit.shared;
   const canShare = isOwn && permit.revision > 0 && permit.status !== 'withdrawn';
   const actions = permit && (
-    <Row wrap gap="sm">
+    <>
       <Row>
         <StatusBadge permit={permit} />
       </Row>
@@ -116,7 +116,7 @@ export function PermitScreen() {
           onPress={() => router.setParams({ share: '1' })}
         />
       )}
-    </Row>
+    </>
   );
   return (
     <Page

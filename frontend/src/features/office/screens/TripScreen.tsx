@@ -48,7 +48,8 @@ function Report({ trip, events, conditions }: TripDetails) {
           [t('report.deviations'), String(trip.deviationCount)],
         ]}
       />
-      {isRunning(trip) && (
+      {/* The server hands out only the newest revision’s route. */}
+      {isRunning(trip) && trip.revision === trip.latestRevision && (
         <RoutePreview permitId={trip.permitId} revision={trip.revision} vehicleAt={trip.position} />
       )}
       <DeviationTable deviations={summary.deviations} />
@@ -65,7 +66,7 @@ export function TripScreen() {
   const details = useResource<TripDetails>(path, LIVE);
   const trip = details.data?.trip;
   const actions = trip && (
-    <Row wrap gap="sm">
+    <>
       <Row>
         <TripStateBadge state={trip.state} />
       </Row>
@@ -77,7 +78,7 @@ export function TripScreen() {
           fileName={`${t('report.title')} ${trip.permitNumber} ${trip.startedAt.slice(0, 10)}.${type}`}
         />
       ))}
-    </Row>
+    </>
   );
   return (
     <Page
