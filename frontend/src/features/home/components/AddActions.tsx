@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, IconChip, Row, Text } from '@/components/ui';
 import { makeStyles, useLayout } from '@/theme';
 
+/** From this window width, a tile holds its icon and its words side by side. */
+const ROOMY_FROM_PX = 960;
+
 const ACTIONS = [
   { name: 'addShared', icon: 'keypad', href: '/add-shared' },
   { name: 'scan', icon: 'qr-code', href: '/scan' },
@@ -13,17 +16,17 @@ const ACTIONS = [
 export function AddTiles() {
   const { t } = useTranslation('home');
   const styles = useStyles();
-  const { isWide } = useLayout();
+  const isRoomy = useLayout().width >= ROOMY_FROM_PX;
   return (
     <Row gap="sm" style={styles.tiles}>
       {ACTIONS.map(({ name, icon, href }) => (
         <Card
           key={name}
           onPress={() => router.push(href)}
-          style={[styles.tile, isWide && styles.wide]}
+          style={[styles.tile, isRoomy && styles.wide]}
         >
           <IconChip name={icon} size={40} />
-          <Text variant={isWide ? 'smallStrong' : 'caption'} centred={!isWide}>
+          <Text variant={isRoomy ? 'smallStrong' : 'caption'} centred={!isRoomy}>
             {t(name)}
           </Text>
         </Card>

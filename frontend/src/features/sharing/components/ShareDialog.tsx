@@ -2,13 +2,13 @@ import { formatPermitId, type ShareCode } from '@otn/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, ErrorState, Loading } from '@/components/ui';
+import { Button, Dialog, ErrorState, Loading, Row } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { createShareCode } from '../api/sharing.api';
 import { ShareCodeFacts } from './ShareCodeFacts';
 
 export function ShareDialog({ permitId, onClose }: { permitId: string; onClose: () => void }) {
-  const { t } = useTranslation('sharing');
+  const { t } = useTranslation(['sharing', 'common']);
   const format = useFormat();
   // One code for each opening: it must not change while it is being read out.
   const { data, error, refetch } = useQuery({
@@ -28,18 +28,32 @@ export function ShareDialog({ permitId, onClose }: { permitId: string; onClose: 
       ),
   });
 
+  const actions = data && (
+    <Row wrap>
+      <Button
+        variant="secondary"
+        label={t('common:close')}
+        onPress={onClose}
+        style={{ flexGrow: 1 }}
+      />
+      <Button
+        variant="soft"
+        icon={copy.data ? 'checkmark' : 'copy-outline'}
+        label={t(copy.data ? 'share.copied' : 'share.copy')}
+        onPress={() => copy.mutate(data)}
+        style={{ flexGrow: 1 }}
+      />
+    </Row>
+  );
   return (
-    <Dialog title={t('share.title')} text={data && t('share.text')} onClose={onClose}>
+    <Dialog
+      title={t('share.title')}
+      text={data && t('share.text')}
+      onClose={onClose}
+      actions={actions}
+    >
       {data ? (
-        <>
-          <ShareCodeFacts permitId={permitId} share={data} />
-          <Button
-            variant="soft"
-            icon={copy.data ? 'checkmark' : 'copy-outline'}
-            label={t(copy.data ? 'share.copied' : 'share.copy')}
-            onPress={() => copy.mutate(data)}
-          />
-        </>
+        <ShareCodeFacts permitId={permitId} share={data} />
       ) : error ? (
         <ErrorState error={error} onRetry={refetch} />
       ) : (
