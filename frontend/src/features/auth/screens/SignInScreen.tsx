@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { credentialsSchema } from '@otn/domain';
 import { useMutation } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Image } from 'react-native';
 import icon from '@assets/icon.png';
 import { Button, FormField, IconButton, Notice, Screen, Stack, Text } from '@/components/ui';
 import { useErrorText } from '@/i18n';
