@@ -1,0 +1,37 @@
+import auth from './auth.json';
+import common from './common.json';
+import conditions from './conditions.json';
+import contacts from './contacts.json';
+import documents from './documents.json';
+import drive from './drive.json';
+import errors from './errors.json';
+import home from './home.json';
+import map from './map.json';
+import navigation from './navigation.json';
+import offline from './offline.json';
+import permit from './permit.json';
+import settings from './settings.json';
+import sharing from './sharing.json';
+import speech from './speech.json';
+import validation from './validation.json';
+import vehicle from './vehicle.json';
+
+export default {
+  auth,
+  common,
+  conditions,
+  contacts,
+  documents,
+  drive,
+  errors,
+  home,
+  map,
+  navigation,
+  offline,
+  permit,
+  settings,
+  sharing,
+  speech,
+  validation,
+  vehicle,
+};
