@@ -7,11 +7,11 @@ import { placeOf, setStatus, type Run } from './run';
 import { isOver, type GuidanceState } from './state';
 import { advanceClock, syncClock } from './tracking/clock';
 import { isWrongWay } from './tracking/direction';
-import { follow } from './tracking/follow';
+import { deviate, deviationDueAt, follow } from './tracking/follow';
 import { chainageAt, haltMotion, momentAt } from './tracking/motion';
-import { canFollow, isPosition, readFix } from './tracking/receiver';
+import { canFollow, isPosition, readFix, strayAfter } from './tracking/receiver';
 import { joinHere, seekReturn, seekStart } from './tracking/search';
-import { acceptSignal, signalDueAt, watchSilence } from './tracking/signal';
+import { acceptSignal, noteSignal, signalDueAt, watchSilence } from './tracking/signal';
 import { announce, recap } from './trip/announce';
 import { changeRoute } from './trip/change-route';
 import { pause, resume, watchRest } from './trip/rest';
@@ -53,6 +53,7 @@ export function step(route: GuidedRoute, before: GuidanceState, input: GuidanceI
   run.t = now;
   run.late = false;
   if (!isOver(state)) watchSilence(run);
+  if (now >= deviationDueAt(state)) deviate(run);
   if (state.status === 'onRoute') speak(run, input.timersFrozen ?? false);
   if (run.events.length > 0) judgeStaleness(run, before);
   return { state, events: run.events, nextDueAt: nextDueAt(run) };
@@ -77,14 +78,17 @@ function takeFixes(run: Run, delivered: readonly Fix[]): void {
 function takeFix(run: Run, fix: Fix, t: number): void {
   const { state } = run;
   let previous = state.reading;
-  if (previous && !canFollow(previous, fix, t)) {
-    const { stray } = state;
+  const { stray } = state;
+  // Given time, anywhere is within reach of the last reading, also for a receiver that scatters.
+  const isScattering = previous && stray && stray.t - previous.t > GAP_MS;
+  if (previous && (isScattering || !canFollow(previous, fix, t))) {
     if (!stray || !canFollow(stray, fix, t)) {
-      state.stray = { t, lat: fix.lat, lon: fix.lon };
+      state.stray = strayAfter(stray ?? previous, fix, t);
       return;
     }
     previous = readFix(stray, stray.t, null);
   }
+  noteSignal(run);
   const reading = readFix(fix, t, previous);
   state.reading = reading;
   state.stray = null;
@@ -138,7 +142,7 @@ function judgeStaleness({ events, state }: Run, before: GuidanceState): void {
 
 function nextDueAt({ route, state, t }: Run): number | null {
   if (isOver(state)) return null;
-  let dueAt = signalDueAt(state);
+  let dueAt = Math.min(signalDueAt(state), deviationDueAt(state));
   const { motion } = state;
   if (state.status === 'onRoute' && chainageAt(motion, Infinity) > chainageAt(motion, t)) {
     const cue = route.cues[state.nextCue];

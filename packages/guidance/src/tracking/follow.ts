@@ -1,12 +1,12 @@
 import { closestApproachM } from '../route/plane';
-import { ARRIVAL_M, GAP_MS, OFF_ROUTE_M, TOP_SPEED_MPS } from '../rules';
+import { ARRIVAL_M, GAP_MS, OFF_ROUTE_M } from '../rules';
 import { setStatus, type Run } from '../run';
-import { isPaused } from '../state';
+import { isPaused, type GuidanceState } from '../state';
 import { arrive, moveTo } from '../trip/progress';
 import { watchDirection } from './direction';
-import { bendDeg, matchRoute, type Match } from './match';
+import { bendDeg, isAligned, matchRoute, type Match } from './match';
 import { chainageAt, haltMotion, updateMotion, type Motion } from './motion';
-import type { Reading } from './receiver';
+import { topSpeedAfter, type Reading } from './receiver';
 import { isConfirmed, isFollowed, motionAt, sight } from './sighting';
 
 const DEVIATION_MS = 5_000;
@@ -26,7 +26,7 @@ export function follow(run: Run, reading: Reading, previous: Reading | null): vo
   const isAfterGap = elapsedS * 1000 > GAP_MS;
   const expectedM = chainageAt(motion, reading.t);
   const gateM = gateOf(motion, reading, expectedM);
-  const reachM = WINDOW_M + TOP_SPEED_MPS * elapsedS;
+  const reachM = WINDOW_M + topSpeedAfter(reading) * elapsedS;
   const match = matchRoute(route, reading, {
     headingDeg: reading.standing ? null : reading.headingDeg,
     sigmaM: reading.sigmaM,
@@ -83,9 +83,10 @@ function gateOf(motion: Motion, reading: Reading, expectedM: number): number {
   return 8 + 3 * reading.sigmaM + fromSpeedM + 0.6 * dt * dt;
 }
 
-/** 1 along the route, -1 against it. In a tight bend a heading proves nothing. */
+/** 1 along the route, -1 against it. In a tight bend no heading proves a turn back. */
 function directionOf(motion: Motion, match: Match, bend: number, isAfterGap: boolean): number {
   const keepsOn = !isAfterGap && Math.abs(motion.v) > COMMITTED_MPS;
+  if (!keepsOn && isAligned(match)) return 1;
   if (keepsOn || match.angleDeg === null || bend > 60) return motion.v < -0.5 ? -1 : 1;
   return match.angleDeg > OPPOSED_DEG ? -1 : 1;
 }
@@ -116,6 +117,15 @@ function beOffRoute(run: Run, reading: Reading): void {
   state.offRouteM = (state.offSince === null ? 0 : state.offRouteM) + reading.movedM;
   state.offSince ??= reading.t;
   if (reading.t - state.offSince >= DEVIATION_MS) deviate(run);
+}
+
+/** Once two fixes show the vehicle off the route, the warning does not wait for one that is not due. */
+export function deviationDueAt({ status, gps, offSince, reading }: GuidanceState): number {
+  if (status !== 'onRoute' || gps !== 'good' || offSince === null) return Infinity;
+  if (!reading || reading.t <= offSince) return Infinity;
+  const dueAt = offSince + DEVIATION_MS;
+  // Fixes that simply stop may have been the wild last ones before a tunnel.
+  return dueAt <= reading.t + 1000 * reading.intervalS ? dueAt : Infinity;
 }
 
 export function deviate(run: Run): void {

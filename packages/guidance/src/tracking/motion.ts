@@ -76,6 +76,8 @@ export function updateMotion(p: Motion, seen: Measurement): Motion {
   let m = p.m + p.v * dt + p.a * toM;
   let v = p.v + p.a * toV;
   let a = p.a * keep;
+  // Braking ends at a standstill. It does not send the vehicle back.
+  if (v * p.v < 0) [m, v, a] = [p.m - (p.v * p.v) / (2 * p.a), 0, 0];
 
   const rowM = p.mm + dt * p.mv + toM * p.ma;
   const rowV = p.mv + dt * p.vv + toM * p.va;

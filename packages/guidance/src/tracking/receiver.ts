@@ -37,13 +37,12 @@ export interface Reading extends LatLon {
 }
 
 /** A fix too far from the last reading. It counts only once the next one follows from it. */
-export interface Stray extends LatLon {
-  t: number;
-}
+export type Stray = Pick<Reading, 'lat' | 'lon' | 't' | 'movedM' | 'intervalS'>;
 
 const USUAL_ACCURACY_M = 4.5;
 /** Accuracy is the radius that holds 68 % of the fixes: one and a half standard deviations. */
 const SIGMAS_PER_ACCURACY = 1.5;
+const PLAYBACK_MPS = 250;
 const STOPPED_MPS = 0.1;
 const HARDEST_BRAKING_MPS2 = 8;
 /** With no speed to go by, staying in one place for this long is standing. */
@@ -65,8 +64,22 @@ export const isPosition = ({ t, lat, lon }: Fix) =>
 
 const accuracyOf = (fix: Fix) => Math.max(1, known(fix.accuracyM) || USUAL_ACCURACY_M);
 
+/** Positions that keep up a pace beyond any vehicle's, as a fast playback does, are followed too. */
+export function topSpeedAfter({ movedM, intervalS }: Stray): number {
+  const paceMps = intervalS > 0 ? movedM / intervalS : 0;
+  return paceMps > TOP_SPEED_MPS && paceMps < PLAYBACK_MPS ? 1.25 * paceMps : TOP_SPEED_MPS;
+}
+
 export const canFollow = (from: Stray, fix: Fix, t: number) =>
-  gapM(from, fix) <= (TOP_SPEED_MPS * (t - from.t)) / 1000 + 20 + 2 * accuracyOf(fix);
+  gapM(from, fix) <= (topSpeedAfter(from) * (t - from.t)) / 1000 + 20 + 2 * accuracyOf(fix);
+
+export const strayAfter = (from: Stray, fix: Fix, t: number): Stray => ({
+  t,
+  lat: fix.lat,
+  lon: fix.lon,
+  movedM: gapM(from, fix),
+  intervalS: (t - from.t) / 1000,
+});
 
 /** Reads a fix measured at `t`. `previous` is null for the first, and after a jump. */
 export function readFix(fix: Fix, t: number, previous: Reading | null): Reading {

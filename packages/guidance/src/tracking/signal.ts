@@ -23,19 +23,22 @@ export function watchSilence(run: Run): void {
   }
 }
 
-/** Notes what a fix says of the signal, and tells whether it is good enough to go by. */
+/** Tells whether a fix claims to be good enough to go by. One that does not weakens the signal. */
 export function acceptSignal(run: Run, fix: Fix): boolean {
   const { state } = run;
-  if ((known(fix.accuracyM) ?? 0) > WEAK_ACCURACY_M) {
-    if (state.gps === 'good' && !isPaused(state)) weaken(run);
-    return false;
-  }
+  const isAccurate = (known(fix.accuracyM) ?? 0) <= WEAK_ACCURACY_M;
+  if (!isAccurate && state.gps === 'good' && !isPaused(state)) weaken(run);
+  return isAccurate;
+}
+
+/** Only a fix that is believed is a signal. A receiver that scatters its fixes is a silent one. */
+export function noteSignal(run: Run): void {
+  const { state } = run;
   state.signalAt = run.t;
   if (state.gps !== 'good') {
     state.gps = 'good';
     emit(run, { type: 'gps', weak: false });
   }
-  return true;
 }
 
 function weaken(run: Run): void {
