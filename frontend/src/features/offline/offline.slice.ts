@@ -35,7 +35,7 @@ export const offlineSlice = createSlice({
     },
     copyDropped(state, { payload }: PayloadAction<{ permitId: string; revision: number }>) {
       const copies = state.copies[payload.permitId];
-      if (!copies) return;
+      if (!copies?.some(({ revision }) => revision === payload.revision)) return;
       state.copies[payload.permitId] = copies.filter(
         ({ revision }) => revision !== payload.revision,
       );

@@ -26,7 +26,9 @@ export function selectTripBlocker(
 ): TripBlocker | null {
   const permit = state.permits.byId?.[permitId];
   if (!permit) return 'notOffline';
-  return tripBlocker(permit, selectOfflineCopy(state, permitId)?.revision, nowMs);
+  const blocker = tripBlocker(permit, selectOfflineCopy(state, permitId)?.revision, nowMs);
+  // A paper that was added after the download is asked for at a roadside check too.
+  return blocker ?? (selectIsOfflineReady(state, permitId) ? null : 'notOffline');
 }
 
 export function bytesOf(copies: OfflineCopy[]): number {

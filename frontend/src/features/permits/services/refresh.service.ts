@@ -1,5 +1,5 @@
 import { failureOf } from '@/api/failure';
-import { copiesRemoved } from '@/features/offline/offline.slice';
+import { removeOffline } from '@/features/offline/services/cleanup.service';
 import { selectRunningTrip } from '@/features/trip/trip.slice';
 import { store } from '@/store';
 import { getDetails, getPermits, LISTED_PERMITS } from '../api/permits.api';
@@ -7,15 +7,15 @@ import { detailsReceived, permitsReceived, permitsRemoved } from '../permits.sli
 import { selectPermit } from '../selectors';
 
 /** The server no longer gives this permit: it was deleted, or the share was revoked. */
-function letGo(id: string) {
+async function letGo(id: string) {
   const state = store.getState();
   const permit = selectPermit(state, id);
   if (permit && selectRunningTrip(state)?.permitId === id) {
     // The trip keeps its route and papers, and the driver hears that the permit has changed.
     store.dispatch(permitsReceived([{ ...permit, status: 'withdrawn' }]));
   } else {
-    store.dispatch(copiesRemoved([id]));
     store.dispatch(permitsRemoved([id]));
+    await removeOffline(id);
   }
 }
 
@@ -25,7 +25,7 @@ export async function refreshPermit(id: string) {
   } catch (error) {
     const failure = failureOf(error);
     // Only the server's own word removes anything, not a proxy's or a hotspot's error page.
-    if (failure.code === 'notFound' && 'message' in failure) letGo(id);
+    if (failure.code === 'notFound' && 'message' in failure) await letGo(id);
     throw error;
   }
 }

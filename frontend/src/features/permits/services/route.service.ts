@@ -1,5 +1,6 @@
 import type { ApprovedRoute, Bundle } from '@otn/domain';
 import { AppError } from '@/api/failure';
+import { copyDropped } from '@/features/offline/offline.slice';
 import { routePath } from '@/features/offline/paths';
 import { readText, sizeOf } from '@/lib/files';
 import { store } from '@/store';
@@ -13,10 +14,22 @@ export const routeOf = ({ routePoints, conditions, maneuvers, roads }: Bundle): 
   roads,
 });
 
-/** A revision's route: from the device if it is there, or else from the server. */
+async function readStoredRoute(permitId: string, revision: number) {
+  const path = routePath(permitId, revision);
+  const json = (await sizeOf(path)) ? await readText(path) : '';
+  try {
+    return JSON.parse(json) as ApprovedRoute;
+  } catch {
+    // Without its tick the copy is downloaded again.
+    store.dispatch(copyDropped({ permitId, revision }));
+    return undefined;
+  }
+}
+
+/** A revision's route: from the device if it is whole there, or else from the server. */
 export async function loadApprovedRoute(id: string, revision: number): Promise<ApprovedRoute> {
-  const path = routePath(id, revision);
-  if (await sizeOf(path)) return JSON.parse(await readText(path)) as ApprovedRoute;
+  const stored = await readStoredRoute(id, revision);
+  if (stored) return stored;
   const bundle = await getBundle(id);
   store.dispatch(detailsReceived(bundle));
   if (bundle.permit.revision !== revision) throw new AppError('revisionReplaced');
