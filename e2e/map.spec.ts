@@ -4,7 +4,7 @@ const TILES = '**/api/v1/map/tiles/**';
 
 test.use({ serviceWorkers: 'block' });
 
-test('The map draws from the server, outlives failing tiles, and then draws from the download', async ({
+test('The map draws from the server, recovers from failing tiles, and then draws from the download', async ({
   page,
   server,
 }) => {
@@ -18,6 +18,12 @@ test('The map draws from the server, outlives failing tiles, and then draws from
   await page.route(TILES, (route) => route.abort());
   await page.emulateMedia({ colorScheme: 'dark' });
   await expect(map).toHaveAttribute('data-tiles', 'empty');
+
+  await page.unroute(TILES);
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+  await expect(map).toHaveAttribute('data-tiles', 'drawn');
+  await page.route(TILES, (route) => route.abort());
 
   await page.goto(`/permits/${permit.id}`);
   await downloadForOffline(page);

@@ -1,6 +1,7 @@
 import type { CameraOptions, Map as WebMap } from 'maplibre-gl';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { onChanceToConnect } from '@/lib/connection';
 import { useTheme } from '@/theme';
 import { loadMapLibre, loadStyle } from '../services/maplibre.web';
 import { BASE_SOURCE } from '../style/label-layers';
@@ -30,6 +31,7 @@ export function useWebMap(
   const { t } = useTranslation('map');
   const title = t('title');
   const [hasFailed, setFailed] = useState(false);
+  const [attempt, setAttempt] = useState(0);
   const lastView = useRef<CameraOptions>({});
   const handOver = useRef(onMap);
   useEffect(() => {
@@ -43,6 +45,9 @@ export function useWebMap(
     element.dataset.testid = 'map';
     let map: WebMap | undefined;
     let isCurrent = true;
+    let isIncomplete = false;
+    // MapLibre never asks again for what failed to load, so a new map is made.
+    const stopRetrying = onChanceToConnect(() => isIncomplete && setAttempt(attempt + 1));
     const open = async () => {
       const [maplibre, style] = await Promise.all([
         loadMapLibre(),
@@ -62,6 +67,7 @@ export function useWebMap(
       map = opened;
       opened.touchZoomRotate.disableRotation();
       opened.on('error', (event) => {
+        isIncomplete = true;
         // Without a network tiles fail by the dozen. The route is drawn all the same.
         if (!('tile' in event)) console.error(event.error);
       });
@@ -71,10 +77,14 @@ export function useWebMap(
       setFailed(false);
       handOver.current(opened);
     };
-    open().catch(() => setFailed(true));
+    open().catch(() => {
+      isIncomplete = true;
+      setFailed(true);
+    });
 
     return () => {
       isCurrent = false;
+      stopRetrying();
       element.remove();
       if (!map) return;
       const closing = map;
@@ -83,7 +93,7 @@ export function useWebMap(
       // Effects that hold this map still have to take their layers off it.
       setTimeout(() => closing.remove(), 1000);
     };
-  }, [container, scheme, corridorPath, title]);
+  }, [container, scheme, corridorPath, title, attempt]);
 
   return { hasFailed };
 }

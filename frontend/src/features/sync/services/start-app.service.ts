@@ -4,6 +4,7 @@ import { closeSession } from '@/features/auth/services/session.service';
 import { createLongPollChannel } from '@/features/push/services/long-poll-channel';
 import { selectLanguage } from '@/features/settings/language';
 import { applyLanguage } from '@/i18n/instance';
+import { onChanceToConnect } from '@/lib/connection';
 import { queryClient } from '@/providers/query-client';
 import { openStore, store, watch, type RootState } from '@/store';
 import { startSync } from './sync.service';
@@ -15,7 +16,10 @@ async function start() {
   await openStore();
   if (store.getState().account.user) store.dispatch(clockRead(Date.now()));
   await applyLanguage(selectLanguage(store.getState()));
-  watch(selectLanguage, (language) => void applyLanguage(language));
+  // A language whose texts cannot be fetched leaves the last one in use until they can.
+  const followLanguage = () => applyLanguage(selectLanguage(store.getState())).catch(() => {});
+  watch(selectLanguage, followLanguage);
+  onChanceToConnect(followLanguage);
   watch(selectMustSignOut, (must) => must && void closeSession());
 
   let stopSync: (() => void) | undefined;
