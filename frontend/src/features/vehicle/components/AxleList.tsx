@@ -24,10 +24,10 @@ export function AxleList({ axles, onChange, approved, hint, errorAt, readOnly }:
       {hint && <Notice tone="warning" icon="scan" text={hint} />}
       {axles.length > 0 && (
         <Row gap="sm" aria-hidden style={[styles.head, !readOnly && styles.headOverButtons]}>
-          <Text variant="smallStrong" style={styles.cell}>
+          <Text variant="caption" style={styles.cell}>
             {t('load')}
           </Text>
-          <Text variant="smallStrong" style={styles.cell}>
+          <Text variant="caption" style={styles.cell}>
             {t('spacing')}
           </Text>
         </Row>
