@@ -5,6 +5,7 @@ const APP_TEXTS: Record<Language, () => Promise<{ default: Record<string, object
   cs: () => import('../locales/cs'),
   de: () => import('../locales/de'),
   en: () => import('../locales/en'),
+  es: () => import('../locales/es'),
   fr: () => import('../locales/fr'),
   hu: () => import('../locales/hu'),
   it: () => import('../locales/it'),

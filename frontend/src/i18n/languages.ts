@@ -3,6 +3,7 @@ export const LANGUAGE_NAMES = {
   cs: 'Čeština',
   de: 'Deutsch',
   en: 'English',
+  es: 'Español',
   fr: 'Français',
   it: 'Italiano',
   lt: 'Lietuvių',

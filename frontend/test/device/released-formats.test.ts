@@ -1,0 +1,51 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import { placeAt } from '@otn/domain';
+import { prepareRoute, step } from '@otn/guidance';
+import { boot, md5, newDevice } from './phone';
+
+// Each was saved by the released app: offline, 800 m into a trip, with notes not yet sent.
+// Never regenerate one. A new format adds a folder.
+const FIXTURES = join(__dirname, 'fixtures');
+
+function deviceOf(name: string) {
+  const root = join(FIXTURES, name, 'files');
+  const files = readdirSync(root, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name))
+    .map((path) => [relative(root, path), readFileSync(path)]);
+  const storage = JSON.parse(readFileSync(join(FIXTURES, name, 'storage.json'), 'utf8'));
+  return newDevice({ files, storage: Object.entries(storage) });
+}
+
+test.each(readdirSync(FIXTURES))('a device store of %s opens whole', async (name) => {
+  const device = deviceOf(name);
+  const app = await boot(device, '');
+  app.life.cutAt = 0;
+  await app.verifyCopies();
+  const { account, trip, outbox } = app.state();
+  const { permitId, revision, guidance } = trip.latest;
+  expect(account.user.email).toBe('driver@demo.example');
+  expect(app.selectIsOfflineReady(app.state(), permitId)).toBe(true);
+
+  const { permit, documents } = app.selectPermitDetails(app.state(), permitId);
+  expect(permit.notes).toBe('Tor 3, Pförtner anrufen');
+  const uri = await app.openDocument(documents[0]);
+  expect(md5(device.files.get(uri.replace(`${device.home}/`, ''))!)).toBe(documents[0].md5);
+  expect(outbox.records[0].record.events).toEqual(trip.latest.events);
+
+  // The trip goes on with the reminder at 950 m, and does not repeat what it said at 700 m.
+  const route = prepareRoute(await app.loadApprovedRoute(permitId, revision));
+  const startMs = Date.parse(trip.latest.events.at(-1).at) + 20_000;
+  const stages: string[] = [];
+  for (let second = 0, state = guidance; second < 20; second++) {
+    const now = startMs + 1_000 * second;
+    const fix = { ...placeAt(route.points, 810 + 10 * second), t: now, speedMps: 10, accuracyM: 5 };
+    const result = step(route, state, { type: 'fixes', fixes: [fix], now });
+    state = result.state;
+    stages.push(
+      ...result.events.flatMap((event) => (event.type === 'condition' ? event.stage : [])),
+    );
+  }
+  expect(stages).toEqual(['reminder']);
+});
