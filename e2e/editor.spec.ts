@@ -83,13 +83,11 @@ test('a dragged condition moves, and one that a new route leaves behind blocks r
   await expect(page.getByText(/A gap of \d+\sm/)).toBeVisible();
   await button(page, 'Route it').click();
   await expect(page.getByText(/A gap of/)).toBeHidden();
-  await expect
-    .poll(stored)
-    .toMatchObject({
-      lat: expect.closeTo(lat, 5),
-      lon: expect.closeTo(lon, 5),
-      chainageM: expect.closeTo(chainageM - 500, 0),
-    });
+  await expect.poll(stored).toMatchObject({
+    lat: expect.closeTo(lat, 5),
+    lon: expect.closeTo(lon, 5),
+    chainageM: expect.closeTo(chainageM - 500, 0),
+  });
 
   const before = await page.getByTestId('route-length').innerText();
   await drag(page, await centreOn(page, placeAt(routePoints, 2_050)), 0, 150);

@@ -58,6 +58,7 @@ export function MapPane() {
   const gestures =
     step === 'route' ? routeGestures(editor, preview) : conditionGestures(editor, preview);
   const latestGestures = useEffectEvent(() => gestures);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is no dependency
   useEffect(() => (map ? watchGestures(map, () => latestGestures()) : undefined), [map]);
 
   useEffect(() => {

@@ -56,6 +56,7 @@ export function PdfPane() {
     );
     root.current?.addEventListener('keyup', () => takeSelection(), { signal });
     return () => listening.abort();
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is no dependency
   }, []);
 
   function pages() {
