@@ -33,6 +33,7 @@ test('a trip runs from its foreground service to arrival, and leaves a whole rec
     'de: Auflage a.',
     'en: You have arrived.',
   ]);
+  await phone.wait(2_000);
   expect(phone.task).toBeNull();
   expect(phone.audio).toContainEqual({
     playsInSilentMode: true,
@@ -116,6 +117,18 @@ test('of 120 fixes in one late batch, only what is still ahead is spoken', async
   await phone.wait(8_000);
   expect(phone.texts()).not.toContain('Auflage a.');
   expect(phone.texts()).toContain('Auflage b.');
+});
+
+test('at arrival the service stays up until the voice has said what it owes', async () => {
+  const plan = planOf(condition('last', 5_990, { triggerBeforeM: 60 }));
+  phone.utteranceMs = 4_000;
+  await phone.depart(plan);
+  await phone.drive(0, 6_000);
+  expect(phone.stored().endedAt).not.toBeNull();
+  expect(phone.task).not.toBeNull();
+  await phone.wait(30_000);
+  expect(phone.texts()).toContain('Auflage last.');
+  expect(phone.task).toBeNull();
 });
 
 test('a task without a trip switches itself off', async () => {

@@ -2,10 +2,11 @@ import type { PermitDocument } from '@otn/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { lazy, Suspense, useState } from 'react';
+import { Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { lazyScreen } from '@/lib/lazy-screen';
 import { AppError, failureOf } from '@/api/failure';
 import {
   Button,
@@ -26,7 +27,7 @@ import { PdfView } from '../components/PdfView';
 import { openInOtherApp } from '../services/hand-over';
 import { PDF } from '../services/pick';
 
-const ImageView = lazy(() => import('../components/ImageView'));
+const ImageView = lazyScreen(() => import('../components/ImageView'));
 
 export function DocumentScreen() {
   const { id, documentId } = useLocalSearchParams<{ id: string; documentId: string }>();

@@ -1,12 +1,13 @@
-import { Component, lazy, Suspense, useState, type ReactNode } from 'react';
+import { Component, Suspense, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { lazyScreen } from '@/lib/lazy-screen';
 import { useMapColors } from '../hooks/use-map-colors';
 import type { MapSize, RouteMapProps } from '../map.types';
 import { followPadding } from '../services/camera';
 import { Attribution, MapUnavailable } from './MapNotes';
 import { VehicleArrow } from './VehicleArrow';
 
-const MapSurface = lazy(() => import('./MapSurface'));
+const MapSurface = lazyScreen(() => import('./MapSurface'));
 
 /** A map that fails must not take the screen around it, and with it the guidance, along. */
 class MapBoundary extends Component<{ children: ReactNode }> {

@@ -1,7 +1,9 @@
 import type { Fix } from '@otn/guidance';
 import * as Location from 'expo-location';
 import { AppState } from 'react-native';
+import { setAlarm } from '@/features/voice/services/alarms';
 import { setBeating } from '@/features/voice/services/audio-session';
+import { voice } from '@/features/voice/services/voice';
 import { startBackgroundPositions, stopBackgroundPositions } from './background-positions';
 import { receiverClock } from './receiver-clock';
 
@@ -16,10 +18,13 @@ const OPTIONS = {
   enableHighAccuracy: true,
 };
 
+const RECHECK_MS = 1_000;
+
 const followers = new Set<(fixes: Fix[]) => void>();
 const offsetFor = receiverClock();
 let watch: Location.LocationSubscription | undefined;
 let returns: { remove(): void } | undefined;
+let cancelRecheck: (() => void) | undefined;
 let changes = Promise.resolve();
 
 /** The watcher and the background task report the same fixes. The engine takes each once. */
@@ -55,12 +60,18 @@ async function switchOff() {
 }
 
 /**
- * Runs the receiver exactly while somebody follows it. What the system refuses now is tried again
+ * Runs the receiver while somebody follows it. What the system refuses now is tried again
  * when the app next comes into view; until then the driver sees and hears that GPS is missing.
  */
 export function syncReceiver() {
   changes = changes
     .then(() => {
+      // The receiver keeps a locked phone awake, which the voice needs for what it still owes.
+      if (followers.size === 0 && watch && voice.isBusy) {
+        cancelRecheck?.();
+        cancelRecheck = setAlarm(RECHECK_MS, () => void syncReceiver());
+        return;
+      }
       setBeating(followers.size > 0);
       return followers.size > 0 ? switchOn() : switchOff();
     })
