@@ -36,7 +36,7 @@ export async function transfer<Answer>(options: TransferOptions): Promise<Answer
   }
 }
 
-/** Sends a file's bytes as the body, without reading them into memory. */
+/** Sends a file's bytes as the body, without passing them through JavaScript. */
 export async function upload<Answer>(
   options: TransferOptions & { uri: string; mimeType: string },
 ): Promise<Answer> {

@@ -53,7 +53,7 @@ export const md5Of = (path: string): Promise<string> =>
 
 export const uriOf = async (path: string, _mimeType?: string): Promise<string> => fileAt(path).uri;
 
-/** React Native's networking streams a body that names a file. */
+/** React Native reads a body that names a file natively: streamed on Android, whole on iOS. */
 export const uploadBodyOf = async (uri: string): Promise<unknown> => ({ uri });
 
 export async function removeFile(path: string): Promise<void> {
