@@ -57,7 +57,7 @@ export async function selectInPdf(page: Page, text: string) {
   const { x, y, width, height } = (await line.boundingBox())!;
   await page.mouse.move(x + 1, y + height / 2);
   await page.mouse.down();
-  await page.mouse.move(x + width - 1, y + height / 2, { steps: 2 });
+  await page.mouse.move(x + width + 1, y + height / 2, { steps: 2 });
   await page.mouse.up();
   await expect(page.getByTestId('quote')).toContainText(text);
 }
