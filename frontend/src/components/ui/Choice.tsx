@@ -9,13 +9,19 @@ interface ChoiceProps<Value> {
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** For labels of a few characters in a narrow row. */
+  dense?: boolean;
 }
 
 /** One of a few, all in view. The label is for screen readers. */
 export function Choice<Value extends string | number>(props: ChoiceProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={props.label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={props.label}
+      style={[styles.group, props.dense && styles.dense]}
+    >
       {props.options.map(({ value, label, icon }) => {
         const isChosen = value === props.value;
         const tone = isChosen ? 'accent' : 'neutral';
@@ -25,7 +31,7 @@ export function Choice<Value extends string | number>(props: ChoiceProps<Value>)
             role="radio"
             aria-checked={isChosen}
             onPress={() => props.onChange(value)}
-            style={[styles.option, isChosen && styles.chosen]}
+            style={[styles.option, props.dense && styles.dense, isChosen && styles.chosen]}
           >
             {icon && <Icon name={icon} size={18} tone={tone} />}
             <Text variant="smallStrong" tone={tone} centred>
@@ -94,6 +100,7 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     borderColor: colors.sunken,
     backgroundColor: colors.sunken,
   },
+  dense: { gap: 2, paddingHorizontal: 0 },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   toggle: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },

@@ -6,6 +6,8 @@ interface TextProps extends NativeTextProps {
   /** Ink unless given; `neutral` is the muted grey. */
   tone?: Tone;
   centred?: boolean;
+  /** Where it is not the app's, so that it is hyphenated and read out by its own rules. */
+  lang?: string;
 }
 
 export function Text({ variant = 'body', tone, centred, style, ...props }: TextProps) {
@@ -13,6 +15,8 @@ export function Text({ variant = 'body', tone, centred, style, ...props }: TextP
   const color = tone ? tones[tone].text : variant === 'label' ? colors.muted : colors.ink;
   return (
     <NativeText
+      android_hyphenationFrequency="normal"
+      accessibilityLanguage={props.lang}
       {...((variant === 'title' || variant === 'heading') && {
         role: 'heading',
         'aria-level': variant === 'title' ? 1 : 2,

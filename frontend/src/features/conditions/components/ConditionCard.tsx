@@ -33,7 +33,7 @@ export function ConditionCard({ condition, onPress, trailing, children }: Condit
         {speedLimitKmh !== undefined && <LimitSign limitKmh={speedLimitKmh} />}
         {trailing}
       </Row>
-      <Text>{text}</Text>
+      <Text lang={condition.language}>{text}</Text>
       {children}
     </Card>
   );

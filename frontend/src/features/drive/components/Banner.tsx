@@ -2,8 +2,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, Row, Stack, type IconName } from '@/components/ui';
 import { useTheme } from '@/theme';
+import { useCountdown } from '../hooks/use-countdown';
+import { useDensity } from '../hooks/use-density';
 import { useScale } from '../hooks/use-scale';
 import { Figure, GlanceText, Panel } from './Glance';
+
+const SIZES = {
+  alarm: { icon: 48, title: 28, text: 20 },
+  note: { icon: 32, title: 21, text: 16 },
+  tightNote: { icon: 26, title: 18, text: 15 },
+};
 
 interface BannerProps {
   tone: 'danger' | 'warning' | 'accent';
@@ -25,16 +33,18 @@ export function Banner({ tone, icon, title, text, testID, children }: BannerProp
   const { ink, fill } = useBannerColors(tone);
   const scale = useScale();
   const isDanger = tone === 'danger';
+  const { tight } = useDensity();
+  const size = SIZES[isDanger ? (tight ? 'note' : 'alarm') : tight ? 'tightNote' : 'note'];
   return (
     <Panel testID={testID} style={{ backgroundColor: fill, borderColor: fill }}>
       <Row role={isDanger ? 'alert' : 'status'}>
-        <Icon name={icon} color={ink} size={(isDanger ? 48 : 32) * scale} />
+        <Icon name={icon} color={ink} size={size.icon * scale} />
         <Stack grow style={{ gap: 0 }}>
-          <GlanceText heavy size={isDanger ? 28 : 21} color={ink}>
+          <GlanceText heavy size={size.title} color={ink}>
             {title}
           </GlanceText>
           {text ? (
-            <GlanceText size={isDanger ? 20 : 16} color={ink}>
+            <GlanceText size={size.text} color={ink}>
               {text}
             </GlanceText>
           ) : null}
@@ -47,23 +57,29 @@ export function Banner({ tone, icon, title, text, testID, children }: BannerProp
 
 interface PointerProps {
   tone: BannerProps['tone'];
-  distance: string;
   label: string;
-  /** Clockwise from straight ahead. */
-  turnDeg: number;
+  to: { distanceM: number; bearingDeg: number };
+  /** The vehicle's, which is up on the screen. */
+  headingDeg: number;
 }
 
 /** Distance and direction in a straight line, inside a banner. It is no way to drive. */
-export function Pointer({ tone, distance, label, turnDeg }: PointerProps) {
+export function Pointer({ tone, label, to, headingDeg }: PointerProps) {
   const { ink } = useBannerColors(tone);
   const scale = useScale();
+  const countdown = useCountdown();
+  const { tight } = useDensity();
   return (
     <Row>
-      <View style={{ transform: [{ rotate: `${Math.round(turnDeg)}deg` }] }}>
-        <Icon name="arrow-up-circle" color={ink} size={48 * scale} />
+      <View style={{ transform: [{ rotate: `${Math.round(to.bearingDeg - headingDeg)}deg` }] }}>
+        <Icon
+          name="arrow-up-circle"
+          color={ink}
+          size={(tight ? SIZES.note : SIZES.alarm).icon * scale}
+        />
       </View>
       <Stack grow style={{ gap: 0 }}>
-        <Figure value={distance} size={34} color={ink} />
+        <Figure value={countdown(to.distanceM)} size={tight ? 26 : 34} color={ink} />
         <GlanceText size={16} color={ink}>
           {label}
         </GlanceText>

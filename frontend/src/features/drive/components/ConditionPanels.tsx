@@ -1,125 +1,146 @@
+import type { Condition } from '@otn/domain';
 import type { GuidanceView } from '@otn/guidance';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type ViewProps } from 'react-native';
 import { Row, Stack } from '@/components/ui';
 import { CategoryIcon } from '@/features/conditions/components/CategoryIcon';
 import { LimitSign } from '@/features/conditions/components/LimitSign';
-import { makeStyles } from '@/theme';
+import { makeStyles, type Tone } from '@/theme';
 import { useCountdown } from '../hooks/use-countdown';
+import { useDensity } from '../hooks/use-density';
 import { useScale } from '../hooks/use-scale';
 import { Figure, GlanceText, Panel } from './Glance';
 
-type Ahead = NonNullable<GuidanceView['next']>;
-type InForce = GuidanceView['inForce'][number];
-
-const SMALL_FIGURE = 34;
-
 interface HeadProps {
-  condition: Ahead['condition'];
+  condition: Condition;
   caption: string;
   figure: string;
-  tone: 'accent' | 'warning';
-  size: number;
+  tone: Tone;
+}
+
+function RowHead({ condition: { category, speedLimitKmh }, caption, figure, tone }: HeadProps) {
+  const scale = useScale();
+  return (
+    <Row gap="sm">
+      <CategoryIcon category={category} tone={tone} size={32 * scale} />
+      <GlanceText size={17} tone={tone} numberOfLines={1} style={{ flex: 1 }}>
+        {caption}
+      </GlanceText>
+      {speedLimitKmh !== undefined && <LimitSign limitKmh={speedLimitKmh} size={36 * scale} />}
+      <Figure value={figure} size={26} />
+    </Row>
+  );
 }
 
 /** On a large card the caption has a line of its own, so that no language cuts it short. */
-function Head({ condition, caption, figure, tone, size }: HeadProps) {
+function Head({ condition, caption, figure, tone, large }: HeadProps & { large: boolean }) {
   const scale = useScale();
-  const isLarge = size > SMALL_FIGURE;
+  const size = large ? 56 : 34;
   const heading = (
-    <GlanceText heavy size={isLarge ? 19 : 17} tone={tone}>
+    <GlanceText heavy size={large ? 19 : 17} tone={tone}>
       {caption}
     </GlanceText>
   );
   return (
-    <Stack style={{ gap: 0 }}>
-      {isLarge && heading}
+    <View>
+      {large && heading}
       <Row>
         <CategoryIcon category={condition.category} tone={tone} size={size * scale} />
         <Stack grow style={{ gap: 0 }}>
-          {!isLarge && heading}
+          {!large && heading}
           <Figure value={figure} size={size} />
         </Stack>
         {condition.speedLimitKmh !== undefined && (
           <LimitSign limitKmh={condition.speedLimitKmh} size={(size + 12) * scale} />
         )}
       </Row>
-    </Stack>
+    </View>
   );
 }
 
-/** The stretch that the vehicle is on, counting down until its rear has left it. */
-export function InForcePanel({ condition, remainingM, lines }: InForce & { lines: number }) {
-  const { t } = useTranslation(['drive', 'conditions']);
-  const styles = useStyles();
-  const countdown = useCountdown();
-  const category = t(`conditions:category.${condition.category}`);
+interface ConditionPanelProps extends HeadProps, Pick<ViewProps, 'testID' | 'style'> {
+  /** The one card that is large. */
+  leads: boolean;
+  /** What comes after it, shown where there is room. */
+  children?: ReactNode;
+}
+
+function ConditionPanel({ leads, testID, style, children, ...head }: ConditionPanelProps) {
+  const density = useDensity();
+  const lines = leads ? density.lines : density.otherLines;
+  const large = leads && lines > 0;
   return (
-    <Panel testID="in-force" style={styles.inForce}>
-      <Head
-        condition={condition}
-        caption={t('inForce', { category })}
-        figure={countdown(remainingM)}
-        tone="warning"
-        size={lines > 0 ? 52 : SMALL_FIGURE}
-      />
+    <Panel testID={testID} style={style}>
+      {density.tight && !large ? <RowHead {...head} /> : <Head {...head} large={large} />}
       {lines > 0 && (
-        <GlanceText size={19} numberOfLines={lines}>
-          {condition.text}
+        <GlanceText size={large ? 19 : 17} numberOfLines={lines} lang={head.condition.language}>
+          {head.condition.text}
         </GlanceText>
       )}
+      {large && !density.onlyNext && children}
     </Panel>
   );
 }
 
-interface NextPanelProps {
-  view: GuidanceView;
-  /** Of the official text. None makes the whole card smaller. */
-  lines: number;
-}
-
-export function NextPanel({ view: { next, afterNext, estimated }, lines }: NextPanelProps) {
+/**
+ * The stretches that the vehicle is on, each counting down until its rear has left it, and the
+ * next condition. That one leads from the moment it is announced.
+ */
+export function ConditionPanels({ view, guiding }: { view: GuidanceView; guiding: boolean }) {
   const { t } = useTranslation(['drive', 'conditions']);
   const styles = useStyles();
-  const scale = useScale();
   const countdown = useCountdown();
-  const categoryOf = ({ condition }: Ahead) => t(`conditions:category.${condition.category}`);
-  if (!next) {
-    return (
-      <Panel>
-        <GlanceText size={19} tone="neutral">
-          {t('noMoreConditions')}
-        </GlanceText>
-      </Panel>
-    );
-  }
-  const isDue = next.distanceM <= next.condition.triggerBeforeM;
+  const { next, afterNext, estimated } = view;
+  const inForce = guiding ? view.inForce : [];
+  const isDue = !!next && next.distanceM <= next.condition.triggerBeforeM;
+  const nameOf = ({ category }: Condition) => ({ category: t(`conditions:category.${category}`) });
+  const figureOf = (metres: number) => `${estimated ? '≈' : ''}${countdown(metres)}`;
+
   return (
-    <Panel testID="next-condition" style={[styles.next, isDue && styles.due]}>
-      <Head
-        condition={next.condition}
-        caption={categoryOf(next)}
-        figure={`${estimated ? '≈' : ''}${countdown(next.distanceM)}`}
-        tone="accent"
-        size={lines > 0 ? 58 : SMALL_FIGURE}
-      />
-      {lines > 0 && (
-        <GlanceText size={19} numberOfLines={lines}>
-          {next.condition.text}
-        </GlanceText>
-      )}
-      {lines > 0 && afterNext && (
-        <Row gap="sm" style={styles.after}>
-          <CategoryIcon category={afterNext.condition.category} tone="neutral" size={32 * scale} />
-          <GlanceText size={17} tone="neutral" style={{ flex: 1 }}>
-            {t('then', { category: categoryOf(afterNext) })}
-          </GlanceText>
-          {afterNext.condition.speedLimitKmh !== undefined && (
-            <LimitSign limitKmh={afterNext.condition.speedLimitKmh} size={34 * scale} />
+    <>
+      {inForce.map(({ condition, remainingM }, index) => (
+        <ConditionPanel
+          key={condition.id}
+          testID="in-force"
+          condition={condition}
+          caption={t('inForce', nameOf(condition))}
+          figure={figureOf(remainingM)}
+          tone="warning"
+          leads={index === 0 && !isDue}
+          style={styles.inForce}
+        />
+      ))}
+      {next && (
+        <ConditionPanel
+          testID="next-condition"
+          condition={next.condition}
+          caption={nameOf(next.condition).category}
+          figure={figureOf(next.distanceM)}
+          tone="accent"
+          leads={guiding && (isDue || inForce.length === 0)}
+          style={[styles.next, isDue && styles.due]}
+        >
+          {afterNext && (
+            <View style={styles.after}>
+              <RowHead
+                condition={afterNext.condition}
+                caption={t('then', nameOf(afterNext.condition))}
+                figure={figureOf(afterNext.distanceM)}
+                tone="neutral"
+              />
+            </View>
           )}
-          <Figure value={countdown(afterNext.distanceM)} size={22} />
-        </Row>
+        </ConditionPanel>
       )}
-    </Panel>
+      {!next && inForce.length === 0 && (
+        <Panel>
+          <GlanceText size={19} tone="neutral">
+            {t('noMoreConditions')}
+          </GlanceText>
+        </Panel>
+      )}
+    </>
   );
 }
 

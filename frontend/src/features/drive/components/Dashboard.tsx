@@ -1,72 +1,94 @@
 import type { GuidanceView } from '@otn/guidance';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, Row, Stack } from '@/components/ui';
+import { Icon, Row } from '@/components/ui';
 import { LimitSign } from '@/features/conditions/components/LimitSign';
 import { useFormat } from '@/i18n';
-import { useTheme } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 import { useCountdown } from '../hooks/use-countdown';
 import { useScale } from '../hooks/use-scale';
-import { Figure, GlanceText } from './Glance';
+import { Figure, GlanceText, Panel } from './Glance';
 
 const PILLS = {
   toStart: { tone: 'accent', icon: 'flag' },
   onRoute: { tone: 'success', icon: 'checkmark-circle' },
   deviated: { tone: 'danger', icon: 'warning' },
+  wrongWay: { tone: 'danger', icon: 'remove-circle' },
   tooFast: { tone: 'danger', icon: 'speedometer' },
   paused: { tone: 'accent', icon: 'pause-circle' },
   finished: { tone: 'success', icon: 'flag' },
 } as const;
 
-function pillOf({ status, paused, overspeed }: GuidanceView): keyof typeof PILLS {
+function pillOf({ status, paused, wrongWay, overspeed }: GuidanceView): keyof typeof PILLS {
   if (status === 'aborted') return 'finished';
   if (paused) return 'paused';
+  if (wrongWay && status === 'onRoute') return 'wrongWay';
   return overspeed ? 'tooFast' : status;
 }
 
+interface DashboardProps {
+  view: GuidanceView;
+  label?: string;
+  /** The controls. */
+  children: ReactNode;
+}
+
 /** The live status, over the speed and the distance left. */
-export function Dashboard({ view, label }: { view: GuidanceView; label?: string }) {
+export function Dashboard({ view, label, children }: DashboardProps) {
   const { t } = useTranslation('drive');
-  const { tones, radius, space } = useTheme();
+  const styles = useStyles();
+  const { tones, colors } = useTheme();
   const { speed } = useFormat();
   const countdown = useCountdown();
   const scale = useScale();
   const pill = pillOf(view);
   const { tone, icon } = PILLS[pill];
   return (
-    <Stack gap="xs">
-      <Row gap="sm" style={{ justifyContent: 'space-between' }}>
-        <Row
-          gap="xs"
-          style={{
-            paddingVertical: 3,
-            paddingLeft: space.sm,
-            paddingRight: space.md,
-            borderRadius: radius.pill,
-            backgroundColor: tones[tone].soft,
-          }}
-        >
+    <Panel>
+      <Row gap="sm" style={styles.spread}>
+        <Row gap="xs" style={[styles.pill, { backgroundColor: tones[tone].soft }]}>
           <Icon name={icon} tone={tone} size={18 * scale} />
           <GlanceText heavy size={15} tone={tone} testID="trip-status">
-            {t(`status.${pill}`)}
+            {t(pill === 'wrongWay' ? pill : `status.${pill}`)}
           </GlanceText>
         </Row>
         <GlanceText size={15} tone="neutral" numberOfLines={1}>
           {label}
         </GlanceText>
       </Row>
-      <Row gap="sm">
-        <Figure
-          testID="speed"
-          value={speed(view.speedKmh)}
-          size={46}
-          tone={view.overspeed ? 'danger' : undefined}
-        />
-        {view.limitKmh !== null && <LimitSign limitKmh={view.limitKmh} size={48 * scale} />}
-        <Row grow gap="xs" style={{ justifyContent: 'flex-end' }}>
-          <Icon name="flag-outline" label={t('distanceLeft')} size={20 * scale} />
-          <Figure value={countdown(view.remainingM)} size={32} />
+      <Row gap="sm" style={styles.spread}>
+        <Row gap="sm" style={[styles.speed, view.overspeed && styles.tooFast]}>
+          <Figure
+            testID="speed"
+            value={speed(view.speedKmh)}
+            size={46}
+            color={view.overspeed ? colors.onDanger : undefined}
+          />
+          {view.limitKmh !== null && <LimitSign limitKmh={view.limitKmh} size={48 * scale} />}
+        </Row>
+        <Row gap="xs">
+          <Icon name="flag-outline" label={t('distanceLeft')} size={18 * scale} />
+          <Figure value={countdown(view.remainingM)} size={26} />
         </Row>
       </Row>
-    </Stack>
+      {children}
+    </Panel>
   );
 }
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  spread: { justifyContent: 'space-between' },
+  pill: {
+    paddingVertical: 3,
+    paddingLeft: space.sm,
+    paddingRight: space.md,
+    borderRadius: radius.pill,
+  },
+  speed: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    marginVertical: -2,
+    borderRadius: radius.control,
+  },
+  tooFast: { backgroundColor: colors.danger },
+}));

@@ -1,17 +1,18 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RouteMap } from '@/features/map/components/RouteMap';
 import { useObservable } from '@/features/trip/hooks/use-observable';
 import type { Observable } from '@/features/trip/services/observable';
 import type { Scene } from '@/features/trip/services/scene';
 import { makeStyles, useLayout } from '@/theme';
-import { useScreenAwake } from '../hooks/use-screen-awake';
+import { driveFrame } from '../drive-frame';
+import { DensityContext, useFittingDensity } from '../hooks/use-density';
 import { ScaleContext } from '../hooks/use-scale';
-import { InForcePanel, NextPanel } from './ConditionPanels';
+import { useScreenAwake } from '../hooks/use-screen-awake';
+import { ConditionPanels } from './ConditionPanels';
 import { Dashboard } from './Dashboard';
-import { Panel } from './Glance';
-import { GuidanceBanners } from './GuidanceBanners';
+import { GuidanceAlarms, GuidanceNotes } from './GuidanceBanners';
 import { NightButton } from './NightButton';
 import { TurnPanel } from './TurnPanel';
 
@@ -33,10 +34,10 @@ interface DriveLayoutProps {
   controls: ReactNode;
 }
 
-const GAP = 8;
-const TALL_PX = 700;
-/** The width that the cards are drawn for at scale 1. */
-const CARD_WIDTH = 372;
+function useHeight() {
+  const [px, setPx] = useState(0);
+  return [px, ({ nativeEvent }: LayoutChangeEvent) => setPx(nativeEvent.layout.height)] as const;
+}
 
 /** A full-screen map under cards that can be read in one glance. It fills its parent. */
 export function DriveLayout(props: DriveLayoutProps) {
@@ -46,67 +47,41 @@ export function DriveLayout(props: DriveLayoutProps) {
   const insets = useSafeAreaInsets();
   const window = useLayout();
   const [size, setSize] = useState<{ width: number; height: number }>();
-  const [cardsHeight, setCardsHeight] = useState(0);
-  const [dashboardHeight, setDashboardHeight] = useState(0);
+  const [cardsPx, onCardsLayout] = useHeight();
+  const [turnPx, onTurnLayout] = useHeight();
+  const [dashboardPx, onDashboardLayout] = useHeight();
   useScreenAwake();
 
-  const { position, headingDeg, speedKmh, estimated, status, inForce, turn, leftAt } = view;
-  const { width, height } = size ?? window;
-  const beside = width > height;
-  const fit = Math.min(width / (beside ? 2.1 : 1) / (CARD_WIDTH + 2 * GAP), height / 520);
-  const scale = Math.min(1.35, Math.max(0.86, fit));
-  const cardWidth = CARD_WIDTH * scale;
-  const isTall = height >= TALL_PX;
-  // A tablet on its side has room for all cards in one column, which leaves the map its height.
-  const oneColumn = beside && isTall;
-  const [linesAlone, linesWithNext] = beside
-    ? isTall
-      ? [7, 4]
-      : [6, 4]
-    : isTall
-      ? [4, 3]
-      : [2, 2];
-  const lines = inForce.length === 0 ? linesAlone : linesWithNext;
-  const edge = GAP * scale;
+  const width = (size ?? window).width - insets.left - insets.right;
+  const height = (size ?? window).height - insets.top - insets.bottom;
+  const { beside, oneColumn, scale, gap, columnPx, mapPx } = driveFrame(width, height);
+  const belowCardsPx = beside
+    ? oneColumn
+      ? dashboardPx + gap
+      : 0
+    : turnPx + dashboardPx + 2 * gap;
+  const { density, ...fitted } = useFittingDensity(height - belowCardsPx, mapPx);
 
+  const { position, headingDeg, speedKmh, estimated, status, leftAt } = view;
   const guiding = status === 'onRoute' && !view.wrongWay && !view.paused;
+  const turn = guiding && view.turn;
   const hasConditions = plan.conditions?.some(({ general }) => !general);
 
-  const cards = (
-    <>
-      {banners}
-      <GuidanceBanners view={view} approved={approved} help={help} />
-      {guiding &&
-        inForce.map((stretch, index) => (
-          <InForcePanel key={stretch.condition.id} {...stretch} lines={index ? 0 : lines} />
-        ))}
-      {hasConditions && status === 'onRoute' && (view.next || inForce.length === 0) && (
-        <NextPanel view={view} lines={guiding && inForce.length === 0 ? lines : 0} />
-      )}
-    </>
-  );
-  const overMap = (
-    <View style={styles.overMap}>
-      <View style={styles.turn}>{guiding && turn && <TurnPanel {...turn} />}</View>
-      <View style={styles.buttons}>
-        <NightButton />
-        {buttons}
-      </View>
-    </View>
-  );
   const dashboard = (
-    <Panel
-      onLayout={({ nativeEvent }) => setDashboardHeight(nativeEvent.layout.height)}
-      style={beside && { width: cardWidth, maxWidth: '100%', alignSelf: 'flex-end' }}
-    >
-      <Dashboard view={view} label={label} />
-      {controls}
-    </Panel>
+    <View onLayout={onDashboardLayout} style={beside && [styles.dashboard, { width: columnPx }]}>
+      <Dashboard view={view} label={label}>
+        {controls}
+      </Dashboard>
+    </View>
   );
 
   return (
     <ScaleContext value={scale}>
-      <View style={styles.page} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+      <View
+        style={styles.page}
+        // A screen that another one covers has no size.
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
+      >
         <RouteMap
           style={StyleSheet.absoluteFill}
           route={plan.routePoints}
@@ -118,10 +93,10 @@ export function DriveLayout(props: DriveLayoutProps) {
           selectedConditionId={view.next?.condition.id}
           leftRouteAt={leftAt}
           padding={{
-            top: insets.top + (beside ? 0 : cardsHeight),
-            left: beside ? insets.left + cardWidth + edge : 0,
+            top: insets.top + (beside ? 0 : cardsPx),
+            left: beside ? insets.left + columnPx + gap : 0,
             right: insets.right,
-            bottom: insets.bottom + (oneColumn ? 0 : dashboardHeight + edge),
+            bottom: insets.bottom + (oneColumn ? 0 : dashboardPx + gap),
           }}
         />
         <View
@@ -129,36 +104,36 @@ export function DriveLayout(props: DriveLayoutProps) {
             styles.overlay,
             beside && styles.beside,
             {
-              paddingTop: insets.top,
-              paddingBottom: insets.bottom + edge,
-              paddingLeft: insets.left,
-              paddingRight: insets.right,
+              marginTop: insets.top,
+              marginBottom: insets.bottom,
+              marginLeft: insets.left,
+              marginRight: insets.right,
             },
           ]}
         >
-          <View
-            style={[
-              styles.column,
-              beside && [styles.columnBeside, { width: cardWidth + 2 * edge }],
-            ]}
-          >
-            <ScrollView
-              style={styles.cards}
-              contentContainerStyle={{ gap: edge, padding: edge }}
-              onLayout={({ nativeEvent }) => setCardsHeight(nativeEvent.layout.height)}
-            >
-              {cards}
+          <View style={[styles.column, beside && { flexShrink: 0, width: columnPx + 2 * gap }]}>
+            <ScrollView style={styles.cards} onLayout={onCardsLayout}>
+              <View {...fitted} testID="drive-cards" style={{ gap, padding: gap }}>
+                <DensityContext value={density}>
+                  <GuidanceAlarms view={view} approved={approved} help={help} />
+                  {banners}
+                  <GuidanceNotes view={view} approved={approved} />
+                  {hasConditions && status === 'onRoute' && (
+                    <ConditionPanels view={view} guiding={guiding} />
+                  )}
+                </DensityContext>
+              </View>
             </ScrollView>
-            {oneColumn && <View style={{ paddingHorizontal: edge }}>{dashboard}</View>}
+            {oneColumn && <View style={{ padding: gap, paddingTop: 0 }}>{dashboard}</View>}
           </View>
           <View
-            style={[
-              styles.rest,
-              { paddingHorizontal: edge },
-              beside && [styles.restBeside, { paddingTop: edge }],
-            ]}
+            style={[styles.rest, { gap, padding: gap }, beside ? styles.restBeside : styles.below]}
           >
-            {overMap}
+            <View style={[styles.overMap, { gap }]} onLayout={onTurnLayout}>
+              <View style={styles.turn}>{turn && <TurnPanel {...turn} />}</View>
+              <NightButton />
+              {buttons}
+            </View>
             {!oneColumn && dashboard}
           </View>
         </View>
@@ -172,11 +147,11 @@ const useStyles = makeStyles(({ colors }) => ({
   overlay: { flex: 1, pointerEvents: 'box-none' },
   beside: { flexDirection: 'row' },
   column: { flexShrink: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
-  columnBeside: { flexShrink: 0 },
   cards: { flexGrow: 0, flexShrink: 1 },
-  rest: { flexGrow: 1, gap: GAP, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  rest: { flexGrow: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
   restBeside: { flex: 1, paddingLeft: 0 },
-  overMap: { flexDirection: 'row', alignItems: 'flex-start', gap: GAP, pointerEvents: 'box-none' },
+  below: { paddingTop: 0 },
+  overMap: { flexDirection: 'row', alignItems: 'flex-start', pointerEvents: 'box-none' },
   turn: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
-  buttons: { flexDirection: 'row', gap: GAP },
+  dashboard: { alignSelf: 'flex-end' },
 }));

@@ -2,10 +2,11 @@ import type { ComponentProps } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Text } from '@/components/ui';
 import { makeStyles, useTheme } from '@/theme';
+import { useDensity } from '../hooks/use-density';
 import { useScale } from '../hooks/use-scale';
 
 /** The sizes are large already. Beyond this, a system setting would push figures off the screen. */
-const MAX_FONT_SCALE = 1.2;
+export const MAX_FONT_SCALE = 1.2;
 
 interface GlanceTextProps extends ComponentProps<typeof Text> {
   size: number;
@@ -15,8 +16,8 @@ interface GlanceTextProps extends ComponentProps<typeof Text> {
 
 /** Text to be read from a metre away. */
 export function GlanceText({ size, heavy, color, style, ...props }: GlanceTextProps) {
-  const { font } = useTheme();
-  const fontSize = Math.round(size * useScale());
+  const { font, type } = useTheme();
+  const fontSize = Math.max(type.caption.fontSize, Math.round(size * useScale()));
   const lineHeight = Math.round(fontSize * (size > 30 ? 1.1 : 1.28));
   return (
     <Text
@@ -39,7 +40,7 @@ export function Figure({ value, size, ...props }: GlanceTextProps & { value: str
       heavy
       size={size}
       numberOfLines={1}
-      style={{ fontVariant: ['tabular-nums'], letterSpacing: -size / 40 }}
+      style={{ fontVariant: ['tabular-nums'], letterSpacing: -size / 40, flexShrink: 0 }}
       {...props}
     >
       {value.slice(0, split)}
@@ -59,7 +60,9 @@ export function Figure({ value, size, ...props }: GlanceTextProps & { value: str
 export function Panel({ style, ...props }: ViewProps) {
   const styles = useStyles();
   const scale = useScale();
-  return <View {...props} style={[styles.panel, { padding: 12 * scale, gap: 8 * scale }, style]} />;
+  const rowGap = (useDensity().tight ? 5 : 8) * scale;
+  const spacing = { paddingHorizontal: 12 * scale, paddingVertical: 1.5 * rowGap, rowGap };
+  return <View {...props} style={[styles.panel, spacing, style]} />;
 }
 
 const useStyles = makeStyles(({ colors, radius, shadow }) => ({

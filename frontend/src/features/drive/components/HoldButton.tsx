@@ -2,16 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, Pressable } from 'react-native';
 import { vibrateDone } from '@/lib/haptics';
-import { makeStyles, useTheme } from '@/theme';
+import { makeStyles } from '@/theme';
 import { GlanceText } from './Glance';
 
 const HOLD_MS = 2_000;
 
-/** Acts after being held for two seconds, so that a bump in the road cannot press it. */
+/**
+ * Acts after being held for two seconds, so that a bump in the road cannot press it. It is only
+ * outlined: on this screen, a red area is an alarm.
+ */
 export function HoldButton({ label, onHeld }: { label: string; onHeld: () => void }) {
   const { t } = useTranslation('drive');
   const styles = useStyles();
-  const { onDanger } = useTheme().colors;
   const [held] = useState(() => new Animated.Value(0));
   const fillTo = (toValue: number, duration: number) =>
     Animated.timing(held, { toValue, duration, easing: Easing.linear, useNativeDriver: false });
@@ -32,10 +34,10 @@ export function HoldButton({ label, onHeld }: { label: string; onHeld: () => voi
       style={styles.button}
     >
       <Animated.View style={[styles.fill, { transform: [{ scaleX: held }] }]} />
-      <GlanceText heavy centred size={17} color={onDanger} selectable={false}>
+      <GlanceText heavy centred size={17} tone="danger" selectable={false}>
         {label}
       </GlanceText>
-      <GlanceText centred size={14} color={onDanger} selectable={false}>
+      <GlanceText centred size={14} tone="danger" selectable={false}>
         {t('hold')}
       </GlanceText>
     </Pressable>
@@ -44,15 +46,23 @@ export function HoldButton({ label, onHeld }: { label: string; onHeld: () => voi
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   button: {
-    flex: 1,
+    flexGrow: 4,
+    flexBasis: 104,
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.xs,
     paddingVertical: space.xs,
     borderRadius: radius.control,
-    backgroundColor: colors.danger,
+    borderWidth: 1,
+    borderColor: colors.dangerText,
     overflow: 'hidden',
   },
-  fill: { position: 'absolute', inset: 0, backgroundColor: colors.scrim, transformOrigin: 'left' },
+  fill: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.danger,
+    opacity: 0.4,
+    transformOrigin: 'left',
+  },
 }));

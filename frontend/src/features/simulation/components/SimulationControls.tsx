@@ -1,7 +1,8 @@
 import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Choice, IconButton, Row, Stack, Text } from '@/components/ui';
+import { Choice, IconButton, Row, Stack, Text } from '@/components/ui';
+import { Tile } from '@/features/drive/components/Tile';
 import { useObservable } from '@/features/trip/hooks/use-observable';
 import { useFormat } from '@/i18n';
 import { useTheme } from '@/theme';
@@ -48,23 +49,24 @@ export function SimulationControls({ player }: { player: SimulationPlayer }) {
           {metres(chainageM)}
         </Text>
       </Row>
-      <Row gap="xs" wrap>
+      <Row gap="xs">
         <Choice
+          dense
           label={t('simulation.rate')}
           options={RATES.map((value) => ({ value, label: `${value}×` }))}
           value={rate}
           onChange={player.setRate}
         />
-        {(['deviation', 'tunnel'] as const).map((incident) => (
-          <Button
-            key={incident}
-            compact
-            variant="secondary"
-            label={t(`simulation.${incident}`)}
-            onPress={() => player.show(incident)}
-            style={{ flexGrow: 1, paddingHorizontal: 4 }}
-          />
-        ))}
+        <Tile
+          icon="git-branch"
+          label={t('simulation.deviation')}
+          onPress={() => player.show('deviation')}
+        />
+        <Tile
+          icon="cellular"
+          label={t('simulation.tunnel')}
+          onPress={() => player.show('tunnel')}
+        />
       </Row>
       <Text variant="caption" tone="neutral" numberOfLines={1} testID="announced-at">
         {places ? t('simulation.announcedAt', { places }) : t('simulation.noRecord')}

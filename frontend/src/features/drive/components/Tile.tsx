@@ -1,0 +1,36 @@
+import { Icon, Text, Touchable, type IconName } from '@/components/ui';
+import { makeStyles, useTheme } from '@/theme';
+import { MAX_FONT_SCALE } from './Glance';
+
+interface TileProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+/** A button of the dashboard, known by its icon before its word is read. */
+export function Tile({ icon, label, onPress }: TileProps) {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={styles.tile}>
+      <Icon name={icon} size={24} color={useTheme().colors.ink} />
+      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size }) => ({
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: size.touch,
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRadius: radius.control,
+    backgroundColor: colors.sunken,
+  },
+}));
