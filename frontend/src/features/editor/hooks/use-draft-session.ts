@@ -3,25 +3,23 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { useLeaveWarning } from '@/features/permit-detail/hooks/use-leave-warning';
 import { useAppSelector } from '@/store';
 import { fetchDraft, putDraft } from '../api/editor.api';
-import { backupOf } from '../services/draft-backup';
+import { openBackup } from '../services/draft-backup';
 import { type DraftSession, openDraftSession } from '../services/draft-session';
 
 async function open(userId: string, permitId: string) {
-  const backup = backupOf(userId, permitId);
   // The backup first: one that is gone by then has reached the server.
-  const unsaved = await backup.read().catch(() => undefined);
+  const backup = await openBackup(userId, permitId);
   return openDraftSession(
     {
       fetch: () => fetchDraft(permitId),
       put: (next) => putDraft(permitId, next),
-      keep: backup.write,
+      ...backup,
     },
     await fetchDraft(permitId),
-    unsaved,
   );
 }
 
-/** Loads a permit's draft once for each visit, with any edits that the last visit left unsaved. */
+/** Loads a permit's draft once for each visit, with any edits that earlier visits left unsaved. */
 export function useDraftSession(permitId: string) {
   const userId = useAppSelector((state) => state.account.user?.id ?? '');
   return useQuery({

@@ -1,5 +1,6 @@
 import type { Draft, VersionedDraft } from '@otn/domain';
-import { createStore, del, get, set } from 'idb-keyval';
+import { randomUUID } from 'expo-crypto';
+import { createStore, getMany, keys, promisifyRequest } from 'idb-keyval';
 
 /** Edits that the server does not have yet, and the version that they were made on. */
 export interface Unsaved {
@@ -7,18 +8,47 @@ export interface Unsaved {
   draft: Draft;
 }
 
+export interface Backup {
+  /** Takes over the next edits that another visit left. They stay stored until the next `keep`. */
+  recover(): Unsaved | undefined;
+  keep(unsaved: Unsaved | null): Promise<void>;
+}
+
 const FORMAT = 1;
 const backups = createStore('draft-backups', 'backups');
 
-/** Keeps one user's unsaved edits of one permit in the browser. */
-export function backupOf(userId: string, permitId: string) {
-  const key = [userId, permitId];
+async function storedFor(userId: string, permitId: string) {
+  const all = await keys<string[]>(backups);
+  const wanted = all.filter(([user, permit]) => user === userId && permit === permitId);
+  const values = await getMany<(Unsaved & { format: number }) | undefined>(wanted, backups);
+  return values.flatMap((value, at) =>
+    value?.format === FORMAT ? { ...value, key: wanted[at]! } : [],
+  );
+}
+
+/**
+ * Keeps one tab's unsaved edits of one permit in the browser. Each write has a new key, and a tab
+ * removes only what it has written or taken over, so no tab can lose what another one keeps.
+ */
+export async function openBackup(userId: string, permitId: string): Promise<Backup> {
+  const left = await storedFor(userId, permitId).catch(() => []);
+  const own = new Set<string[]>();
   return {
-    async read(): Promise<Unsaved | undefined> {
-      const stored = await get<Unsaved & { format: number }>(key, backups);
-      return stored?.format === FORMAT ? stored : undefined;
+    recover() {
+      const next = left.shift();
+      if (next) own.add(next.key);
+      return next && { base: next.base, draft: next.draft };
     },
-    write: (unsaved: Unsaved | null) =>
-      unsaved ? set(key, { ...unsaved, format: FORMAT }, backups) : del(key, backups),
+    async keep(unsaved) {
+      const outdated = [...own];
+      const key = [userId, permitId, randomUUID()];
+      if (unsaved) own.add(key);
+      await backups('readwrite', (store) => {
+        if (unsaved) store.put({ ...unsaved, format: FORMAT }, key);
+        for (const each of outdated) store.delete(each);
+        return promisifyRequest(store.transaction);
+      });
+      for (const each of outdated) own.delete(each);
+    },
   };
 }

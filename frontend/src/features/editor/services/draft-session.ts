@@ -1,15 +1,14 @@
 import { type Draft, isSameDraft, mergeDrafts, type VersionedDraft } from '@otn/domain';
 import { failureOf } from '@/api/failure';
 import { backoffMs } from '@/lib/backoff';
-import type { Unsaved } from './draft-backup';
+import type { Backup, Unsaved } from './draft-backup';
 
 const SAVE_AFTER_MS = 600;
 const UNDO_STEPS = 200;
 
-export interface DraftLink {
+export interface DraftLink extends Backup {
   fetch(): Promise<VersionedDraft>;
   put(next: VersionedDraft): Promise<{ version: number }>;
-  keep(unsaved: Unsaved | null): Promise<void>;
 }
 
 export interface DraftState extends Unsaved {
@@ -24,7 +23,8 @@ export interface DraftState extends Unsaved {
 export type DraftSession = ReturnType<typeof openDraftSession>;
 
 /** One dispatcher's working copy of a draft, with undo and autosave. */
-export function openDraftSession(link: DraftLink, stored: VersionedDraft, unsaved?: Unsaved) {
+export function openDraftSession(link: DraftLink, stored: VersionedDraft) {
+  const unsaved = link.recover();
   let state: DraftState = { base: stored, draft: stored.draft, ...unsaved, past: [], future: [] };
   let lastGroup: string | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -80,10 +80,12 @@ export function openDraftSession(link: DraftLink, stored: VersionedDraft, unsave
 
   async function sendAll() {
     try {
-      await keep();
       while (isDirty() && !state.conflict) await send();
       failures = 0;
       update({ saveError: undefined });
+      // Each tab that was closed with unsaved edits has its turn, and meets the others as a conflict.
+      const left = !state.conflict && link.recover();
+      if (left) restartFrom(left.base, left.draft);
     } catch (saveError) {
       update({ saveError });
       if (listeners.size > 0) saveIn(backoffMs(++failures));
@@ -93,6 +95,8 @@ export function openDraftSession(link: DraftLink, stored: VersionedDraft, unsave
 
   function save(): Promise<void> {
     clearTimeout(timer);
+    // At once, since the save before may hang on a dead connection.
+    void keep();
     // Each waits for the one before, so that no two carry the same version.
     const next = (saving ?? Promise.resolve()).then(sendAll);
     saving = next;
