@@ -292,6 +292,12 @@ describe('doubtful pieces of an imported line', () => {
     expect(codes(splitRoute(imported([at(0, 0), at(800, 0)]), 400).route)).toEqual(['gap', 'gap']);
   });
 
+  it('stay doubtful when a moved point shortens them, and are never merged into the road', async () => {
+    const route = imported([...through(at(0, 0), at(400, 0)), at(1_000, 0)]);
+    expect(codes(await moveVia(route, 2, at(1_000, 20), roadPen))).toEqual(['gap']);
+    expect(canRemoveVia(confirmLegs(route, [1]), 1)).toBe(false);
+  });
+
   it('include the gap between two lines, and leave the rest untouched', () => {
     const lines = [through(at(0, 0), at(400, 0)), through(at(410, 0), at(900, 0))];
     const route = importedRoute(lines.map((points) => ({ points, warnings: [] })))!;

@@ -23,11 +23,13 @@ export function chainagesAt(
   pointer: LatLon,
   { reachM, snapM, snaps }: { reachM: number; snapM: number; snaps: readonly SnapPoint[] },
 ): number[] {
-  return passesMeant(route, pointer, reachM).map((pass) => {
+  const chainagesM = passesMeant(route, pointer, reachM).map((pass) => {
     const near = snaps.filter((snap) => Math.abs(snap.chainageM - pass.chainageM) <= snapM);
     const [nearest] = near.sort((a, b) => distanceM(a, pass) - distanceM(b, pass));
     return (nearest ?? pass).chainageM;
   });
+  // Both sides of a tight turn can be drawn to one snap point.
+  return [...new Set(chainagesM)].sort((a, b) => a - b);
 }
 
 /** A drag stays on the pass that it came from, if one is this near along the route. */

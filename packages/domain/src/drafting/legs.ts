@@ -56,7 +56,11 @@ export function cutLeg(leg: Leg, alongM: number): [before?: Leg, after?: Leg] {
     before.push(cut);
     after.unshift(cut);
   }
-  const part = (line: LatLon[]) => (line.length > 1 ? { ...leg, points: line } : undefined);
+  if (before.length < 2 || after.length < 2)
+    return before.length < 2 ? [undefined, leg] : [leg, undefined];
+  // Shortening a doubtful straight piece must not make it look like a road.
+  const part = (line: LatLon[]) =>
+    legDoubt(leg) && line.length === 2 ? legOf('gap', line) : { ...leg, points: line };
   return [part(before), part(after)];
 }
 
@@ -76,12 +80,7 @@ export function splitRoute(
   const index = legAt(route, chainageM);
   const [before, after] = cutLeg(route.legs[index]!, chainageM - viaChainages(route)[index]!);
   if (!before || !after) return { route, via: before ? index + 1 : index };
-  // Halving a doubtful straight piece must not make it look like a road.
-  const doubt = legDoubt(route.legs[index]!);
-  const parts = [before, after].map((part) =>
-    doubt && part.points.length === 2 ? legOf('gap', part.points) : part,
-  );
-  return { route: spliceLegs(route, index, 1, parts), via: index + 1 };
+  return { route: spliceLegs(route, index, 1, [before, after]), via: index + 1 };
 }
 
 export const confirmLegs = (route: DraftRoute, indexes: readonly number[]): DraftRoute =>

@@ -35,7 +35,10 @@ export function endStretch(
   return { ...point, endChainageM, endAnchor: placeAt(route, endChainageM) };
 }
 
-/** Puts a condition at a chainage. A stretch keeps its length, unless `endM` says where it ends. */
+/**
+ * Puts a condition at a chainage. Unless `endM` says otherwise, a stretch keeps the end that it has
+ * on the route, or its length if it has none or would begin after it.
+ */
 export function placeCondition(
   condition: DraftCondition,
   route: readonly RoutePoint[],
@@ -44,7 +47,9 @@ export function placeCondition(
 ): DraftCondition {
   const { general: _general, ...rest } = condition;
   const placed = { ...rest, ...placeAt(route, chainageM), chainageM, placement: 'placed' as const };
-  return endStretch(placed, route, endM ?? chainageM + (stretchLengthM(condition) ?? 0));
+  const keepsEnd = hasPlace(condition) && (condition.endChainageM ?? 0) > chainageM;
+  const keptM = keepsEnd ? condition.endChainageM : chainageM + (stretchLengthM(condition) ?? 0);
+  return endStretch(placed, route, endM ?? keptM);
 }
 
 /** As a dispatcher works through them: what needs a place, then general ones, then by chainage. */

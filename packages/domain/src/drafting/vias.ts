@@ -1,4 +1,5 @@
 import { bearingDeg, distanceM, measureRoute, routeLengthM } from '../geometry/chainage';
+import { longStraightLegs } from '../importing/straight-legs';
 import type { LatLon } from '../schemas/common';
 import type { DraftRoute, Leg } from '../schemas/draft';
 import type { RouteRequest } from '../schemas/routing';
@@ -80,12 +81,18 @@ export async function moveVia(
   return spliceLegs(route, arriving ? via - 1 : via, arriving && departing ? 2 : 1, legs);
 }
 
-/** The point where an imported line meets another kind of leg holds that line in place. */
+/**
+ * The point where an imported line meets another kind of leg holds that line in place. A long
+ * straight piece stays a leg of its own, so that routing it gives up nothing else.
+ */
 export function canRemoveVia({ legs }: DraftRoute, via: number): boolean {
   const arriving = legs[via - 1];
   const departing = legs[via];
   if (!arriving || !departing) return true;
-  return (arriving.kind === 'imported') === (departing.kind === 'imported');
+  const imported = [arriving, departing].filter(({ kind }) => kind === 'imported');
+  return (
+    imported.length !== 1 && imported.every(({ points }) => longStraightLegs(points).length === 0)
+  );
 }
 
 /** Removing the first or last point removes its leg. Between imported legs the line stays. */
