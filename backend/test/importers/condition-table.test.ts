@@ -6,7 +6,7 @@ import { readConditionTable } from '../../src/importers/table/read-condition-tab
 const read = (content, encoding = 'utf-8') => readConditionTable(Buffer.from(content), encoding);
 const firstRow = async (content) => (await read(content)).rows[0];
 
-function workbook(rows, lastCell = '') {
+function workbook(rows, lastCell = '', names = ['A']) {
   const cell = (value, ref) =>
     typeof value === 'number'
       ? `<c r="${ref}"><v>${value}</v></c>`
@@ -17,9 +17,14 @@ function workbook(rows, lastCell = '') {
   );
   const OFFICE = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const files = {
-    'xl/workbook.xml': `<workbook xmlns:r="${OFFICE}"><sheets><sheet name="A" sheetId="1" r:id="s"/></sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships><Relationship Id="s" Type="${OFFICE}/worksheet" Target="worksheets/a.xml"/></Relationships>`,
-    'xl/worksheets/a.xml': `<worksheet><sheetData>${data.join('')}${lastCell}</sheetData></worksheet>`,
+    'xl/workbook.xml': `<workbook xmlns:r="${OFFICE}"><sheets>${names.map((name) => `<sheet name="${name}" sheetId="1" r:id="${name}"/>`).join('')}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${names.map((name) => `<Relationship Id="${name}" Type="${OFFICE}/worksheet" Target="worksheets/${name}.xml"/>`).join('')}</Relationships>`,
+    ...Object.fromEntries(
+      names.map((name) => [
+        `xl/worksheets/${name}.xml`,
+        `<worksheet><sheetData>${data.join('')}${lastCell}</sheetData></worksheet>`,
+      ]),
+    ),
   };
   return zipSync(
     Object.fromEntries(Object.entries(files).map(([name, xml]) => [name, Buffer.from(xml)])),
@@ -51,6 +56,8 @@ it.each([
       },
     ],
     ignoredColumns: [],
+    ignoredRows: expect.any(Array),
+    ignoredSheets: [],
   });
 });
 
@@ -89,6 +96,19 @@ it('reads places, general conditions and text of several lines', async () => {
     ],
     ignoredColumns: ['Pos.', 'Auflage'],
   });
+});
+
+it('leaves no condition out unsaid', async () => {
+  const table = await read(
+    'Nr;Text\n1;Nur nachts\n\nkm;Text;Art\ngesamt;Nicht bei Nebel;\nSumme;1;',
+  );
+  expect(table).toMatchObject({
+    rows: [{ text: 'Nicht bei Nebel' }],
+    ignoredRows: ['Nr | Text', '1 | Nur nachts'],
+  });
+  const twoRuns = workbook([['Text'], ['Halt']], '', ['Hinfahrt', 'Rückfahrt']);
+  expect((await read(twoRuns)).ignoredSheets).toEqual(['Rückfahrt']);
+  expect((await firstRow('Text;Meter\nHalt;km 43,2')).roadMarker).toBe('km 43,2');
 });
 
 it('never cuts a text at an unquoted separator', async () => {

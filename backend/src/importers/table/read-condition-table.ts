@@ -6,8 +6,15 @@ import { sheetsOf, type Cell } from './sheets';
 
 const isFilled = (cell: Cell) => String(cell).trim() !== '';
 
-/** What stands under a table and is no condition: a sum, or the end of a pasted code block. */
 const FOOT = /^(total|sum|summe|gesamt|```):?$/i;
+
+/** A sum, or the end of a pasted code block. Beside a text, "gesamt" means the whole route. */
+function isFoot(cells: Cell[], text: Cell = '') {
+  const says = (cell?: Cell) => FOOT.test(String(cell).trim());
+  return says(cells.find(isFilled)) && (says(text) || !/\p{L}/u.test(String(text)));
+}
+
+const shortened = (text: Cell) => String(text).trim().slice(0, LIMITS.lineChars);
 
 /** More cells than headings: an unquoted separator has cut the text or shifted the values. */
 const shiftedRow = (row: number, cells: Cell[]): ConditionRow => ({
@@ -20,7 +27,8 @@ const shiftedRow = (row: number, cells: Cell[]): ConditionRow => ({
 
 /** Reads xlsx, CSV or cells pasted from a spreadsheet, from the row with the most known headings. */
 export async function readConditionTable(bytes: Buffer, encoding: string): Promise<ConditionTable> {
-  const [best] = (await sheetsOf(bytes, encoding))
+  const sheets = await sheetsOf(bytes, encoding);
+  const [best] = sheets
     .flatMap((sheet) => sheet.top.map((cells, at) => ({ sheet, at, columns: columnsOf(cells) })))
     .filter(({ columns }) => columns.has('text'))
     .sort((a, b) => b.columns.size - a.columns.size);
@@ -34,7 +42,7 @@ export async function readConditionTable(bytes: Buffer, encoding: string): Promi
     .map((cells, index) => ({ cells, row: index + 1 }))
     .slice(at + 1)
     .filter(({ cells }) => cells.some(isFilled) && cells.join() !== headingLine)
-    .filter(({ cells }) => !FOOT.test(String(cells.find(isFilled)).trim()));
+    .filter(({ cells }) => !isFoot(cells, cells[columns.get('text')!]));
   if (filled.length === 0) throw new Refusal('noRows');
   if (filled.length > LIMITS.conditions) {
     throw new Refusal('tooLarge', `over ${LIMITS.conditions} conditions`);
@@ -49,6 +57,13 @@ export async function readConditionTable(bytes: Buffer, encoding: string): Promi
     ),
     ignoredColumns: headings
       .filter((heading, index) => !used.has(index) && isFilled(heading))
-      .map((heading) => String(heading).trim().slice(0, LIMITS.lineChars)),
+      .map(shortened),
+    ignoredRows: sheet.top
+      .slice(0, at)
+      .map((cells) => shortened(cells.filter(isFilled).join(' | ')))
+      .filter(Boolean),
+    ignoredSheets: sheets.flatMap((other) =>
+      other !== sheet && other.name && other.top.flat().some(isFilled) ? shortened(other.name) : [],
+    ),
   };
 }

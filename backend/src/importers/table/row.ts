@@ -6,6 +6,7 @@ import {
   parseCoordinates,
   parseDecimal,
   parseMetres,
+  parseSpeed,
   type CellProblem,
   type ConditionCategory,
   type ConditionColumn,
@@ -57,10 +58,8 @@ export function readRow(row: number, cellOf: (column: ConditionColumn) => Cell):
     if (typed && 'problem' in typed) return refuse(column, typed.problem);
     return checked(column, conditionSchema.shape[column], typed?.metres);
   }
-  function decimal(column: 'speedLimitKmh' | 'sourcePage', words: RegExp) {
-    const value = read(column, (text) => parseDecimal(text.replace(words, '')));
-    return checked(column, conditionSchema.shape[column], value);
-  }
+  const decimal = (column: 'speedLimitKmh' | 'sourcePage', parse: (text: string) => number) =>
+    checked(column, conditionSchema.shape[column], read(column, parse));
   function place() {
     if (isEmpty('lat') && isEmpty('lon')) return read('coordinates', parseCoordinates);
     const [lat, lon] = (['lat', 'lon'] as const).map((axis) =>
@@ -81,6 +80,9 @@ export function readRow(row: number, cellOf: (column: ConditionColumn) => Cell):
     endChainageM = refuse('endChainageM', 'endBeforeStart');
   }
   const position = place();
+  const marker = problems.find(
+    ({ column, code }) => column === 'chainageM' && code === 'roadMarker',
+  );
 
   // A general condition is never announced on the road, so any hint of a place rules it out.
   const category = read('category', (word) => meaningOf(CATEGORIES, word)) ?? 'other';
@@ -97,10 +99,12 @@ export function readRow(row: number, cellOf: (column: ConditionColumn) => Cell):
     category: category === 'general' ? 'other' : category,
     general,
     ...(!general && { chainageM, endChainageM, position }),
-    roadMarker: read('roadMarker', (marker) => marker.slice(0, LIMITS.lineChars)),
+    roadMarker: read('roadMarker', (typed) => typed.slice(0, LIMITS.lineChars)) ?? marker?.value,
     triggerBeforeM: metres('triggerBeforeM'),
-    speedLimitKmh: decimal('speedLimitKmh', /km\/?h$/i),
-    sourcePage: decimal('sourcePage', /^(seite|page|[sp]\.)/i),
+    speedLimitKmh: decimal('speedLimitKmh', parseSpeed),
+    sourcePage: decimal('sourcePage', (page) =>
+      parseDecimal(page.replace(/^(seite|page|[sp]\.)/i, '')),
+    ),
     language: read(
       'language',
       (word) =>

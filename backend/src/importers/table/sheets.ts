@@ -7,6 +7,8 @@ import { Refusal } from '../refusal';
 
 export type Cell = string | number;
 export interface Sheet {
+  /** Only a workbook's sheets have one. */
+  name?: string;
   /** The first rows, where the headings are looked for. */
   top: Cell[][];
   rows(): Cell[][];
@@ -66,11 +68,11 @@ async function workbookSheets(zip: Buffer): Promise<Sheet[]> {
   const sheets = await readWorkbook(checked).catch(() => {
     throw new Refusal('incompleteFile');
   });
-  return sheets.map(({ data }) => {
+  return sheets.map(({ sheet: name, data }) => {
     const rows = data.map((row) =>
       row.map((cell) => (typeof cell === 'number' ? cell : String(cell ?? ''))),
     );
-    return { top: rows.slice(0, TOP_ROWS), rows: () => rows };
+    return { name, top: rows.slice(0, TOP_ROWS), rows: () => rows };
   });
 }
 

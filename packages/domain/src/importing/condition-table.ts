@@ -63,5 +63,9 @@ export const conditionTableSchema = z.object({
   rows: z.array(conditionRowSchema),
   /** The headings of the columns that were not understood. */
   ignoredColumns: z.array(z.string()),
+  /** What stands above the headings: mostly a title, but sometimes conditions. */
+  ignoredRows: z.array(z.string()),
+  /** The names of a workbook's other sheets that are not empty. */
+  ignoredSheets: z.array(z.string()),
 });
 export type ConditionTable = z.infer<typeof conditionTableSchema>;

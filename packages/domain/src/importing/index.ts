@@ -4,3 +4,4 @@ export * from './straight-legs';
 export * from './typed-coordinates';
 export * from './typed-day';
 export * from './typed-metres';
+export * from './typed-speed';

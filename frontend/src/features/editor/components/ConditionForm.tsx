@@ -4,47 +4,29 @@ import {
   endStretch,
   hasPlace,
   LIMITS,
-  parseDecimal,
+  parseMetres,
+  parseSpeed,
   type DraftCondition,
 } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Choice, IconButton, Row, TextField, Toggle } from '@/components/ui';
-import { ParsedField } from '@/components/ui/ParsedField';
 import { useReadAloud } from '@/features/voice/hooks/use-read-aloud';
 import { currentWording } from '@/features/voice/wording/current-wording';
-import { useTheme } from '@/theme';
 import { useEditor } from '../hooks/use-editor';
-import { CONDITION_LANGUAGES } from '../services/language';
+import { EntryField } from './EntryField';
+import { LanguageSelect } from './LanguageSelect';
 import { PlaceField } from './PlaceField';
 
-function LanguageSelect({ value, onChange }: { value: string; onChange: (tag: string) => void }) {
-  const { t, i18n } = useTranslation('editor');
-  const { colors, font, radius, size, space } = useTheme();
-  const names = new Intl.DisplayNames(i18n.language, { type: 'language' });
-  const style = {
-    height: size.touch,
-    padding: space.sm,
-    borderRadius: radius.control,
-    borderColor: colors.outline,
-    background: colors.card,
-    color: colors.ink,
-    font: `14px ${font.regular}`,
-  };
-  return (
-    <select
-      aria-label={t('condition.language')}
-      value={value}
-      onChange={({ target }) => onChange(target.value)}
-      style={style}
-    >
-      {[...new Set([...CONDITION_LANGUAGES, value])].map((tag) => (
-        <option key={tag} value={tag}>
-          {names.of(tag)}
-        </option>
-      ))}
-    </select>
-  );
-}
+const NUMBERS = {
+  speedLimitKmh: { unit: 'km/h', read: parseSpeed },
+  triggerBeforeM: {
+    unit: 'm',
+    read(text: string) {
+      const typed = parseMetres(text);
+      return 'metres' in typed ? typed.metres : NaN;
+    },
+  },
+};
 
 export function ConditionForm({ condition }: { condition: DraftCondition }) {
   const { t } = useTranslation(['editor', 'conditions', 'common']);
@@ -57,27 +39,27 @@ export function ConditionForm({ condition }: { condition: DraftCondition }) {
     (value: DraftCondition[Field]) =>
       conditions.update(id, (last) => ({ ...last, [field]: value }), field);
 
-  /** A number that is not taken leaves the last good one in force, and says so. */
-  const numberField = (field: 'speedLimitKmh' | 'triggerBeforeM', unit: string) => (
-    <ParsedField<number | undefined>
+  const numberField = (field: keyof typeof NUMBERS) => (
+    <EntryField
       label={t(`condition.${field}`)}
-      unit={unit}
-      inputMode="numeric"
+      unit={NUMBERS[field].unit}
+      inputMode="decimal"
       style={{ flex: 1 }}
-      value={condition[field]}
-      onChange={set(field)}
-      write={(value) => String(value ?? '')}
-      read={(text) => {
-        const number = text.trim() ? parseDecimal(text) : undefined;
+      value={String(condition[field] ?? '')}
+      take={(text) => {
+        const number = text ? NUMBERS[field].read(text) : undefined;
         const { success, data } = conditionSchema.shape[field].safeParse(number);
-        // "1.000" is a thousand metres to some, so only plain digits are taken.
-        const isPlain = success && /^\s*\d*\s*$/.test(text);
-        return isPlain
-          ? { value: data }
-          : { value: condition[field], error: t(`condition.${field}Error`) };
+        return success ? void set(field)(data) : t(`condition.${field}Error`);
       }}
     />
   );
+
+  /** An entry that was refused must not vanish with the form, as if it had been taken. */
+  function close() {
+    const refused = document.querySelector<HTMLElement>('input[aria-invalid=true]');
+    if (refused) refused.focus();
+    else conditions.select(undefined);
+  }
 
   return (
     <Card testID="condition-form">
@@ -128,6 +110,7 @@ export function ConditionForm({ condition }: { condition: DraftCondition }) {
       {!general && (
         <PlaceField
           label={t('condition.place')}
+          hint={condition.roadMarker && t('condition.roadMarker', { marker: condition.roadMarker })}
           aim={{ id, end: 'start' }}
           chainageM={isPlaced ? condition.chainageM : undefined}
         />
@@ -141,8 +124,8 @@ export function ConditionForm({ condition }: { condition: DraftCondition }) {
         />
       )}
       <Row style={{ alignItems: 'flex-start' }}>
-        {numberField('speedLimitKmh', 'km/h')}
-        {!general && numberField('triggerBeforeM', 'm')}
+        {numberField('speedLimitKmh')}
+        {!general && numberField('triggerBeforeM')}
       </Row>
       <Row gap="sm">
         <Button
@@ -156,7 +139,7 @@ export function ConditionForm({ condition }: { condition: DraftCondition }) {
           variant="soft"
           label={t('condition.done')}
           style={{ flex: 1 }}
-          onPress={() => conditions.select(undefined)}
+          onPress={close}
         />
       </Row>
     </Card>

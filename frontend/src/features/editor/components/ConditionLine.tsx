@@ -14,7 +14,8 @@ export function ConditionLine({
 }) {
   const { t } = useTranslation(['editor', 'conditions']);
   const format = useFormat();
-  const { general, placement, chainageM, endChainageM, speedLimitKmh, sourcePage } = condition;
+  const { general, placement, chainageM, endChainageM } = condition;
+  const { speedLimitKmh, sourcePage, roadMarker } = condition;
   const extent = [chainageM, endChainageM].flatMap((m) =>
     m === undefined ? [] : format.metres(m),
   );
@@ -31,6 +32,7 @@ export function ConditionLine({
             ) : (
               <Badge tone="danger" icon="warning" label={t(`placement.${placement}`)} />
             )}
+            {roadMarker && <Badge label={t('condition.roadMarker', { marker: roadMarker })} />}
             {sourcePage && <Badge label={t('condition.page', { page: sourcePage })} />}
           </Row>
           <Text variant="small" numberOfLines={3}>

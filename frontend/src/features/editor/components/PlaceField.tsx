@@ -1,54 +1,46 @@
 import { placeAt, readTypedPlace } from '@otn/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, TextField } from '@/components/ui';
+import { IconButton } from '@/components/ui';
 import type { Aim } from '../hooks/use-condition-editing';
 import { useEditor } from '../hooks/use-editor';
+import { EntryField } from './EntryField';
 
 /** A place, typed as metres from the start or as coordinates, or picked on the map. */
 export function PlaceField({
   label,
+  hint,
   aim,
   chainageM,
   onClear,
 }: {
   label: string;
+  hint?: string;
   aim: Aim;
   chainageM?: number;
   onClear?: () => void;
 }) {
   const { t } = useTranslation('editor');
   const { points, conditions, selected, show } = useEditor();
-  const [typed, setTyped] = useState<{ text: string; problem?: string }>();
 
-  function take() {
-    if (!typed) return;
-    if (!typed.text.trim()) {
-      onClear?.();
-      return setTyped(undefined);
-    }
-    const place = readTypedPlace(typed.text, points);
-    if ('problem' in place) return setTyped({ ...typed, problem: t(`problem.${place.problem}`) });
+  function take(text: string) {
+    if (!text) return void onClear?.();
+    const place = readTypedPlace(text, points);
+    if ('problem' in place) return t(`problem.${place.problem}`);
     const isEnd = 'end' in aim && aim.end === 'end';
     const chainagesM = place.chainagesM.filter((atM) => !isEnd || atM > selected!.chainageM);
-    if (chainagesM.length === 0)
-      return setTyped({ ...typed, problem: t('problem.endBeforeStart') });
-    setTyped(undefined);
+    if (chainagesM.length === 0) return t('problem.endBeforeStart');
     show([placeAt(points, chainagesM[0]!)]);
-    conditions.place(aim, chainagesM);
+    return void conditions.place(aim, chainagesM);
   }
 
   return (
-    <TextField
+    <EntryField
       label={label}
+      hint={hint}
       placeholder={t('condition.placeHint')}
-      value={typed?.text ?? (chainageM === undefined ? '' : `${Math.round(chainageM)} m`)}
-      error={typed?.problem}
+      value={chainageM === undefined ? '' : `${Math.round(chainageM)} m`}
       editable={points.length > 0}
-      selectTextOnFocus
-      onChangeText={(text) => setTyped({ text })}
-      // Enter leaves the field too.
-      onBlur={take}
+      take={take}
       trailing={
         <IconButton
           icon="locate"

@@ -53,9 +53,9 @@ export function ReleaseStep() {
   const queries = useQueryClient();
   const { blockers, points, draft, details, session } = useEditor();
   const { id, revision } = details.permit;
-  // The word is given for the conditions as they were, and any edit of them takes it back.
-  const [confirmed, setConfirmed] = useState<Draft['conditions']>();
-  const isConfirmed = confirmed === draft.conditions;
+  // The word is given for the draft as it was. Any edit, such as another PDF, takes it back.
+  const [confirmed, setConfirmed] = useState<Draft>();
+  const isConfirmed = confirmed === draft;
   const release = useMutation({
     async mutationFn() {
       await session.save();
@@ -94,7 +94,7 @@ export function ReleaseStep() {
         checkbox
         label={t('release.confirm')}
         value={isConfirmed}
-        onChange={(isOn) => setConfirmed(isOn ? draft.conditions : undefined)}
+        onChange={(isOn) => setConfirmed(isOn ? draft : undefined)}
       />
       {revision > 0 && <Notice text={t('release.again')} />}
       {release.error && <Notice tone="danger" text={errorText(release.error)} />}

@@ -27,6 +27,13 @@ export function TableDialog({ table, onClose }: { table: ConditionTable; onClose
     (a, b) => Math.sign(b.problems.length) - Math.sign(a.problems.length),
   );
 
+  const { ignoredSheets, ignoredColumns, ignoredRows } = table;
+  const leftOut = [
+    ignoredSheets.length > 0 && t('table.ignoredSheets', { sheets: ignoredSheets.join(', ') }),
+    ignoredColumns.length > 0 && t('table.ignored', { columns: ignoredColumns.join(', ') }),
+    ignoredRows.length > 0 && t('table.ignoredRows', { rows: ignoredRows.join(' / ') }),
+  ].filter(Boolean);
+
   function take() {
     conditions.editAll((all) => [...all, ...added]);
     goTo('conditions');
@@ -43,12 +50,8 @@ export function TableDialog({ table, onClose }: { table: ConditionTable; onClose
       onClose={onClose}
     >
       {isTooMany && <Notice tone="danger" text={t('errors:tooMany')} />}
-      {table.ignoredColumns.length > 0 && (
-        <Notice
-          tone="warning"
-          text={t('table.ignored', { columns: table.ignoredColumns.join(', ') })}
-        />
-      )}
+      {points.length === 0 && <Notice tone="warning" text={t('conditions.routeFirst')} />}
+      {leftOut.length > 0 && <Notice tone="warning" text={leftOut.join('\n')} />}
       <ShortList items={problemsFirst}>
         {({ row, condition, roadMarker, problems }) => (
           <Stack key={row} gap="xs">

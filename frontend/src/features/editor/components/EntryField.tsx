@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { TextField } from '@/components/ui';
+import type { TextFieldProps } from '@/components/ui/TextField';
+
+interface EntryFieldProps extends TextFieldProps {
+  value: string;
+  /** Takes what was typed, or returns why it cannot. */
+  take: (text: string) => string | undefined;
+}
+
+/** A field that is read once it is left, so that the "1" of a refused "1.000" is never in force. */
+export function EntryField({ value, take, ...field }: EntryFieldProps) {
+  const [typed, setTyped] = useState<{ text: string; over: string; problem?: string }>();
+  if (typed && typed.over !== value) setTyped(undefined);
+  return (
+    <TextField
+      selectTextOnFocus
+      {...field}
+      value={typed?.text ?? value}
+      error={typed?.problem}
+      onChangeText={(text) => setTyped({ text, over: value })}
+      // Enter leaves the field too.
+      onBlur={() => {
+        if (!typed) return;
+        const problem = take(typed.text.trim());
+        setTyped(problem ? { ...typed, problem } : undefined);
+      }}
+    />
+  );
+}
