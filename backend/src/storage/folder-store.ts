@@ -5,14 +5,10 @@ import { dirname, join } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { FileStore } from './file-store';
+import { flush } from './flush';
 
 /** Where files are written until they are whole. What a crash leaves there is rubbish. */
 export const PARTIAL_FOLDER = '.partial';
-
-async function flushFolder(path: string) {
-  const folder = await open(path);
-  await folder.sync().finally(() => folder.close());
-}
 
 export function folderStore(root: string): FileStore {
   return {
@@ -27,8 +23,8 @@ export function folderStore(root: string): FileStore {
         );
         const created = await mkdir(dirname(path), { recursive: true });
         await rename(partial, path);
-        await flushFolder(dirname(path));
-        if (created) await flushFolder(dirname(created));
+        await flush(dirname(path));
+        if (created) await flush(dirname(created));
       } finally {
         await rm(partial, { force: true });
       }

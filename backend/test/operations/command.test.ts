@@ -30,6 +30,8 @@ test('a first start has generated passwords, loopback only, and no stand-in', as
   expect(outcome(await server.as().post('/stand-in/clock', { advanceMs: 1 }))).toBe('404 notFound');
   const driver = await server.signIn('driver@demo.example');
   expect(ok(await driver.get('/permits'))).toMatchObject([{ status: 'ready' }]);
+  const operator = await server.signIn('operator@demo.example');
+  expect(ok(await operator.get('/operator/system')).durableWrites).toBe(true);
 });
 
 test('mistakes are refused in words', async () => {
