@@ -75,10 +75,38 @@ describe('typed values', () => {
     '+49 (0)30 123-456',
     '0049 30 123456',
     '+49/30/123.456',
+    '+49 (030) 123456',
+    '0049 030 123456',
+    'Tel.: +49 30 123456',
+    'tel:+4930123456',
     '\u202a+49\u00a030 123456\u202c',
   ])('the phone number %s is stored in international form', (typed) =>
     expect(normalisePhone(typed)).toBe('+4930123456'),
   );
+
+  test.each([
+    ['+39 06 1234567', '+39061234567'],
+    ['+36 06 30 1234567', '+36301234567'],
+    ['+36 30 1234567', '+36301234567'],
+    ['+40 021 1234567', '+40211234567'],
+    ['+420 601 123 456', '+420601123456'],
+    ['+380 044 1234567', '+380441234567'],
+    ['+370 612 34567', '+37061234567'],
+  ])('%s keeps only the zeros that are dialled from abroad', (typed, stored) =>
+    expect(normalisePhone(typed)).toBe(stored),
+  );
+
+  test("a field's own unit may follow the number, and no other", () => {
+    expect(['4,2 m', '4.2M', '4,2 м'].map((typed) => parseDecimal(typed, 'm'))).toEqual([
+      4.2, 4.2, 4.2,
+    ]);
+    expect(['40t', '40 T', '40 to.'].map((typed) => parseDecimal(typed, 't'))).toEqual([
+      40, 40, 40,
+    ]);
+    for (const typed of ['420 cm', '4200 mm', '4 km', '4 t', 'm'])
+      expect(parseDecimal(typed, 'm')).toBeNaN();
+    expect(parseDecimal('40000 kg', 't')).toBeNaN();
+  });
 
   test.each(['030 123456', '+49 30', '+49 30 123456 ext. 2'])('%s is not taken', (typed) => {
     expect(normalisePhone(typed)).not.toMatch(PHONE_PATTERN);
