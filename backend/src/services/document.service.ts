@@ -79,7 +79,7 @@ export async function addDocument(
         kind,
         fileName,
         personalTo: shared ? caller.id : null,
-        pending: isPermitPdf && permit.revision > 0,
+        pending: isPermitPdf,
         addedAt: tx.clock.now(),
       })
       .onConflictDoNothing()

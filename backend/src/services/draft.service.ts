@@ -54,7 +54,11 @@ export const createDraft = (
       .values({ id, companyId, status: 'draft', contacts, updatedAt, ...draftColumns(id, draft) })
       .returning();
     await tx.db.insert(drafts).values({ permitId: id, version: 1, body: JSON.stringify(draft) });
-    for (const file of files) await tx.db.insert(documents).values({ ...file, permitId: id });
+    for (const file of files) {
+      await tx.db
+        .insert(documents)
+        .values({ ...file, permitId: id, pending: file.kind === 'permit' });
+    }
     await announceChange(tx, id, [companyId]);
     return toPermit({ ...row!, shared: false }, updatedAt);
   });
@@ -132,11 +136,10 @@ export const duplicatePermit = (context: Context, caller: Caller, id: string) =>
       ne(documents.kind, 'permit'),
       eq(documents.id, draft.permitDocumentId ?? ''),
     );
-    const rows = await tx.db
+    const files = await tx.db
       .select()
       .from(documents)
       .where(and(eq(documents.permitId, permit.id), isNull(documents.personalTo), isWanted));
-    const files = rows.map((row) => ({ ...row, pending: false }));
     return createDraft(tx, caller, draft, { files, contacts });
   });
 

@@ -33,7 +33,7 @@ export function toDocument(
   now: Date,
 ): PermitDocument {
   const { id, permitId, kind, fileName, mimeType, sizeBytes, md5 } = row;
-  const isCurrent = [null, id].includes(permit.permitDocumentId);
+  const isOtherPdf = kind === 'permit' && id !== permit.permitDocumentId;
   return {
     id,
     permitId,
@@ -44,7 +44,8 @@ export function toDocument(
     sizeBytes,
     md5,
     protected: isProtected(row, permit.cover, now.getTime()),
-    superseded: kind === 'permit' && !row.pending && !isCurrent,
+    superseded: isOtherPdf && !row.pending,
+    unreleased: isOtherPdf && row.pending,
     personal: row.personalTo !== null,
     addedAt: row.addedAt.toISOString(),
   };

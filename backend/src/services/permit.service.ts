@@ -74,11 +74,14 @@ export async function updatePermit(
   return { ...row!, shared: false };
 }
 
+/** A PDF that was uploaded by mistake and replaced may be another customer's. It stays in the office. */
 export const documentsVisibleTo = (caller: Caller, permit: HeldPermit) =>
   and(
     eq(documents.permitId, permit.id),
     or(isNull(documents.personalTo), eq(documents.personalTo, caller.id)),
-    caller.role === 'dispatcher' && !permit.shared ? undefined : eq(documents.pending, false),
+    caller.role === 'dispatcher' && !permit.shared
+      ? undefined
+      : or(eq(documents.pending, false), eq(documents.id, permit.permitDocumentId ?? '')),
   );
 
 export async function detailsOf(

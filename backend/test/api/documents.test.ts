@@ -78,6 +78,21 @@ test('a new permit PDF reaches drivers with its release, and the old one is kept
   ]);
 });
 
+test('a PDF that was replaced before its release never leaves the office', async () => {
+  const { id } = ok(await dispatcher.post(`/permits/${permitId}/duplicate`));
+  const seenBy = async (who) =>
+    ok(await who.get(`/permits/${id}`)).documents.filter(({ kind }) => kind === 'permit');
+  const path = `/permits/${id}/documents`;
+  ok(await dispatcher.put(`${path}/right?kind=permit&fileName=a.pdf`, pdfOfSize(99)));
+  ok(await revise(dispatcher, id, (draft) => ({ ...draft, permitDocumentId: 'right' })));
+  expect(await seenBy(driver)).toMatchObject([{ id: 'right', superseded: false }]);
+  expect(outcome(await driver.get(`${path}/demo-permit-pdf`))).toBe('404 notFound');
+  expect(await seenBy(dispatcher)).toMatchObject([
+    { id: 'demo-permit-pdf', unreleased: true, superseded: false },
+    { id: 'right', unreleased: false },
+  ]);
+});
+
 test('an uploaded permit PDF makes a draft that nobody has checked', async () => {
   const { rawPayload } = await driver.get(`${base}/demo-permit-pdf`);
   const permit = ok(await driver.post('/permits/from-pdf?fileName=Tour%207.pdf', rawPayload));

@@ -31,6 +31,18 @@ test.each(releases)('the data folder in %s opens with all that it held', async (
   expect(await everythingSeenBy(office)).toMatchObject(seen);
 });
 
+test('a PDF that 0.1.0 stored but never released is kept from drivers', async () => {
+  const { db, close } = await openStores(readConfig({ DATA_DIR: await unpack(releases[0]) }));
+  onTestFinished(close);
+  await db.execute(sql`insert into documents
+    select permit_id, 'mistake', kind, file_name, mime_type, size_bytes, md5, documents.file_key, null, false, added_at
+    from documents join revisions using (permit_id) where id = permit_document_id limit 1`);
+  await migrate(db);
+  const { rows } = await db.execute(sql`select documents.id from documents
+    join permits on permits.id = permit_id where pending and revision > 0`);
+  expect(rows).toEqual([{ id: 'mistake' }]);
+});
+
 test('a migration is all or nothing, and follows a backup that restores', async () => {
   const config = readConfig({ DATA_DIR: await unpack(releases.at(-1)!) });
   const { db, files, close } = await openStores(config);

@@ -2,7 +2,6 @@ export * from './drafting';
 export * from './geometry/chainage';
 export * from './importing';
 export * from './limits';
-export * from './routing';
 export * from './rules/confirmation';
 export * from './rules/decimal';
 export * from './rules/phone';

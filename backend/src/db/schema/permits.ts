@@ -85,7 +85,7 @@ export const documents = pgTable(
     fileKey: text().notNull(),
     /** The share holder who added it, and who alone sees it. */
     personalTo: userId(),
-    /** A permit PDF that waits for the next release. */
+    /** A permit PDF that no revision holds. */
     pending: boolean().notNull().default(false),
     addedAt: instant().notNull(),
   },

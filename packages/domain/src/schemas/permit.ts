@@ -84,6 +84,8 @@ export const documentSchema = z.object({
   protected: z.boolean(),
   /** A permit PDF that a later revision replaced. */
   superseded: z.boolean(),
+  /** A permit PDF that no revision holds. Only the owner's dispatchers are sent it. */
+  unreleased: z.boolean().optional(),
   /** Added by a share holder, and seen by nobody else. */
   personal: z.boolean(),
   addedAt: instantSchema,
