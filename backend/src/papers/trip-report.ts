@@ -1,7 +1,7 @@
 import {
   summariseTrip,
-  type Condition,
   type ConditionOutcome,
+  type RevisedCondition,
   type TripEvent,
   type TripOverview,
 } from '@otn/domain';
@@ -13,7 +13,7 @@ import { Paper } from './paper';
 export interface TripReport {
   trip: TripOverview;
   events: TripEvent[];
-  conditions: Condition[];
+  conditions: RevisedCondition[];
   timeZone: string;
   language: string;
 }
@@ -39,9 +39,13 @@ const CSV_COLUMNS = [
 ] as const;
 
 const remarksOn = (
-  { overspeed, estimated }: Omit<ConditionOutcome, 'condition'>,
+  { overspeed, estimated, revision }: Omit<ConditionOutcome, 'condition'>,
   labels: Labels,
-) => [...(overspeed ? [labels.overspeed] : []), ...(estimated ? [labels.estimated] : [])];
+) => [
+  ...(revision ? [`${labels.revision} ${revision}`] : []),
+  ...(overspeed ? [labels.overspeed] : []),
+  ...(estimated ? [labels.estimated] : []),
+];
 
 const lines = (...parts: (string | null)[]) => parts.filter(Boolean).join('\n');
 const whole = (value: number | null | undefined) => (value == null ? null : Math.round(value));

@@ -1,4 +1,4 @@
-import { normalisePermitId, type Condition, type TripOverview } from '@otn/domain';
+import { normalisePermitId, revisedConditions, type TripOverview } from '@otn/domain';
 import { and, desc, eq, not, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import { users } from '../db/schema/accounts';
@@ -82,17 +82,15 @@ export async function tripReport(context: Context, caller: Caller, id: string) {
   const taken = events.flatMap(({ type, revision = 0 }) =>
     type === 'revisionTaken' && revision > 0 && revision < lastRevision ? revision : [],
   );
-  // Of a condition that several revisions hold, the newest wording counts.
-  const conditions = new Map<string, Condition>();
+  const driven = [];
   for (const revision of new Set([lastRevision, ...taken.reverse(), firstRevision])) {
-    for (const condition of (await approvedRoute(context, { id: permitId, revision })).conditions) {
-      if (!conditions.has(condition.id)) conditions.set(condition.id, condition);
-    }
+    const { conditions } = await approvedRoute(context, { id: permitId, revision });
+    driven.push({ revision, conditions });
   }
   return {
     trip: toOverview(row),
     events,
-    conditions: [...conditions.values()],
+    conditions: revisedConditions(driven),
     timeZone: row.cover.timeZone,
   };
 }

@@ -69,7 +69,8 @@ const TABLE: Record<string, [keyof typeof EXPECTED, body?: () => unknown]> = {
   'POST /permits/redeem': ['member'],
   'GET /permits/:id': ['hasPermit'],
   'GET /permits/:id/bundle': ['hasPermit'],
-  'GET /permits/:id/revisions': ['hasPermit'],
+  'GET /permits/:id/revisions': ['editsPermit'],
+  'GET /permits/:id/revisions/:revision': ['editsPermit'],
   'GET /permits/:id/corridor': ['hasPermit'],
   'GET /permits/:id/corridor/info': ['hasPermit'],
   'GET /permits/:id/route.gpx': ['hasPermit'],
@@ -115,7 +116,17 @@ const [driverId, holderId] = await Promise.all(
 function addressOf(pattern: string) {
   const id = { trips: trip.id, company: driverId }[pattern.split('/')[1]] ?? permitId;
   const { permitDocumentId: documentId } = draft;
-  const values = { id, code, documentId, contactId: 'nobody', userId: holderId, z: 0, x: 0, y: 0 };
+  const values = {
+    id,
+    code,
+    revision: 1,
+    documentId,
+    contactId: 'nobody',
+    userId: holderId,
+    z: 0,
+    x: 0,
+    y: 0,
+  };
   const path = pattern.replace(/:(\w+)/g, (_, name) => values[name]);
   return `/api/v1${path}?kind=own&fileName=a.pdf&code=${code}&q=x`;
 }

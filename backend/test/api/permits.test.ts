@@ -58,7 +58,7 @@ describe('drafts and revisions', () => {
       permit: { title: 'Changed', revision: 2 },
       conditions: [],
     });
-    expect(ok(await driver.get(`${path}/revisions`))).toMatchObject([
+    expect(ok(await dispatcher.get(`${path}/revisions`))).toMatchObject([
       { revision: 2, releasedBy: 'Demo Dispatcher' },
       { revision: 1 },
     ]);

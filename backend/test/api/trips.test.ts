@@ -93,4 +93,7 @@ test('a report has the conditions of every revision that the trip ran on', async
   });
   ok(await driver.post('/trips', { ...record, revision: 2, version: 1 }));
   expect((await report(record.id)).conditions).toMatchObject([{ id: 'new' }, ...conditions]);
+  expect(conditions).toMatchObject(
+    ok(await dispatcher.get(`/permits/${id}/revisions/1`)).conditions,
+  );
 });

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { summariseTrip } from '../src';
+import { revisedConditions, summariseTrip } from '../src';
 
 const condition = (id, chainageM) => ({ id, chainageM, text: id });
 const conditions = ['bridge', 'lane', 'stop', 'gate'].map((id, i) => condition(id, 1000 * (i + 1)));
@@ -48,4 +48,40 @@ it('does not depend on the order in which events arrived', () => {
   expect(summariseTrip([...events].reverse(), conditions)).toEqual(
     summariseTrip(events, conditions),
   );
+});
+
+it('quotes each condition as it read when it was announced', () => {
+  const first = conditions.map((each) => ({ ...each, lat: 49, lon: 11 }));
+  // A detour moves all of them by 500 m, and two get another text.
+  const second = first.map((each, index) => ({
+    ...each,
+    chainageM: each.chainageM + 500,
+    text: index < 2 ? `new ${each.id}` : each.text,
+  }));
+  const driven = [
+    { type: 'passed', conditionId: 'bridge' },
+    { type: 'announced', conditionId: 'lane', chainageM: 1700 },
+    { type: 'announced', conditionId: 'stop', chainageM: 1800 },
+    { type: 'revisionTaken', revision: 3 },
+    { type: 'announced', conditionId: 'lane', chainageM: 2400 },
+    { type: 'passed', conditionId: 'stop' },
+  ].map((event, seq) => ({ ...event, seq, at: at(seq) }));
+  const versions = revisedConditions([
+    { revision: 3, conditions: second },
+    { revision: 1, conditions: first },
+  ]);
+  expect(
+    summariseTrip(driven, versions).conditions.map((each) => [
+      each.condition.text,
+      each.revision,
+      each.outcome,
+      each.announcedBeforeM,
+    ]),
+  ).toEqual([
+    ['bridge', 1, 'passed', null],
+    ['lane', 1, 'announced', 300],
+    ['new lane', 3, 'announced', 100],
+    ['stop', undefined, 'passed', 1200],
+    ['gate', undefined, 'notReached', null],
+  ]);
 });

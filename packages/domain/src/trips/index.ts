@@ -1,1 +1,2 @@
+export * from './revised-conditions';
 export * from './summarise-trip';

@@ -1,11 +1,14 @@
 import type { LatLon } from '../schemas/common';
 import type { Condition } from '../schemas/route';
 import type { TripEvent } from '../schemas/trip';
+import { asksTheSame, type RevisedCondition } from './revised-conditions';
 
 type Delivery = NonNullable<TripEvent['delivery']>;
 
 export interface ConditionOutcome {
   condition: Condition;
+  /** The revision that states it so, if another of the trip's revisions states it otherwise. */
+  revision?: number;
   /** `announced` was called out but not passed, which is as far as a general condition gets. */
   outcome: 'passed' | 'missed' | 'announced' | 'notReached';
   /** The first announcement, and how far before its place that was. */
@@ -96,21 +99,41 @@ function deviationsOf(events: readonly TripEvent[]): Deviation[] {
   return deviations;
 }
 
+/** An event counts for the version that was in force, so a report quotes what the driver was told. */
+function outcomesOf(events: readonly TripEvent[], conditions: readonly RevisedCondition[]) {
+  const byId = new Map<string, { versions: RevisedCondition[]; entries: ConditionOutcome[] }>();
+  for (const condition of conditions) {
+    if (!byId.has(condition.id)) byId.set(condition.id, { versions: [], entries: [] });
+    byId.get(condition.id)!.versions.push(condition);
+  }
+  let taken = 0;
+  for (const event of events) {
+    if (event.type === 'revisionTaken') taken = event.revision ?? taken;
+    const { versions, entries } = byId.get(event.conditionId ?? '') ?? {};
+    if (!versions || !entries) continue;
+    const version = versions.find(({ revision = 0 }) => revision <= taken) ?? versions.at(-1)!;
+    const last = entries.at(-1)?.condition;
+    if (!last || (last !== version && !asksTheSame(last, version))) {
+      const isRevised = versions.some((other) => other !== version && !asksTheSame(other, version));
+      entries.push({ ...notReached(version), revision: isRevised ? version.revision : undefined });
+    }
+    record(entries.at(-1)!, event);
+  }
+  return [...byId.values()].flatMap(({ versions, entries }) =>
+    entries.length > 0 ? entries : notReached(versions[0]!),
+  );
+}
+
 /**
  * What became of each condition on a trip, and where the route was left. Events may come in any
- * order. Of conditions with one ID, as several revisions have them, the last counts.
+ * order. Of the versions of one condition, the newest comes first.
  */
 export function summariseTrip(
   events: readonly TripEvent[],
-  conditions: readonly Condition[],
+  conditions: readonly RevisedCondition[],
 ): TripSummary {
   const ordered = [...events].sort((a, b) => a.seq - b.seq);
-  const byId = new Map(conditions.map((condition) => [condition.id, notReached(condition)]));
-  for (const event of ordered) {
-    const entry = byId.get(event.conditionId ?? '');
-    if (entry) record(entry, event);
-  }
-  const outcomes = [...byId.values()];
+  const outcomes = outcomesOf(ordered, conditions);
   const deviations = deviationsOf(ordered);
   return {
     conditions: outcomes,

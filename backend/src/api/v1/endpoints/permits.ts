@@ -21,8 +21,8 @@ import {
   vehicleEditField,
 } from '../../../services/permit-edit.service';
 import { listPermits } from '../../../services/permit-list.service';
-import { findPermit, permitDetails } from '../../../services/permit.service';
-import { listRevisions } from '../../../services/revision.service';
+import { findOwnPermit, permitDetails } from '../../../services/permit.service';
+import { listRevisions, revisionFile } from '../../../services/revision.service';
 import { idParams, type Endpoints } from '../../endpoints';
 import { paged, pageQuery } from '../../paging';
 
@@ -43,6 +43,7 @@ function sendPieces(reply: FastifyReply, pieces: Buffer[], gzip: boolean) {
 
 export const permitEndpoints: Endpoints = async (api, { context }) => {
   const config = { access: 'member' } as const;
+  const office = { access: 'dispatcher' } as const;
   const details = { params: idParams, response: { 200: permitDetailsSchema } };
 
   api.get(
@@ -66,9 +67,23 @@ export const permitEndpoints: Endpoints = async (api, { context }) => {
 
   api.get(
     '/permits/:id/revisions',
-    { config, schema: { params: idParams, response: { 200: revisionInfoSchema.array() } } },
+    { config: office, schema: { params: idParams, response: { 200: revisionInfoSchema.array() } } },
     async ({ caller, params }) =>
-      listRevisions(context, (await findPermit(context, caller, params.id)).id),
+      listRevisions(context, (await findOwnPermit(context, caller, params.id)).id),
+  );
+
+  api.get(
+    '/permits/:id/revisions/:revision',
+    {
+      config: office,
+      schema: { params: idParams.extend({ revision: z.coerce.number().pipe(z.int32().min(1)) }) },
+    },
+    async ({ caller, params }, reply) => {
+      const permit = await findOwnPermit(context, caller, params.id);
+      return reply
+        .type('application/json')
+        .send(await revisionFile(context, permit, params.revision));
+    },
   );
 
   api.put(

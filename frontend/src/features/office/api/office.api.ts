@@ -1,4 +1,12 @@
-import type { Company, IssuedAccount, NewUser, Permit, Tokens, User } from '@otn/domain';
+import type {
+  ApprovedRoute,
+  Company,
+  IssuedAccount,
+  NewUser,
+  Permit,
+  Tokens,
+  User,
+} from '@otn/domain';
 import { api } from '@/api/client';
 import { saveTokens } from '@/api/tokens';
 import { transfer } from '@/api/transfer';
@@ -15,6 +23,9 @@ export const createPermit = () => post<Permit>('/permits');
 export const duplicatePermit = (id: string) => post<Permit>(`/permits/${id}/duplicate`);
 export const withdrawPermit = (id: string) => post<Permit>(`/permits/${id}/withdraw`);
 export const deletePermit = (id: string) => api.delete(`/permits/${id}`);
+
+export const fetchRevision = (id: string, revision: number) =>
+  transfer<ApprovedRoute>({ url: `/permits/${id}/revisions/${revision}` });
 
 export async function createPermitFrom(file: File, onProgress: (share: number) => void) {
   const uri = URL.createObjectURL(file);

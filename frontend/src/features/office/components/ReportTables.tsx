@@ -64,7 +64,7 @@ export function OutcomeTable({ outcomes }: { outcomes: ConditionOutcome[] }) {
       <Table
         label={t('report.conditions')}
         items={outcomes.slice(0, shown)}
-        keyOf={({ condition }) => condition.id}
+        keyOf={({ condition, revision }) => `${condition.id} ${revision}`}
         columns={[
           {
             heading: t('report.fromStart'),
@@ -99,7 +99,7 @@ export function OutcomeTable({ outcomes }: { outcomes: ConditionOutcome[] }) {
           {
             heading: t('report.outcome'),
             width: 170,
-            cell: ({ outcome, delivery, overspeed, estimated }) => (
+            cell: ({ outcome, delivery, overspeed, estimated, revision }) => (
               <>
                 <Badge label={t(`report.outcomes.${outcome}`)} tone={TONES[outcome]} />
                 {delivery && (
@@ -108,6 +108,7 @@ export function OutcomeTable({ outcomes }: { outcomes: ConditionOutcome[] }) {
                     tone={delivery === 'spoken' ? 'neutral' : 'warning'}
                   />
                 )}
+                {revision && <Badge label={`${t('permit.revision')} ${revision}`} />}
                 {overspeed && <Badge label={t('report.overspeed')} tone="danger" />}
                 {estimated && <Badge label={t('report.estimated')} tone="warning" />}
               </>

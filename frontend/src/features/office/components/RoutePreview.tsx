@@ -1,19 +1,29 @@
 import type { LatLon } from '@otn/domain';
+import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { RouteMap } from '@/features/map/components/RouteMap';
-import { useApprovedRoute } from '@/features/permits';
+import { loadApprovedRoute } from '@/features/permits/services/route.service';
 import { makeStyles } from '@/theme';
+import { fetchRevision } from '../api/office.api';
 import { Loaded } from './Page';
 
 interface RoutePreviewProps {
   permitId: string;
   revision: number;
+  isSuperseded?: boolean;
   vehicleAt?: LatLon | null;
 }
 
-export function RoutePreview({ permitId, revision, vehicleAt }: RoutePreviewProps) {
+export function RoutePreview({ permitId, revision, isSuperseded, vehicleAt }: RoutePreviewProps) {
   const styles = useStyles();
-  const route = useApprovedRoute(permitId, revision);
+  // Whoever holds a permit gets its newest revision. The earlier ones are only the owner's.
+  const route = useQuery({
+    queryKey: ['office-route', permitId, revision, isSuperseded],
+    queryFn: () =>
+      isSuperseded ? fetchRevision(permitId, revision) : loadApprovedRoute(permitId, revision),
+    staleTime: Infinity,
+    structuralSharing: false,
+  });
   return (
     <View style={styles.frame}>
       <Loaded query={route}>

@@ -1,4 +1,9 @@
-import { summariseTrip, type Condition, type TripEvent, type TripOverview } from '@otn/domain';
+import {
+  summariseTrip,
+  type RevisedCondition,
+  type TripEvent,
+  type TripOverview,
+} from '@otn/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Notice, Row } from '@/components/ui';
@@ -16,7 +21,7 @@ import { usePermitWords } from '../hooks/use-permit-words';
 interface TripDetails {
   trip: TripOverview;
   events: TripEvent[];
-  conditions: Condition[];
+  conditions: RevisedCondition[];
 }
 
 function Report({ trip, events, conditions }: TripDetails) {
@@ -48,9 +53,13 @@ function Report({ trip, events, conditions }: TripDetails) {
           [t('report.deviations'), String(trip.deviationCount)],
         ]}
       />
-      {/* The server hands out only the newest revision’s route. */}
-      {isRunning(trip) && trip.revision === trip.latestRevision && (
-        <RoutePreview permitId={trip.permitId} revision={trip.revision} vehicleAt={trip.position} />
+      {isRunning(trip) && (
+        <RoutePreview
+          permitId={trip.permitId}
+          revision={trip.revision}
+          isSuperseded={trip.revision < trip.latestRevision}
+          vehicleAt={trip.position}
+        />
       )}
       <DeviationTable deviations={summary.deviations} />
       <OutcomeTable outcomes={summary.conditions} />
