@@ -181,6 +181,38 @@ test.each([
   expect(phone.texts().includes('End of the bridge condition.')).toBe(isSpoken);
 });
 
+test('passing a limit without a stretch too fast is spoken', async () => {
+  await phone.depart(planOf(condition('a', 1_000, { speedLimitKmh: 5 })));
+  await phone.drive(0, 1_200);
+  expect(sentEvents()).toContainEqual(expect.objectContaining({ type: 'overspeed' }));
+  expect(phone.texts()).toContain('Too fast. Limit: 5 kilometres per hour.');
+});
+
+test.each(['vehicleProfile', 'vehicleEdit'])(
+  'a stretch holds until the rear of a longer %s has left it',
+  async (which) => {
+    const plan = planOf(condition('a', 1_000, { endChainageM: 1_100 }));
+    await phone.depart(plan);
+    await phone.drive(0, 200);
+    phone.hold(plan, { revision: 2 }, { [which]: { lengthM: 130 } });
+    phone.app.activeTrip.get().takeRevision(2, plan);
+    await phone.drive(200, 1_220);
+    expect(phone.texts()).not.toContain('End of the bridge condition.');
+    await phone.drive(1_220, 1_300);
+    expect(phone.texts()).toContain('End of the bridge condition.');
+  },
+);
+
+test('a revision that is valid only from tomorrow is no leave to drive on', async () => {
+  await phone.depart(planOf());
+  await phone.drive(0, 100);
+  phone.hold(planOf(), { revision: 2, validFrom: '2027-03-11' });
+  await phone.stand(100, 5);
+  phone.app.activeTrip.get().takeRevision(2, planOf());
+  await phone.stand(100, 5);
+  expect(phone.texts()).toContain('The permit is not valid yet. Stop safely.');
+});
+
 test('a start in mid-route is told that guidance has not begun, and can join there', async () => {
   await phone.depart(planOf(bridge, condition('b', 2_000, { endChainageM: 4_000 })));
   await phone.drive(2_100, 2_900);

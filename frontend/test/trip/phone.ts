@@ -161,7 +161,7 @@ export function androidPhone() {
   }
 
   /** What the device holds once it has downloaded a revision. */
-  function hold(plan, change = {}) {
+  function hold(plan, change = {}, vehicles = {}) {
     const permit = {
       id: PERMIT_ID,
       status: 'ready',
@@ -172,7 +172,7 @@ export function androidPhone() {
       ...change,
     };
     files.set(permit.revision, JSON.stringify(plan));
-    const details = { vehicleProfile: { lengthM: 30 }, contacts: [], documents: [] };
+    const details = { vehicleProfile: { lengthM: 30 }, contacts: [], documents: [], ...vehicles };
     const slices = {
       permits: { byId: { [PERMIT_ID]: permit }, details: { [PERMIT_ID]: details } },
       offline: { copies: { [PERMIT_ID]: [{ revision: permit.revision }] } },

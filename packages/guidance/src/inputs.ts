@@ -36,5 +36,5 @@ export type GuidanceInput = Timed &
     | { type: 'joinHere' }
     | { type: 'end' }
     /** Given with the new route: a revision, or free navigation's new way. */
-    | { type: 'changeRoute'; previous: GuidedRoute }
+    | { type: 'changeRoute'; previous: GuidedRoute; vehicleLengthM?: number }
   );

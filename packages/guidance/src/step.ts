@@ -44,7 +44,7 @@ export function step(route: GuidedRoute, before: GuidanceState, input: GuidanceI
   else if (input.type === 'pause') pause(run);
   else if (input.type === 'resume') resume(run);
   else if (input.type === 'joinHere') joinHere(run);
-  else if (input.type === 'changeRoute') changeRoute(run, input.previous);
+  else if (input.type === 'changeRoute') changeRoute(run, input.previous, input.vehicleLengthM);
   else if (input.type === 'end') {
     state.motion = haltMotion(state.motion, now);
     setStatus(run, state.status === 'toStart' ? 'aborted' : 'finished', true);

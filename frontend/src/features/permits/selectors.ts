@@ -16,3 +16,9 @@ export const selectPermitDetails = createSelector(
   (permit, rest, edits): PermitDetails | undefined =>
     permit && rest && withUnsent({ ...rest, permit }, edits),
 );
+
+/** Where the approved length and the driver's own differ, the longer keeps a stretch in force. */
+export function selectVehicleLengthM(state: RootState, id: string): number {
+  const { vehicleProfile, vehicleEdit } = selectPermitDetails(state, id) ?? {};
+  return Math.max(vehicleProfile?.lengthM ?? 0, vehicleEdit?.lengthM ?? 0);
+}

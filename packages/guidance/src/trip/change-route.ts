@@ -23,8 +23,9 @@ const isUnchanged = (old: Condition, current: Condition) =>
   Math.abs(lengthOf(old) - lengthOf(current)) < SAME_PLACE_M;
 
 /** Carries a trip over to `run.route`, keeping its place on the ground and what was said. */
-export function changeRoute(run: Run, previous: GuidedRoute): void {
+export function changeRoute(run: Run, previous: GuidedRoute, vehicleLengthM?: number): void {
   const { route, state } = run;
+  state.vehicleLengthM = vehicleLengthM ?? state.vehicleLengthM;
   const oldIndices = new Map(previous.conditions.map(({ id }, index) => [id, index]));
   const oldMarks = state.marks;
   state.marks = route.conditions.map((condition) => {

@@ -85,14 +85,14 @@ export class LiveGuidance {
   }
 
   /** Keeps the vehicle's place on the ground. */
-  changePlan(plan: Plan) {
+  changePlan(plan: Plan, vehicleLengthM?: number) {
     const previous = this.route;
     const { owedIds } = this.narrator;
     this.narrator.hush();
     this.plan = plan;
     this.route = prepareRoute(plan);
     this.conditions = conditionsById(plan);
-    this.run({ type: 'changeRoute', previous, now: Date.now() });
+    this.run({ type: 'changeRoute', previous, vehicleLengthM, now: Date.now() });
     // The engine counts these as spoken, but the voice had not finished with them.
     this.narrator.catchUp(owedIds);
   }

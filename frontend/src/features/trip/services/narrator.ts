@@ -2,6 +2,7 @@ import type { Condition, TripEvent } from '@otn/domain';
 import type { GuidanceEvent, GuidanceView } from '@otn/guidance';
 import type { Delivery, Message, Rank, VoiceQueue } from '@/features/voice/services/voice-queue';
 import type { Wording } from '@/features/voice/wording/wording';
+import type { PermitTrouble } from './permit-trouble';
 
 type Stage = NonNullable<TripEvent['stage']>;
 
@@ -17,7 +18,7 @@ export interface NarratorOptions {
 }
 
 type Remark =
-  | `permit${'Changed' | 'Expired' | 'Withdrawn'}`
+  | PermitTrouble
   | `gps${'Lost' | 'Gone' | 'Found'}`
   | ('joined' | 'notBegun' | 'deviated' | 'leftRoute' | 'returned' | 'wrongWay')
   | ('paused' | 'resumed' | 'revisionTaken' | 'arrived');
@@ -126,7 +127,7 @@ export class Narrator {
       }
       case 'overspeed': {
         const words = ({ t, speed }: Wording) =>
-          view().overspeed && t('overspeed', { speed: speed(event.limitKmh) });
+          view().speedKmh > event.limitKmh && t('overspeed', { speed: speed(event.limitKmh) });
         return [this.line('urgent', words, 'overspeed')];
       }
       case 'turn': {

@@ -1,6 +1,6 @@
 import type { ApprovedRoute, Condition } from '@otn/domain';
 import type { GuidanceEvent } from '@otn/guidance';
-import { refreshPermits, selectPermit } from '@/features/permits';
+import { refreshPermits, selectPermit, selectVehicleLengthM } from '@/features/permits';
 import { vibrateAlarm } from '@/lib/haptics';
 import { store } from '@/store';
 import type { StoredTrip } from '../trip.slice';
@@ -62,7 +62,10 @@ export class PermitTrip {
     this.route = route;
     // Stored together with the state that the new route gives, and not a moment before.
     this.journal.trip = { ...this.journal.trip, revision };
-    this.guidance.changePlan(route);
+    this.guidance.changePlan(
+      route,
+      selectVehicleLengthM(store.getState(), this.journal.trip.permitId),
+    );
     this.journal.write([this.entry({ type: 'revisionTaken', revision })]);
     this.guidance.narrator.tell('revisionTaken', 'first');
     this.brief(({ id }) => changed.includes(id) || !this.journal.trip.announcedIds.includes(id));

@@ -2,7 +2,7 @@ import type { ApprovedRoute, TripBlocker, TripEvent, TripMode } from '@otn/domai
 import { prepareRoute, startGuidance } from '@otn/guidance';
 import { randomUUID } from 'expo-crypto';
 import { selectOfflineCopy, selectTripBlocker } from '@/features/offline';
-import { loadApprovedRoute, selectPermitDetails } from '@/features/permits';
+import { loadApprovedRoute, selectVehicleLengthM } from '@/features/permits';
 import { store, type RootState } from '@/store';
 import { selectRunningTrip, tripStored, type StoredTrip } from '../trip.slice';
 import { observable } from './observable';
@@ -54,7 +54,7 @@ export async function startTrip(
     const { revision } = selectOfflineCopy(store.getState(), permitId)!;
     const route = await loadApprovedRoute(permitId, revision);
     if (selectRunningTrip(store.getState())) return startTrip(permitId, mode);
-    const vehicleLengthM = selectPermitDetails(store.getState(), permitId)?.vehicleProfile?.lengthM;
+    const vehicleLengthM = selectVehicleLengthM(store.getState(), permitId);
     const trip = {
       id: randomUUID(),
       permitId,
