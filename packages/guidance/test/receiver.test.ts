@@ -137,6 +137,21 @@ describe('a poor receiver', () => {
     expect(trip.view.gpsWeak).toBe(false);
   });
 
+  it.each([0, 1])('whose clock is off, and who repeats each fix %d s later, works', (lateS) => {
+    const trip = new Trip(straight(2000, [1000]));
+    const random = noise(3);
+    const fixes = [];
+    for (let second = 0; second < 55; second++) {
+      const t = trip.now + 1000 * second;
+      const [m, speedMps] = second < 5 ? [0, 0] : [20 * (second - 5), 20];
+      fixes.push({ ...ground(m, 0), t: t - 60_000, speedMps, accuracyM: 3 });
+      trip.send({ type: 'fixes', fixes: fixes.slice(-1), now: t + 250 + 250 * random() });
+      trip.send({ type: 'fixes', fixes: fixes.slice(-1 - lateS).slice(0, 1), now: t + 990 });
+    }
+    expect(trip.ids('condition')).toEqual(['a', 'a']);
+    expect(trip.of('gps').filter(({ t }) => t > trip.now + 5000)).toEqual([]);
+  });
+
   it('goes on when the clock of the device is set back', () => {
     const trip = new Trip(straight(2000, [1000])).drive(400);
     trip.now -= 3_600_000;

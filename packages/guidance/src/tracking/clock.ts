@@ -7,27 +7,38 @@ export interface Clock {
   fixAt: number | null;
   /** Added to a fix's time to put it on the caller's clock. */
   skewMs: number;
-  /** How old the newest fix was on delivery, and how many deliveries in a row agreed on that. */
+  /** How old a fix was on delivery, and how many deliveries in a row have agreed on that. */
   lagMs: number;
   lagCount: number;
 }
 
 /** A lag up to this is the receiver's latency, which prediction makes up for. */
 const LATENCY_MS = 2_500;
-const SAME_LAG_MS = 400;
+const SAME_LAG_MS = 1_250;
 const DELIVERIES_TO_TRUST_LAG = 4;
 const SET_BACK_MS = 2_000;
 
 /** Learns the difference between the clocks from the newest fix of a delivery. */
 export function syncClock(clock: Clock, newestAt: number): Clock {
+  // A phone reports each fix twice, by its watcher and, later, by its background task.
+  const behindMs = (clock.fixAt ?? -Infinity) - (newestAt + clock.skewMs);
+  if (behindMs >= 0 && behindMs <= LATENCY_MS) return { ...clock };
+
   const lagMs = clock.now - newestAt;
-  const lagCount = Math.abs(lagMs - clock.lagMs) < SAME_LAG_MS ? clock.lagCount + 1 : 1;
+  const isSameLag = Math.abs(lagMs - clock.lagMs) < SAME_LAG_MS;
+  const lagCount = isSameLag ? clock.lagCount + 1 : 1;
   let { skewMs } = clock;
   if (lagMs >= 0 && lagMs <= LATENCY_MS) skewMs = 0;
   // No fix comes from the future, and late batches are not all late by the same amount.
   else if (lagMs < skewMs) skewMs = lagMs;
   else if (lagCount >= DELIVERIES_TO_TRUST_LAG && lagMs - skewMs > LATENCY_MS) skewMs = lagMs;
-  return { now: clock.now, fixAt: clock.fixAt, skewMs, lagMs, lagCount };
+  return {
+    now: clock.now,
+    fixAt: clock.fixAt,
+    skewMs,
+    lagMs: isSameLag ? clock.lagMs : lagMs,
+    lagCount,
+  };
 }
 
 /** Moves on to `now`. If the device's clock was set back, every remembered time goes with it. */

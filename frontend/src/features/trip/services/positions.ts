@@ -5,7 +5,6 @@ import { setAlarm } from '@/features/voice/services/alarms';
 import { setBeating } from '@/features/voice/services/audio-session';
 import { voice } from '@/features/voice/services/voice';
 import { startBackgroundPositions, stopBackgroundPositions } from './background-positions';
-import { receiverClock } from './receiver-clock';
 
 const OPTIONS = {
   // Android's `Highest` drops fixes under 25 m apart, so crawling would read as lost GPS.
@@ -21,7 +20,6 @@ const OPTIONS = {
 const RECHECK_MS = 1_000;
 
 const followers = new Set<(fixes: Fix[]) => void>();
-const offsetFor = receiverClock();
 let watch: Location.LocationSubscription | undefined;
 let returns: { remove(): void } | undefined;
 let cancelRecheck: (() => void) | undefined;
@@ -29,11 +27,9 @@ let changes = Promise.resolve();
 
 /** The watcher and the background task report the same fixes. The engine takes each once. */
 export function deliverLocations(locations: Location.LocationObject[]) {
-  const newest = locations.at(-1);
-  if (!newest) return;
-  const offsetMs = offsetFor(newest.timestamp, Date.now());
+  if (locations.length === 0) return;
   const fixes = locations.map(({ coords, timestamp }) => ({
-    t: timestamp + offsetMs,
+    t: timestamp,
     lat: coords.latitude,
     lon: coords.longitude,
     accuracyM: coords.accuracy,
