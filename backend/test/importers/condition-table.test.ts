@@ -1,35 +1,10 @@
 import { LIMITS } from '@otn/domain';
-import { zipSync } from 'fflate';
 import { expect, it } from 'vitest';
 import { readConditionTable } from '../../src/importers/table/read-condition-table';
+import { workbook } from './workbook';
 
 const read = (content, encoding = 'utf-8') => readConditionTable(Buffer.from(content), encoding);
 const firstRow = async (content) => (await read(content)).rows[0];
-
-function workbook(rows, lastCell = '', names = ['A']) {
-  const cell = (value, ref) =>
-    typeof value === 'number'
-      ? `<c r="${ref}"><v>${value}</v></c>`
-      : `<c r="${ref}" t="inlineStr"><is><t>${value}</t></is></c>`;
-  const data = rows.map(
-    (cells, y) =>
-      `<row r="${y + 1}">${cells.map((value, x) => cell(value, 'ABCD'[x] + (y + 1))).join('')}</row>`,
-  );
-  const OFFICE = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
-  const files = {
-    'xl/workbook.xml': `<workbook xmlns:r="${OFFICE}"><sheets>${names.map((name) => `<sheet name="${name}" sheetId="1" r:id="${name}"/>`).join('')}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships>${names.map((name) => `<Relationship Id="${name}" Type="${OFFICE}/worksheet" Target="worksheets/${name}.xml"/>`).join('')}</Relationships>`,
-    ...Object.fromEntries(
-      names.map((name) => [
-        `xl/worksheets/${name}.xml`,
-        `<worksheet><sheetData>${data.join('')}${lastCell}</sheetData></worksheet>`,
-      ]),
-    ),
-  };
-  return zipSync(
-    Object.fromEntries(Object.entries(files).map(([name, xml]) => [name, Buffer.from(xml)])),
-  );
-}
 
 const TEXT = 'Brücke mittig, im Alleingang';
 const GERMAN = `Auflagen Tour 7;;;\r\n;;;\r\nMeter ab Start;Auflage;Art;Tempo (km/h)\r\n1.250,5;${TEXT};Brücke;5 km/h\r\n;;;\r\n`;
@@ -111,6 +86,14 @@ it('leaves no condition out unsaid', async () => {
   expect((await firstRow('Text;Meter\nHalt;km 43,2')).roadMarker).toBe('km 43,2');
 });
 
+it('takes the most conditions allowed, and a sheet that is formatted to its last cell', async () => {
+  expect((await read(`Text\n${'Halt\n'.repeat(LIMITS.conditions)}`)).rows).toHaveLength(
+    LIMITS.conditions,
+  );
+  const formatted = '<row r="9" s="1"/><row r="1048576"><c r="XFD1048576" s="1"/></row>';
+  expect((await read(workbook([['Text'], ['Halt']], formatted))).rows).toHaveLength(1);
+});
+
 it('never cuts a text at an unquoted separator', async () => {
   expect(await firstRow(`Auflage\n${TEXT}`)).toMatchObject({ text: TEXT, problems: [] });
   expect(await firstRow(`Meter,Text\n900,${TEXT}`)).toMatchObject({
@@ -126,6 +109,11 @@ it.each([
   ['incompleteFile', 'Text;Meter\nHalt;1\n"Cut o'],
   ['unknownFormat', '%PDF-1.7'],
   ['tooLarge', `Text\n${'Halt\n'.repeat(LIMITS.conditions + 1)}`],
+  ['tooLarge', `Text\n${'x'.repeat(600_000)}`],
+  [
+    'tooLarge',
+    workbook([['Text']], '<row r="50000"><c r="GR50000"><v>1</v></c></row>', ['A', 'B']),
+  ],
   ['tooLarge', workbook([['Text']], '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>')],
 ])('refuses with %s (%#)', (code, content) =>
   expect(read(content)).rejects.toMatchObject({ code }),

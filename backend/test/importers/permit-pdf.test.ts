@@ -74,6 +74,8 @@ it('says when a scan has no text', async () => {
 it('refuses a broken or locked file', async () => {
   const cutOff = (await pdfOf(['Firma: A'])).subarray(0, 300);
   await expect(readPermitPdf(cutOff)).rejects.toMatchObject({ code: 'brokenPdf' });
+  const withoutEnd = (await pdfOf(['Firma: A'])).subarray(0, -20);
+  await expect(readPermitPdf(withoutEnd)).rejects.toMatchObject({ code: 'brokenPdf' });
   const locked = await pdfOf(['Firma: A'], { userPassword: 'secret' });
   await expect(readPermitPdf(locked)).rejects.toMatchObject({ code: 'encryptedPdf' });
 });

@@ -120,6 +120,7 @@ describe('refusals', () => {
     ['badCoordinates', JSON.stringify({ ...lineString(ROAD), crs })],
     ['tooManyLines', JSON.stringify({ type: 'GeometryCollection', geometries: streets })],
     ['tooLarge', gpx('<a>'.repeat(100))],
+    ['tooLarge', gpx(`<a b="${'x'.repeat(4_000_000)}"/>`)],
   ])('%s (%#)', (code, content) => expect(refusal(content)).toBe(code));
 
   it('takes the most points allowed, and not one more', () => {
@@ -127,6 +128,11 @@ describe('refusals', () => {
     const file = (length) => JSON.stringify(lineString(line(length)));
     expect(read(file(LIMITS.routePoints))[0].points.length).toBe(LIMITS.routePoints);
     expect(refusal(file(LIMITS.routePoints + 1))).toBe('tooLarge');
+  });
+
+  it('passes over a picture of several megabytes in a description', () => {
+    const picture = `<description><![CDATA[${'x'.repeat(3_000_000)}]]></description>`;
+    expect(read(KML.replace('</Placemark>', `${picture}</Placemark>`))).toEqual(read(KML));
   });
 
   it('counts what an archive unpacks to, whatever its header says', () => {

@@ -6,6 +6,8 @@ import { Refusal } from '../refusal';
 const MAX_PAGES = 300;
 /** In points: how far a line must be indented to be the rest of a value above it. */
 const VALUE_INDENT = 30;
+/** A whole PDF has its end marker in this last part. Some writers add a little after it. */
+const TAIL_BYTES = 4096;
 
 interface Line {
   x: number;
@@ -54,6 +56,8 @@ function linesOf(items: TextItem[]): string[] {
 }
 
 export async function pdfLines(bytes: Uint8Array): Promise<string[]> {
+  // The reader would show what it can salvage of a file that was cut off.
+  if (!Buffer.from(bytes.subarray(-TAIL_BYTES)).includes('%%EOF')) throw new Refusal('brokenPdf');
   const task = getDocument({
     data: new Uint8Array(bytes),
     isEvalSupported: false,

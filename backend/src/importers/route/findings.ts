@@ -38,7 +38,7 @@ export class Findings {
   addPoint(lat: unknown, lon: unknown) {
     const point = { lat: degrees(lat), lon: degrees(lon) };
     if (!(Math.abs(point.lat) <= 90 && Math.abs(point.lon) <= 180)) {
-      throw new Refusal('badCoordinates', `"${lat}, ${lon}"`.slice(0, 80));
+      throw new Refusal('badCoordinates', `"${lat ?? ''}, ${lon ?? ''}"`.slice(0, 80));
     }
     if (++this.pointsInLine > LIMITS.routePoints || ++this.pointsInFile > MAX_POINTS_IN_FILE) {
       throw new Refusal('tooLarge', `over ${LIMITS.routePoints} points`);

@@ -14,7 +14,7 @@ export function readRouteFile(bytes: Buffer): RouteFile {
 
   const found = new Findings();
   for (const document of documents) {
-    const text = decodeBuffer(document, { defaultEncoding: 'utf-8' }).trimStart();
+    const text = decodeBuffer(document, { defaultEncoding: 'utf-8' }).trim();
     if (text.startsWith('<')) readXml(text, found);
     else if (text.startsWith('{')) readGeoJson(text, found);
     else throw new Refusal(text ? 'unknownFormat' : 'noLine');

@@ -4,6 +4,9 @@ import { MAX_NESTING, type Findings } from './findings';
 
 /** A recorder that logs heights, times and sensors fills 50 MB with about half as many. */
 const MAX_ELEMENTS = 3_000_000;
+/** The parser holds a name, attribute or comment to this length only between two writes. */
+const CHUNK_CHARS = 2 ** 20;
+Object.assign(sax, { MAX_BUFFER_LENGTH: CHUNK_CHARS });
 
 /** Names come in lower case and without a namespace prefix. */
 interface XmlReader {
@@ -75,7 +78,10 @@ export function readXml(xml: string, found: Findings) {
   parser.ontext = parser.oncdata = (part) => (text += part);
   parser.onclosetag = () => reader?.close(path.pop()!, path.at(-1), text);
   parser.onerror = ({ message }) => {
-    throw new Refusal('incompleteFile', `${message.split('\n')[0]} in line ${parser.line + 1}`);
+    const code = message.startsWith('Max buffer length') ? 'tooLarge' : 'incompleteFile';
+    throw new Refusal(code, `${message.split('\n')[0]} in line ${parser.line + 1}`);
   };
-  parser.write(xml).close();
+  for (let at = 0; at < xml.length; at += CHUNK_CHARS)
+    parser.write(xml.slice(at, at + CHUNK_CHARS));
+  parser.close();
 }

@@ -1,4 +1,4 @@
-import { parse } from 'csv-parse/sync';
+import { parse, type CsvError } from 'csv-parse/sync';
 import { decodeBuffer } from 'encoding-sniffer';
 import { zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
@@ -15,7 +15,7 @@ export interface Sheet {
 }
 
 const TOP_ROWS = 50;
-/** Empty rows count too. */
+/** Empty rows between the filled ones count too. */
 const MAX_ROWS = 50_000;
 const MAX_COLUMNS = 200;
 /** The most text in one row, and in all the top rows together. */
@@ -46,7 +46,9 @@ function separatedSheet(text: string, delimiter: string): Sheet {
       try {
         rows = read(text, MAX_ROWS + 1, false);
       } catch (error) {
-        throw new Refusal('incompleteFile', (error as Error).message.slice(0, 200));
+        const { code, message } = error as CsvError;
+        const reason = code === 'CSV_MAX_RECORD_SIZE' ? 'tooLarge' : 'incompleteFile';
+        throw new Refusal(reason, message.slice(0, 200));
       }
       if (rows.length > MAX_ROWS) throw tooManyCells();
       return rows;
@@ -54,15 +56,34 @@ function separatedSheet(text: string, delimiter: string): Sheet {
   };
 }
 
+/** Formatting alone makes a spreadsheet write cells and rows, down to its very last one. */
+const withoutBlanks = (xml: string) =>
+  xml
+    .replace(/<(?:c r|dimension ref)=[^<>]*\/>/g, '')
+    .replace(/<row r=[^<>]*(?:\/>|>\s*<\/row>)/g, '');
+
+/** The reader fills in every empty cell up to a sheet's furthest one. */
+function cellsFilledIn(xml: string) {
+  let [rows, columns] = [0, 0];
+  for (const [, letters = '', row] of xml.matchAll(/\sr\s*=\s*["']([A-Z]*)(\d+)/g)) {
+    const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
+    rows = Math.max(rows, Number(row));
+    columns = Math.max(columns, column);
+    if (rows > MAX_ROWS || columns > MAX_COLUMNS) throw tooManyCells();
+  }
+  return rows * columns;
+}
+
 async function workbookSheets(zip: Buffer): Promise<Sheet[]> {
   const files = unpack(zip, /\.(xml|rels)$/);
   if (!files.has('xl/workbook.xml')) throw new Refusal('unknownFormat');
-  // The reader fills in every empty cell up to the furthest one, such as XFD1048576.
-  for (const content of files.values()) {
-    for (const [, letters = '', row] of String(content).matchAll(/\sr\s*=\s*["']([A-Z]*)(\d+)/g)) {
-      const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
-      if (Number(row) > MAX_ROWS || column > MAX_COLUMNS) throw tooManyCells();
-    }
+  let cells = 0;
+  for (const [name, content] of files) {
+    const xml = withoutBlanks(String(content));
+    if (!/<(\w+:)?sheetData/.test(xml)) continue;
+    cells += cellsFilledIn(xml);
+    if (cells > MAX_ROWS * MAX_COLUMNS) throw tooManyCells();
+    files.set(name, Buffer.from(xml));
   }
   const checked = Buffer.from(zipSync(Object.fromEntries(files), { level: 0 }));
   const sheets = await readWorkbook(checked).catch(() => {
