@@ -10,6 +10,7 @@ import {
   lettersOf,
   measureDraft,
   mergeDrafts,
+  problemsOnRoute,
   readTypedPlace,
   releaseBlockers,
   releasedConditions,
@@ -142,12 +143,21 @@ describe('a row of a table', () => {
     );
   });
 
+  it('is told where it runs past the end of the route', () => {
+    const row: any = { chainageM: 900, endChainageM: 7000, problems: [] };
+    expect(problemsOnRoute(row, measureDraft(straight))).toEqual([
+      { column: 'endChainageM', code: 'beyondEnd', value: '7000' },
+    ]);
+  });
+
   it('waits for a person where the place is in doubt', () => {
     expect(fromRow({ roadMarker: 'km 1,2' })).toMatchObject({
       placement: 'unplaced',
       roadMarker: 'km 1,2',
     });
     expect(fromRow({ chainageM: 7000 }).placement).toBe('unplaced');
+    const problems = [{ column: 'endChainageM', code: 'ambiguousNumber', value: '1.400' }];
+    expect(fromRow({ chainageM: 950, problems }).placement).toBe('unplaced');
     expect(fromRow({ position: at(700, 0) }, bothWays).placement).toBe('offRoute');
     expect(fromRow({ position: at(700, 0), chainageM: 2000 }).placement).toBe('offRoute');
   });

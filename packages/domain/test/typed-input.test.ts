@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { longStraightLegs, parseAngle, parseCoordinates, parseDay, parseMetres } from '../src';
+import {
+  longStraightLegs,
+  parseAngle,
+  parseCoordinates,
+  parseDay,
+  parseMetres,
+  parseSpeed,
+} from '../src';
 
 describe('parseDay', () => {
   it.each([
@@ -13,6 +20,8 @@ describe('parseDay', () => {
     '6. Januar 2027',
     '06-Jan-2027',
     'Jan 6, 2027',
+    'Mi, 06.01.2027',
+    'Mittwoch, den 6. Januar 2027',
   ])('reads %s', (typed) => expect(parseDay(typed)).toBe('2027-01-06'));
 
   it('reads slashes where only one order is possible', () => {
@@ -45,6 +54,11 @@ describe('parseMetres', () => {
     ['1.2.3', 'unreadable'],
     ['', 'unreadable'],
   ])('refuses "%s"', (typed, problem) => expect(parseMetres(typed)).toEqual({ problem }));
+});
+
+it('reads a speed with or without its unit', () => {
+  const typed = ['30', ' 7,5 km/h ', '30KMH', 'Tempo 30', '30 mph', '5-10'];
+  expect(typed.map(parseSpeed)).toEqual([30, 7.5, 30, 30, NaN, NaN]);
 });
 
 describe('parseCoordinates', () => {

@@ -1,5 +1,5 @@
 import { routeLengthM } from '../geometry/chainage';
-import type { ConditionRow } from '../importing/condition-table';
+import type { CellProblem, ConditionRow } from '../importing/condition-table';
 import type { ImportedLine } from '../importing/route-file';
 import { isGap } from '../importing/straight-legs';
 import { LIMITS } from '../limits';
@@ -51,15 +51,7 @@ export function conditionFromRow(
   route: readonly RoutePoint[],
   defaults: Pick<DraftCondition, 'id' | 'language'>,
 ): DraftCondition {
-  const {
-    row: _row,
-    problems: _problems,
-    chainageM,
-    endChainageM,
-    position,
-    general,
-    ...words
-  } = row;
+  const { row: _row, problems, chainageM, endChainageM, position, general, ...words } = row;
   const condition = unplacedCondition({ ...defaults, ...words });
   if (general) return { ...condition, general };
 
@@ -71,6 +63,9 @@ export function conditionFromRow(
   const startM = position ? (stated.length === 1 ? stated[0]!.chainageM : undefined) : chainageM;
   const lengthM = routeLengthM(route);
   const fits = (atM: number) => atM <= lengthM && (endChainageM ?? Infinity) > atM;
+  // Without the end that its row states, a stretch would pass for a point.
+  const lostItsEnd = problems.some(({ column }) => column === 'endChainageM');
+  if (lostItsEnd) return condition;
   if (startM !== undefined && lengthM > 0 && fits(startM)) {
     return placeCondition(condition, route, startM, endChainageM);
   }
@@ -81,4 +76,16 @@ export function conditionFromRow(
     ...(stretch && { endChainageM: endChainageM - chainageM }),
     ...(position && { ...position, placement: 'offRoute' }),
   };
+}
+
+/** A row's own problems, and those that only the route shows. */
+export function problemsOnRoute(
+  row: ConditionRow,
+  route: readonly RoutePoint[],
+): (Omit<CellProblem, 'code'> & { code: CellProblem['code'] | 'beyondEnd' })[] {
+  const lengthM = route.length > 0 ? Math.round(routeLengthM(route)) : Infinity;
+  const beyond = (['chainageM', 'endChainageM'] as const)
+    .filter((column) => (row[column] ?? 0) > lengthM)
+    .map((column) => ({ column, code: 'beyondEnd' as const, value: String(row[column]) }));
+  return [...row.problems, ...beyond];
 }

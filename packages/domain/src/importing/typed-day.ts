@@ -19,6 +19,8 @@ const MONTHS = [
 const monthOf = (word: string) =>
   MONTHS.findIndex((names) => names.some((name) => name.startsWith(word))) + 1;
 
+/** As a spreadsheet's long date begins: "Mi,", "Mittwoch, den", "Wed". */
+const WEEKDAY = /^(?:mo|di|mi|do|fr|sa|so|tu|we|th|su)\p{L}*\.?,? (?:den )?/u;
 const YEAR_FIRST = /^(\d{4})[-./] ?(\d\d?)[-./] ?(\d\d?)\.?$/;
 const DOTTED = /^(\d\d?)\. ?(\d\d?)\. ?(\d{4}|\d\d)$/;
 const EITHER_ORDER = /^(\d\d?)[-/](\d\d?)[-/](\d{4})$/;
@@ -45,7 +47,8 @@ function yearMonthDay(text: string): number[] | null {
  * "06/01/2027" is refused, since it is in January to some and in June to others.
  */
 export function parseDay(typed: string): string | null {
-  const parts = yearMonthDay(typed.normalize('NFKC').trim().toLowerCase().replace(/\s+/g, ' '));
+  const text = typed.normalize('NFKC').trim().toLowerCase().replace(/\s+/g, ' ');
+  const parts = yearMonthDay(text.replace(WEEKDAY, ''));
   const day = parts?.map((part) => String(part).padStart(2, '0')).join('-');
   return daySchema.safeParse(day).data ?? null;
 }

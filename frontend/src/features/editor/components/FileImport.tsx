@@ -1,10 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { failureOf } from '@/api/failure';
 import { Button, Notice } from '@/components/ui';
 import { useDroppedFile } from '@/features/office/hooks/use-dropped-file';
 import { useErrorText } from '@/i18n';
+import { useTheme } from '@/theme';
 import { useEditor } from '../hooks/use-editor';
 import { FILE_ENDINGS, kindOfFile, type FileKind } from '../hooks/use-file-import';
 import { LinesDialog } from './LinesDialog';
@@ -29,6 +31,15 @@ export function FileButton({
   );
 }
 
+function Banner(notice: ComponentProps<typeof Notice>) {
+  const { space } = useTheme();
+  return (
+    <View style={{ padding: space.lg, paddingBottom: 0 }}>
+      <Notice {...notice} />
+    </View>
+  );
+}
+
 /** Takes a file dropped anywhere, and shows what became of any file. */
 export function FileImport() {
   const { t } = useTranslation(['editor', 'common']);
@@ -38,21 +49,28 @@ export function FileImport() {
   const { data, error, variables, reset } = files;
   const close = <Button compact variant="secondary" label={t('common:close')} onPress={reset} />;
 
-  if (isOver) return <Notice icon="download" text={t('files.drop')} />;
+  if (isOver) return <Banner icon="download" text={t('files.drop')} />;
   if (files.isPending)
-    return <Notice text={t('files.reading', { name: files.variables.file.name })} />;
+    return <Banner text={t('files.reading', { name: files.variables.file.name })} />;
   if (data?.lines) return <LinesDialog lines={data.lines} onClose={reset} />;
   if (data?.table) return <TableDialog table={data.table} onClose={reset} />;
   if (data?.replacedPdf)
     return (
-      <Notice tone="warning" text={t('pdf.replaced')}>
+      <Banner tone="warning" text={t('pdf.replaced')}>
         {close}
-      </Notice>
+      </Banner>
     );
   if (!error || !variables) return null;
+  const { code } = failureOf(error);
+  const isUnfitTable =
+    variables.kind === 'table' && (code === 'tooLarge' || code === 'unknownFormat');
   return (
-    <Notice tone="danger" title={variables.file.name} text={errorText(error)}>
-      {failureOf(error).code === 'notUtf8' &&
+    <Banner
+      tone="danger"
+      title={variables.file.name}
+      text={isUnfitTable ? t('files.unfitTable') : errorText(error)}
+    >
+      {code === 'notUtf8' &&
         (['western', 'central'] as const).map((region) => (
           <Button
             key={region}
@@ -62,6 +80,6 @@ export function FileImport() {
           />
         ))}
       {close}
-    </Notice>
+    </Banner>
   );
 }

@@ -52,7 +52,7 @@ export function ReleaseStep() {
   const errorText = useErrorText();
   const queries = useQueryClient();
   const { blockers, points, draft, details, session } = useEditor();
-  const { id, revision } = details.permit;
+  const { id, revision, status } = details.permit;
   // The word is given for the draft as it was. Any edit, such as another PDF, takes it back.
   const [confirmed, setConfirmed] = useState<Draft>();
   const isConfirmed = confirmed === draft;
@@ -96,6 +96,7 @@ export function ReleaseStep() {
         value={isConfirmed}
         onChange={(isOn) => setConfirmed(isOn ? draft : undefined)}
       />
+      {status === 'withdrawn' && <Notice tone="warning" text={t('release.withdrawn')} />}
       {revision > 0 && <Notice text={t('release.again')} />}
       {release.error && <Notice tone="danger" text={errorText(release.error)} />}
       <Button

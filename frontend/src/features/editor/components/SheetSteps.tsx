@@ -65,7 +65,11 @@ export function VehicleStep() {
 
 export function ExtrasStep() {
   const { t } = useTranslation('editor');
-  const { details } = useEditor();
+  const { details, draft } = useEditor();
+  // A PDF that was replaced before its release is kept only for undo.
+  const documents = details.documents.filter(
+    ({ id, unreleased }) => !unreleased || id === draft.permitDocumentId,
+  );
   return (
     <>
       <Notice text={t('extras.atOnce')} />
@@ -73,7 +77,7 @@ export function ExtrasStep() {
         <ContactList details={details} />
       </Section>
       <Section title={t('extras.documents')}>
-        <DocumentList details={details} />
+        <DocumentList details={{ ...details, documents }} />
       </Section>
     </>
   );

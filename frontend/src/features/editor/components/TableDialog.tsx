@@ -1,4 +1,4 @@
-import { conditionFromRow, LIMITS, type ConditionTable } from '@otn/domain';
+import { conditionFromRow, LIMITS, problemsOnRoute, type ConditionTable } from '@otn/domain';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,8 @@ export function TableDialog({ table, onClose }: { table: ConditionTable; onClose
   const [rows] = useState(() => {
     const language = guessLanguage(table.rows.map(({ text }) => text).join(' ')) ?? pdf.language;
     return table.rows.map((row) => ({
-      ...row,
+      row: row.row,
+      problems: problemsOnRoute(row, points),
       condition: row.text
         ? conditionFromRow(row, points, { id: randomUUID(), language })
         : undefined,
@@ -53,14 +54,9 @@ export function TableDialog({ table, onClose }: { table: ConditionTable; onClose
       {points.length === 0 && <Notice tone="warning" text={t('conditions.routeFirst')} />}
       {leftOut.length > 0 && <Notice tone="warning" text={leftOut.join('\n')} />}
       <ShortList items={problemsFirst}>
-        {({ row, condition, roadMarker, problems }) => (
+        {({ row, condition, problems }) => (
           <Stack key={row} gap="xs">
             {condition && <ConditionLine condition={condition} />}
-            {roadMarker && problems.length === 0 && (
-              <Text variant="small" tone="neutral">
-                {t('table.problem', { row, value: roadMarker, reason: t('problem.roadMarker') })}
-              </Text>
-            )}
             {problems.map(({ column, code, value }) => (
               <Text key={column} variant="small" tone="danger">
                 {t('table.problem', {

@@ -1,4 +1,5 @@
 import type { ConditionOutcome, Deviation } from '@otn/domain';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Section, Text } from '@/components/ui';
@@ -55,10 +56,18 @@ export function DeviationTable({ deviations }: { deviations: Deviation[] }) {
   );
 }
 
-export function OutcomeTable({ outcomes }: { outcomes: ConditionOutcome[] }) {
+export function OutcomeTable({
+  outcomes,
+  startedAt,
+}: {
+  outcomes: ConditionOutcome[];
+  startedAt: string;
+}) {
   const { t } = useTranslation('office');
   const format = useFormat();
   const [shown, setShown] = useState(ROWS_AT_ONCE);
+  // A trip can last for days.
+  const when = (at: string) => (isSameDay(at, startedAt) ? format.time(at) : format.dateTime(at));
   return (
     <Section title={t('report.conditions')}>
       <Table
@@ -79,7 +88,7 @@ export function OutcomeTable({ outcomes }: { outcomes: ConditionOutcome[] }) {
             cell: ({ announcedAt, announcedBeforeM: aheadM }) =>
               announcedAt ? (
                 <TwoLines
-                  main={format.time(announcedAt)}
+                  main={when(announcedAt)}
                   detail={aheadM !== null && t('report.ahead', { distance: format.metres(aheadM) })}
                 />
               ) : (
@@ -91,7 +100,7 @@ export function OutcomeTable({ outcomes }: { outcomes: ConditionOutcome[] }) {
             width: 110,
             cell: ({ passedAt, passedSpeedKmh: kmh }) =>
               passedAt ? (
-                <TwoLines main={format.time(passedAt)} detail={kmh !== null && format.speed(kmh)} />
+                <TwoLines main={when(passedAt)} detail={kmh !== null && format.speed(kmh)} />
               ) : (
                 '–'
               ),

@@ -62,7 +62,7 @@ function Report({ trip, events, conditions }: TripDetails) {
         />
       )}
       <DeviationTable deviations={summary.deviations} />
-      <OutcomeTable outcomes={summary.conditions} />
+      <OutcomeTable outcomes={summary.conditions} startedAt={trip.startedAt} />
     </>
   );
 }
