@@ -1,13 +1,17 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import drive from '../frontend/src/locales/hu/drive.json' with { type: 'json' };
+import common from '../frontend/src/locales/hu/common.json' with { type: 'json' };
 import offline from '../frontend/src/locales/hu/offline.json' with { type: 'json' };
 import permit from '../frontend/src/locales/hu/permit.json' with { type: 'json' };
-import { installGps } from './support/gps';
+import { fixAt, installGps } from './support/gps';
 import { listenToSpeech } from './support/speech';
-import { DISPATCHER, expect, expectAccessible, signIn, test } from './support/test';
+import { DISPATCHER, DRIVER, expect, expectAccessible, signIn, test } from './support/test';
 import { button } from './support/trip';
 
-test.use({ locale: 'hu-HU', viewport: { width: 360, height: 740 }, serviceWorkers: 'block' });
+const PHONE = { width: 360, height: 740 };
+const TABLET = { width: 1024, height: 768 };
+
+test.use({ locale: 'hu-HU', viewport: PHONE, serviceWorkers: 'block' });
 
 /** Runs in the page. A map's drawing and the box around a tab's label may exceed the window. */
 function layoutFaults() {
@@ -58,6 +62,9 @@ test('in Hungarian on a small phone, the screens fit, can be read and can be tap
   await expectSound(page);
   await page.getByRole('tab').last().click();
   await expectSound(page);
+  await page.setViewportSize(TABLET);
+  await expectSound(page);
+  await page.setViewportSize(PHONE);
   await page.getByRole('tab').first().click();
   await page.getByText(bundle.permit.title).click();
   for (const name of Object.values(permit.tabs).reverse()) {
@@ -74,4 +81,53 @@ test('in Hungarian on a small phone, the screens fit, can be read and can be tap
   await gps.drive(bundle.routePoints, { toM: 60 });
   await expect(page.getByTestId('next-condition')).toBeVisible();
   await expectSound(page);
+});
+
+test('no card of Drive is hidden when stretches and banners pile up', async ({ page, server }) => {
+  await listenToSpeech(page);
+  const gps = await installGps(page, { burst: 10 });
+  const { permit: demo, routePoints } = await server.demoBundle();
+  const office = await server.as(DISPATCHER);
+  const { draft, version } = await office('GET', `/permits/${demo.id}/draft`);
+  const text = 'Das Bauwerk ist im Alleingang und mittig zu befahren. '.repeat(4);
+  const model = draft.conditions.find(({ general }) => !general);
+  for (const [chainageM, endChainageM] of [[60, 400], [90, 400], [350]]) {
+    const { lat, lon } = fixAt(routePoints, chainageM);
+    const place = { lat, lon, chainageM, endChainageM };
+    draft.conditions.push({ ...model, ...place, id: `at-${chainageM}`, text });
+  }
+  const saved = await office('PUT', `/permits/${demo.id}/draft`, { draft, version });
+  await office('POST', `/permits/${demo.id}/release`, { ...saved, allConditionsTransferred: true });
+
+  await signIn(page, DRIVER, { at: `/permits/${demo.id}/depart` });
+  await button(page, offline.download).click();
+  await button(page, drive.depart.go).click();
+  await gps.drive(routePoints, { toM: 120, speedKmh: 36 });
+  await expect(page.getByTestId('in-force')).toHaveCount(2);
+  await expect(page.getByTestId('next-condition')).toContainText('Alleingang');
+
+  await gps.feed(Array(8).fill({ ...fixAt(routePoints, 150), accuracyM: 120 }));
+  await expect(page.getByText(drive.gps.weak)).toBeVisible();
+  for (const [width, height] of [
+    [320, 568],
+    [568, 320],
+    [844, 390],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await expect(page.getByTestId('drive-cards')).toBeInViewport({ ratio: 0.99 });
+    await expect(button(page, drive.endTrip)).toBeInViewport({ ratio: 0.99 });
+  }
+});
+
+test('a screen whose script is slow or lost says so, and then comes by itself', async ({
+  page,
+}) => {
+  await signIn(page, DRIVER);
+  const asked = new Promise<Route>((resolve) => page.route(/settings-.*js/, resolve, { times: 1 }));
+  await page.getByRole('tab').last().click();
+  await expect(page.getByRole('progressbar').filter({ visible: true })).toBeVisible();
+  await (await asked).abort();
+  await expect(page.getByText(common.notLoaded)).toBeVisible();
+  await expect(page.getByRole('heading', { name: common.tabs.settings })).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'hu');
 });

@@ -135,7 +135,9 @@ test('an escort is routed to the start as their own vehicle, and the trip takes 
   await button(page, 'Navigate to start').click();
   await page.getByRole('radio', { name: 'Escort' }).click();
   await page.getByRole('button', { name: 'Escort vehicle' }).click();
-  await page.getByLabel('Height (m)').fill('2.9');
+  await page.getByLabel('Height (m)').fill('2,9 m');
+  await button(page, 'Cancel').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
   const approach = await start(page, gps, toLatLon([-2750, -1350]));
   expect(asked[0].options).toMatchObject({ heightM: 2.9, totalWeightT: 3.5 });

@@ -20,6 +20,8 @@ function createFormats(language: string, units: Units) {
   const withUnit = (value: number, unit: string, decimals?: 0 | 1 | 2 | 3) =>
     `${number(value, decimals)}\u00a0${unit}`;
 
+  const day = (isoDay: string) => days.format(new Date(isoDay));
+
   function distance(metres: number) {
     const [short, shortUnit, long, longUnit] =
       units === 'metric'
@@ -45,7 +47,10 @@ function createFormats(language: string, units: Units) {
         ? withUnit(Math.ceil(bytes / 1000), 'kB')
         : withUnit(bytes / BYTES_PER_MB, 'MB', 1),
     /** A `YYYY-MM-DD` day, which is the same day in every time zone. */
-    day: (day: string) => days.format(new Date(day)),
+    day,
+    /** Empty for a draft that lacks one of its days. */
+    validity: ({ validFrom, validTo }: Record<'validFrom' | 'validTo', string | null>) =>
+      validFrom && validTo ? `${day(validFrom)} – ${day(validTo)}` : '',
     time: (at: string | number) => times.format(new Date(at)),
     dateTime: (at: string | number) => moments.format(new Date(at)),
   };

@@ -6,7 +6,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Platform } from 'react-native';
 import { AppError } from '@/api/failure';
-import { ErrorState, Screen } from '@/components/ui';
+import { ErrorState, Loading, Screen } from '@/components/ui';
 import { SERVER_URL } from '@/config/env';
 import { startApp } from '@/features/sync/services/start-app.service';
 import { applyLanguage, deviceLanguage } from '@/i18n/instance';
@@ -42,7 +42,7 @@ export function Startup({ children }: PropsWithChildren) {
     if (isDone) SplashScreen.hide();
   }, [isDone]);
 
-  if (!isDone) return null;
+  if (!isDone) return <Loading />;
   if (!outcome.error) return children;
   return (
     <Screen>

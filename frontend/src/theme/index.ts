@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { palettes } from './palette';
-import { font, radius, shadow, size, space, type, WIDE_FROM_PX } from './tokens';
+import { font, radius, shadow, SHORT_BELOW_PX, size, space, type, WIDE_FROM_PX } from './tokens';
 
 export type Scheme = keyof typeof palettes;
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
@@ -40,5 +40,11 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 
 export function useLayout() {
   const { width, height } = useWindowDimensions();
-  return { width, height, isWide: width >= WIDE_FROM_PX, isLandscape: width > height };
+  return {
+    width,
+    height,
+    isWide: width >= WIDE_FROM_PX,
+    isShort: height < SHORT_BELOW_PX,
+    isLandscape: width > height,
+  };
 }

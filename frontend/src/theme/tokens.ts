@@ -4,6 +4,8 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 10, control: 14, card: 18, dialog: 20, pill: 999 } as const;
 export const size = { touch: 48, control: 54, content: 1000, form: 480, rail: 232 } as const;
 export const WIDE_FROM_PX = 768;
+/** A phone on its side is lower than this. */
+export const SHORT_BELOW_PX = 480;
 
 export const font = {
   regular: 'Inter_400Regular',

@@ -3,11 +3,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout, useTheme } from '.';
 
 const BAR_HEIGHT = 64;
+/** React Navigation's own, above and below the icon. */
+const RAIL_ITEM_PADDING = 7;
 
 /** Tabs at the bottom of a phone, and in a left rail on anything wider. */
 export function useTabBarOptions(): BottomTabNavigationOptions {
   const { colors, type, size, space, radius } = useTheme();
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   const insets = useSafeAreaInsets();
   const shared = {
     headerShown: false,
@@ -29,8 +31,13 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
     tabBarPosition: 'left',
     tabBarLabelPosition: 'beside-icon',
     tabBarLabelStyle: type.strong,
+    tabBarIconStyle: { height: size.touch - 2 * RAIL_ITEM_PADDING },
     tabBarActiveBackgroundColor: colors.accentSoft,
     tabBarItemStyle: { borderRadius: radius.control, marginBottom: space.xs },
-    tabBarStyle: { width, minWidth: width, paddingTop: insets.top + space.xl },
+    tabBarStyle: {
+      width,
+      minWidth: width,
+      paddingTop: insets.top + (isShort ? space.sm : space.xl),
+    },
   };
 }

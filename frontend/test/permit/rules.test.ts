@@ -6,8 +6,10 @@ import {
   serverLocked,
   wrongCodeTried,
 } from '@/features/sharing/lockout.slice';
+import { pastedShare } from '@/features/sharing/pasted-share';
 import { withAxleAdded, withAxleRemoved } from '@/features/vehicle/services/axles';
 import { faultsOf } from '@/features/vehicle/services/vehicle-check';
+import { LANGUAGE_NAMES } from '@/i18n/languages';
 
 const MINUTE = 60_000;
 const nowMs = Date.UTC(2027, 0, 6);
@@ -38,6 +40,16 @@ describe('the lockout', () => {
     expect(minutesLocked(after(...wrong(5)), nowMs - 9_000 * MINUTE)).toBe(0);
   });
 });
+
+it.each(Object.keys(LANGUAGE_NAMES))(
+  'reads the share message that was copied in %s',
+  (language) => {
+    const message = require(`../../src/locales/${language}/sharing.json`)
+      .share.message.replace('{{permitId}}', 'B63-MP1-907')
+      .replace('{{code}}', '051485');
+    expect(pastedShare(message)).toEqual({ permitId: 'B63-MP1-907', code: '051485' });
+  },
+);
 
 describe('the axle list', () => {
   const axles = [

@@ -9,13 +9,16 @@ import { Provider } from 'react-redux';
 import { ContactList } from '@/features/contacts/components/ContactList';
 import { CoverSheetForm } from '@/features/cover-sheet/components/CoverSheetForm';
 import { PdfView } from '@/features/documents/components/PdfView';
-import { CodeField } from '@/features/sharing/components/CodeField';
+import { AddSharedScreen } from '@/features/sharing/screens/AddSharedScreen';
 import { ScanScreen } from '@/features/sharing/screens/ScanScreen';
 import { VehicleForm } from '@/features/vehicle/components/VehicleForm';
 import { applyLanguage } from '@/i18n/instance';
 import { store } from '@/store';
 
-jest.mock('expo-router', () => ({ router: { replace: jest.fn() } }));
+jest.mock('expo-router', () => ({
+  router: { replace: jest.fn() },
+  useLocalSearchParams: () => ({}),
+}));
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('react-native-blob-util', () => ({}));
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
@@ -60,18 +63,27 @@ beforeAll(() => applyLanguage('en'));
 beforeEach(() => jest.clearAllMocks());
 
 describe('the vehicle form', () => {
-  it.each(['7,5', '7.5', ' 7,50 '])('reads %p and leaves it as typed', (typed) => {
+  it.each(['7,5', '7.5', ' 7,50 ', '7,5 m', '7.5M'])('reads %p and leaves it as typed', (typed) => {
     const form = controlled(VehicleForm, { axles: [] });
     type('Width (m)', typed);
     expect(form.value.widthM).toBe(7.5);
     expect(screen.getByLabelText('Width (m)')).toHaveDisplayValue(typed, { normalizer: (s) => s });
   });
 
-  it.each(['0', '-3', '3 m', '1,2,3', '300'])('does not keep the old value behind %p', (typed) => {
+  it.each(['0', '-3', '3 t', '1,2,3', '300'])('does not keep the old value behind %p', (typed) => {
     const form = controlled(VehicleForm, { widthM: 3, axles: [] });
     type('Width (m)', typed);
     expect(form.value.widthM).toBeUndefined();
     expect(screen.getByRole('alert')).toBeOnTheScreen();
+  });
+
+  it('names the unit where another was typed', () => {
+    const form = controlled(VehicleForm, { axles: [] });
+    type('Width (m)', '420 cm');
+    type('Total weight (t)', '40.000 kg');
+    expect(form.value).toEqual({ axles: [] });
+    expect(screen.getByText(/in metres/)).toBeOnTheScreen();
+    expect(screen.getByText(/in tonnes/)).toBeOnTheScreen();
   });
 
   it('shows a value that was changed from outside, as by undo', () => {
@@ -88,7 +100,7 @@ describe('the cover sheet form', () => {
     type('Valid from', '6.1.27');
     type('Valid until', '06/01/2027');
     expect(form.value).toMatchObject({ validFrom: '2027-01-06', validTo: null });
-    expect(screen.getByRole('alert')).toHaveTextContent(/Enter a date such as/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/Type a date such as/);
   });
 
   it('marks what was read by machine', () => {
@@ -99,10 +111,22 @@ describe('the cover sheet form', () => {
   });
 });
 
-it('takes a pasted code with a space in it', () => {
-  const field = controlled(CodeField, '');
-  type('6-digit code', '123 456');
-  expect(field.value).toBe('123456');
+describe('pasting into Add shared item', () => {
+  const field = (label: string) => screen.getByLabelText(label);
+  beforeEach(() => render(<AddSharedScreen />, { wrapper }));
+
+  it('takes a code with a space in it, and refuses one that is too long', () => {
+    type('6-digit code', '123 456');
+    type('6-digit code', '987 654 32');
+    expect(field('6-digit code')).toHaveDisplayValue('123456');
+    expect(screen.getByRole('alert')).toHaveTextContent('The code has 6 digits.');
+  });
+
+  it.each(['Permit ID', '6-digit code'])('fills both from a whole message in %s', (label) => {
+    type(label, 'Permit ID 123-456-7AB, code 004711, valid until 7 Jan 2027, 10:56');
+    expect(field('Permit ID')).toHaveDisplayValue('123-456-7AB');
+    expect(field('6-digit code')).toHaveDisplayValue('004711');
+  });
 });
 
 describe('contacts on a phone', () => {

@@ -100,7 +100,7 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     borderColor: colors.sunken,
     backgroundColor: colors.sunken,
   },
-  dense: { gap: 2, paddingHorizontal: 0 },
+  dense: { gap: space.xs, paddingHorizontal: 0 },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   toggle: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },

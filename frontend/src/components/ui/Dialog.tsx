@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
-import { makeStyles } from '@/theme';
+import { makeStyles, useLayout } from '@/theme';
 import { Button } from './Button';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -16,10 +16,17 @@ interface DialogProps {
   children?: ReactNode;
 }
 
+const ROOMY_FROM_PX = 380;
+
 /** A centred dialog, open for as long as it is mounted. */
 export function Dialog({ title, text, onClose, actions, wide, children }: DialogProps) {
   const { t } = useTranslation('common');
   const styles = useStyles();
+  const { width, isShort } = useLayout();
+  const sides = width < ROOMY_FROM_PX || isShort ? styles.cramped : styles.roomy;
+  const [contentPx, setContentPx] = useState(0);
+  const [roomPx, setRoomPx] = useState(0);
+  const scrolls = contentPx > roomPx + 1 && roomPx > 0;
   return (
     <Modal
       transparent
@@ -29,10 +36,16 @@ export function Dialog({ title, text, onClose, actions, wide, children }: Dialog
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.dialog, wide && styles.wide]}>
-          <Text variant="heading" centred style={styles.title}>
-            {title}
-          </Text>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={scrolls ? 0 : undefined}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, sides]}
+            onLayout={({ nativeEvent }) => setRoomPx(nativeEvent.layout.height)}
+            onContentSizeChange={(_, heightPx) => setContentPx(heightPx)}
+          >
+            <Text variant="heading" centred>
+              {title}
+            </Text>
             {text ? (
               <Text tone="neutral" centred>
                 {text}
@@ -40,7 +53,7 @@ export function Dialog({ title, text, onClose, actions, wide, children }: Dialog
             ) : null}
             {children}
           </ScrollView>
-          <View style={styles.actions}>
+          <View style={[styles.actions, sides, scrolls && styles.overContent]}>
             {actions ?? <Button variant="secondary" label={t('close')} onPress={onClose} />}
           </View>
         </View>
@@ -89,15 +102,16 @@ const useStyles = makeStyles(({ colors, space, radius, size, shadow }) => ({
     width: '92%',
     maxWidth: size.form,
     maxHeight: '88%',
-    gap: space.md,
-    paddingVertical: space.xl,
     borderRadius: radius.dialog,
     backgroundColor: colors.card,
     boxShadow: shadow.floating,
+    overflow: 'hidden',
   },
   wide: { maxWidth: 860 },
-  title: { flexShrink: 0, paddingHorizontal: space.xl },
-  content: { gap: space.lg, paddingHorizontal: space.xl, paddingVertical: space.xs },
-  actions: { gap: space.md, paddingHorizontal: space.xl, paddingTop: space.sm },
+  roomy: { padding: space.xl },
+  cramped: { padding: space.lg },
+  content: { gap: space.lg, paddingBottom: space.sm },
+  actions: { gap: space.md, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.card },
+  overContent: { borderColor: colors.outline },
   choice: { flexGrow: 1, minWidth: 120 },
 }));

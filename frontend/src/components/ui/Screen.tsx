@@ -21,6 +21,7 @@ interface HeaderProps {
 
 export function Header({ title, eyebrow, onBack, actions }: HeaderProps) {
   const { t } = useTranslation('common');
+  const { isShort } = useLayout();
   return (
     <Row>
       {onBack && <IconButton raised icon="chevron-back" label={t('back')} onPress={onBack} />}
@@ -30,7 +31,7 @@ export function Header({ title, eyebrow, onBack, actions }: HeaderProps) {
             {eyebrow}
           </Text>
         ) : null}
-        <Text variant={onBack ? 'heading' : 'title'} numberOfLines={2}>
+        <Text variant={onBack || isShort ? 'heading' : 'title'} numberOfLines={isShort ? 1 : 2}>
           {title}
         </Text>
       </Stack>
@@ -46,7 +47,7 @@ interface ScreenProps extends Partial<HeaderProps> {
   narrow?: boolean;
   /** The edges that no bar already keeps clear. */
   edges?: Edge[];
-  /** Stays in view under the content. */
+  /** Stays in view under the content, unless that would leave a low window no room for it. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -54,13 +55,14 @@ interface ScreenProps extends Partial<HeaderProps> {
 export function Screen(props: ScreenProps) {
   const { title, scroll = true, narrow, edges, footer, children, ...header } = props;
   const styles = useStyles();
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
+  const scrollsFooter = scroll && isShort;
   const column = [styles.column, isWide && styles.wide, narrow && styles.narrow];
   return (
     <SafeAreaView edges={edges} style={styles.page}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && (
-          <View style={[column, styles.header]}>
+          <View style={[column, styles.header, isShort && styles.lowHeader]}>
             <Header title={title} {...header} />
           </View>
         )}
@@ -71,11 +73,12 @@ export function Screen(props: ScreenProps) {
             contentContainerStyle={[column, styles.content]}
           >
             {children}
+            {scrollsFooter && footer}
           </ScrollView>
         ) : (
           <View style={[column, styles.fill]}>{children}</View>
         )}
-        {footer ? <View style={column}>{footer}</View> : null}
+        {footer && !scrollsFooter ? <View style={column}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -95,5 +98,6 @@ const useStyles = makeStyles(({ colors, space, size }) => ({
   wide: { paddingHorizontal: space.xxl },
   narrow: { maxWidth: size.form + 2 * space.xxl },
   header: { paddingTop: space.xl, paddingBottom: space.sm },
+  lowHeader: { paddingTop: space.sm, paddingBottom: 0 },
   content: { flexGrow: 1, paddingBottom: space.xxl },
 }));

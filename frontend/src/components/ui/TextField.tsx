@@ -23,6 +23,7 @@ export function TextField(props: TextFieldProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setFocused] = useState(false);
+  const edge = error ? colors.dangerText : isFocused ? colors.accent : colors.outline;
   const note = error ?? hint;
   return (
     <Stack gap="xs" style={style}>
@@ -31,7 +32,9 @@ export function TextField(props: TextFieldProps) {
           {label}
         </Text>
       )}
-      <View style={[styles.box, isFocused && styles.focused, !!error && styles.wrong]}>
+      <View
+        style={[styles.box, { borderColor: edge }, isFocused && { boxShadow: `0 0 0 1px ${edge}` }]}
+      >
         {icon && <Icon name={icon} size={20} />}
         <TextInput
           aria-label={label}
@@ -76,11 +79,8 @@ const useStyles = makeStyles(({ colors, space, radius, size, type }) => ({
     paddingHorizontal: space.md,
     borderRadius: radius.control,
     borderWidth: 1,
-    borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
-  wrong: { borderColor: colors.dangerText },
   input: {
     flex: 1,
     minWidth: 0,

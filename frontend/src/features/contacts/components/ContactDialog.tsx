@@ -7,8 +7,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { Button, ConfirmDialog, FormField, Notice } from '@/components/ui';
-import { DiscardDialog } from '@/features/permit-detail/components/UnsavedGuard';
-import { useLeaveWarning } from '@/features/permit-detail/hooks/use-leave-warning';
+import { FormDialog } from '@/features/permit-detail/components/FormDialog';
 import { removeContact, saveContact } from '@/features/permits';
 import { useErrorText } from '@/i18n';
 
@@ -26,29 +25,27 @@ interface ContactDialogProps {
 export function ContactDialog({ permitId, contact, onClose }: ContactDialogProps) {
   const { t } = useTranslation(['contacts', 'common']);
   const errorText = useErrorText();
-  const [question, setQuestion] = useState<'discard' | 'delete'>();
+  const [isDeleting, setDeleting] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(typedContactSchema),
     defaultValues: contact ?? { id: randomUUID(), label: '', role: '', phone: '' },
   });
-  const { isDirty } = formState;
   const change = useMutation({
     mutationFn: (value: Contact | null) =>
       value ? saveContact(permitId, value, contact) : removeContact(permitId, contact!.id),
     onSuccess: onClose,
-    onError: () => setQuestion(undefined),
+    onError: () => setDeleting(false),
   });
   const submit = handleSubmit((value) => change.mutate(value));
   const field = { control, maxLength: LIMITS.lineChars, onSubmitEditing: () => submit() };
-  useLeaveWarning(isDirty);
 
   return (
-    <ConfirmDialog
+    <FormDialog
       title={t(contact ? 'editTitle' : 'add')}
-      confirmLabel={t('common:save')}
+      isUnsaved={formState.isDirty}
       busy={change.isPending}
-      onConfirm={submit}
-      onClose={isDirty ? () => setQuestion('discard') : onClose}
+      onSave={submit}
+      onClose={onClose}
     >
       <FormField
         {...field}
@@ -72,23 +69,19 @@ export function ContactDialog({ permitId, contact, onClose }: ContactDialogProps
           compact
           variant="dangerOutline"
           label={t('delete')}
-          onPress={() => setQuestion('delete')}
+          onPress={() => setDeleting(true)}
         />
       )}
-      {/* Inside this dialog, because iOS shows a second one only on top of the first. */}
-      {question === 'discard' && (
-        <DiscardDialog onKeep={() => setQuestion(undefined)} onDiscard={onClose} />
-      )}
-      {question === 'delete' && (
+      {isDeleting && (
         <ConfirmDialog
           destructive
           title={t('deleteTitle')}
           text={t('deleteText')}
           confirmLabel={t('common:delete')}
           onConfirm={() => change.mutate(null)}
-          onClose={() => setQuestion(undefined)}
+          onClose={() => setDeleting(false)}
         />
       )}
-    </ConfirmDialog>
+    </FormDialog>
   );
 }

@@ -18,6 +18,7 @@ export function CoverSheetFacts({ permit }: { permit: Permit }) {
     <>
       <Section title={t('cover.transport')}>
         <Card>
+          {text('title')}
           {text('startAddress')}
           {text('endAddress')}
           {text('loadDescription')}
@@ -32,17 +33,11 @@ export function CoverSheetFacts({ permit }: { permit: Permit }) {
             {day('validFrom')}
             {day('validTo')}
           </Row>
-          <Row>
-            <Stack grow>
-              <Fact label={t('cover.permitId')} value={formatPermitId(permit.id)} />
-            </Stack>
-            <Stack grow>
-              <Fact
-                label={t('cover.revision')}
-                value={permit.revision > 0 ? format.number(permit.revision) : null}
-              />
-            </Stack>
-          </Row>
+          <Fact label={t('cover.permitId')} value={formatPermitId(permit.id)} />
+          <Fact
+            label={t('cover.revision')}
+            value={permit.revision > 0 ? format.number(permit.revision) : null}
+          />
         </Card>
       </Section>
     </>

@@ -15,7 +15,7 @@ interface CoverSheetFormProps {
 
 /** The whole cover sheet, as the office edits it. */
 export function CoverSheetForm({ value, onChange, unchecked }: CoverSheetFormProps) {
-  const { t } = useTranslation('permit');
+  const { t } = useTranslation(['permit', 'validation']);
   const markOf = useUncheckedMark(unchecked);
 
   const field = <Name extends keyof CoverSheet>(name: Name) => ({
@@ -54,7 +54,7 @@ export function CoverSheetForm({ value, onChange, unchecked }: CoverSheetFormPro
           const { data } = coverSheetSchema.shape.timeZone.safeParse(typed.trim());
           return data
             ? { value: data }
-            : { value: value.timeZone, error: t('cover.timeZoneError') };
+            : { value: value.timeZone, error: t('validation:timeZone') };
         }}
       />
     </Stack>

@@ -4,7 +4,7 @@ import { ParsedField, type ValueFieldProps } from '@/components/ui/ParsedField';
 
 /** A typed `YYYY-MM-DD` day, shown as a permit states it: 31.12.2027. */
 export function DayField(props: ValueFieldProps<string | null>) {
-  const { t } = useTranslation('permit');
+  const { t } = useTranslation('validation');
   return (
     <ParsedField
       icon="calendar-outline"
@@ -12,7 +12,7 @@ export function DayField(props: ValueFieldProps<string | null>) {
       write={(day) => day?.split('-').reverse().join('.') ?? ''}
       read={(text) => {
         const value = parseDay(text);
-        return { value, error: !value && text.trim() ? t('cover.dayError') : undefined };
+        return { value, error: !value && text.trim() ? t('day') : undefined };
       }}
     />
   );

@@ -92,7 +92,10 @@ export function ConditionPanels({ view, guiding }: { view: GuidanceView; guiding
   const styles = useStyles();
   const countdown = useCountdown();
   const { next, afterNext, estimated } = view;
-  const inForce = guiding ? view.inForce : [];
+  // No stretch ends on an estimate. Of those that seem to lie behind, only the latest is shown.
+  const inForce = view.inForce.filter(
+    ({ remainingM }, index, all) => guiding && (remainingM > 0 || index === all.length - 1),
+  );
   const isDue = !!next && next.distanceM <= next.condition.triggerBeforeM;
   const nameOf = ({ category }: Condition) => ({ category: t(`conditions:category.${category}`) });
   const figureOf = (metres: number) => `${estimated ? '≈' : ''}${countdown(metres)}`;

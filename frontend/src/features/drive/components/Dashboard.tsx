@@ -19,6 +19,9 @@ const PILLS = {
   finished: { tone: 'success', icon: 'flag' },
 } as const;
 
+/** With weak GPS a deviation would go unnoticed, so "On route" is not shown in green. */
+const UNSURE = { tone: 'neutral', icon: 'help-circle' } as const;
+
 function pillOf({ status, paused, wrongWay, overspeed }: GuidanceView): keyof typeof PILLS {
   if (status === 'aborted') return 'finished';
   if (paused) return 'paused';
@@ -41,8 +44,9 @@ export function Dashboard({ view, label, children }: DashboardProps) {
   const { speed } = useFormat();
   const countdown = useCountdown();
   const scale = useScale();
+  const isUnknown = !view.position || view.estimatingStopped;
   const pill = pillOf(view);
-  const { tone, icon } = PILLS[pill];
+  const { tone, icon } = pill === 'onRoute' && view.gpsWeak ? UNSURE : PILLS[pill];
   return (
     <Panel>
       <Row gap="sm" style={styles.spread}>
@@ -60,7 +64,7 @@ export function Dashboard({ view, label, children }: DashboardProps) {
         <Row gap="sm" style={[styles.speed, view.overspeed && styles.tooFast]}>
           <Figure
             testID="speed"
-            value={speed(view.speedKmh)}
+            value={isUnknown ? speed(0).replace('0', '–') : speed(view.speedKmh)}
             size={46}
             color={view.overspeed ? colors.onDanger : undefined}
           />

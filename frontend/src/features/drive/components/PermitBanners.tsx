@@ -21,8 +21,9 @@ interface Props {
 
 function RevisionDialog({ trip, stored, onClose }: Props & { onClose: () => void }) {
   const { t } = useTranslation('drive');
-  const { day } = useFormat();
-  const { revision, validFrom, validTo } = useAppSelector((s) => selectPermit(s, stored.permitId))!;
+  const { validity } = useFormat();
+  const permit = useAppSelector((s) => selectPermit(s, stored.permitId))!;
+  const { revision } = permit;
   const isStored = useAppSelector(
     (s) => selectOfflineCopy(s, stored.permitId)?.revision === revision,
   );
@@ -41,10 +42,7 @@ function RevisionDialog({ trip, stored, onClose }: Props & { onClose: () => void
       {!isStored && <OfflineCard permitId={stored.permitId} />}
       {route && <RevisionChanges before={trip.route} after={route} />}
       {!route && (error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />)}
-      <Fact
-        label={t('depart.validity')}
-        value={validFrom && validTo && `${day(validFrom)} – ${day(validTo)}`}
-      />
+      <Fact label={t('depart.validity')} value={validity(permit)} />
     </ConfirmDialog>
   );
 }

@@ -11,18 +11,17 @@ export function PermitCard({ permit }: { permit: Permit }) {
   const { t } = useTranslation(['home', 'common', 'offline']);
   const format = useFormat();
   const isReady = useAppSelector((state) => selectIsOfflineReady(state, permit.id));
-  const { id, title, number, validFrom, validTo, shared } = permit;
-  const validity = validFrom && validTo && `${format.day(validFrom)} – ${format.day(validTo)}`;
+  const { id, title, number, shared } = permit;
   return (
     <Card onPress={() => router.push(`/permits/${id}`)}>
       <Row>
         <IconChip name="document-text" />
         <Stack grow gap="xs">
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {title || t('common:untitled')}
           </Text>
-          {[number, validity].filter(Boolean).map((line, index) => (
-            <Text key={index} variant="small" tone="neutral" numberOfLines={1}>
+          {[number, format.validity(permit)].filter(Boolean).map((line, index) => (
+            <Text key={index} variant="small" tone="neutral" numberOfLines={2}>
               {line}
             </Text>
           ))}

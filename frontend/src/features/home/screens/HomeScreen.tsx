@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { failureOf } from '@/api/failure';
 import { EmptyState, ErrorState, Loading, Notice, Screen, Stack, TextField } from '@/components/ui';
-import { OfficeLink } from '../components/OfficeLink';
 import { OutboxNotice } from '@/features/outbox';
+import { BackToTripButton } from '@/features/trip/components/BackToTripButton';
+import { selectRunningTrip } from '@/features/trip/trip.slice';
 import { useErrorText } from '@/i18n';
 import { useAppSelector } from '@/store';
 import { makeStyles } from '@/theme';
 import { AddButtons, AddTiles } from '../components/AddActions';
+import { OfficeLink } from '../components/OfficeLink';
 import { PermitCard } from '../components/PermitCard';
-import { RunningTripCard } from '../components/RunningTripCard';
 import { usePermitList } from '../hooks/use-permit-list';
 
 const SEARCH_FROM_PERMITS = 8;
@@ -20,13 +21,14 @@ export function HomeScreen() {
   const styles = useStyles();
   const errorText = useErrorText();
   const user = useAppSelector((state) => state.account.user);
+  const isOnTrip = useAppSelector((state) => !!selectRunningTrip(state));
   const [search, setSearch] = useState('');
   const [isPulled, setPulled] = useState(false);
   const { permits, storedCount, isLoaded, error, refresh } = usePermitList(search);
 
   const header = (
     <Stack>
-      <RunningTripCard />
+      {isOnTrip && <BackToTripButton />}
       {error && isLoaded && (
         <Notice
           tone="neutral"

@@ -36,6 +36,7 @@ export function RouteOptionsForm({ value, onChange }: Props<OptionsDraft>) {
         {measuresSchema.keyof().options.map((name) => (
           <MeasureField
             key={name}
+            name={name}
             label={name === 'axleLoadT' ? t(name) : t(`vehicle:${name}`)}
             schema={measuresSchema.shape[name]}
             value={value[name]}
@@ -51,5 +52,5 @@ export function RouteOptionsForm({ value, onChange }: Props<OptionsDraft>) {
 
 const styles = StyleSheet.create({
   measures: { alignItems: 'flex-start' },
-  measure: { flexGrow: 1, flexBasis: 130 },
+  measure: { flexGrow: 1, flexBasis: 120 },
 });

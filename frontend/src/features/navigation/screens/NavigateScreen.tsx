@@ -15,6 +15,7 @@ import {
 } from '@/components/ui';
 import { PlaceSearch } from '@/features/search/components/PlaceSearch';
 import { useSettings } from '@/features/settings/hooks/use-settings';
+import { BackToTripButton } from '@/features/trip/components/BackToTripButton';
 import { LocationDialog } from '@/features/trip/components/LocationDialog';
 import { allowsGuidance, askLocationAccess } from '@/features/trip/services/location-access';
 import { selectRunningTrip } from '@/features/trip/trip.slice';
@@ -27,7 +28,7 @@ import { startNavigation } from '../services/start-navigation';
 
 /** Free truck navigation: a destination, the truck, and go. */
 export function NavigateScreen() {
-  const { t } = useTranslation(['navigation', 'drive']);
+  const { t } = useTranslation('navigation');
   const errorText = useErrorText();
   const [{ truck }, change] = useSettings();
   const isOnTrip = useAppSelector((state) => selectRunningTrip(state) !== null);
@@ -60,7 +61,7 @@ export function NavigateScreen() {
   const footer = isOnTrip ? (
     <>
       <Notice text={t('tripRunning')} />
-      <Button label={t('drive:backToTrip')} onPress={() => router.navigate('/drive')} />
+      <BackToTripButton />
     </>
   ) : (
     <>

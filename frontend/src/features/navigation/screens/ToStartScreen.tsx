@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
-  Choice,
   ErrorState,
   goBack,
   ListCard,
@@ -20,6 +19,7 @@ import { OfflineCard } from '@/features/offline';
 import { useApprovedRoute, usePermitDetails } from '@/features/permits';
 import { useSettings } from '@/features/settings/hooks/use-settings';
 import { LocationDialog } from '@/features/trip/components/LocationDialog';
+import { ModeChoice } from '@/features/trip/components/ModeChoice';
 import { useLocationAccess } from '@/features/trip/hooks/use-location-access';
 import { allowsGuidance } from '@/features/trip/services/location-access';
 import { selectStartBlocker, startTrip } from '@/features/trip/services/trips';
@@ -27,10 +27,11 @@ import { selectRunningTrip } from '@/features/trip/trip.slice';
 import { useErrorText } from '@/i18n';
 import { useNow } from '@/lib/use-now';
 import { useAppSelector } from '@/store';
+import { EscortVehicleRow } from '../components/EscortVehicleRow';
 import { ResumeButton } from '../components/ResumeButton';
 import { AvoidToggles } from '../components/RouteOptionsForm';
 import { StartPointer } from '../components/StartPointer';
-import { EscortVehicleRow, VehicleRow } from '../components/VehicleRow';
+import { VehicleRow } from '../components/VehicleRow';
 import { transportOptions } from '../services/route-options';
 import { startNavigation } from '../services/start-navigation';
 
@@ -121,17 +122,12 @@ export function ToStartScreen() {
         <Notice tone="warning" title={t('overWeight.title')} text={t('overWeight.toStart')} />
       )}
       <Section title={t('drive:depart.mode')}>
-        <Choice
-          label={t('drive:depart.mode')}
+        <ModeChoice
           value={mode}
           onChange={(chosen) => {
             navigate.reset();
             setMode(chosen);
           }}
-          options={[
-            { value: 'transport', label: t('drive:mode.transport'), icon: 'cube' },
-            { value: 'escort', label: t('drive:mode.escort'), icon: 'car' },
-          ]}
         />
         <ListCard>
           {mode === 'escort' ? (

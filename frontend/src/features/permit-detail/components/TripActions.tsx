@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Row, Stack } from '@/components/ui';
+import { BackToTripButton } from '@/features/trip/components/BackToTripButton';
 import { selectRunningTrip } from '@/features/trip/trip.slice';
 import { useAppSelector } from '@/store';
 
@@ -11,15 +12,7 @@ export function TripActions({ permit }: { permit: Permit }) {
   const { t } = useTranslation('permit');
   const isDriving = useAppSelector((state) => selectRunningTrip(state)?.permitId === permit.id);
 
-  if (isDriving) {
-    return (
-      <Button
-        icon="navigate"
-        label={t('actions.resume')}
-        onPress={() => router.navigate('/drive')}
-      />
-    );
-  }
+  if (isDriving) return <BackToTripButton />;
   return (
     <Stack>
       <Button

@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '@/components/ui';
 import { useLeaveWarning } from '../hooks/use-leave-warning';
+import { DiscardDialog } from './DiscardDialog';
 
 const CountUnsaved = createContext<(change: (count: number) => number) => void>(() => {});
 
@@ -37,20 +36,5 @@ export function UnsavedGuard({ children }: { children: ReactNode }) {
         />
       )}
     </CountUnsaved>
-  );
-}
-
-export function DiscardDialog(props: { onKeep: () => void; onDiscard: () => void }) {
-  const { t } = useTranslation('permit');
-  return (
-    <ConfirmDialog
-      destructive
-      title={t('unsaved.title')}
-      text={t('unsaved.text')}
-      confirmLabel={t('unsaved.discard')}
-      cancelLabel={t('unsaved.keep')}
-      onConfirm={props.onDiscard}
-      onClose={props.onKeep}
-    />
   );
 }

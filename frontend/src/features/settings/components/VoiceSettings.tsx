@@ -21,6 +21,7 @@ export function VoiceSettings() {
       />
       <Text variant="smallStrong">{t('voice.volume')}</Text>
       <Choice
+        dense
         label={t('voice.volume')}
         options={VOLUMES.map((value) => ({ value, label: `${value * 100}\u00a0%` }))}
         value={volume}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Choice, ListCard, ListRow, Screen, Section, Text, Toggle } from '@/components/ui';
 import { SignOutButton } from '@/features/auth/components/SignOutButton';
-import { EscortVehicleRow } from '@/features/navigation/components/VehicleRow';
+import { EscortVehicleRow } from '@/features/navigation/components/EscortVehicleRow';
 import { useAppSelector } from '@/store';
 import { LanguageRow } from '../components/LanguageRow';
 import { StorageSettings } from '../components/StorageSettings';

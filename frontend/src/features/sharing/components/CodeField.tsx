@@ -7,7 +7,8 @@ import { makeStyles, useTheme } from '@/theme';
 
 interface CodeFieldProps {
   value: string;
-  onChange: (code: string) => void;
+  /** With the text as typed or pasted. */
+  onChange: (typed: string) => void;
   onSubmit: () => void;
   error?: string;
   disabled: boolean;
@@ -43,7 +44,7 @@ export function CodeField({ value, onChange, onSubmit, error, disabled }: CodeFi
           // The library would refuse or cut short a pasted "123 456".
           value,
           maxLength: undefined,
-          onChangeText: (typed) => onChange(typed.replace(/\D/g, '').slice(0, SHARE_CODE.digits)),
+          onChangeText: onChange,
           onSubmitEditing: onSubmit,
         }}
       />

@@ -34,7 +34,7 @@ export function ShareCodeFacts({ permitId, share }: { permitId: string; share: S
 }
 
 const useStyles = makeStyles(({ colors, space, radius, type }) => ({
-  panel: { padding: space.lg, borderRadius: radius.card, backgroundColor: colors.sunken },
+  panel: { paddingVertical: space.lg, borderRadius: radius.card, backgroundColor: colors.sunken },
   value: { ...type.title, letterSpacing: 1, fontVariant: ['tabular-nums'] },
   limits: { justifyContent: 'space-between' },
 }));

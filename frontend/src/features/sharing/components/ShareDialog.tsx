@@ -2,7 +2,7 @@ import { formatPermitId, type ShareCode } from '@otn/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, ErrorState, Loading, Row } from '@/components/ui';
+import { Button, Dialog, ErrorState, Loading, Row, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { createShareCode } from '../api/sharing.api';
 import { ShareCodeFacts } from './ShareCodeFacts';
@@ -46,14 +46,14 @@ export function ShareDialog({ permitId, onClose }: { permitId: string; onClose: 
     </Row>
   );
   return (
-    <Dialog
-      title={t('share.title')}
-      text={data && t('share.text')}
-      onClose={onClose}
-      actions={actions}
-    >
+    <Dialog title={t('share.title')} onClose={onClose} actions={actions}>
       {data ? (
-        <ShareCodeFacts permitId={permitId} share={data} />
+        <>
+          <ShareCodeFacts permitId={permitId} share={data} />
+          <Text variant="small" tone="neutral">
+            {t('share.text')}
+          </Text>
+        </>
       ) : error ? (
         <ErrorState error={error} onRetry={refetch} />
       ) : (

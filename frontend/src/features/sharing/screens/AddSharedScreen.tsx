@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatPermitId, redemptionSchema } from '@otn/domain';
+import { formatPermitId, normalisePermitId, redemptionSchema, SHARE_CODE } from '@otn/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -9,6 +9,7 @@ import { Button, Card, FormField, goBack, Notice, Screen, Text } from '@/compone
 import { useErrorText, useValidationText } from '@/i18n';
 import { CodeField } from '../components/CodeField';
 import { useRedemption } from '../hooks/use-redemption';
+import { pastedShare } from '../pasted-share';
 
 type Params = {
   permitId?: string;
@@ -28,11 +29,25 @@ function RedemptionForm({ permitId = '', code = '', scan }: Params) {
   const validationText = useValidationText();
   const { redemption, lockedMinutes } = useRedemption();
   const isLocked = lockedMinutes > 0;
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, clearErrors, reset, setError, setValue } = useForm({
     resolver: zodResolver(redemptionSchema),
     defaultValues: { permitId: formatPermitId(String(permitId)), code: String(code) },
   });
   const { field, fieldState } = useController({ control, name: 'code' });
+
+  function fillBoth(text: string) {
+    const share = pastedShare(text);
+    if (share) reset({ ...share, permitId: formatPermitId(normalisePermitId(share.permitId)) });
+    return share !== null;
+  }
+  function typeCode(text: string) {
+    if (fillBoth(text)) return;
+    const digits = text.replace(/\D/g, '');
+    // A longer one is not cut short, since a wrong guess counts towards the lock.
+    if (digits.length > SHARE_CODE.digits) return setError('code', { message: 'shareCode' });
+    clearErrors('code');
+    setValue('code', digits);
+  }
 
   const submit = handleSubmit((values) => {
     if (isLocked || redemption.isPending) return;
@@ -59,11 +74,14 @@ function RedemptionForm({ permitId = '', code = '', scan }: Params) {
           autoComplete="off"
           autoCorrect={false}
           readOnly={isLocked}
+          onChangeText={(text) =>
+            fillBoth(text) || setValue('permitId', text, { shouldValidate: formState.isSubmitted })
+          }
           onSubmitEditing={() => submit()}
         />
         <CodeField
           value={field.value}
-          onChange={field.onChange}
+          onChange={typeCode}
           onSubmit={() => submit()}
           error={validationText(fieldState.error?.message)}
           disabled={isLocked}

@@ -49,7 +49,7 @@ export function SimulationControls({ player }: { player: SimulationPlayer }) {
           {metres(chainageM)}
         </Text>
       </Row>
-      <Row gap="xs">
+      <Row style={{ gap: 2 }}>
         <Choice
           dense
           label={t('simulation.rate')}

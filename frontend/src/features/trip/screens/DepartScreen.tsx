@@ -1,18 +1,30 @@
 import type { TripMode } from '@otn/domain';
 import { useMutation } from '@tanstack/react-query';
-import { Redirect, router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Choice, goBack, ListCard, Notice, Screen, Section, Text } from '@/components/ui';
+import {
+  Button,
+  ErrorState,
+  goBack,
+  ListCard,
+  Loading,
+  Notice,
+  Screen,
+  Section,
+  Text,
+} from '@/components/ui';
 import { OfflineCard } from '@/features/offline';
 import { useApprovedRoute, usePermitDetails } from '@/features/permits';
 import { useErrorText, useFormat } from '@/i18n';
 import { useNow } from '@/lib/use-now';
 import { useAppSelector } from '@/store';
+import { BackToTripButton } from '../components/BackToTripButton';
 import { Briefing } from '../components/Briefing';
 import { Check } from '../components/Check';
 import { BatteryCheck, LocationCheck, SoundCheck, VoicesCheck } from '../components/DeviceChecks';
 import { LocationDialog } from '../components/LocationDialog';
+import { ModeChoice } from '../components/ModeChoice';
 import { useLocationAccess } from '../hooks/use-location-access';
 import { allowsGuidance } from '../services/location-access';
 import { selectStartBlocker, startTrip } from '../services/trips';
@@ -20,9 +32,9 @@ import { selectRunningTrip } from '../trip.slice';
 
 export function DepartScreen({ permitId }: { permitId: string }) {
   const { t } = useTranslation('drive');
-  const { day } = useFormat();
+  const { validity } = useFormat();
   const errorText = useErrorText();
-  const permit = usePermitDetails(permitId).details?.permit;
+  const { details, error, retry } = usePermitDetails(permitId);
   const conditions = useApprovedRoute(permitId).data?.conditions ?? [];
   const nowMs = useNow();
   const blocker = useAppSelector((state) => selectStartBlocker(state, permitId, nowMs));
@@ -37,6 +49,16 @@ export function DepartScreen({ permitId }: { permitId: string }) {
 
   if (isRunning) return <Redirect href="/drive" />;
 
+  const frame = { narrow: true, title: t('depart.title'), onBack: goBack };
+  if (!details) {
+    return (
+      <Screen {...frame}>
+        {error ? <ErrorState error={error} onRetry={retry} /> : <Loading />}
+      </Screen>
+    );
+  }
+
+  const { permit } = details;
   const general = conditions.filter((condition) => condition.general);
   const needsDownload = blocker === 'notOffline' || blocker === 'outdated';
   const isInvalid = blocker !== null && blocker !== 'otherTrip' && !needsDownload;
@@ -45,7 +67,7 @@ export function DepartScreen({ permitId }: { permitId: string }) {
       {blocker && <Notice tone="danger" text={t(`depart.blocked.${blocker}`)} />}
       {start.error && <Notice tone="danger" text={errorText(start.error)} />}
       {blocker === 'otherTrip' ? (
-        <Button label={t('backToTrip')} onPress={() => router.dismissTo('/drive')} />
+        <BackToTripButton />
       ) : (
         <Button
           icon="navigate"
@@ -59,24 +81,10 @@ export function DepartScreen({ permitId }: { permitId: string }) {
   );
 
   return (
-    <Screen
-      narrow
-      title={t('depart.title')}
-      eyebrow={permit?.title}
-      onBack={goBack}
-      footer={footer}
-    >
+    <Screen {...frame} eyebrow={permit.title} footer={footer}>
       {needsDownload && <OfflineCard permitId={permitId} />}
       <Section title={t('depart.mode')}>
-        <Choice
-          label={t('depart.mode')}
-          value={mode}
-          onChange={setMode}
-          options={[
-            { value: 'transport', label: t('mode.transport'), icon: 'cube' },
-            { value: 'escort', label: t('mode.escort'), icon: 'car' },
-          ]}
-        />
+        <ModeChoice value={mode} onChange={setMode} />
         {mode === 'escort' && (
           <Text variant="small" tone="neutral">
             {t('depart.escortHint')}
@@ -92,7 +100,7 @@ export function DepartScreen({ permitId }: { permitId: string }) {
           <Check
             icon="calendar"
             title={t('depart.validity')}
-            text={[permit?.validFrom, permit?.validTo].map((d) => (d ? day(d) : '')).join(' – ')}
+            text={validity(permit)}
             result={isInvalid ? 'blocked' : 'ready'}
           />
           {!isInvalid && (

@@ -73,7 +73,7 @@ function DeviationRow({ kind, at, chainageM, returnedAt }: Deviation) {
 
 export function SummaryScreen() {
   const { t } = useTranslation('drive');
-  const { distance, dateTime, number } = useFormat();
+  const { distance, dateTime, time, number } = useFormat();
   const { space, type } = useTheme();
   const trip = useAppSelector(selectLatestTrip);
   if (!trip?.endedAt) return <Redirect href="/" />;
@@ -84,6 +84,8 @@ export function SummaryScreen() {
     spoken: `${number(counts.spoken)} / ${number(conditions.length)}`,
     deviations: number(deviations.length),
   };
+  const endedThatDay =
+    new Date(trip.startedAt).toDateString() === new Date(trip.endedAt).toDateString();
   const header = (
     <Stack gap="lg">
       <Card>
@@ -96,7 +98,7 @@ export function SummaryScreen() {
           ))}
         </Row>
         <Text variant="small" tone="neutral">
-          {`${dateTime(trip.startedAt)} – ${dateTime(trip.endedAt)}`}
+          {`${dateTime(trip.startedAt)} – ${(endedThatDay ? time : dateTime)(trip.endedAt)}`}
         </Text>
       </Card>
       <OutboxNotice permitId={trip.permitId} />

@@ -35,6 +35,7 @@ export function AxleList({ axles, onChange, approved, hint, errorAt, readOnly }:
       {axles.map((axle, index) => {
         const number = index + 1;
         const cell = (name: 'loadT' | 'spacingToNextM') => ({
+          name,
           hideLabel: true,
           readOnly,
           schema: axleSchema.shape[name],

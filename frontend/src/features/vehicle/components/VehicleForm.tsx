@@ -39,6 +39,7 @@ export function VehicleForm(props: VehicleFormProps) {
             {dimensionsSchema.keyof().options.map((name) => (
               <MeasureField
                 key={name}
+                name={name}
                 label={t(name)}
                 schema={dimensionsSchema.shape[name]}
                 value={value[name]}
@@ -72,5 +73,5 @@ export function VehicleForm(props: VehicleFormProps) {
 
 const styles = StyleSheet.create({
   dimensions: { alignItems: 'flex-start' },
-  dimension: { flexGrow: 1, flexBasis: '40%', minWidth: 130 },
+  dimension: { flexGrow: 1, flexBasis: '40%', minWidth: 120 },
 });

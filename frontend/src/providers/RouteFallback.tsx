@@ -1,0 +1,24 @@
+import { AppError } from '@/api/failure';
+import { ErrorState, Loading } from '@/components/ui/States';
+import { useObservable } from '@/features/trip/hooks/use-observable';
+import { i18n } from '@/i18n/instance';
+import { failedChunks } from './chunks';
+
+/** After an update, only a new page knows the chunks' names. Offline, a reload would end the app. */
+const reloadIfReachable = () =>
+  fetch('/', { method: 'HEAD', cache: 'no-store' }).then(
+    ({ ok }) => ok && location.reload(),
+    () => {},
+  );
+
+/**
+ * Stands in for a screen of the website while its chunk loads. `metro.config.js` puts it in the
+ * place of expo-router's own, which is blank.
+ * @public
+ */
+export function SuspenseFallback() {
+  const hasFailed = useObservable(failedChunks) > 0;
+  // The texts are a chunk too.
+  if (!hasFailed || !i18n.language) return <Loading />;
+  return <ErrorState error={new AppError('offline')} onRetry={reloadIfReachable} />;
+}
