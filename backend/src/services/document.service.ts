@@ -11,6 +11,7 @@ import { documents } from '../db/schema/permits';
 import { ApiError, forbidden, notFound, tooMany } from '../errors';
 import { audit } from './audit.service';
 import { toDocument, type HeldPermit } from './permit-mapper';
+import { storePermitPdf } from './permit-pdf';
 import {
   documentsVisibleTo,
   findPermit,
@@ -62,7 +63,9 @@ export async function addDocument(
   if (isPermitPdf && (shared || caller.role !== 'dispatcher')) {
     throw forbidden("Only the owner's dispatcher may add a permit PDF.");
   }
-  const upload = await storeUpload(context.files, content, { pdfOnly: isPermitPdf });
+  const upload = isPermitPdf
+    ? (await storePermitPdf(context.files, content)).upload
+    : await storeUpload(context.files, content, { pdfOnly: false });
 
   return withPermit(context, caller, id, async (tx, permit) => {
     const earlier = await visibleDocument(tx, caller, permit, documentId);

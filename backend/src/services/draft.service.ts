@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
 import {
   emptyDraft,
   LIMITS,
@@ -15,16 +14,16 @@ import { and, eq, isNull, ne, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import { documents, drafts, permits } from '../db/schema/permits';
 import { ApiError, tooMany } from '../errors';
-import { importPermitPdf } from '../importers';
 import { audit } from './audit.service';
 import { announceChange } from './change.service';
 import { removeFileIfUnused } from './document.service';
 import { coverColumns, toPermit } from './permit-mapper';
+import { storePermitPdf } from './permit-pdf';
 import { findOwnPermit, requireOwner, updatePermit, withPermit } from './permit.service';
 import { randomText } from './random-text';
 import type { Caller } from './session.service';
 import { inTransaction } from './transaction';
-import { storeUpload, type Content } from './upload';
+import type { Content } from './upload';
 
 type Attachment = Omit<typeof documents.$inferInsert, 'permitId'>;
 
@@ -69,13 +68,7 @@ export async function createDraftFromPdf(
   fileName: string,
   content: Content,
 ) {
-  const upload = await storeUpload(context.files, content, { pdfOnly: true });
-  const read = await importPermitPdf(await buffer(await context.files.read(upload.fileKey))).catch(
-    async (error: unknown) => {
-      await context.files.remove(upload.fileKey);
-      throw error;
-    },
-  );
+  const { upload, read } = await storePermitPdf(context.files, content);
   const id = randomUUID();
   const blank = emptyDraft();
   const draft: Draft = {

@@ -7,6 +7,7 @@ import { ok, outcome, pdfOfSize, releasedCopy, revise, tally } from '../support/
 const { context, permitId, signIn } = await startTestServer();
 const [dispatcher, driver] = [await signIn('dispatcher'), await signIn('driver')];
 const base = `/permits/${permitId}/documents`;
+const { rawPayload: PERMIT_PDF } = await driver.get(`${base}/demo-permit-pdf`);
 const JPEG = Buffer.from('ffd8ffe000104a46494600010100000100010000ffd9', 'hex');
 
 test('a document comes back as it was sent, whole or in ranges', async () => {
@@ -56,6 +57,7 @@ test("a document's type is told by its content", async () => {
   expect(outcome(await put(driver, 'x', 'own', Buffer.from('<html></html>')))).toBe('422 fileType');
   expect(outcome(await put(driver, 'x', 'own', Buffer.alloc(0)))).toBe('422 fileType');
   expect(outcome(await put(dispatcher, 'x', 'permit', JPEG))).toBe('422 notPdf');
+  expect(outcome(await put(dispatcher, 'x', 'permit', pdfOfSize(999)))).toBe('422 brokenPdf');
   expect(outcome(await put(driver, 'x', 'permit', pdfOfSize(99)))).toBe('403 forbidden');
 });
 
@@ -65,9 +67,7 @@ test('a new permit PDF reaches drivers with its release, and the old one is kept
     ok(await driver.get(`/permits/${id}`)).documents.filter(({ kind }) => kind === 'permit');
   const use = (permitDocumentId) =>
     revise(dispatcher, id, (draft) => ({ ...draft, permitDocumentId }));
-  ok(
-    await dispatcher.put(`/permits/${id}/documents/v2?kind=permit&fileName=v2.pdf`, pdfOfSize(99)),
-  );
+  ok(await dispatcher.put(`/permits/${id}/documents/v2?kind=permit&fileName=v2.pdf`, PERMIT_PDF));
   expect(await permitPdfs()).toMatchObject([{ superseded: false }]);
   expect(outcome(await driver.get(`/permits/${id}/documents/v2`))).toBe('404 notFound');
   expect(outcome(await use('missing'))).toBe('422 blocked');
@@ -83,7 +83,7 @@ test('a PDF that was replaced before its release never leaves the office', async
   const seenBy = async (who) =>
     ok(await who.get(`/permits/${id}`)).documents.filter(({ kind }) => kind === 'permit');
   const path = `/permits/${id}/documents`;
-  ok(await dispatcher.put(`${path}/right?kind=permit&fileName=a.pdf`, pdfOfSize(99)));
+  ok(await dispatcher.put(`${path}/right?kind=permit&fileName=a.pdf`, PERMIT_PDF));
   ok(await revise(dispatcher, id, (draft) => ({ ...draft, permitDocumentId: 'right' })));
   expect(await seenBy(driver)).toMatchObject([{ id: 'right', superseded: false }]);
   expect(outcome(await driver.get(`${path}/demo-permit-pdf`))).toBe('404 notFound');
@@ -94,8 +94,7 @@ test('a PDF that was replaced before its release never leaves the office', async
 });
 
 test('an uploaded permit PDF makes a draft that nobody has checked', async () => {
-  const { rawPayload } = await driver.get(`${base}/demo-permit-pdf`);
-  const permit = ok(await driver.post('/permits/from-pdf?fileName=Tour%207.pdf', rawPayload));
+  const permit = ok(await driver.post('/permits/from-pdf?fileName=Tour%207.pdf', PERMIT_PDF));
   expect(permit).toMatchObject({ status: 'draft', authority: 'Musterbehörde', hasText: true });
   expect(ok(await driver.get(`/permits/${permit.id}`)).documents).toMatchObject([
     { kind: 'permit', protected: true },
