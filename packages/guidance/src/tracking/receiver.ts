@@ -146,7 +146,7 @@ function judgeStanding(reading: Reading, previous: Reading, accuracyM: number): 
   const awayM = gapM(previous.still, reading);
   if (reading.speedMps === 0) {
     // Among buildings a parked receiver wanders several times as far as it claims to.
-    const isBeyondDrift = awayM > clamp(7 * accuracyM, 8, 50);
+    const isBeyondDrift = awayM > clamp(8 * accuracyM, 8, 50);
     const stoppedTooFast =
       (previous.speedMps ?? 0) > HARDEST_BRAKING_MPS2 * reading.intervalS &&
       reading.movedM > HARDEST_BRAKING_MPS2 * reading.intervalS;
