@@ -1,6 +1,7 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { LocationCheck } from '@/features/trip/components/DeviceChecks';
 import { LocationDialog } from '@/features/trip/components/LocationDialog';
 import { askLocationAccess } from '@/features/trip/services/location-access';
@@ -27,10 +28,22 @@ test.each([
   [true, true, false, 'whileUsing'],
   [true, true, true, 'always'],
 ])('allowed %s, switched on %s, always %s is "%s"', async (granted, isOn, always, access) => {
+  system.requestForegroundPermissionsAsync.mockResolvedValue({ granted });
   system.getForegroundPermissionsAsync.mockResolvedValue({ granted });
   system.hasServicesEnabledAsync.mockResolvedValue(isOn);
   system.getBackgroundPermissionsAsync.mockResolvedValue({ granted: always });
   expect(await askLocationAccess()).toBe(access);
+});
+
+test('Android 13 is asked to show the notice, and a refusal does not stop guidance', async () => {
+  const os = jest.replaceProperty(Platform, 'OS', 'android');
+  for (const ask of Object.values<jest.Mock>(system)) ask.mockResolvedValue?.({ granted: true });
+  const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33 as never);
+  const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+  expect(await askLocationAccess()).toBe('always');
+  expect(request).toHaveBeenCalledWith('android.permission.POST_NOTIFICATIONS');
+  version.mockRestore();
+  os.restore();
 });
 
 test("the explanation of a denial links to the app's settings", async () => {

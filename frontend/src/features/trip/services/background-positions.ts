@@ -1,7 +1,14 @@
 import * as Location from 'expo-location';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { i18n } from '@/i18n/instance';
 
 export const POSITION_TASK = 'guidance-positions';
+
+/** From Android 13 on, the service's notice needs the user's leave. Guidance runs without it. */
+export async function askToShowService() {
+  if (Platform.OS !== 'android' || Platform.Version < 33) return;
+  await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+}
 
 /** Android starts the foreground service only while the app is visible, and refuses otherwise. */
 export const startBackgroundPositions = (options: Location.LocationOptions) =>

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
+import { askToShowService } from './background-positions';
 
 /** `off`: allowed, but the device's location is switched off. */
 export type LocationAccess = 'denied' | 'off' | 'whileUsing' | 'always';
@@ -19,6 +20,6 @@ export async function checkLocationAccess(): Promise<LocationAccess> {
 
 /** Asks for "while using", which all guidance needs. */
 export async function askLocationAccess(): Promise<LocationAccess> {
-  await Location.requestForegroundPermissionsAsync();
+  if ((await Location.requestForegroundPermissionsAsync()).granted) await askToShowService();
   return checkLocationAccess();
 }
