@@ -47,6 +47,7 @@ export async function boot(device: ReturnType<typeof newDevice>, serverUrl: stri
   jest.doMock('expo-file-system', () => disk);
   jest.doMock('expo-crypto', () => require('node:crypto'));
   jest.doMock('react-native-blob-util', () => ({
+    ios: { excludeFromBackupKey: async () => {} },
     fs: { hash: async (path: string) => md5(device.files.get(disk.keyOf(`file://${path}`))!) },
   }));
   jest.doMock('expo-secure-store', () => ({

@@ -203,6 +203,19 @@ test.each(['vehicleProfile', 'vehicleEdit'])(
   },
 );
 
+test('what a new revision announces is recorded after its taking', async () => {
+  await phone.depart(planOf());
+  await phone.drive(0, 800);
+  phone.hold(planOf(bridge), { revision: 2 });
+  const before = sentEvents().length;
+  phone.app.activeTrip.get().takeRevision(2, planOf(bridge));
+  expect(sentEvents().slice(before)).toMatchObject([
+    { type: 'revisionTaken' },
+    { type: 'announced' },
+  ]);
+  expect(phone.stored()).toMatchObject({ revision: 2, announcedIds: ['a'] });
+});
+
 test('a revision that is valid only from tomorrow is no leave to drive on', async () => {
   await phone.depart(planOf());
   await phone.drive(0, 100);

@@ -1,5 +1,4 @@
-import { placeAt, type Condition } from '@otn/domain';
-import { gapM } from '../route/plane';
+import { asksTheSame, placeAt } from '@otn/domain';
 import type { GuidedRoute } from '../route/prepare';
 import { OFF_ROUTE_M, ON_ROUTE_M } from '../rules';
 import type { Run } from '../run';
@@ -10,17 +9,8 @@ import { groundSpeedMps } from '../tracking/receiver';
 import { motionAt } from '../tracking/sighting';
 import { enterRoute, standAt } from './progress';
 
-/** A condition that moved by less than this is where it was. */
+/** A turn that moved by less than this is where it was. */
 const SAME_PLACE_M = 10;
-
-const lengthOf = ({ chainageM, endChainageM = chainageM }: Condition) => endChainageM - chainageM;
-
-const isUnchanged = (old: Condition, current: Condition) =>
-  old.text === current.text &&
-  old.category === current.category &&
-  old.speedLimitKmh === current.speedLimitKmh &&
-  gapM(old, current) < SAME_PLACE_M &&
-  Math.abs(lengthOf(old) - lengthOf(current)) < SAME_PLACE_M;
 
 /** Carries a trip over to `run.route`, keeping its place on the ground and what was said. */
 export function changeRoute(run: Run, previous: GuidedRoute, vehicleLengthM?: number): void {
@@ -30,7 +20,7 @@ export function changeRoute(run: Run, previous: GuidedRoute, vehicleLengthM?: nu
   const oldMarks = state.marks;
   state.marks = route.conditions.map((condition) => {
     const index = oldIndices.get(condition.id);
-    const isKept = index !== undefined && isUnchanged(previous.conditions[index]!, condition);
+    const isKept = index !== undefined && asksTheSame(previous.conditions[index]!, condition);
     return isKept ? oldMarks[index]! : 0;
   });
   state.sighting = state.offer = null;

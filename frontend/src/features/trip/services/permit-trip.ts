@@ -60,13 +60,12 @@ export class PermitTrip {
   takeRevision(revision: number, route: ApprovedRoute) {
     const changed = revisionChanges(this.route, route).conditions.map((c) => c.condition.id);
     this.route = route;
-    // Stored together with the state that the new route gives, and not a moment before.
-    this.journal.trip = { ...this.journal.trip, revision };
+    // Before what the new route announces, and stored only with the state that it gives.
+    this.journal.note([this.entry({ type: 'revisionTaken', revision })], { revision });
     this.guidance.changePlan(
       route,
       selectVehicleLengthM(store.getState(), this.journal.trip.permitId),
     );
-    this.journal.write([this.entry({ type: 'revisionTaken', revision })]);
     this.guidance.narrator.tell('revisionTaken', 'first');
     this.brief(({ id }) => changed.includes(id) || !this.journal.trip.announcedIds.includes(id));
   }

@@ -1,4 +1,4 @@
-import { distanceM, type ApprovedRoute, type Condition } from '@otn/domain';
+import { asksTheSame, type ApprovedRoute, type Condition } from '@otn/domain';
 
 type Revision = Pick<ApprovedRoute, 'routePoints' | 'conditions'>;
 
@@ -8,19 +8,6 @@ export interface ConditionChange {
   /** What a changed condition was. */
   was?: Condition;
 }
-
-const SAME_PLACE_M = 1;
-
-const stretchM = ({ chainageM, endChainageM = chainageM }: Condition) => endChainageM - chainageM;
-
-/** Compares places on the ground, since a detour shifts every chainage after it. */
-const asksTheSame = (a: Condition, b: Condition) =>
-  a.text === b.text &&
-  a.category === b.category &&
-  a.speedLimitKmh === b.speedLimitKmh &&
-  !a.general === !b.general &&
-  Math.abs(stretchM(a) - stretchM(b)) < SAME_PLACE_M &&
-  (a.general || distanceM(a, b) < SAME_PLACE_M);
 
 export function revisionChanges(before: Revision, after: Revision) {
   const former = new Map(before.conditions.map((condition) => [condition.id, condition]));

@@ -27,16 +27,22 @@ export class TripJournal {
     return latest?.id !== this.trip.id || latest.version > this.trip.version;
   }
 
+  /** Adds to the trip, for the next write to store. */
+  note(entries: Entry[], change?: Partial<StoredTrip>) {
+    this.trip = { ...this.trip, ...change, ...this.withEntries(entries) };
+  }
+
   /** Writes at once if there is anything to note, and otherwise when it is time. */
   write(entries: Entry[], change?: Partial<StoredTrip>) {
     const nowMs = Date.now();
     const isDue = (sinceMs: number, everyMs: number) => Math.abs(nowMs - sinceMs) >= everyMs;
-    if (entries.length === 0 && !change && !isDue(this.storedAtMs, STORE_EVERY_MS)) return;
+    const hasNews = entries.length > 0 || this.trip.queuedEvents < this.trip.events.length;
+    if (!hasNews && !change && !isDue(this.storedAtMs, STORE_EVERY_MS)) return;
     if (this.isSuperseded()) return;
 
     const { position, ...moment } = this.moment();
-    this.trip = { ...this.trip, ...moment, ...change, ...this.withEntries(entries) };
-    if (entries.length > 0 || isDue(this.recordedAtMs, RECORD_EVERY_MS)) {
+    this.note(entries, { ...moment, ...change });
+    if (hasNews || isDue(this.recordedAtMs, RECORD_EVERY_MS)) {
       this.recordedAtMs = nowMs;
       do this.queueRecord(position);
       while (this.trip.queuedEvents < this.trip.events.length);
