@@ -110,6 +110,28 @@ test('a draft past a limit is refused, and the saved one stays', async () => {
   expect(await save(draft)).toBe('200');
 });
 
+test('via points, axles and the text of a condition are taken up to their limits', async () => {
+  const [via] = draft.route.vias;
+  const leg = { kind: 'freehand', points: [via, via], confirmed: true };
+  const drafts = {
+    viaPoints: (count) => ({
+      route: { vias: Array(count).fill(via), legs: Array(count - 1).fill(leg) },
+    }),
+    axles: (count) => ({ vehicle: { axles: Array(count).fill(draft.vehicle.axles[0]) } }),
+    conditionChars: (count) => ({
+      conditions: [{ ...draft.conditions[0], text: 'ü'.repeat(count) }],
+    }),
+  };
+  for (const [name, partOf] of Object.entries(drafts)) {
+    const path = `${await newPath()}/draft`;
+    const save = async (count: number) =>
+      outcome(await office.put(path, { version: 1, draft: { ...draft, ...partOf(count) } }));
+    const limit = LIMITS[name];
+    const answers = [await save(50 * limit), await save(limit + 1), await save(limit)];
+    expect([name, ...answers]).toEqual([name, '400 invalid', '400 invalid', '200']);
+  }
+});
+
 test('notes, events, contacts and documents are taken up to their limits', async () => {
   const path = await newPath();
   const notes = (length: number) =>
