@@ -7,6 +7,7 @@ import { sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Db } from '../db/database';
 import { migrate, migrations, schemaVersion } from '../db/migrate';
+import { permits } from '../db/schema/permits';
 import type { FileStore } from '../storage/file-store';
 import { folderStore, PARTIAL_FOLDER } from '../storage/folder-store';
 import { dumpRows, listTables, loadRows } from './tables';
@@ -95,5 +96,9 @@ export async function restoreBackup(db: Db, files: FileStore, folder: string) {
       }
     }
     await migrate(tx);
+    // Devices may hold revisions that were released after the backup. Under the same number, a new
+    // one would pass for theirs, so numbering goes on in the next hundred.
+    const highest = sql`greatest(${permits.revision}, ${permits.revisionFloor})`;
+    await tx.update(permits).set({ revisionFloor: sql`(${highest} / 100 + 1) * 100` });
   });
 }

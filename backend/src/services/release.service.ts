@@ -68,7 +68,7 @@ export async function releaseDraft(context: Context, caller: Caller, id: string,
 
     await publishPermitPdf(tx, permit.id, draft.permitDocumentId!);
     const approved = {
-      revision: permit.revision + 1,
+      revision: Math.max(permit.revision, permit.revisionFloor) + 1,
       cover: draft.cover,
       vehicleProfile: vehicleProfileSchema.parse(draft.vehicle),
       permitDocumentId: draft.permitDocumentId,

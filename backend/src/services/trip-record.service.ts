@@ -1,7 +1,7 @@
 import { normalisePermitId, type TripRecord, type TripState } from '@otn/domain';
 import { and, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { holders, permits } from '../db/schema/permits';
+import { holders, permits, revisions } from '../db/schema/permits';
 import { tripEvents, trips } from '../db/schema/trips';
 import { ApiError, notFound } from '../errors';
 import { lockPermit, updatePermit } from './permit.service';
@@ -34,11 +34,15 @@ async function drivenPermit({ db }: Context, caller: Caller, record: TripRecord)
     .select({
       id: permits.id,
       companyId: permits.companyId,
-      revision: permits.revision,
+      revision: revisions.revision,
       status: permits.status,
     })
     .from(permits)
     .leftJoin(holders, and(eq(holders.permitId, permits.id), eq(holders.userId, caller.id)))
+    .leftJoin(
+      revisions,
+      and(eq(revisions.permitId, permits.id), eq(revisions.revision, record.revision)),
+    )
     .where(
       and(
         eq(permits.id, normalisePermitId(record.permitId)),
@@ -46,7 +50,7 @@ async function drivenPermit({ db }: Context, caller: Caller, record: TripRecord)
       ),
     );
   if (!permit) throw notFound('permit');
-  if (record.revision > permit.revision) throw notFound('revision');
+  if (permit.revision === null) throw notFound('revision');
   return permit;
 }
 

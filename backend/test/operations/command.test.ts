@@ -85,4 +85,10 @@ test('a restored backup is whole, and a damaged one is refused', async () => {
     /password for .+: (\S+)/.exec(output)![1],
   );
   expect(outcome(await driver.post(`/permits/${id}/share`))).toBe('200');
+
+  // A device may hold a revision 3 that came after the backup.
+  expect(ok(await revise(restored.as(office.token), id))).toMatchObject({ revision: 101 });
+  expect(outcome(await driver.post('/trips', tripRecord(id, { revision: 3 })))).toBe(
+    '404 notFound',
+  );
 });

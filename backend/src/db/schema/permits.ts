@@ -23,6 +23,8 @@ export const permits = pgTable(
       .references(() => companies.id),
     status: text().$type<Exclude<PermitStatus, 'expired'>>().notNull(),
     revision: integer().notNull().default(0),
+    /** The next release is numbered above this too: see `restoreBackup`. */
+    revisionFloor: integer().notNull().default(0),
     cover: json().$type<CoverSheet>().notNull(),
     searchText: text().notNull(),
     /** The first instant after the last valid day, in the permit's time zone. */

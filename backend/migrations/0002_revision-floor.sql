@@ -1,0 +1,1 @@
+ALTER TABLE "permits" ADD COLUMN "revision_floor" integer DEFAULT 0 NOT NULL;
