@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withAndroidManifest, withGradleProperties } from 'expo/config-plugins';
+import prompts from './ios-prompts.json';
 
 const APP_ID = 'eu.oversizenavigation.app';
 const ACCENT = '#4A6FE3';
@@ -12,10 +13,13 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    Object.entries(prompts).map(([language, ios]) => [language, { ios }]),
+  ),
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: { NSLocalNetworkUsageDescription: 'Reaches your company’s server on this network.' },
+    infoPlist: prompts.en,
   },
   android: {
     package: APP_ID,
@@ -42,10 +46,6 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Your position keeps you on the approved route and times each condition.',
-        locationAlwaysAndWhenInUsePermission:
-          'With "Always", conditions are spoken while the screen is locked too.',
         locationAlwaysPermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
@@ -59,7 +59,6 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       {
-        cameraPermission: 'The camera reads the QR code of a shared permit.',
         microphonePermission: false,
         recordAudioAndroid: false,
       },
@@ -67,7 +66,6 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Choose a picture to carry with the permit.',
         microphonePermission: false,
       },
     ],

@@ -5,6 +5,8 @@ import { AppError } from '@/api/failure';
 // Paths are relative to the app's documents, because iOS moves that folder on every update.
 const fileAt = (path: string) => new File(Paths.document, path);
 
+const plainPathOf = ({ uri }: File | Directory) => uri.replace('file://', '');
+
 /** Left free for the device's own records of a running trip. */
 const RESERVE_BYTES = 20_000_000;
 
@@ -41,15 +43,15 @@ export async function appendBytes(path: string, offset: number, bytes: ArrayBuff
   );
 }
 
-/** Copies what a picker gave, which the system may clear away at any time. */
+/** Takes a picker's copy out of the cache, where it may be cleared away or outlive a sign-out. */
 export async function importFile(uri: string, path: string): Promise<void> {
   const source = new File(uri);
-  writing(path, source.size, (target) => source.copy(target));
+  writing(path, source.size, (target) => source.move(target));
 }
 
 /** Streamed: expo-file-system's own `md5` reads the whole file into memory. */
 export const md5Of = (path: string): Promise<string> =>
-  BlobUtil.fs.hash(decodeURI(fileAt(path).uri.replace('file://', '')), 'md5');
+  BlobUtil.fs.hash(decodeURI(plainPathOf(fileAt(path))), 'md5');
 
 export const uriOf = async (path: string, _mimeType?: string): Promise<string> => fileAt(path).uri;
 

@@ -11,12 +11,25 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Directory: { pickDirectoryAsync: jest.fn() },
-  File: class {
+jest.mock('expo-file-system', () => {
+  class Entry {
+    uri: string;
+    constructor(...parts: any[]) {
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
+    }
+  }
+  class Directory extends Entry {
+    static pickDirectoryAsync = jest.fn();
+    create() {}
+  }
+  class File extends Entry {
+    extension = '.pdf';
+    parentDirectory = 'file:///permit';
     bytes = async () => Uint8Array.of(1, 2, 3);
-  },
-}));
+    copy() {}
+  }
+  return { Directory, File };
+});
 
 const file = { uri: 'file:///cache/a.pdf', fileName: 'Bescheid 1/2.pdf', mimeType: PDF };
 const picks = (asset: object) =>
@@ -55,9 +68,17 @@ describe('picking on a phone', () => {
 });
 
 describe('handing a document over on a phone', () => {
-  it('offers it to other apps with its type', async () => {
-    await openInOtherApp(file);
-    expect(shareAsync).toHaveBeenCalledWith(file.uri, expect.objectContaining({ mimeType: PDF }));
+  it.each([
+    ['Bescheid § 70 Müller.PDF', 'Bescheid § 70 Müller.pdf'],
+    ['Scan [1] 50%', 'Scan -1- 50-.pdf'],
+    ['../Дозвіл.pdf', '-.-Дозвіл.pdf'],
+    ['ü'.repeat(200), `${'ü'.repeat(60)}.pdf`],
+  ])('offers %s to other apps under its own name, with its type', async (fileName, name) => {
+    await openInOtherApp({ ...file, fileName });
+    expect(shareAsync).toHaveBeenLastCalledWith(
+      `file:///permit/shared/${name}`,
+      expect.objectContaining({ mimeType: PDF }),
+    );
   });
 
   it('saves a copy beside an earlier one, and never over it', async () => {

@@ -1,5 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
+import { LANGUAGE_NAMES } from '@/i18n/languages';
+import prompts from '../../ios-prompts.json';
 
 function nativeFilesFor(server: string) {
   const cli = require.resolve('expo/bin/cli');
@@ -59,4 +61,17 @@ test('Info.plist has the background modes, both location texts and landscape', (
   expect(infoPlist.UISupportedInterfaceOrientations).toContain(
     'UIInterfaceOrientationLandscapeLeft',
   );
+});
+
+test('every question that iOS asks is worded in every language', () => {
+  const asked = Object.entries(native.ios.infoPlist).filter(([key]) =>
+    /UsageDescription$/.test(key),
+  );
+  expect(Object.fromEntries(asked)).toEqual(prompts.en);
+  expect(Object.keys(prompts).sort()).toEqual(Object.keys(LANGUAGE_NAMES).sort());
+  for (const texts of Object.values(prompts)) {
+    expect(Object.keys(texts)).toEqual(Object.keys(prompts.en));
+    // Expo writes them into InfoPlist.strings unescaped.
+    expect(Object.values(texts).join()).not.toMatch(/["\\]/);
+  }
 });

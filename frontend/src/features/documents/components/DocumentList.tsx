@@ -22,9 +22,10 @@ export function DocumentList({ details: { permit, documents } }: { details: Perm
   const nowMs = useNow();
   const [isAdding, setAdding] = useState(false);
   const [deleting, setDeleting] = useState<PermitDocument>();
-  const sorted = [...documents].sort(
-    (a, b) => rankOf(a) - rankOf(b) || b.addedAt.localeCompare(a.addedAt),
-  );
+  // A dispatcher who drives must not show a permit at a check that is still being prepared.
+  const sorted = documents
+    .filter(({ unreleased }) => !unreleased)
+    .sort((a, b) => rankOf(a) - rankOf(b) || b.addedAt.localeCompare(a.addedAt));
   const permitPdf = sorted.find(({ kind, superseded }) => kind === 'permit' && !superseded);
   const download = useMutation({
     mutationFn: async (document: PermitDocument) =>

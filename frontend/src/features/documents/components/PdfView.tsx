@@ -1,23 +1,17 @@
-import { useEffect, useRef, useState } from 'react';
-import Pdf, { type PdfRef } from 'react-native-pdf';
+import { useState } from 'react';
+import Pdf from 'react-native-pdf';
 import { PdfFrame } from './PdfFrame';
 import type { PdfPosition, PdfViewProps } from './PdfView.types';
 import { Unreadable } from './Unreadable';
 
-export function PdfView({ uri, page }: PdfViewProps) {
-  const pdf = useRef<PdfRef>(null);
+export function PdfView({ uri }: PdfViewProps) {
   const [position, setPosition] = useState<PdfPosition>();
   const [failedUri, setFailedUri] = useState<string>();
 
-  useEffect(() => {
-    if (page) pdf.current?.setPage(page.number);
-  }, [page]);
-
-  if (failedUri === uri) return <Unreadable />;
+  if (failedUri === uri) return <Unreadable onRetry={() => setFailedUri(undefined)} />;
   return (
     <PdfFrame position={position}>
       <Pdf
-        ref={pdf}
         source={{ uri }}
         fitPolicy={FIT_WIDTH}
         maxScale={5}

@@ -2,7 +2,7 @@ import type { PDFDocumentProxy } from 'pdfjs-dist';
 
 export interface PdfViewProps {
   uri: string;
-  /** Scrolls to this page, counted from 1, whenever a new object is passed. */
+  /** Web only. Scrolls to this page, counted from 1, whenever a new object is passed. */
   page?: { number: number };
   /** Web only. */
   onLoad?: (pdf: PDFDocumentProxy) => void;

@@ -6,9 +6,18 @@ import { PdfFrame } from './PdfFrame';
 import type { PdfPosition, PdfViewProps } from './PdfView.types';
 import { Unreadable } from './Unreadable';
 
-export const PdfView = (props: PdfViewProps) => <Pages key={props.uri} {...props} />;
+export function PdfView(props: PdfViewProps) {
+  const [tries, setTries] = useState(0);
+  return <Pages key={`${tries} ${props.uri}`} {...props} onRetry={() => setTries(tries + 1)} />;
+}
 
-function Pages({ uri, page, onLoad, onTextLayer }: PdfViewProps) {
+function Pages({
+  uri,
+  page,
+  onLoad,
+  onTextLayer,
+  onRetry,
+}: PdfViewProps & { onRetry: () => void }) {
   const { t } = useTranslation('documents');
   const container = useRef<HTMLDivElement>(null);
   const [viewer, setViewer] = useState<PdfViewer>();
@@ -37,7 +46,7 @@ function Pages({ uri, page, onLoad, onTextLayer }: PdfViewProps) {
     if (page) viewer?.goTo(page.number);
   }, [viewer, page]);
 
-  if (hasFailed) return <Unreadable />;
+  if (hasFailed) return <Unreadable onRetry={onRetry} />;
   const tools = (
     <>
       <IconButton icon="remove" label={t('viewer.zoomOut')} onPress={() => viewer?.zoomBy(-1)} />

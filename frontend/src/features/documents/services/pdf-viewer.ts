@@ -13,9 +13,14 @@ const STYLES = `
     .pdfViewer .page.loadingIcon::after { background: none; }
   }`;
 
+let failures = 0;
+
+/** A browser remembers that a module failed to load, so each new try needs a new address. */
+const vendorUrl = (file: string) => `${VENDOR}${file}${failures > 0 ? `?try=${failures}` : ''}`;
+
 // pdf.js is served as it is published, so it adds nothing to the app's bundles.
 const importVendor = <Module>(file: string): Promise<Module> =>
-  import(/* @metro-ignore */ `${VENDOR}${file}`);
+  import(/* @metro-ignore */ vendorUrl(file));
 
 async function importPdfJs() {
   const style = Object.assign(document.createElement('style'), { textContent: STYLES });
@@ -25,10 +30,12 @@ async function importPdfJs() {
   });
   document.head.append(style);
   const [core] = await Promise.all([importVendor<typeof PdfJs>('pdf.mjs'), styled]);
-  core.GlobalWorkerOptions.workerSrc = `${VENDOR}pdf.worker.mjs`;
+  core.GlobalWorkerOptions.workerSrc = vendorUrl('pdf.worker.mjs');
   // The viewer finds the core on `globalThis`, so it has to come second.
   const parts = await importVendor<typeof PdfJsViewer>('pdf_viewer.mjs');
-  return { core, parts, worker: new core.PDFWorker() };
+  const worker = new core.PDFWorker();
+  await worker.promise;
+  return { core, parts, worker };
 }
 
 let library: ReturnType<typeof importPdfJs> | undefined;
@@ -36,6 +43,7 @@ let library: ReturnType<typeof importPdfJs> | undefined;
 const loadPdfJs = () =>
   (library ??= importPdfJs().catch((error: unknown) => {
     library = undefined;
+    failures++;
     throw error;
   }));
 
