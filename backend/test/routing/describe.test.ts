@@ -1,6 +1,7 @@
 import { draftLine, measureRoute, routeLengthM } from '@otn/domain';
 import { expect, test } from 'vitest';
-import { range, scatter } from '../../src/geo/practice/plane';
+import { arc, range, scatter } from '../../src/geo/practice/plane';
+import { describeRoute } from '../../src/geo/routing/describe';
 import { drawChoice, ROAD, routerOver } from './fixtures';
 
 const STEP_M = 6000;
@@ -8,8 +9,11 @@ const STEP_M = 6000;
 const stair = (index: number) =>
   [20_000 + Math.ceil(index / 2) * STEP_M, 20_000 + Math.floor(index / 2) * STEP_M] as const;
 const BARRED_Y = 2000;
+const RING_Y = 4000;
+/** Points of a small roundabout, by degrees anticlockwise from east. */
+const ring = (anglesDeg: number[], radiusM = 8) => arc([0, RING_Y], radiusM, anglesDeg);
 
-const { router, at } = await routerOver((sketch) => {
+const { router, valhalla, at } = await routerOver((sketch) => {
   sketch.way(
     [
       [0, 0],
@@ -55,6 +59,9 @@ const { router, at } = await routerOver((sketch) => {
     oneway: '-1',
     maxheight: '2',
   });
+  sketch.way(ring(range(0, 360, 15)), { ...ROAD, junction: 'roundabout' });
+  for (const angle of [0, 90, 180, 270])
+    sketch.way([...ring([angle]), ...ring([angle], 400)], ROAD);
   for (const index of range(0, 99)) {
     const [from, to] = [stair(index), stair(index + 1)];
     const beyond = [to[0] + (to[0] - from[0]) / 50, to[1] + (to[1] - from[1]) / 50] as const;
@@ -91,6 +98,17 @@ test("a recorded track's turn is at the track's own, longer chainage", async () 
   expect(roads.map(({ name }) => name)).toEqual(['B 3', 'Mill Lane']);
 });
 
+test('a match that darts into a side street and back is one turn, as the line has it', async () => {
+  const darting = async (action, query) => {
+    const answer: any = await valhalla(action, query);
+    const turns = answer.trip?.legs[0].maneuvers;
+    turns?.splice(1, 1, ...[9, 13, 10].map((type) => ({ ...turns[1], type })));
+    return answer;
+  };
+  const { maneuvers } = await describeRoute(darting, measureRoute(CORNER));
+  expect(maneuvers).toEqual([{ kind: 'left', chainageM: near(450) }]);
+});
+
 test('matches a line through a closed, low, one-way street', async () => {
   const { roads, maneuvers } = await router.describe(
     measureRoute(line([50, BARRED_Y], [950, BARRED_Y])),
@@ -98,6 +116,22 @@ test('matches a line through a closed, low, one-way street', async () => {
   expect(roads).toContainEqual({ name: 'Barred Street', fromM: near(350), toM: near(550) });
   expect(maneuvers).toEqual([]);
 });
+
+test.each([
+  ['to the third exit', range(270, 540, 15), { kind: 'roundabout', roundaboutExit: 3 }],
+  ['to the second exit', range(270, 450, 15), { kind: 'roundabout', roundaboutExit: 2 }],
+  ['the wrong way to the left', range(270, 180, -15), { kind: 'left' }],
+  ['the wrong way straight on', range(270, 90, -15), { kind: 'keepLeft' }],
+])(
+  'tells the way round a small roundabout %s, wherever the samples fall',
+  async (_, angles, turn) => {
+    for (const startM of range(200, 224, 4)) {
+      const spots = [...ring([270], startM), ...ring(angles), ...ring(angles.slice(-1), 300)];
+      const { maneuvers } = await router.describe(measureRoute(line(...spots)));
+      expect(maneuvers).toEqual([{ ...turn, chainageM: near(startM - 8) }]);
+    }
+  },
+);
 
 test('outside the region, turns come from the shape', async () => {
   const route = measureRoute(

@@ -1,23 +1,49 @@
 import { routeLengthM, type Maneuver, type RoutePoint } from '@otn/domain';
 import { toManeuvers } from './maneuvers';
-import { inTurn, matchLine, unlessUnmatched, type MatchedRoad, type Piece } from './match';
+import { matchLine, type MatchedRoad, type Piece } from './match';
 import { chainagesAlong } from './project';
 import type { RouteDescription } from './router.types';
-import { roadChain, TOUCHING_M } from './sections';
-import { shapeTurns } from './shape-turns';
+import { joinTouching, roadChain, TOUCHING_M } from './sections';
+import { shapeTurns, turnThrough } from './shape-turns';
+import { inTurn, unlessUnmatched } from './trace';
 import { decodeShape, type Valhalla } from './valhalla/client';
 
 /** A line stays within matching distance of a road for about this long after leaving it. */
 const FRINGE_M = 40;
+const SPUR_M = 2;
+/** How far from a spur the line's own corner may be. */
+const SPUR_REACH_M = 10;
+
+/** A long load is often sent round a roundabout the wrong way, where counting exits misleads. */
+function unlessWrongWayRound(route: readonly RoutePoint[], { roads }: Piece) {
+  const against = roads.filter(({ roundabout, forward }) => roundabout && !forward);
+  const arcs = joinTouching(against, () => true);
+  return (turn: Maneuver): Maneuver => {
+    const arc = arcs.find(({ fromM }) => Math.abs(fromM - turn.chainageM) < TOUCHING_M);
+    if (!arc || turn.kind !== 'roundabout') return turn;
+    return { ...turn, kind: turnThrough(route, arc), roundaboutExit: undefined };
+  };
+}
+
+/** A track's stray point is matched into a side street and back: three turns in one place. */
+function withoutSpurs(route: readonly RoutePoint[], turns: Maneuver[]): Maneuver[] {
+  return turns.flatMap((turn) => {
+    const here = turns.filter(({ chainageM }) => Math.abs(chainageM - turn.chainageM) < SPUR_M);
+    if (here.length === 1 || here.every(({ kind }) => kind !== 'uTurn')) return turn;
+    const around = { fromM: turn.chainageM - SPUR_REACH_M, toM: turn.chainageM + SPUR_REACH_M };
+    return turn.kind === 'uTurn' ? shapeTurns(route, around) : [];
+  });
+}
 
 async function matchedTurns(valhalla: Valhalla, route: readonly RoutePoint[], piece: Piece) {
   const query = { ...piece.query, directions_type: 'maneuvers' };
   const answer = await inTurn(() => valhalla('trace_route', query)).catch(unlessUnmatched);
   if (!answer) return shapeTurns(route, piece);
   const [{ shape, maneuvers }] = answer.trip.legs;
-  return toManeuvers(maneuvers, chainagesAlong(route, decodeShape(shape), piece.queryFromM)).filter(
-    ({ chainageM }) => chainageM >= piece.fromM && chainageM < piece.toM,
-  );
+  const turns = toManeuvers(maneuvers, chainagesAlong(route, decodeShape(shape), piece.queryFromM));
+  return withoutSpurs(route, turns)
+    .filter(({ chainageM }) => chainageM >= piece.fromM && chainageM < piece.toM)
+    .map(unlessWrongWayRound(route, piece));
 }
 
 /** Turns and roads by map matching, and turns from the line's shape where it leaves the map. */

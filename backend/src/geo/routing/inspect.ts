@@ -2,8 +2,9 @@ import { setImmediate } from 'node:timers/promises';
 import { measureRoute, routeLengthM } from '@otn/domain';
 import type { Inspection, InspectionRequest, LatLon, RoutePoint } from '@otn/domain';
 import { exceededLimits, type Load } from './limits';
-import { APPROVED, inTurn, matchLine, type MatchedRoad } from './match';
+import { matchLine, type MatchedRoad } from './match';
 import { joinTouching, roadChain, toSection } from './sections';
+import { APPROVED, inTurn } from './trace';
 import type { Valhalla } from './valhalla/client';
 
 const SLICE_POINTS = 2_000;

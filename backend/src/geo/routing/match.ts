@@ -1,41 +1,21 @@
-import { placeAt, routeLengthM, type LatLon, type RoutePoint } from '@otn/domain';
-import pLimit from 'p-limit';
-import { chainagesAlong } from './project';
+import { distanceM, placeAt, routeLengthM, type LatLon, type RoutePoint } from '@otn/domain';
 import { MAX_ROUTE_M, RoutingError } from './routing-error';
+import { bestMatch } from './trace';
 import type { MatchAnswer, MatchedEdge } from './valhalla/answers.types';
-import { decodeShape, type Valhalla } from './valhalla/client';
+import type { Valhalla } from './valhalla/client';
+
+export { unlessUnmatched } from './trace';
 
 const SAMPLE_M = 25;
+const CLOSEST_SAMPLE_M = 10;
+/** A stretch is straight if its ends are this share of its length apart. */
+const STRAIGHT = 0.98;
 /** Far under Valhalla's 200 km, and quick enough for other requests to get their turn. */
 const CHUNK_M = 20_000;
 /** Matched beyond both ends of a chunk, so that a junction at its end is seen whole. */
 const OVERLAP_M = 1_000;
 /** Anything shorter is a road that the line only crosses. */
 const MIN_SAMPLES = 4;
-
-/** The authority has approved the line, whatever the map says against it. */
-export const APPROVED = {
-  costing: 'truck',
-  costing_options: {
-    truck: { ignore_restrictions: true, ignore_access: true, ignore_oneways: true },
-  },
-};
-const MATCHING = {
-  ...APPROVED,
-  shape_match: 'map_snap',
-  trace_options: { search_radius: 20, gps_accuracy: 5 },
-};
-const ATTRIBUTES = [
-  'shape',
-  'matched.type',
-  'matched.begin_route_discontinuity',
-  ...['id', 'way_id', 'names', 'use', 'bridge', 'roundabout'].map((name) => `edge.${name}`),
-  'edge.begin_shape_index',
-  'edge.end_shape_index',
-];
-
-/** Matching gets two of Node's four I/O threads at most. Routes and files need the others. */
-export const inTurn = pLimit(2);
 
 export interface Span {
   fromM: number;
@@ -55,11 +35,16 @@ export interface Piece extends Span {
   queryFromM: number;
 }
 
-/** Gives `undefined` where the line follows no road of the map. */
-export const unlessUnmatched = (error: unknown) => {
-  if (error instanceof RoutingError && error.code !== 'unavailable') return undefined;
-  throw error;
-};
+/**
+ * Samples from `fromM` up to `toM`, closer where the line bends: a small roundabout must hold
+ * enough of them to tell which way round the line goes.
+ */
+function samplesBetween(route: readonly RoutePoint[], fromM: number, toM: number): number[] {
+  const chordM = distanceM(placeAt(route, fromM), placeAt(route, toM));
+  if (toM - fromM < 2 * CLOSEST_SAMPLE_M || chordM > STRAIGHT * (toM - fromM)) return [fromM];
+  const middleM = (fromM + toM) / 2;
+  return [...samplesBetween(route, fromM, middleM), ...samplesBetween(route, middleM, toM)];
+}
 
 function connectedRuns(samplesM: number[], points: MatchAnswer['matched_points']): number[][] {
   const runs: number[][] = [[]];
@@ -75,12 +60,7 @@ async function matchSamples(
   route: readonly RoutePoint[],
   samplesM: number[],
 ): Promise<Piece[]> {
-  const shape = samplesM.map((atM) => placeAt(route, atM)).map(({ lat, lon }) => ({ lat, lon }));
-  const query = { ...MATCHING, shape };
-  const filters = { action: 'include', attributes: ATTRIBUTES };
-  const answer = await inTurn(() => valhalla('trace_attributes', { ...query, filters })).catch(
-    unlessUnmatched,
-  );
+  const answer = await bestMatch(valhalla, route, samplesM);
   if (!answer) return [];
 
   const runs = connectedRuns(samplesM, answer.matched_points);
@@ -93,8 +73,7 @@ async function matchSamples(
   }
 
   const [fromM, toM] = [samplesM[0]!, samplesM.at(-1)!];
-  const line = decodeShape(answer.shape);
-  const chainagesM = chainagesAlong(route, line, fromM);
+  const { line, chainagesM, query } = answer;
   const roads = answer.edges.map((edge) => {
     const { begin_shape_index: begin, end_shape_index: end } = edge;
     const index = Math.floor((begin + end - 1) / 2);
@@ -120,10 +99,11 @@ export async function* matchLine(valhalla: Valhalla, route: readonly RoutePoint[
     const firstM = Math.max(0, chunk.fromM - OVERLAP_M);
     const spanM = Math.min(lengthM, chunk.toM + OVERLAP_M) - firstM;
     const steps = Math.ceil(spanM / SAMPLE_M);
-    const samplesM = Array.from(
-      { length: steps + 1 },
-      (_, step) => firstM + (spanM * step) / steps,
-    );
+    const atStep = (step: number) => firstM + (spanM * step) / steps;
+    const samplesM = Array.from({ length: steps }, (_, step) =>
+      samplesBetween(route, atStep(step), atStep(step + 1)),
+    ).flat();
+    samplesM.push(atStep(steps));
     const pieces = clip(await matchSamples(valhalla, route, samplesM), chunk);
     yield {
       ...chunk,

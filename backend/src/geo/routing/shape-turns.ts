@@ -15,6 +15,20 @@ function kindOf(rightDeg: number): ManeuverKind {
   return rightDeg > 0 ? 'right' : 'left';
 }
 
+/** How far to the right the line leaves `toM`, compared with how it came to `fromM`. */
+function rightDegAcross(route: readonly RoutePoint[], fromM: number, toM: number, armM = ARM_M) {
+  const before = bearingDeg(placeAt(route, fromM - ARM_M), placeAt(route, fromM));
+  const after = bearingDeg(placeAt(route, toM), placeAt(route, toM + armM));
+  return ((after - before + 540) % 360) - 180;
+}
+
+/** The one turn that leads through a junction. Straight on, it names the side of the island. */
+export function turnThrough(route: readonly RoutePoint[], { fromM, toM }: Span): ManeuverKind {
+  const rightDeg = rightDegAcross(route, fromM, toM);
+  if (Math.abs(rightDeg) >= TURN_DEG) return kindOf(rightDeg);
+  return rightDegAcross(route, fromM, fromM, (toM - fromM) / 2) > 0 ? 'keepRight' : 'keepLeft';
+}
+
 /** The turns that a line's shape alone shows, for a part of it that follows no known road. */
 export function shapeTurns(route: readonly RoutePoint[], { fromM, toM }: Span): Maneuver[] {
   const lastM = Math.min(toM, routeLengthM(route) - ARM_M);
@@ -22,9 +36,7 @@ export function shapeTurns(route: readonly RoutePoint[], { fromM, toM }: Span): 
   for (const point of route.slice(segmentAt(route, fromM), segmentAt(route, toM) + 2)) {
     const { chainageM } = point;
     if (chainageM < Math.max(fromM, ARM_M) || chainageM > lastM) continue;
-    const before = bearingDeg(placeAt(route, chainageM - ARM_M), point);
-    const after = bearingDeg(point, placeAt(route, chainageM + ARM_M));
-    const rightDeg = ((after - before + 540) % 360) - 180;
+    const rightDeg = rightDegAcross(route, chainageM, chainageM);
     if (Math.abs(rightDeg) < TURN_DEG) continue;
 
     const last = corners.at(-1);

@@ -47,6 +47,8 @@ export interface MatchedEdge {
   names?: string[];
   bridge?: boolean;
   roundabout?: boolean;
+  /** Whether it is driven in the direction in which it is drawn. */
+  forward?: boolean;
 }
 
 export interface MatchAnswer {
@@ -54,6 +56,7 @@ export interface MatchAnswer {
   edges: MatchedEdge[];
   matched_points: {
     type: 'matched' | 'interpolated' | 'unmatched';
+    distance_from_trace_point?: number;
     begin_route_discontinuity?: boolean;
   }[];
 }
