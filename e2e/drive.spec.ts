@@ -1,4 +1,4 @@
-import { fixAt, installGps } from './support/gps';
+import { browserGps, fixAt, installGps } from './support/gps';
 import { listenToSpeech } from './support/speech';
 import { DISPATCHER, expect, expectAccessible, goOffline, test } from './support/test';
 import { button, holdEndTrip, loadDemoPermit, startTrip } from './support/trip';
@@ -41,19 +41,14 @@ test('Acceptance check 3: the simulation speaks at 700 m and at 950 m, once each
 
 test("Acceptance check 4: a deviation warns, in real time on the browser's own geolocation", async ({
   page,
-  context,
   server,
 }) => {
   const speech = await listenToSpeech(page);
-  await context.grantPermissions(['geolocation']);
   const { routePoints } = await loadDemoPermit(page, server);
+  const be = await browserGps(page, routePoints, 5);
   let chainageM = 0;
   async function drive(seconds: number, offsetM: number) {
-    for (let second = 0; second < seconds; second++) {
-      const { lat, lon } = fixAt(routePoints, (chainageM += 5), offsetM);
-      await context.setGeolocation({ latitude: lat, longitude: lon, accuracy: 5 });
-      await page.waitForTimeout(1_000);
-    }
+    for (let second = 0; second < seconds; second++) await be((chainageM += 5), offsetM);
   }
   await drive(1, 0);
   await startTrip(page);

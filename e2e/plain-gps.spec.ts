@@ -1,4 +1,4 @@
-import { fixAt } from './support/gps';
+import { browserGps } from './support/gps';
 import { listenToSpeech } from './support/speech';
 import { expect, test } from './support/test';
 import { loadDemoPermit, startTrip } from './support/trip';
@@ -9,15 +9,8 @@ test('Offline, bare browser positions that jump 100 m a second and repeat are fo
   server,
 }) => {
   const speech = await listenToSpeech(page);
-  await context.grantPermissions(['geolocation']);
   const { routePoints } = await loadDemoPermit(page, server);
-  async function be(chainageM: number, offsetM = 0, seconds = 1) {
-    const { lat, lon } = fixAt(routePoints, chainageM, offsetM);
-    for (let second = 0; second < seconds; second++) {
-      await context.setGeolocation({ latitude: lat, longitude: lon });
-      await page.waitForTimeout(1_000);
-    }
-  }
+  const be = await browserGps(page, routePoints);
   await be(0);
   await startTrip(page);
   await be(0, 0, 3);

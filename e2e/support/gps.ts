@@ -22,6 +22,18 @@ export function fixAt(route: RoutePoint[], chainageM: number, offsetM = 0): Test
   return { lat: latitude, lon: longitude, headingDeg: place.headingDeg };
 }
 
+/** The browser's own geolocation, in real time: one position a second, with no speed or heading. */
+export async function browserGps(page: Page, route: RoutePoint[], accuracy?: number) {
+  await page.context().grantPermissions(['geolocation']);
+  return async function be(chainageM: number, offsetM = 0, seconds = 1) {
+    const { lat, lon } = fixAt(route, chainageM, offsetM);
+    for (let second = 0; second < seconds; second++) {
+      await page.context().setGeolocation({ latitude: lat, longitude: lon, accuracy });
+      await page.waitForTimeout(1_000);
+    }
+  };
+}
+
 /**
  * A receiver for fast drives, installed before the page loads. Each fix moves the page's `Date`
  * on by a second but takes only `realMs`, so timers are not hurried and animations keep running.
