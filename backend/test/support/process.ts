@@ -23,9 +23,15 @@ export async function cleanUp() {
   for (const folder of folders.splice(0)) rmSync(folder, { recursive: true, force: true });
 }
 
+const ENTRIES = {
+  source: ['--import', 'tsx', 'backend/src/cli.ts'],
+  bundle: ['dist/server/cli.js'],
+};
+type From = keyof typeof ENTRIES;
+
 /** The command, with no setting but those given. */
-function launch(args: string[], settings: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'backend/src/cli.ts', ...args], {
+function launch(args: string[], settings: Record<string, string>, from: From = 'source') {
+  const child = spawn(process.execPath, [...ENTRIES[from], ...args], {
     cwd: packagePath(''),
     env: { PATH: process.env.PATH, PORT: '0', AWS_EC2_METADATA_DISABLED: 'true', ...settings },
   });
@@ -35,8 +41,12 @@ function launch(args: string[], settings: Record<string, string>) {
   return { child, output: () => output };
 }
 
-export async function runCommand(args: string[], settings: Record<string, string> = {}) {
-  const { child, output } = launch(args, settings);
+export async function runCommand(
+  args: string[],
+  settings: Record<string, string> = {},
+  from?: From,
+) {
+  const { child, output } = launch(args, settings, from);
   const [status] = await once(child, 'close');
   return { status: status as number, output: output() };
 }
@@ -58,8 +68,8 @@ export function httpClient(url: string, token?: string) {
   return { token, get: call('GET'), post: call('POST'), put: call('PUT'), delete: call('DELETE') };
 }
 
-export async function startProcess(settings: Record<string, string>, command = 'serve') {
-  const { child, output } = launch([command], settings);
+export async function startProcess(settings: Record<string, string>, from?: From) {
+  const { child, output } = launch(['serve'], settings, from);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', () => {
       const address = /Listening on (\S+)\n/.exec(output())?.[1];
