@@ -17,6 +17,13 @@ const CHOICES: Record<string, any[]> = {
     ...height,
   ],
   'the lowest lane': [{ 'maxheight:lanes': '4.2|3.6' }, ...height],
+  'a lane in this direction': [{ 'maxheight:lanes:forward': 'none|3.6' }, ...height],
+  'a height barrier with no figure': [
+    {},
+    { heightM: 2.2 },
+    { heightM: 3 },
+    { barrier: 'height_restrictor' },
+  ],
   'a height that claims an exemption': [
     { maxheight: '3.6', 'maxheight:conditional': 'none @ destination' },
     ...height,
@@ -32,6 +39,8 @@ const CHOICES: Record<string, any[]> = {
   maxweight: [{ maxweight: '7.5' }, ...weight],
   'a weight with a comma': [{ maxweight: '7,5 t' }, ...weight],
   'a weight in kilograms': [{ maxweight: '7500 kg' }, ...weight],
+  'kilograms with no unit': [{ maxweight: '7500' }, ...weight],
+  'a weight for buses only': [{ 'maxweight:bus': '3', maxweight: '7.5' }, ...weight],
   maxweightrating: [{ maxweightrating: '7.5' }, ...weight],
   'maxweightrating:hgv': [{ 'maxweightrating:hgv': '7.5' }, ...weight],
   'maxweight:hgv': [{ maxweight: '30', 'maxweight:hgv': '7.5' }, ...weight],

@@ -18,14 +18,15 @@ const UNITS: Record<string, number> = {
 
 /** The keys that Valhalla reads, each with all keys that mean the same to a truck. */
 const LIMIT_KEYS = {
-  maxheight: ['maxheight', 'maxheight:physical', 'maxheight:legal'],
-  maxwidth: ['maxwidth', 'maxwidth:physical'],
+  maxheight: ['maxheight'],
+  maxwidth: ['maxwidth'],
   maxlength: ['maxlength'],
   maxweight: ['maxweight', 'maxweightrating', 'maxgcweight', 'maxgcweightrating'],
   maxaxleload: ['maxaxleload'],
 };
-const VEHICLES = ['', ':hgv', ':goods', ':hgv_articulated'];
-const DIRECTIONS = [':forward', ':backward'];
+/** What may follow such a key, in any order, and leave it binding on a truck. */
+const BINDING = 'physical legal hgv goods hgv_articulated lanes left right both_ways'.split(' ');
+const DIRECTIONS = ['forward', 'backward'];
 const DESTINATION_EXEMPT = /^(none|no) ?@ ?\(?(destination|delivery)\)?$/;
 
 /** A tag's value in metres or tonnes. Of several, such as one for each lane, the lowest counts. */
@@ -37,19 +38,21 @@ function parseLimit(value: string): number | undefined {
     );
     if (!match) return [];
     const [, figure = '', unit = '', inches = 0] = match;
-    const limit = Number(figure.replace(',', '.')) * (UNITS[unit] ?? 1) + (+inches * FOOT_M) / 12;
+    const amount = Number(figure.replace(',', '.'));
+    // No road carries 1,000 t, so such a figure is in kilograms or millimetres.
+    const perUnit = UNITS[unit] ?? (amount >= 1000 ? 0.001 : 1);
+    const limit = amount * perUnit + (+inches * FOOT_M) / 12;
     return limit > 0 ? [limit] : [];
   });
   return figures.length > 0 ? Math.min(...figures) : undefined;
 }
 
 function limitsIn(sources: Tags[], keys: string[], directions: string[]) {
-  const spellings = keys.flatMap((key) =>
-    VEHICLES.flatMap((vehicle) => directions.map((direction) => key + vehicle + direction)),
-  );
   return sources.flatMap((tags) =>
-    spellings.flatMap((key) => {
-      const limit = tags[key] === undefined ? undefined : parseLimit(tags[key]);
+    Object.entries(tags).flatMap(([key, value]) => {
+      const [kind = '', ...parts] = key.split(':');
+      const binds = parts.every((part) => BINDING.includes(part) || directions.includes(part));
+      const limit = binds && keys.includes(kind) ? parseLimit(value) : undefined;
       const isExempt = DESTINATION_EXEMPT.test(tags[`${key}:conditional`] ?? '');
       return limit === undefined ? [] : [{ limit, isExempt }];
     }),
@@ -58,7 +61,15 @@ function limitsIn(sources: Tags[], keys: string[], directions: string[]) {
 
 const isLimitKey = (key: string) => /^max(height|width|length|weight|gcweight|axleload)/.test(key);
 
-export const hasLimit = (tags: Tags) => Object.keys(tags).some(isLimitKey);
+const hasLimit = (tags: Tags) => Object.keys(tags).some(isLimitKey);
+
+/** The tags of a node that limits the ways through it. */
+export function nodeLimits(tags: Tags): Tags | undefined {
+  const hasHeight = limitsIn([tags], LIMIT_KEYS.maxheight, DIRECTIONS).length > 0;
+  if (tags.barrier === 'height_restrictor' && !hasHeight)
+    return { ...tags, maxheight: 'below_default' };
+  return hasLimit(tags) ? tags : undefined;
+}
 
 /** A way's tags with the strictest of its own and its nodes' limits, as Valhalla spells them. */
 export function withPlainLimits(wayTags: Tags, nodeTags: Tags[]): Tags {
@@ -77,10 +88,12 @@ export function withPlainLimits(wayTags: Tags, nodeTags: Tags[]): Tags {
       }
     };
     // Valhalla knows no axle load for one direction.
-    if (target === 'maxaxleload' || limitsIn(sources, keys, DIRECTIONS).length === 0) {
-      write(target, ['', ':lanes', ...DIRECTIONS]);
+    const isBothWays =
+      limitsIn(sources, keys, DIRECTIONS).length === limitsIn(sources, keys, []).length;
+    if (target === 'maxaxleload' || isBothWays) {
+      write(target, DIRECTIONS);
     } else {
-      for (const direction of DIRECTIONS) write(target + direction, ['', ':lanes', direction]);
+      for (const direction of DIRECTIONS) write(`${target}:${direction}`, [direction]);
     }
   }
   return plain;

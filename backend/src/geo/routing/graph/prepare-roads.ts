@@ -7,7 +7,7 @@ import {
   type OsmWay,
   type Tags,
 } from '../../osm';
-import { hasLimit, withPlainLimits } from './limit-tags';
+import { nodeLimits, withPlainLimits } from './limit-tags';
 
 /** Left out, so that a line is never matched to the cycle path beside its road. */
 const PATHS = new Set([
@@ -63,7 +63,8 @@ export async function* prepareRoads(file: string): AsyncGenerator<OsmElement[]> 
       if (element.type === 'way') return prepareWay(element);
       if (element.type === 'node') {
         places.add(element);
-        if (element.tags && hasLimit(element.tags)) limitedNodes.set(element.id, element.tags);
+        const limits = element.tags && nodeLimits(element.tags);
+        if (limits) limitedNodes.set(element.id, limits);
       }
       return [element];
     });
