@@ -1,10 +1,12 @@
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { measureRoute, placeAt, routeLengthM } from '@otn/domain';
 import fc from 'fast-check';
 import { computeDestinationPoint } from 'geolib';
-import { Compression } from 'pmtiles';
+import { Compression, PMTiles } from 'pmtiles';
 import { expect, it } from 'vitest';
 import { openTiles, writeCorridor } from '../../src/geo/tiles';
+import { writePmtiles } from '../../src/geo/tiles/pmtiles-writer';
 import { scratchFolder, tileAt } from './fixtures';
 
 const file = join(await scratchFolder(), 'corridor.pmtiles');
@@ -71,6 +73,25 @@ it('names the parts beyond the map, and those over a hole in it', async () => {
     { fromM: metresAt(9.19), toM: metresAt(9.21) },
     { fromM: metresAt(9.3), toM: routeLengthM(route) },
   ]);
+});
+
+it("takes no tile address from a prebuilt map, which a phone would ask in the file's place", async () => {
+  const own = { attribution: 'OSM', vector_layers: [{ id: 'streets' }] };
+  await writePmtiles(`${file}.map`, [{ tileId: 0, bytes: Uint8Array.of(1) }], {
+    bounds: [8, 49, 10, 51],
+    maxZoom: 15,
+    tileCompression: Compression.None,
+    metadata: { ...own, tiles: ['https://tiles.example/{z}/{x}/{y}'], maxzoom: '15' },
+  });
+  const map = await openTiles(`${file}.map`);
+  await writeCorridor(map, eastwards(9, 9.1), file);
+  await map.close();
+  const bytes = new Uint8Array(await readFile(file)).buffer;
+  const corridor = new PMTiles({
+    getKey: () => file,
+    getBytes: async (offset, length) => ({ data: bytes.slice(offset, offset + length) }),
+  });
+  expect(await corridor.getMetadata()).toEqual(own);
 });
 
 it('gives a readable file for a route wholly outside the map', async () => {

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { open, rm, writeFile } from 'node:fs/promises';
 import { gzipSync } from 'node:zlib';
-import { Compression, TileType, type Entry } from 'pmtiles';
+import { Compression, tileIdToZxy, TileType, type Entry } from 'pmtiles';
 import type { Bounds } from './tile-grid';
 
 // The format: https://github.com/protomaps/PMTiles/blob/main/spec/v3/spec.md
@@ -47,7 +47,7 @@ export async function writePmtiles(
     const sizes = [root.length, metadata.length, leaves.length, dataBytes];
     const output = await open(file, 'w');
     try {
-      await writeFile(output, [header(sizes, entries.length, description), root, metadata, leaves]);
+      await writeFile(output, [header(sizes, entries, description), root, metadata, leaves]);
       await writeFile(output, createReadStream(spool, { highWaterMark: 1 << 20 }));
     } finally {
       await output.close();
@@ -89,7 +89,7 @@ function directory(entries: Entry[]): Buffer {
   return gzipSync(Uint8Array.from(bytes));
 }
 
-function header(sectionSizes: number[], tileCount: number, description: ArchiveDescription) {
+function header(sectionSizes: number[], entries: Entry[], description: ArchiveDescription) {
   const { bounds, maxZoom, tileCompression } = description;
   const bytes = Buffer.alloc(HEADER_BYTES);
   let at = bytes.write('PMTiles\x03');
@@ -102,9 +102,10 @@ function header(sectionSizes: number[], tileCount: number, description: ArchiveD
     [offset, size].forEach(uint64);
     offset += size;
   }
-  [tileCount, tileCount, tileCount].forEach(uint64);
+  // Addressed tiles, entries and contents: the same here, since no tile is shared.
+  [entries.length, entries.length, entries.length].forEach(uint64);
   const isClustered = 1;
-  const minZoom = 0;
+  const [minZoom] = tileIdToZxy(entries[0]!.tileId);
   [isClustered, Compression.Gzip, tileCompression, TileType.Mvt, minZoom, maxZoom].forEach(uint8);
   bounds.forEach(degrees);
   uint8(maxZoom);

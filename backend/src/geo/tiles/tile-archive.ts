@@ -10,13 +10,18 @@ export const OSM_ATTRIBUTION = '© OpenStreetMap contributors';
 /** Shortbread's deepest tiles. Closer views enlarge them. */
 export const MAX_ZOOM = 14;
 
+interface Metadata {
+  attribution?: string;
+  vector_layers?: { id: string }[];
+}
+
 /** An open PMTiles file. Only its directories are cached; each tile is read from disk. */
 export interface TileArchive {
   /** Differs between maps, and is the same for one map on every machine. */
   id: string;
   info: MapInfo;
   tileCompression: Compression;
-  metadata: unknown;
+  metadata: Metadata;
   /** A tile's bytes as stored, still compressed. */
   read(z: number, x: number, y: number): Promise<Buffer | undefined>;
   close(): Promise<void>;
@@ -41,9 +46,12 @@ export async function openTiles(file: string): Promise<TileArchive> {
   const stored = new PMTiles(source, cache, async (bytes) => bytes);
   try {
     const header = await stored.getHeader();
-    const metadata = await new PMTiles(source, cache, inflate).getMetadata();
+    const described = (await new PMTiles(source, cache, inflate).getMetadata()) as Metadata;
+    // MapLibre Native would believe a copied `tiles` address or zoom range over the file itself.
+    const metadata = { attribution: described.attribution, vector_layers: described.vector_layers };
+    const hasStreets = metadata.vector_layers?.some(({ id }) => id === 'streets');
     const { tileType, tileCompression, maxZoom, minLon, minLat, maxLon, maxLat } = header;
-    if (tileType !== TileType.Mvt || !hasStreets(metadata) || maxZoom < MAX_ZOOM) {
+    if (tileType !== TileType.Mvt || !hasStreets || maxZoom < MAX_ZOOM) {
       throw new Error(`it does not hold Shortbread vector tiles down to zoom ${MAX_ZOOM}`);
     }
     if (tileCompression !== Compression.Gzip && tileCompression !== Compression.None) {
@@ -77,8 +85,3 @@ export async function openTiles(file: string): Promise<TileArchive> {
     });
   }
 }
-
-const hasStreets = (metadata: unknown) =>
-  (metadata as { vector_layers?: { id: string }[] }).vector_layers?.some(
-    ({ id }) => id === 'streets',
-  );
