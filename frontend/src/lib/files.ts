@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { AppError } from '@/api/failure';
 
@@ -16,6 +17,8 @@ function writing(path: string, bytes: number, write: (file: File) => void) {
   const file = fileAt(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   write(file);
+  // iCloud leaves out the store that lists these files, so a restored phone could not use them.
+  if (Platform.OS === 'ios') void BlobUtil.ios.excludeFromBackupKey(plainPathOf(Paths.document));
 }
 
 /** Null where there is no such file. */

@@ -2,11 +2,10 @@ import type { PermitDocument } from '@otn/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { Suspense, useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { lazyScreen } from '@/lib/lazy-screen';
 import { AppError, failureOf } from '@/api/failure';
 import {
   Button,
@@ -27,7 +26,7 @@ import { PdfView } from '../components/PdfView';
 import { openInOtherApp } from '../services/hand-over';
 import { PDF } from '../services/pick';
 
-const ImageView = lazyScreen(() => import('../components/ImageView'));
+const ImageView = lazy(() => import('../components/ImageView'));
 
 export function DocumentScreen() {
   const { id, documentId } = useLocalSearchParams<{ id: string; documentId: string }>();

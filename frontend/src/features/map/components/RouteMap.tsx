@@ -1,13 +1,12 @@
-import { Component, Suspense, useState, type ReactNode } from 'react';
+import { Component, lazy, Suspense, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { lazyScreen } from '@/lib/lazy-screen';
 import { useMapColors } from '../hooks/use-map-colors';
 import type { MapSize, RouteMapProps } from '../map.types';
 import { followPadding } from '../services/camera';
 import { Attribution, MapUnavailable } from './MapNotes';
 import { VehicleArrow } from './VehicleArrow';
 
-const MapSurface = lazyScreen(() => import('./MapSurface'));
+const MapSurface = lazy(() => import('./MapSurface'));
 
 /** A map that fails must not take the screen around it, and with it the guidance, along. */
 class MapBoundary extends Component<{ children: ReactNode }> {
@@ -40,6 +39,7 @@ export function RouteMap({ style, ...props }: RouteMapProps) {
           <Suspense>
             <MapSurface {...props} size={size} />
           </Suspense>
+          <Attribution padding={padding} />
           {follow && vehicle && (
             <VehicleArrow
               size={size}
@@ -47,7 +47,6 @@ export function RouteMap({ style, ...props }: RouteMapProps) {
               estimated={vehicle.estimated}
             />
           )}
-          <Attribution padding={padding} />
         </MapBoundary>
       )}
     </View>
