@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, goBack, Loading, Screen } from '@/components/ui';
 import { selectOfflineCopy } from '@/features/offline';
-import { useApprovedRoute, usePermitDetails } from '@/features/permits';
+import { selectVehicleLengthM, useApprovedRoute, usePermitDetails } from '@/features/permits';
 import { selectRunningTrip } from '@/features/trip/trip.slice';
 import { useAppSelector } from '@/store';
 import { Simulation } from '../components/Simulation';
@@ -11,6 +11,7 @@ export function SimulationScreen({ permitId }: { permitId: string }) {
   const { details, error: detailsError, retry } = usePermitDetails(permitId);
   const { data: route, error, refetch } = useApprovedRoute(permitId);
   const corridorPath = useAppSelector((state) => selectOfflineCopy(state, permitId)?.corridorPath);
+  const vehicleLengthM = useAppSelector((state) => selectVehicleLengthM(state, permitId));
   // A simulated announcement could be taken for a real one.
   const isDriving = useAppSelector((state) => selectRunningTrip(state) !== null);
 
@@ -18,7 +19,7 @@ export function SimulationScreen({ permitId }: { permitId: string }) {
     return (
       <Simulation
         plan={route}
-        vehicleLengthM={details.vehicleProfile?.lengthM}
+        vehicleLengthM={vehicleLengthM}
         corridorPath={corridorPath}
         onClose={goBack}
       />
