@@ -83,7 +83,10 @@ test('in Hungarian on a small phone, the screens fit, can be read and can be tap
   await expectSound(page);
 });
 
-test('no card of Drive is hidden when stretches and banners pile up', async ({ page, server }) => {
+test('no card of Drive is hidden when stretches and banners pile up, and a key ends the trip', async ({
+  page,
+  server,
+}) => {
   await listenToSpeech(page);
   const gps = await installGps(page, { burst: 10 });
   const { permit: demo, routePoints } = await server.demoBundle();
@@ -117,6 +120,9 @@ test('no card of Drive is hidden when stretches and banners pile up', async ({ p
     await expect(page.getByTestId('drive-cards')).toBeInViewport({ ratio: 0.99 });
     await expect(button(page, drive.endTrip)).toBeInViewport({ ratio: 0.99 });
   }
+
+  await button(page, drive.endTrip).press('Enter', { delay: 2_600 });
+  await expect(page.getByRole('heading', { name: drive.summary.title })).toBeVisible();
 });
 
 test('a screen whose script is slow or lost says so, and then comes by itself', async ({

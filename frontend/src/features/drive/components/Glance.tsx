@@ -6,7 +6,7 @@ import { useDensity } from '../hooks/use-density';
 import { useScale } from '../hooks/use-scale';
 
 /** The sizes are large already. Beyond this, a system setting would push figures off the screen. */
-export const MAX_FONT_SCALE = 1.2;
+const MAX_FONT_SCALE = 1.2;
 
 interface GlanceTextProps extends ComponentProps<typeof Text> {
   size: number;

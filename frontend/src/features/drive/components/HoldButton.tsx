@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, Pressable } from 'react-native';
 import { vibrateDone } from '@/lib/haptics';
@@ -6,6 +6,7 @@ import { makeStyles } from '@/theme';
 import { GlanceText } from './Glance';
 
 const HOLD_MS = 2_000;
+const RELEASE_MS = 150;
 
 /**
  * Acts after being held for two seconds, so that a bump in the road cannot press it. It is only
@@ -15,8 +16,27 @@ export function HoldButton({ label, onHeld }: { label: string; onHeld: () => voi
   const { t } = useTranslation('drive');
   const styles = useStyles();
   const [held] = useState(() => new Animated.Value(0));
-  const fillTo = (toValue: number, duration: number) =>
-    Animated.timing(held, { toValue, duration, easing: Easing.linear, useNativeDriver: false });
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(timer.current), []);
+
+  function fillTo(toValue: number, duration: number) {
+    clearTimeout(timer.current);
+    Animated.timing(held, {
+      toValue,
+      duration,
+      easing: Easing.linear,
+      useNativeDriver: false,
+    }).start();
+  }
+  // Timed here, since a long press ends when the finger shakes, and never comes from a keyboard.
+  function hold() {
+    fillTo(1, HOLD_MS);
+    timer.current = setTimeout(() => {
+      vibrateDone();
+      onHeld();
+    }, HOLD_MS);
+  }
+
   return (
     <Pressable
       role="button"
@@ -24,13 +44,10 @@ export function HoldButton({ label, onHeld }: { label: string; onHeld: () => voi
       accessibilityHint={t('hold')}
       accessibilityActions={[{ name: 'longpress', label }]}
       onAccessibilityAction={onHeld}
-      delayLongPress={HOLD_MS}
-      onLongPress={() => {
-        vibrateDone();
-        onHeld();
-      }}
-      onPressIn={() => fillTo(1, HOLD_MS).start()}
-      onPressOut={() => fillTo(0, 150).start()}
+      // Without a handler, a phone's browser ends the hold with its own menu.
+      onLongPress={() => {}}
+      onPressIn={hold}
+      onPressOut={() => fillTo(0, RELEASE_MS)}
       style={styles.button}
     >
       <Animated.View style={[styles.fill, { transform: [{ scaleX: held }] }]} />

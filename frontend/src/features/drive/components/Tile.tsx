@@ -1,6 +1,7 @@
-import { Icon, Text, Touchable, type IconName } from '@/components/ui';
+import { Icon, Touchable, type IconName } from '@/components/ui';
 import { makeStyles, useTheme } from '@/theme';
-import { MAX_FONT_SCALE } from './Glance';
+import { useScale } from '../hooks/use-scale';
+import { GlanceText } from './Glance';
 
 interface TileProps {
   icon: IconName;
@@ -13,10 +14,10 @@ export function Tile({ icon, label, onPress }: TileProps) {
   const styles = useStyles();
   return (
     <Touchable onPress={onPress} style={styles.tile}>
-      <Icon name={icon} size={24} color={useTheme().colors.ink} />
-      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Icon name={icon} size={Math.max(24, 24 * useScale())} color={useTheme().colors.ink} />
+      <GlanceText size={12} numberOfLines={1}>
         {label}
-      </Text>
+      </GlanceText>
     </Touchable>
   );
 }

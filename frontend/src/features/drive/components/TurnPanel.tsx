@@ -82,6 +82,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    columnGap: space.sm,
     paddingVertical: space.sm,
     backgroundColor: colors.accentFill,
     borderColor: colors.accentFill,

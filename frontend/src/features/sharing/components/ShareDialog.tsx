@@ -28,7 +28,7 @@ export function ShareDialog({ permitId, onClose }: { permitId: string; onClose: 
       ),
   });
 
-  const actions = data && (
+  const actions = (
     <Row wrap>
       <Button
         variant="secondary"
@@ -40,7 +40,8 @@ export function ShareDialog({ permitId, onClose }: { permitId: string; onClose: 
         variant="soft"
         icon={copy.data ? 'checkmark' : 'copy-outline'}
         label={t(copy.data ? 'share.copied' : 'share.copy')}
-        onPress={() => copy.mutate(data)}
+        disabled={!data}
+        onPress={() => copy.mutate(data!)}
         style={{ flexGrow: 1 }}
       />
     </Row>
