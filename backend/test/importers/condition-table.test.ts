@@ -73,6 +73,22 @@ it('reads places, general conditions and text of several lines', async () => {
   });
 });
 
+it('takes "43,2" for metres only under a heading that says metres', async () => {
+  const places = async (content) =>
+    (await read(content)).rows.map((row) => row.roadMarker ?? row.chainageM);
+  expect(await places('Text;Entfernung ab Start\nHalt;12\nHalt;43,2')).toEqual(['12', '43,2']);
+  expect(
+    await places(
+      workbook([
+        ['Text', 'Chainage'],
+        ['Halt', 43.215],
+      ]),
+    ),
+  ).toEqual(['43.215']);
+  expect(await places('Text;Entfernung ab Start (m)\nHalt;43,2')).toEqual([43.2]);
+  expect(await places('Text;Chainage\nHalt;12\nHalt;1250,5')).toEqual([12, 1250.5]);
+});
+
 it('leaves no condition out unsaid', async () => {
   const table = await read(
     'Nr;Text\n1;Nur nachts\n\nkm;Text;Art\ngesamt;Nicht bei Nebel;\nSumme;1;',

@@ -1,4 +1,5 @@
-import type { ConditionColumn } from '@otn/domain';
+import { isBareMarker, type ConditionColumn } from '@otn/domain';
+import type { Cell } from './sheets';
 
 /** Lower-case letters and digits only, with each umlaut spelled one way. */
 export const fold = (text: string) =>
@@ -32,6 +33,7 @@ const HEADINGS: Record<ConditionColumn, string> = {
 };
 /** What may follow a heading. With any other unit the column is not understood, and says so. */
 const UNITS = ['', 'm', 'inm', 'meter', 'metres', 'kmh', 'inkmh', 'wgs84'];
+const METRES = /met(er|re)|^mab|m$/;
 const KILOMETRES = /km(?!h)|kilomet/;
 
 const KNOWN = new Map(
@@ -57,4 +59,11 @@ export function columnsOf(cells: readonly unknown[]): Map<ConditionColumn, numbe
   // Of two columns for one value, the later entry of the map wins: the surer, then the left one.
   matches.sort((a, b) => b.rank - a.rank || b.index - a.index);
   return new Map(matches.map(({ column, index }) => [column, index]));
+}
+
+/** Under a heading that names no unit, one "43,2" shows that the whole column is in kilometres. */
+export function holdsKilometres(heading: Cell, cells: readonly (Cell | undefined)[]): boolean {
+  const isMarker = (cell?: Cell) =>
+    typeof cell === 'number' ? cell < 1000 && !Number.isInteger(cell) : isBareMarker(cell ?? '');
+  return !METRES.test(fold(String(heading))) && cells.some(isMarker);
 }

@@ -1,6 +1,6 @@
 import { LIMITS, type ConditionRow, type ConditionTable } from '@otn/domain';
 import { Refusal } from '../refusal';
-import { columnsOf } from './headings';
+import { columnsOf, holdsKilometres } from './headings';
 import { readRow } from './row';
 import { sheetsOf, type Cell } from './sheets';
 
@@ -46,6 +46,19 @@ export async function readConditionTable(bytes: Buffer, encoding: string): Promi
   if (filled.length === 0) throw new Refusal('noRows');
   if (filled.length > LIMITS.conditions) {
     throw new Refusal('tooLarge', `over ${LIMITS.conditions} conditions`);
+  }
+
+  const distance = columns.get('chainageM');
+  if (
+    distance !== undefined &&
+    holdsKilometres(
+      headings[distance]!,
+      filled.map(({ cells }) => cells[distance]),
+    )
+  ) {
+    columns.delete('chainageM');
+    columns.delete('endChainageM');
+    if (!columns.has('roadMarker')) columns.set('roadMarker', distance);
   }
 
   const used = new Set(columns.values());

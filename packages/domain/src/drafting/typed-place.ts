@@ -1,6 +1,6 @@
 import { routeLengthM } from '../geometry/chainage';
 import { parseCoordinates } from '../importing/typed-coordinates';
-import { parseMetres } from '../importing/typed-metres';
+import { isBareMarker, parseMetres } from '../importing/typed-metres';
 import type { RoutePoint } from '../schemas/route';
 import { passesMeant } from './passes';
 import { STATED_PLACE_REACH_M } from './placing';
@@ -10,9 +10,6 @@ export type TypedPlace =
   | { chainagesM: number[] }
   | { problem: 'roadMarker' | 'ambiguousNumber' | 'unreadable' | 'beyondEnd' | 'notOnRoute' };
 
-/** "43,2" with no unit is how a road marker is copied, and not how anybody states 43 metres. */
-const BARE_MARKER = /^\s*\d{1,3}[.,]\d\d?\s*$/;
-
 /** A place on a route, typed as coordinates or as metres from its start. */
 export function readTypedPlace(typed: string, route: readonly RoutePoint[]): TypedPlace {
   const position = parseCoordinates(typed);
@@ -21,7 +18,7 @@ export function readTypedPlace(typed: string, route: readonly RoutePoint[]): Typ
     if (passes.length === 0) return { problem: 'notOnRoute' };
     return { chainagesM: passes.map((pass) => pass.chainageM) };
   }
-  if (BARE_MARKER.test(typed)) return { problem: 'roadMarker' };
+  if (isBareMarker(typed)) return { problem: 'roadMarker' };
   const read = parseMetres(typed);
   if ('problem' in read) return read;
   const lengthM = routeLengthM(route);
