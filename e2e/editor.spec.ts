@@ -55,6 +55,27 @@ test('edits are saved, undone, kept through an outage, and never overwritten uns
   await expect
     .poll(async () => (await draft()).cover)
     .toMatchObject({ title: 'Mine', haulier: 'Their haulier' });
+
+  // Two tabs are closed during an outage, each with an edit of its own.
+  const context = page.context();
+  const address = page.url();
+  const second = await context.newPage();
+  await second.goto(address);
+  await draftSaved(second);
+  await context.route('**/draft', (route) => route.abort());
+  await title.fill('First tab');
+  await second.getByLabel('Haulier').fill('Second tab');
+  for (const tab of [page, second]) {
+    await expect(tab.getByText('Not saved yet.')).toBeVisible();
+    await tab.close();
+  }
+  await context.unroute('**/draft');
+  const third = await context.newPage();
+  await third.goto(address);
+  await button(third, 'Go on with both').click();
+  await expect
+    .poll(async () => (await draft()).cover)
+    .toMatchObject({ title: 'First tab', haulier: 'Second tab' });
 });
 
 test('a dragged condition moves, and one that a new route leaves behind blocks release', async ({
@@ -116,6 +137,15 @@ test('a table from German Excel is previewed, and the rehearsal lengthens a lead
   await button(page, 'Add 2 conditions').click();
   await page.getByTestId('draft-condition').filter({ hasText: 'Needs a place' }).click();
   await expect(page).toHaveURL(/condition=/);
+  await expect(page.getByText('Marker: km 43,2')).toBeVisible();
+  await page.getByLabel('Speed limit', { exact: true }).pressSequentially('7,5 km/h');
+  await page.getByLabel('Announce ahead').clear();
+  await page.keyboard.type('1.000');
+  await button(page, 'Done').click();
+  await expect(page.getByText('Not taken.')).toBeVisible();
+  await expect
+    .poll(async () => (await draft()).conditions.at(-1))
+    .toMatchObject({ speedLimitKmh: 7.5, triggerBeforeM: 300 });
   await button(page, 'Delete').click();
 
   await goToStep(page, 'Release');

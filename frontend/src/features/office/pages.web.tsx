@@ -1,9 +1,9 @@
 import { Redirect } from 'expo-router';
-import { lazyScreen } from '@/lib/lazy-screen';
+import { lazy } from 'react';
 
 /** One chunk for all pages: what two chunks share would be loaded with the sign-in page. */
 function page(name: keyof typeof import('./screens')) {
-  const Screen = lazyScreen(async () => ({ default: (await import('./screens'))[name] }));
+  const Screen = lazy(async () => ({ default: (await import('./screens'))[name] }));
   // The router loads a route lazily too, and React refuses a lazy component that yields another.
   return function OfficePage() {
     return <Screen />;

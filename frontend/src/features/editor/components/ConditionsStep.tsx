@@ -6,7 +6,7 @@ import type { Quote } from '../hooks/use-condition-editing';
 import { useEditor } from '../hooks/use-editor';
 import { ConditionForm } from './ConditionForm';
 import { ConditionLine } from './ConditionLine';
-import { FileButton } from './FileImport';
+import { FileButton } from './FileButton';
 import { PlaceField } from './PlaceField';
 import { ShortList } from './ShortList';
 

@@ -1,4 +1,3 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,28 +7,12 @@ import { useDroppedFile } from '@/features/office/hooks/use-dropped-file';
 import { useErrorText } from '@/i18n';
 import { useTheme } from '@/theme';
 import { useEditor } from '../hooks/use-editor';
-import { FILE_ENDINGS, kindOfFile, type FileKind } from '../hooks/use-file-import';
+import { kindOfFile } from '../hooks/use-file-import';
 import { LinesDialog } from './LinesDialog';
 import { TableDialog } from './TableDialog';
 
 /** What Excel writes as plain CSV in western and in central Europe. */
 const ENCODINGS = { western: 'windows-1252', central: 'windows-1250' } as const;
-
-export function FileButton({
-  kind,
-  ...button
-}: { kind: FileKind } & ComponentProps<typeof Button>) {
-  const { files } = useEditor();
-  async function choose() {
-    const { assets } = await getDocumentAsync({ type: FILE_ENDINGS[kind], base64: false });
-    const file = assets?.[0]?.file;
-    if (file) files.mutate({ kind, file });
-  }
-  const isBusy = files.isPending && files.variables.kind === kind;
-  return (
-    <Button compact variant="secondary" busy={isBusy} onPress={() => void choose()} {...button} />
-  );
-}
 
 function Banner(notice: ComponentProps<typeof Notice>) {
   const { space } = useTheme();

@@ -7,7 +7,7 @@ import { makeStyles, useTheme } from '@/theme';
 import { useEditor } from '../hooks/use-editor';
 import { guessLanguage } from '../services/language';
 import { rangesOn, selectedPassage } from '../services/pdf-text';
-import { FileButton } from './FileImport';
+import { FileButton } from './FileButton';
 
 const HIGHLIGHT = 'taken';
 /** As hex: the page's own text has to show through. */

@@ -7,6 +7,7 @@ import { Simulation } from '@/features/simulation/components/Simulation';
 import { currentWording } from '@/features/voice/wording/current-wording';
 import { useFormat } from '@/i18n';
 import { useEditor } from '../hooks/use-editor';
+import { excerptOf } from '../services/excerpt';
 import { ShortList } from './ShortList';
 
 /** For a draft that has a route. */
@@ -22,27 +23,31 @@ export function Rehearsal() {
     <Section title={t('rehearsal.title')}>
       {findings.length === 0 && <Notice tone="success" text={t('rehearsal.fine')} />}
       <ShortList items={findings}>
-        {({ conditionId, overrunM, triggerBeforeM }) => (
-          <Notice
-            key={conditionId}
-            tone="warning"
-            title={released.find(({ id }) => id === conditionId)?.text.slice(0, 120)}
-            text={t(triggerBeforeM === null ? 'rehearsal.noRoom' : 'rehearsal.overrun', {
-              distance: format.metres(overrunM),
-            })}
-          >
-            {triggerBeforeM !== null && (
-              <Button
-                compact
-                variant="secondary"
-                label={t('rehearsal.lengthen', { distance: format.metres(triggerBeforeM) })}
-                onPress={() =>
-                  conditions.update(conditionId, (last) => ({ ...last, triggerBeforeM }))
-                }
-              />
-            )}
-          </Notice>
-        )}
+        {({ conditionId, overrunM, triggerBeforeM }) => {
+          const condition = released.find(({ id }) => id === conditionId)!;
+          return (
+            <Notice
+              key={conditionId}
+              tone="warning"
+              title={excerptOf(condition)}
+              text={t(triggerBeforeM === null ? 'rehearsal.noRoom' : 'rehearsal.overrun', {
+                distance: format.metres(overrunM),
+              })}
+            >
+              {/* A text that is late only through the one before it has no lead to change. */}
+              {triggerBeforeM !== null && triggerBeforeM !== condition.triggerBeforeM && (
+                <Button
+                  compact
+                  variant="secondary"
+                  label={t('rehearsal.lengthen', { distance: format.metres(triggerBeforeM) })}
+                  onPress={() =>
+                    conditions.update(conditionId, (last) => ({ ...last, triggerBeforeM }))
+                  }
+                />
+              )}
+            </Notice>
+          );
+        }}
       </ShortList>
       <Button
         compact

@@ -9,6 +9,7 @@ import { refreshPermit } from '@/features/permits';
 import { useErrorText } from '@/i18n';
 import { releaseDraft } from '../api/editor.api';
 import { useEditor, type Step } from '../hooks/use-editor';
+import { excerptOf } from '../services/excerpt';
 import { Rehearsal } from './Rehearsal';
 import { ShortList } from './ShortList';
 
@@ -41,7 +42,7 @@ function Blocker({ blocker }: { blocker: ReleaseBlocker }) {
       icon="alert-circle"
       tone="danger"
       title={t(`blocker.${blocker.code}`)}
-      subtitle={field ?? condition?.text.slice(0, 120) ?? t(`steps.${step}`)}
+      subtitle={field ?? (condition ? excerptOf(condition) : t(`steps.${step}`))}
       onPress={open}
     />
   );

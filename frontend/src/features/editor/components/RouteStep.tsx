@@ -24,7 +24,7 @@ import {
 import { PlaceSearch } from '@/features/search/components/PlaceSearch';
 import { useErrorText, useFormat } from '@/i18n';
 import { useEditor } from '../hooks/use-editor';
-import { FileButton } from './FileImport';
+import { FileButton } from './FileButton';
 import { ShortList } from './ShortList';
 
 const PENS = ['routed', 'freehand'] as const;

@@ -40,6 +40,8 @@ function Editor({ session, details }: { session: DraftSession; details: PermitDe
   useShortcuts(editor);
   const { step } = editor;
   const StepPanel = PANELS[step];
+  // A condition's form starts at its top, however far the list was scrolled.
+  const view = step === 'conditions' ? `${step} ${editor.selected?.id}` : step;
   const needsMap = step === 'route' || step === 'conditions' || step === 'release';
   return (
     <EditorContext value={editor}>
@@ -66,7 +68,7 @@ function Editor({ session, details }: { session: DraftSession; details: PermitDe
         </Group>
         <View style={[styles.panel, isWide ? { width: needsMap ? 400 : '45%' } : styles.fill]}>
           <FileImport />
-          <ScrollView key={step} tabIndex={0} contentContainerStyle={styles.content}>
+          <ScrollView key={view} tabIndex={0} contentContainerStyle={styles.content}>
             <StepPanel />
           </ScrollView>
         </View>

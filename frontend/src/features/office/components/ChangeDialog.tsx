@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { ConfirmDialog } from '@/components/ui';
 import { useChange } from '../hooks/use-office-data';
-import { ErrorNotice } from './Page';
+import { ErrorNotice } from './Loaded';
 
 interface ChangeDialogProps<Result> extends Omit<
   ComponentProps<typeof ConfirmDialog>,

@@ -12,7 +12,7 @@ import * as z from 'zod';
 import { ConfirmDialog, FormField } from '@/components/ui';
 import { changeCompany, createCompany } from '../api/office.api';
 import { useChange } from '../hooks/use-office-data';
-import { ErrorNotice } from './Page';
+import { ErrorNotice } from './Loaded';
 
 /** Only an empty field means no subscription: a mistyped day must never end one. */
 const typedEnd = z

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog, type IconName } from '@/components/ui';
 import { download } from '../api/office.api';
-import { ErrorNotice } from './Page';
+import { ErrorNotice } from './Loaded';
 
 interface DownloadButtonProps {
   label: string;

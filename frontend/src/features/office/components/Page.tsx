@@ -1,8 +1,6 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { ErrorState, Loading, Notice, Row, Stack, Text } from '@/components/ui';
-import { useErrorText } from '@/i18n';
+import { Row, Stack, Text } from '@/components/ui';
 import { makeStyles, useLayout } from '@/theme';
 
 interface PageProps {
@@ -43,28 +41,6 @@ export function Page({ title, above, actions, children }: PageProps) {
   );
 }
 
-export function ErrorNotice({ error }: { error: unknown }) {
-  const errorText = useErrorText();
-  return error ? <Notice tone="danger" text={errorText(error)} /> : null;
-}
-
-interface LoadedProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };
-  children: (data: Data) => ReactNode;
-}
-
-/** What a query has fetched. If a later fetch fails, that stays in view under a warning. */
-export function Loaded<Data>({ query: { data, error, refetch }, children }: LoadedProps<Data>) {
-  if (data === undefined)
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />;
-  return (
-    <>
-      <ErrorNotice error={error} />
-      {children(data)}
-    </>
-  );
-}
-
 const useStyles = makeStyles(({ space, size }) => ({
   page: {
     flexGrow: 1,
@@ -76,5 +52,5 @@ const useStyles = makeStyles(({ space, size }) => ({
   },
   narrow: { padding: space.lg },
   actions: { maxWidth: '100%' },
-  title: { flexGrow: 1, flexBasis: 280 },
+  title: { flexGrow: 1, flexShrink: 1, minWidth: 0, flexBasis: 280 },
 }));

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, Dialog, FormField } from '@/components/ui';
 import { changePassword } from '../api/office.api';
 import { useChange } from '../hooks/use-office-data';
-import { ErrorNotice } from './Page';
+import { ErrorNotice } from './Loaded';
 
 export function PasswordDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('office');

@@ -7,7 +7,7 @@ import { deletePermit, duplicatePermit, withdrawPermit } from '../api/office.api
 import { useChange } from '../hooks/use-office-data';
 import { ChangeDialog } from './ChangeDialog';
 import { DownloadButton } from './DownloadButton';
-import { ErrorNotice } from './Page';
+import { ErrorNotice } from './Loaded';
 
 /** What is done to a permit less often than editing and sharing it. */
 export function PermitActions({ permit }: { permit: Permit }) {

@@ -1,6 +1,7 @@
 import { PERMIT_STATUSES } from '@otn/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
+import { useHotkeys } from 'react-hotkeys-hook';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Choice, Stack, TextField } from '@/components/ui';
@@ -36,15 +37,12 @@ export function PermitFilters() {
     return () => clearTimeout(timer);
   }, [typed]);
 
-  useEffect(() => {
-    function focusOnSlash(event: KeyboardEvent) {
-      if (event.key !== '/' || event.target instanceof HTMLInputElement) return;
-      event.preventDefault();
-      search.current?.focus();
-    }
-    window.addEventListener('keydown', focusOnSlash);
-    return () => window.removeEventListener('keydown', focusOnSlash);
-  }, []);
+  // By its sign, since a German keyboard types it with Shift.
+  useHotkeys('/', () => search.current?.focus(), {
+    useKey: true,
+    ignoreModifiers: true,
+    preventDefault: true,
+  });
 
   const labelOf = (name: (typeof VIEWS)[number]) =>
     name === 'all' || name === 'expiring' ? t(`permits.${name}`) : t(`common:status.${name}`);

@@ -7,7 +7,7 @@ import { Icon, IconChip, Row, Stack, Text, Touchable, type IconName } from '@/co
 import { signOut } from '@/features/auth/services/session.service';
 import { makeStyles, useLayout } from '@/theme';
 import { useChange } from '../hooks/use-office-data';
-import { ErrorNotice } from './Page';
+import { ErrorNotice } from './Loaded';
 import { PasswordDialog } from './PasswordDialog';
 
 /** In a narrower window the rail shows only its icons, and leaves the room to the tables. */

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Section, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import type { Tone } from '@/theme';
-import { ShowMore, Table, TwoLines } from './Table';
+import { ShowMore } from './ShowMore';
+import { Table, TwoLines } from './Table';
 
 const ROWS_AT_ONCE = 100;
 const TONES: Record<ConditionOutcome['outcome'], Tone> = {

@@ -5,7 +5,7 @@ import { RouteMap } from '@/features/map/components/RouteMap';
 import { loadApprovedRoute } from '@/features/permits/services/route.service';
 import { makeStyles } from '@/theme';
 import { fetchRevision } from '../api/office.api';
-import { Loaded } from './Page';
+import { Loaded } from './Loaded';
 
 interface RoutePreviewProps {
   permitId: string;

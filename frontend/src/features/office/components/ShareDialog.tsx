@@ -21,7 +21,7 @@ import { revokeCode, revokeHolder } from '../api/office.api';
 import { LIVE, useChange, useResource } from '../hooks/use-office-data';
 import { ChangeDialog } from './ChangeDialog';
 import { DownloadButton } from './DownloadButton';
-import { ErrorNotice, Loaded } from './Page';
+import { ErrorNotice, Loaded } from './Loaded';
 
 function Code({ permit, share }: { permit: Permit; share: ShareCode }) {
   const { t } = useTranslation('office');

@@ -1,8 +1,7 @@
 import { Link, type Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { makeStyles, useLayout } from '@/theme';
 
 /** Below this, the column that takes what is left would be unreadable, so the cells are stacked. */
@@ -127,27 +126,6 @@ export function TwoLines({ main, detail }: { main: string; detail?: string | nul
         </Text>
       ) : null}
     </>
-  );
-}
-
-interface Pages {
-  hasNextPage: boolean;
-  isFetchingNextPage?: boolean;
-  fetchNextPage: () => unknown;
-}
-
-export function ShowMore({ list }: { list: Pages }) {
-  const { t } = useTranslation('office');
-  if (!list.hasNextPage) return null;
-  return (
-    <Button
-      compact
-      variant="secondary"
-      label={t('showMore')}
-      busy={list.isFetchingNextPage}
-      onPress={() => list.fetchNextPage()}
-      style={{ alignSelf: 'center' }}
-    />
   );
 }
 

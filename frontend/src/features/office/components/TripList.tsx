@@ -7,8 +7,9 @@ import { useNow } from '@/lib/use-now';
 import type { Tone } from '@/theme';
 import { LIVE, usePagedList } from '../hooks/use-office-data';
 import { usePermitWords } from '../hooks/use-permit-words';
-import { Loaded } from './Page';
-import { ShowMore, Table, TwoLines } from './Table';
+import { Loaded } from './Loaded';
+import { ShowMore } from './ShowMore';
+import { Table, TwoLines } from './Table';
 
 /** A running trip reports every 30 s, so after this long its place is no longer known. */
 const SILENT_AFTER_MS = 5 * 60_000;
@@ -92,7 +93,7 @@ export function TripList({ filters, empty }: { filters: object; empty: ReactNode
         },
         {
           heading: t('permit.revision'),
-          width: 110,
+          width: 130,
           cell: (trip) =>
             isRunning(trip) && trip.revision < trip.latestRevision
               ? warning(

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Choice, ConfirmDialog, FormField } from '@/components/ui';
 import { changeUser, createUser } from '../api/office.api';
 import { useChange } from '../hooks/use-office-data';
-import { ErrorNotice } from './Page';
+import { ErrorNotice } from './Loaded';
 
 interface UserDialogProps {
   /** Without one, a user is added. */

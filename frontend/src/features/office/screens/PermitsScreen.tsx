@@ -8,10 +8,11 @@ import { AppError } from '@/api/failure';
 import { Button, EmptyState, Notice, ProgressBar } from '@/components/ui';
 import { makeStyles } from '@/theme';
 import { createPermit, createPermitFrom } from '../api/office.api';
-import { ErrorNotice, Loaded, Page } from '../components/Page';
+import { ErrorNotice, Loaded } from '../components/Loaded';
+import { Page } from '../components/Page';
 import { PermitFilters, usePermitFilters } from '../components/PermitFilters';
 import { PermitTable } from '../components/PermitTable';
-import { ShowMore } from '../components/Table';
+import { ShowMore } from '../components/ShowMore';
 import { useDroppedFile } from '../hooks/use-dropped-file';
 import { useChange, usePagedList } from '../hooks/use-office-data';
 
