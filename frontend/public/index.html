@@ -26,12 +26,10 @@
           background: #0b1120;
         }
       }
-      /* Inside the edge, where no scrolling parent cuts it off, and seen on any colour. */
-      :focus-visible {
+      /* Inside the edge, where no scrolling parent cuts it off. Text fields draw their own. */
+      :focus-visible:not(input, textarea) {
         outline: 2px solid #111827;
         outline-offset: -2px;
-      }
-      :focus-visible:not(input, textarea) {
         box-shadow: inset 0 0 0 4px #fff;
       }
       #root {
