@@ -10,10 +10,10 @@ import {
   signIn,
   test,
 } from './support/test';
+import { button } from './support/trip';
 
 test.use({ viewport: { width: 1440, height: 900 } });
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const dialogButton = (page: Page, name: string) =>
   page.getByRole('dialog').last().getByRole('button', { name, exact: true });
 const rows = (page: Page, table: string) =>

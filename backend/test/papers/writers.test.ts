@@ -50,7 +50,7 @@ it("writes a CSV report in the permit's zone, with no cell that runs as a formul
       Stimme: 'Gesprochen',
       'Tempo (km/h)': '5',
       Fahrer: "'@driver",
-      Bescheidnummer: "'+1",
+      Genehmigungsnummer: "'+1",
     },
     { Eintrag: 'Strecke verlassen', 'Meter ab Start': '1500' },
   ]);
