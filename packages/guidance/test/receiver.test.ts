@@ -1,6 +1,6 @@
 import { placeAt } from '@otn/domain';
 import { describe, expect, it } from 'vitest';
-import { ground, noise, straight, Trip } from './support';
+import { ground, noise, routeOf, straight, Trip } from './support';
 
 const ON_THE_METRE = ['a advance 700', 'a reminder 950'];
 
@@ -128,6 +128,26 @@ describe('a poor receiver', () => {
     }
     expect(trip.ids('condition')).toEqual(['a']);
     expect(trip.state.progressM).toBeLessThan(945);
+  });
+
+  it('does not take a jump at the moment of stopping for progress', () => {
+    const trip = new Trip(straight(2000, [1000])).drive(930, 5).drive(936, 1);
+    trip.wait(20, ground(956, 0));
+    expect(trip.ids('condition')).toEqual(['a']);
+    expect(trip.state.progressM).toBeLessThan(940);
+  });
+
+  it('rounds a hairpin by positions alone', () => {
+    const corners = [
+      [0, 0],
+      [700, 0],
+      [600, 30],
+      [600, 600],
+    ];
+    const trip = new Trip(routeOf(corners, [1012]));
+    // The receiver's error lies towards the leg that leads into the hairpin.
+    trip.receiver = ({ t, lat, lon }) => ({ t, lat: lat - 2.5 / 111_229, lon });
+    expectNear(trip.drive(1100, 4), [712, 962], 10);
   });
 
   it.each([-3_600_000, -12_000, 12_000])('whose clock is %d ms off works alike', (offMs) => {

@@ -27,7 +27,7 @@ export function follow(run: Run, reading: Reading, previous: Reading | null): vo
   const expectedM = chainageAt(motion, reading.t);
   const gateM = gateOf(motion, reading, expectedM);
   const reachM = WINDOW_M + topSpeedAfter(reading) * elapsedS;
-  const match = matchRoute(route, reading, {
+  const search = {
     headingDeg: reading.standing ? null : reading.headingDeg,
     sigmaM: reading.sigmaM,
     withinM: OFF_ROUTE_M,
@@ -37,7 +37,17 @@ export function follow(run: Run, reading: Reading, previous: Reading | null): vo
     likelyFromM: isAfterGap ? Math.min(motion.m, expectedM) : expectedM,
     likelyToM: expectedM,
     spreadM: gateM / 3,
-  });
+  };
+  let match = matchRoute(route, reading, search);
+  if (match && match.m < motion.m && motion.v > 0 && reading.speedMps === null) {
+    // By positions alone, rounding a hairpin looks like backing down the leg that led into it.
+    const ahead = {
+      fromM: motion.m,
+      toM: expectedM + gateM,
+      withinM: match.lateralM + reading.sigmaM,
+    };
+    match = matchRoute(route, reading, { ...search, ...ahead, headingDeg: null }) ?? match;
+  }
 
   if (!match) {
     state.sighting = null;
@@ -50,10 +60,14 @@ export function follow(run: Run, reading: Reading, previous: Reading | null): vo
     return arrive(run);
   }
 
-  const wasStanding = previous !== null && previous.standing && previous.t === motion.t;
+  const wasTracked = previous?.t === motion.t;
+  const wasStanding = wasTracked && previous.standing;
+  const isJump = Math.abs(match.m - expectedM) > gateM;
+  // A jump at the moment of stopping is the receiver's drift, as all are from then on.
+  const isDrift = wasStanding || (isJump && wasTracked && !isAfterGap);
   let next: Motion;
-  if (wasStanding && reading.standing) next = haltMotion(motion, reading.t);
-  else if (Math.abs(match.m - expectedM) > gateM) {
+  if (reading.standing && isDrift) next = haltMotion(motion, reading.t);
+  else if (isJump) {
     const sighting = (state.sighting = sight(state.sighting, match, reading));
     const isFar = match.m < motion.m - FAR_M || match.m > expectedM + FAR_M;
     const isCrossing = isFar && match.angleDeg !== null && sighting.alignedCount === 0;
