@@ -49,9 +49,11 @@ services:
   files:
     image: chrislusf/seaweedfs:4.18
     restart: unless-stopped
-    # Only the S3 port, which asks for the key, is open to the other containers.
+    # Only the S3 gateway is open to the other containers. Left to itself, the image takes
+    # 1 GB of disk for each of its volumes in advance.
     command: >-
       server -dir=/data -ip=127.0.0.1 -ip.bind=127.0.0.1 -master.telemetry=false -volume.max=0
+      -master.volumePreallocate=false -master.volumeSizeLimitMB=1024
       -s3 -s3.ip.bind=0.0.0.0 -s3.port.iceberg=0
     environment:
       AWS_ACCESS_KEY_ID: oversize
