@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import QRCode from 'qrcode';
-import { button, openPermit } from './support/permit-screens';
+import { openPermit } from './support/permit-screens';
 import {
+  button,
   downloadForOffline,
   DRIVER,
   expect,

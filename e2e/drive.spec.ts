@@ -1,7 +1,7 @@
 import { browserGps, fixAt, installGps } from './support/gps';
 import { listenToSpeech } from './support/speech';
-import { DISPATCHER, expect, expectAccessible, goOffline, test } from './support/test';
-import { button, holdEndTrip, loadDemoPermit, startTrip } from './support/trip';
+import { button, DISPATCHER, expect, expectAccessible, goOffline, test } from './support/test';
+import { holdEndTrip, loadDemoPermit, startTrip } from './support/trip';
 
 const FIRST_TEXT = 'Engstelle: Fahrbahnmitte benutzen.';
 const WARNING = 'Warning. You have left the approved route. Stop safely.';

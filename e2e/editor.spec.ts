@@ -1,8 +1,7 @@
 import { lineBetween, placeAt } from '@otn/domain';
 import type { Page } from '@playwright/test';
 import { centreOn, chooseFile, draftSaved, drag, goToStep } from './support/editor';
-import { DISPATCHER, expect, signIn, test, type StandIn } from './support/test';
-import { button } from './support/trip';
+import { button, DISPATCHER, expect, signIn, test, type StandIn } from './support/test';
 
 test.use({ viewport: { width: 1440, height: 900 } });
 

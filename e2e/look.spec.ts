@@ -5,8 +5,7 @@ import offline from '../frontend/src/locales/hu/offline.json' with { type: 'json
 import permit from '../frontend/src/locales/hu/permit.json' with { type: 'json' };
 import { fixAt, installGps } from './support/gps';
 import { listenToSpeech } from './support/speech';
-import { DISPATCHER, DRIVER, expect, expectAccessible, signIn, test } from './support/test';
-import { button } from './support/trip';
+import { button, DISPATCHER, DRIVER, expect, expectAccessible, signIn, test } from './support/test';
 
 const PHONE = { width: 360, height: 740 };
 const TABLET = { width: 1024, height: 768 };

@@ -4,8 +4,8 @@ import { toLatLon } from '../backend/src/geo/practice/sketch';
 import { corner } from '../backend/src/geo/practice/town';
 import { installGps } from './support/gps';
 import { listenToSpeech } from './support/speech';
-import { DISPATCHER, DRIVER, expect, expectAccessible, signIn, test } from './support/test';
-import { button, loadDemoPermit } from './support/trip';
+import { button, DISPATCHER, DRIVER, expect, expectAccessible, signIn, test } from './support/test';
+import { loadDemoPermit } from './support/trip';
 
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const SOUTH_OF_TOWN = toLatLon([20, -1400]);

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import {
+  button,
   DISPATCHER,
   DRIVER,
   ESCORT,
@@ -10,7 +11,6 @@ import {
   signIn,
   test,
 } from './support/test';
-import { button } from './support/trip';
 
 test.use({ viewport: { width: 1440, height: 900 } });
 

@@ -1,5 +1,5 @@
-import { button, openPermit } from './support/permit-screens';
-import { downloadForOffline, expect, expectAccessible, test } from './support/test';
+import { openPermit } from './support/permit-screens';
+import { button, downloadForOffline, expect, expectAccessible, test } from './support/test';
 
 const TABS = ['Cover sheet', 'Vehicle', 'Route', 'Conditions', 'Documents', 'Contacts'];
 

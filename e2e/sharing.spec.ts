@@ -1,8 +1,9 @@
 import { formatPermitId, shareLink } from '@otn/domain';
 import type { Page } from '@playwright/test';
 import QRCode from 'qrcode';
-import { button, openPermit } from './support/permit-screens';
+import { openPermit } from './support/permit-screens';
 import {
+  button,
   DISPATCHER,
   ESCORT,
   expect,

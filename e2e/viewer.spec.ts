@@ -1,5 +1,5 @@
-import { button, openPermit } from './support/permit-screens';
-import { expect, test } from './support/test';
+import { openPermit } from './support/permit-screens';
+import { button, expect, test } from './support/test';
 
 test.use({ serviceWorkers: 'block' });
 

@@ -4,6 +4,7 @@ import { centreOn, chooseFile, draftSaved, goToStep, search, selectInPdf } from 
 import { installGps } from './support/gps';
 import { listenToSpeech } from './support/speech';
 import {
+  button,
   DISPATCHER,
   downloadForOffline,
   ESCORT,
@@ -12,7 +13,6 @@ import {
   signIn,
   test,
 } from './support/test';
-import { button } from './support/trip';
 
 test.use({ viewport: { width: 1440, height: 900 } });
 

@@ -1,10 +1,6 @@
 import type { Page } from '@playwright/test';
 import { DISPATCHER, DRIVER, signIn, type StandIn } from './test';
 
-/** A button of the screen or dialog that is on top. */
-export const button = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).last();
-
 /** Signs the driver in at a tab of the demo permit. `stored` reads what the server holds of it. */
 export async function openPermit(page: Page, server: StandIn, tab = '') {
   const { id } = (await server.demoBundle()).permit;

@@ -31,6 +31,10 @@ export const test = base.extend<{ server: StandIn }>({
   },
 });
 
+/** A button of the screen or dialog that is on top. */
+export const button = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).last();
+
 /** Signs in at an address, in any language, and waits for the form to go. */
 export async function signIn(page: Page, email: string, { at = '/', password = PASSWORD } = {}) {
   await page.goto(at);

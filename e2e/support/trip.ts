@@ -1,7 +1,5 @@
 import type { Page } from '@playwright/test';
-import { downloadForOffline, DRIVER, expect, signIn, type StandIn } from './test';
-
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { button, downloadForOffline, DRIVER, expect, signIn, type StandIn } from './test';
 
 /** Signs the driver in on the demo permit, downloads it and returns its bundle. */
 export async function loadDemoPermit(page: Page, server: StandIn) {
