@@ -6,7 +6,21 @@ import { threadExecArgv, threadFile } from './launch';
 const TIME_LIMIT_MS = 120_000;
 const HEAP_LIMIT_MB = 1024;
 
+/** The heap's limit does not cover buffers, such as the unpacked streams of a PDF. */
+const GROWTH_LIMIT_BYTES = 1.5 * 2 ** 30;
+const WATCH_INTERVAL_MS = 100;
+
 let pool: Piscina | undefined;
+
+/** Threads share one measure of memory, so tasks that run together share their allowances. */
+function watchMemory(threads: Piscina, onExcess: () => void) {
+  const before = process.memoryUsage.rss();
+  let mostBusy = 1;
+  return setInterval(() => {
+    mostBusy = Math.max(mostBusy, threads.threads.length - threads.idleThreads);
+    if (process.memoryUsage.rss() - before > mostBusy * GROWTH_LIMIT_BYTES) onExcess();
+  }, WATCH_INTERVAL_MS);
+}
 
 /**
  * Runs the default export of a `*.task.ts` file off the event loop:
@@ -25,13 +39,19 @@ export async function runTask<Task extends (input: never) => unknown>(
     execArgv: threadExecArgv,
     resourceLimits: { maxOldGenerationSizeMb: HEAP_LIMIT_MB },
   });
-  const signal = AbortSignal.timeout(TIME_LIMIT_MS);
+  const stop = new AbortController();
+  const { signal } = stop;
+  const deadline = setTimeout(() => stop.abort(), TIME_LIMIT_MS);
+  const watch = watchMemory(pool, () => stop.abort());
   try {
     return await pool.run(input, { filename: threadFile(sourcePath), signal });
   } catch (error) {
     const outOfMemory = (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';
     if (!signal.aborted && !outOfMemory) throw error;
     throw new ApiError(413, 'tooLarge', 'This takes more time or memory than the server allows.');
+  } finally {
+    clearTimeout(deadline);
+    clearInterval(watch);
   }
 }
 

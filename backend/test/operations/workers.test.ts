@@ -8,14 +8,15 @@ const run = (wants: string) => runTask('../test/support/greedy.task', wants as n
 const REFUSED = { status: 413, code: 'tooLarge' };
 
 test('a task that runs past two minutes is stopped, and the next one runs', async () => {
-  const soon = AbortSignal.timeout(1_500);
-  const timeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(soon);
-  await expect(run('time')).rejects.toMatchObject(REFUSED);
-  expect(timeout).toHaveBeenCalledWith(120_000);
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  const running = run('time');
+  vi.advanceTimersByTime(120_000);
+  vi.useRealTimers();
+  await expect(running).rejects.toMatchObject(REFUSED);
   expect(await run('nothing')).toBe('done');
 });
 
-test('a task that outgrows its memory is stopped, and the next one runs', async () => {
-  await expect(run('memory')).rejects.toMatchObject(REFUSED);
+test.each(['buffers', 'heap'])('a task that outgrows its %s is stopped', async (memory) => {
+  await expect(run(memory)).rejects.toMatchObject(REFUSED);
   expect(await run('nothing')).toBe('done');
 });
