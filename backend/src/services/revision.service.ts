@@ -3,7 +3,7 @@ import type { ApprovedRoute, RevisionInfo } from '@otn/domain';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { users } from '../db/schema/accounts';
-import { revisions } from '../db/schema/permits';
+import { drafts, revisions } from '../db/schema/permits';
 import { ApiError, notFound } from '../errors';
 
 type PermitRef = { id: string; revision: number };
@@ -42,9 +42,15 @@ export const approvedRoute = async (...which: Parameters<typeof revisionFile>) =
 
 export async function listRevisions({ db }: Context, permitId: string): Promise<RevisionInfo[]> {
   const rows = await db
-    .select({ revision: revisions.revision, at: revisions.releasedAt, releasedBy: displayName })
+    .select({
+      revision: revisions.revision,
+      at: revisions.releasedAt,
+      releasedBy: displayName,
+      editedSince: sql<boolean>`${drafts.version} > ${revisions.draftVersion}`,
+    })
     .from(revisions)
     .innerJoin(users, eq(users.id, revisions.releasedBy))
+    .innerJoin(drafts, eq(drafts.permitId, revisions.permitId))
     .where(eq(revisions.permitId, permitId))
     .orderBy(desc(revisions.revision));
   return rows.map(({ at, ...row }) => ({ ...row, releasedAt: at.toISOString() }));

@@ -59,8 +59,8 @@ describe('drafts and revisions', () => {
       conditions: [],
     });
     expect(ok(await dispatcher.get(`${path}/revisions`))).toMatchObject([
-      { revision: 2, releasedBy: 'Demo Dispatcher' },
-      { revision: 1 },
+      { revision: 2, releasedBy: 'Demo Dispatcher', editedSince: false },
+      { revision: 1, editedSince: true },
     ]);
   });
 });

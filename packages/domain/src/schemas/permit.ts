@@ -126,6 +126,8 @@ export const revisionInfoSchema = z.object({
   revision: z.int(),
   releasedAt: instantSchema,
   releasedBy: z.string(),
+  /** The draft has been saved since. For the newest revision, drivers have none of that. */
+  editedSince: z.boolean(),
 });
 export type RevisionInfo = z.infer<typeof revisionInfoSchema>;
 

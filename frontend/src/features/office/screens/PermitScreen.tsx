@@ -16,10 +16,19 @@ import { TripList } from '../components/TripList';
 import { useResource } from '../hooks/use-office-data';
 import { usePermitWords } from '../hooks/use-permit-words';
 
+const useRevisions = (permitId: string) =>
+  useResource<RevisionInfo[]>(`/permits/${permitId}/revisions`);
+
+function UnreleasedNotice({ permitId }: { permitId: string }) {
+  const { t } = useTranslation('office');
+  const newest = useRevisions(permitId).data?.[0];
+  return newest?.editedSince ? <Notice tone="warning" text={t('permit.unreleased')} /> : null;
+}
+
 function Revisions({ permitId }: { permitId: string }) {
   const { t } = useTranslation('office');
   const format = useFormat();
-  const revisions = useResource<RevisionInfo[]>(`/permits/${permitId}/revisions`);
+  const revisions = useRevisions(permitId);
   return (
     <Section title={t('permit.revisions')}>
       <Loaded query={revisions}>
@@ -51,6 +60,7 @@ function Overview({ permit, vehicleProfile: vehicle }: PermitDetails) {
     <>
       <PermitActions permit={permit} />
       {!isReleased && <Notice text={t('permit.draftText')} />}
+      {isReleased && !permit.shared && <UnreleasedNotice permitId={permit.id} />}
       {permit.shared && <Notice text={t('permit.receivedText')} />}
       <Facts
         facts={[
