@@ -14,7 +14,7 @@ import type { Caller } from './session.service';
 type StoredCorridor = CorridorInfo & { fileKey: string };
 
 /** Raise it when `writeCorridor` writes something else, so that stored ones are cut again. */
-const CORRIDOR_FORMAT = 1;
+const CORRIDOR_FORMAT = 2;
 
 const inProgress = new Map<string, Promise<StoredCorridor>>();
 

@@ -4,8 +4,6 @@ import { bestMatch } from './trace';
 import type { MatchAnswer, MatchedEdge } from './valhalla/answers.types';
 import type { Valhalla } from './valhalla/client';
 
-export { unlessUnmatched } from './trace';
-
 const SAMPLE_M = 25;
 const CLOSEST_SAMPLE_M = 10;
 /** A stretch is straight if its ends are this share of its length apart. */

@@ -65,11 +65,7 @@ export function VehicleStep() {
 
 export function ExtrasStep() {
   const { t } = useTranslation('editor');
-  const { details, draft } = useEditor();
-  // A PDF that was replaced before its release is kept only for undo.
-  const documents = details.documents.filter(
-    ({ id, unreleased }) => !unreleased || id === draft.permitDocumentId,
-  );
+  const { details } = useEditor();
   return (
     <>
       <Notice text={t('extras.atOnce')} />
@@ -77,7 +73,7 @@ export function ExtrasStep() {
         <ContactList details={details} />
       </Section>
       <Section title={t('extras.documents')}>
-        <DocumentList details={{ ...details, documents }} />
+        <DocumentList details={details} />
       </Section>
     </>
   );
