@@ -8,7 +8,7 @@ const ACCENT = '#4A6FE3';
 const config: ExpoConfig = {
   name: 'Oversize Navigation',
   slug: 'oversize-navigation',
-  version: '0.1.0',
+  version: '0.1.1',
   scheme: 'oversizenav',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
