@@ -16,9 +16,11 @@ test.use({ locale: 'hu-HU', viewport: PHONE, serviceWorkers: 'block' });
 function layoutFaults() {
   const faults = [];
   const TARGETS =
-    'button, input, textarea, [role=button], [role=tab], [role=radio], [role=switch], [role=checkbox]';
+    'a, button, input, textarea, [role=button], [role=tab], [role=radio], [role=switch], [role=checkbox]';
   for (const element of document.querySelectorAll('body *')) {
-    const { width, height, left, right } = element.getBoundingClientRect();
+    // A link in a table covers its whole row.
+    const box = element.matches('[role=row] a') ? element.closest('[role=row]') : element;
+    const { width, height, left, right } = box.getBoundingClientRect();
     if (!width || !height || element.closest('[aria-hidden=true], [data-testid=map]')) continue;
     const name = element.ariaLabel || element.textContent.slice(0, 40);
     const hasText = [...element.childNodes].some(
@@ -54,6 +56,9 @@ test('in Hungarian on a small phone, the screens fit, can be read and can be tap
   const bundle = await server.demoBundle();
   await signIn(page, DISPATCHER, { at: '/office/permits' });
   await expect(page.getByRole('table')).toBeVisible();
+  await expectSound(page);
+  await page.getByRole('link', { name: bundle.permit.title }).click();
+  await expect(page.getByRole('heading', { name: bundle.permit.title })).toBeVisible();
   await expectSound(page);
 
   await page.goto('/');

@@ -1,12 +1,18 @@
 import { Link, type Href } from 'expo-router';
 import { Text } from '@/components/ui';
+import { makeStyles } from '@/theme';
 
 export function BackLink({ href, label }: { href: Href; label: string }) {
+  const styles = useStyles();
   return (
-    <Link href={href} push style={{ alignSelf: 'flex-start', paddingVertical: 14, marginTop: -14 }}>
+    <Link href={href} push style={styles.link}>
       <Text variant="label" tone="accent">
         {`← ${label}`}
       </Text>
     </Link>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  link: { alignSelf: 'flex-start', paddingVertical: space.lg, marginTop: -space.lg },
+}));
