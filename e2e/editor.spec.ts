@@ -118,7 +118,7 @@ test('a dragged condition moves, and one that a new route leaves behind blocks r
   await expect(
     page.getByRole('button', { name: 'A condition is off the route' }).first(),
   ).toBeVisible();
-  await expect(button(page, 'Release revision 2')).toBeDisabled();
+  await expect(button(page, 'Release this revision')).toBeDisabled();
 });
 
 test('a table from German Excel is previewed, and the rehearsal lengthens a lead', async ({

@@ -43,7 +43,7 @@ test('from the PDF to the cab of another company, and back as a report', async (
   await button(page, 'They match the permit').click();
 
   await goToStep(page, 'Release');
-  await expect(button(page, 'Release revision 1')).toBeDisabled();
+  await expect(button(page, 'Release this revision')).toBeDisabled();
   await page.getByRole('button', { name: 'Check the values read by machine' }).click();
   await button(page, 'They match the permit').click();
 
@@ -79,7 +79,7 @@ test('from the PDF to the cab of another company, and back as a report', async (
   await goToStep(page, 'Release');
   await page.getByRole('checkbox', { name: /transferred all/ }).click();
   await expectAccessible(page);
-  await button(page, 'Release revision 1').click();
+  await button(page, 'Release this revision').click();
   await button(page, 'Share').click();
   await button(page, 'New code').click();
   const code = await page.getByText(/^\d{3} \d{3}$/).innerText();

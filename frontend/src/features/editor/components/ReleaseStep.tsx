@@ -102,7 +102,7 @@ export function ReleaseStep() {
       {release.error && <Notice tone="danger" text={errorText(release.error)} />}
       <Button
         icon="checkmark-done"
-        label={t('release.go', { revision: revision + 1 })}
+        label={t('release.go')}
         disabled={blockers.length > 0 || !isConfirmed}
         busy={release.isPending}
         onPress={() => release.mutate()}
