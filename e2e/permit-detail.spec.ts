@@ -157,3 +157,21 @@ test.describe('in German', () => {
     }
   });
 });
+
+test('a typed number replaces the old one whole, also on a busy page', async ({ page, server }) => {
+  await openPermit(page, server, '/vehicle');
+  const height = page.getByLabel('Height (m)');
+  await height.click({ delay: 50 });
+  await page.keyboard.type('4,35');
+  await expect(height).toHaveValue('4,35');
+
+  // A busy browser hands over a waiting key before it runs any timer.
+  const weight = page.getByLabel('Total weight (t)');
+  await weight.evaluate(async (input) => {
+    input.focus();
+    document.execCommand('insertText', false, '1');
+    await new Promise((resolve) => setTimeout(resolve, 50));
+  });
+  await page.keyboard.type('20');
+  await expect(weight).toHaveValue('120');
+});

@@ -1,5 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import { makeStyles, useTheme } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
@@ -25,6 +32,8 @@ export function TextField(props: TextFieldProps) {
   const [isFocused, setFocused] = useState(false);
   const edge = error ? colors.dangerText : isFocused ? colors.accent : colors.outline;
   const note = error ?? hint;
+  // react-native-web selects in a timer. On a busy page that takes in the first key, so "120" is 20.
+  const selectsAtOnce = Platform.OS === 'web' && input.selectTextOnFocus;
   return (
     <Stack gap="xs" style={style}>
       {!hideLabel && (
@@ -41,7 +50,9 @@ export function TextField(props: TextFieldProps) {
           aria-invalid={!!error}
           placeholderTextColor={colors.muted}
           {...input}
+          selectTextOnFocus={input.selectTextOnFocus && !selectsAtOnce}
           onFocus={(event) => {
+            if (selectsAtOnce && event.target instanceof HTMLInputElement) event.target.select();
             setFocused(true);
             input.onFocus?.(event);
           }}
