@@ -13,6 +13,7 @@ export * from './schemas/draft';
 export * from './schemas/map';
 export * from './schemas/permit';
 export * from './schemas/route';
+export * from './schemas/route-guidance';
 export * from './schemas/routing';
 export * from './schemas/share';
 export * from './schemas/trip';

@@ -50,6 +50,25 @@ export const MANEUVER_KINDS = [
 ] as const;
 export type ManeuverKind = (typeof MANEUVER_KINDS)[number];
 
+export const LANE_ARROWS = [
+  'uTurn',
+  'sharpLeft',
+  'left',
+  'slightLeft',
+  'straight',
+  'slightRight',
+  'right',
+  'sharpRight',
+] as const;
+export type LaneArrow = (typeof LANE_ARROWS)[number];
+
+export const laneSchema = z.object({
+  arrows: z.array(z.enum(LANE_ARROWS)),
+  /** The route can be followed from this lane. */
+  follows: z.boolean(),
+});
+export type Lane = z.infer<typeof laneSchema>;
+
 /** A turn as data. The device words it in the user's language. */
 export const maneuverSchema = z.object({
   chainageM: z.number(),
@@ -60,6 +79,10 @@ export const maneuverSchema = z.object({
   exitNumber: z.string().optional(),
   road: z.string().optional(),
   sign: z.string().optional(),
+  /** The lanes before the turn, from left to right, where the map has them. */
+  lanes: z.array(laneSchema).optional(),
+  /** The route stays on `road`, at a fork where the other branch could be taken for it. */
+  stay: z.boolean().optional(),
 });
 export type Maneuver = z.infer<typeof maneuverSchema>;
 
