@@ -102,6 +102,7 @@ const TABLE: Record<string, [keyof typeof EXPECTED, body?: () => unknown]> = {
   'POST /route': ['member'],
   'POST /route/leg': ['dispatcher'],
   'POST /route/inspect': ['dispatcher'],
+  'POST /route/guidance': ['dispatcher'],
   'POST /route-files': ['dispatcher'],
   'POST /condition-tables': ['dispatcher'],
   // Last, because the driver's calls take effect.

@@ -3,7 +3,7 @@ import { toManeuvers } from './maneuvers';
 import { matchLine, type MatchedRoad, type Piece } from './match';
 import { chainagesAlong } from './project';
 import type { RouteDescription } from './router.types';
-import { joinTouching, roadChain, TOUCHING_M } from './sections';
+import { joinTouching, roadChain, roadClasses, structures, TOUCHING_M } from './sections';
 import { shapeTurns, turnThrough } from './shape-turns';
 import { inTurn, unlessUnmatched } from './trace';
 import { decodeShape, type Valhalla } from './valhalla/client';
@@ -78,5 +78,9 @@ export async function describeRoute(
   return {
     maneuvers: [...matched, ...shaped.flat().sort(byChainage).filter(isNew)].sort(byChainage),
     roads: roadChain(roads.flat(), routeLengthM(route)),
+    tunnels: structures(roads.flat(), 'tunnel'),
+    roadClasses: roadClasses(roads.flat()),
+    sideRoads: [],
+    restAreas: [],
   };
 }

@@ -1,26 +1,11 @@
-import { setImmediate } from 'node:timers/promises';
-import { measureRoute, routeLengthM } from '@otn/domain';
-import type { Inspection, InspectionRequest, LatLon, RoutePoint } from '@otn/domain';
+import { routeLengthM } from '@otn/domain';
+import type { Inspection, InspectionRequest } from '@otn/domain';
 import { exceededLimits, type Load } from './limits';
 import { matchLine, type MatchedRoad } from './match';
-import { joinTouching, roadChain, toSection } from './sections';
+import { measureInSlices } from './measure';
+import { joinTouching, roadChain, structures, toSection } from './sections';
 import { APPROVED, inTurn } from './trace';
 import type { Valhalla } from './valhalla/client';
-
-const SLICE_POINTS = 2_000;
-
-/** Measuring the longest line at once would hold other requests for half a second. */
-async function measureInSlices(line: LatLon[]): Promise<RoutePoint[]> {
-  const route = measureRoute(line.slice(0, 1));
-  while (route.length < line.length) {
-    const { seq, chainageM } = route.at(-1)!;
-    for (const point of measureRoute(line.slice(seq, seq + SLICE_POINTS)).slice(1)) {
-      route.push({ ...point, seq: seq + point.seq, chainageM: chainageM + point.chainageM });
-    }
-    await setImmediate();
-  }
-  return route;
-}
 
 /** Map matching does not tell a road's limits, so each road is looked up at its middle. */
 async function limitsOn(valhalla: Valhalla, roads: MatchedRoad[], load: Load) {
@@ -57,7 +42,7 @@ export async function inspectRoute(
   const byKind = limits.sort((a, b) => a.kind.localeCompare(b.kind));
   return {
     roads: roadChain(roads, routeLengthM(route)),
-    bridges: joinTouching(roads.filter(({ bridge }) => bridge).map(toSection), () => true),
+    bridges: structures(roads, 'bridge'),
     exceeded: joinTouching(byKind, (a, b) => a.kind === b.kind && a.limit === b.limit).sort(
       (a, b) => a.fromM - b.fromM,
     ),

@@ -2,17 +2,13 @@ import type {
   Inspection,
   InspectionRequest,
   LatLon,
-  Maneuver,
+  RouteGuidance,
   RoutePoint,
   RouteRequest,
-  RouteSection,
   TruckRoute,
 } from '@otn/domain';
 
-export interface RouteDescription {
-  maneuvers: Maneuver[];
-  roads: RouteSection[];
-}
+export type RouteDescription = Omit<RouteGuidance, 'routePoints'>;
 
 /** Every method may throw a `RoutingError`. */
 export interface Router {
@@ -20,7 +16,7 @@ export interface Router {
   truckRoute(request: RouteRequest): Promise<TruckRoute>;
   /** The line along the roads between two places, whatever the load. */
   leg(from: RouteRequest['from'], to: LatLon): Promise<LatLon[]>;
-  /** The turns and roads of a given line, at that line's own chainage. */
+  /** What guidance needs to know of a given line, at that line's own chainage. */
   describe(route: readonly RoutePoint[]): Promise<RouteDescription>;
   inspect(request: InspectionRequest): Promise<Inspection>;
 }

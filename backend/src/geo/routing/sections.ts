@@ -1,4 +1,4 @@
-import type { RouteSection } from '@otn/domain';
+import type { RoadClass, RouteSection } from '@otn/domain';
 import { roadName } from './maneuvers';
 import type { MatchedRoad, Span } from './match';
 
@@ -25,6 +25,24 @@ export const toSection = ({ names, fromM, toM }: MatchedRoad): RouteSection => (
   fromM,
   toM,
 });
+
+/** The bridges or tunnels along a line, each once however many roads the map cuts it into. */
+export const structures = (roads: MatchedRoad[], kind: 'bridge' | 'tunnel'): RouteSection[] =>
+  joinTouching(roads.filter((road) => road[kind]).map(toSection), () => true);
+
+const LORRY_KMH = { motorway: 80, other: 60 };
+const SPEED_STEP_KMH = 10;
+
+export const roadClasses = (roads: MatchedRoad[]): RoadClass[] =>
+  joinTouching(
+    roads.map(({ fromM, toM, road_class: roadClass, speed, truck_speed: truckKmh }) => {
+      const motorway = roadClass === 'motorway';
+      const kmh = Math.min(truckKmh || speed, motorway ? LORRY_KMH.motorway : LORRY_KMH.other);
+      const speedKmh = Math.max(1, Math.round(kmh / SPEED_STEP_KMH)) * SPEED_STEP_KMH;
+      return { fromM, toM, motorway, speedKmh };
+    }),
+    (a, b) => a.motorway === b.motorway && a.speedKmh === b.speedKmh,
+  );
 
 /** The chain of roads as a permit lists it: ramps and roundabouts count to the road before. */
 export function roadChain(roads: MatchedRoad[], lengthM: number): RouteSection[] {

@@ -27,11 +27,11 @@ const ATTRIBUTES = [
   'matched.type',
   'matched.distance_from_trace_point',
   'matched.begin_route_discontinuity',
-  ...['id', 'way_id', 'names', 'use', 'bridge', 'roundabout', 'forward'].map(
-    (name) => `edge.${name}`,
-  ),
-  'edge.begin_shape_index',
-  'edge.end_shape_index',
+  ...`id way_id names use road_class bridge tunnel roundabout forward speed truck_speed
+    begin_shape_index end_shape_index`
+    .split(/\s+/)
+    .map((name) => `edge.${name}`),
+  'node.intersecting_edge.driveability',
 ];
 
 /** Matching gets two of Node's four I/O threads at most. Routes and files need the others. */

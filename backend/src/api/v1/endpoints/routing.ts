@@ -1,12 +1,15 @@
 import {
+  guidanceRequestSchema,
   inspectionRequestSchema,
   inspectionSchema,
   legRequestSchema,
   LIMITS,
   plannedLegSchema,
+  routeGuidanceSchema,
   routeRequestSchema,
   truckRouteSchema,
 } from '@otn/domain';
+import { measureInSlices } from '../../../geo/routing/measure';
 import type { Endpoints } from '../../endpoints';
 
 /** One point as JSON, with every digit of a double. */
@@ -41,5 +44,18 @@ export const routingEndpoints: Endpoints = async (api, { context }) => {
       schema: { body: inspectionRequestSchema, response: { 200: inspectionSchema } },
     },
     ({ body }) => router.inspect(body),
+  );
+
+  api.post(
+    '/route/guidance',
+    {
+      config: { access: 'dispatcher' },
+      bodyLimit: LIMITS.routePoints * POINT_BYTES,
+      schema: { body: guidanceRequestSchema, response: { 200: routeGuidanceSchema } },
+    },
+    async ({ body }) => {
+      const routePoints = await measureInSlices(body.points);
+      return { routePoints, ...(await router.describe(routePoints)) };
+    },
   );
 };

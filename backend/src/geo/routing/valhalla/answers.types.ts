@@ -45,7 +45,14 @@ export interface MatchedEdge {
   end_shape_index: number;
   use: string;
   names?: string[];
+  road_class: string;
+  /** In km/h. */
+  speed: number;
+  truck_speed?: number;
+  /** The other roads at its end. */
+  end_node?: { intersecting_edges?: object[] };
   bridge?: boolean;
+  tunnel?: boolean;
   roundabout?: boolean;
   /** Whether it is driven in the direction in which it is drawn. */
   forward?: boolean;
