@@ -9,6 +9,8 @@ export const LIMITS = {
   viaPoints: 1_000,
   conditions: 5_000,
   conditionChars: 4_000,
+  /** Of one condition. */
+  rules: 40,
   notesChars: 10_000,
   lineChars: 300,
   axles: 100,

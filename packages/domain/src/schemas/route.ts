@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { idSchema, languageTagSchema, latLonSchema, latSchema, lonSchema } from './common';
+import { listedRuleSchema, speedLimitSchema } from './rule';
 
 export const routePointSchema = latLonSchema.extend({ seq: z.int(), chainageM: z.number() });
 export type RoutePoint = z.infer<typeof routePointSchema>;
@@ -23,7 +24,9 @@ export const conditionSchema = z.object({
   category: z.enum(CONDITION_CATEGORIES),
   triggerBeforeM: z.int().min(0).max(20_000).default(DEFAULT_TRIGGER_BEFORE_M),
   endChainageM: z.number().min(0).optional(),
-  speedLimitKmh: z.number().positive().max(130).optional(),
+  speedLimitKmh: speedLimitSchema.optional(),
+  /** What the words ask besides a speed limit. Absent in conditions from before there were rules. */
+  rules: z.array(listedRuleSchema).max(LIMITS.rules).optional(),
   /** The page of the permit PDF that states it, from 1. */
   sourcePage: z.int().positive().optional(),
 });
