@@ -4,10 +4,12 @@ import { readOsm, type OsmRelation, type Tags } from './read-osm';
 /** An outer ring, then its holes. */
 export type Rings = LonLat[][];
 
-export type Shape =
-  | { type: 'point'; tags: Tags; at: LonLat; id: number }
-  | { type: 'line'; tags: Tags; line: LonLat[]; refs: number[] }
-  | { type: 'area'; tags: Tags; rings: Rings };
+/** `id` is that of the node, way or relation. A line has one of `refs` for each of its points. */
+export type Shape = { id: number; tags: Tags } & (
+  | { type: 'point'; at: LonLat }
+  | { type: 'line'; line: LonLat[]; refs: number[] }
+  | { type: 'area'; rings: Rings }
+);
 
 /**
  * Every tagged thing of an extract with its geometry. A closed way comes as a line and as an
@@ -31,15 +33,15 @@ export async function* readShapes(file: string): AsyncGenerator<Shape[]> {
         const { refs } = element;
         if (memberRefs.has(id)) memberRefs.set(id, refs);
         if (!tags) continue;
-        for (const line of unbrokenLines(refs, nodes))
-          shapes.push({ type: 'line', tags, line, refs });
+        for (const piece of unbrokenLines(refs, nodes))
+          shapes.push({ type: 'line', id, tags, ...piece });
         const ring = ringOf(refs, nodes);
-        if (ring) shapes.push({ type: 'area', tags, rings: [ring] });
+        if (ring) shapes.push({ type: 'area', id, tags, rings: [ring] });
       }
     }
     yield shapes;
   }
-  yield relations.flatMap(({ members, tags = {} }) => {
+  yield relations.flatMap(({ id, members, tags = {} }) => {
     const ringsOf = (isHole: boolean) =>
       joinWays(
         members
@@ -51,7 +53,7 @@ export async function* readShapes(file: string): AsyncGenerator<Shape[]> {
     const holes = ringsOf(true);
     return ringsOf(false).map((outer): Shape => {
       const rings = [outer, ...holes.filter((hole) => isInside(hole[0]!, outer))];
-      return { type: 'area', tags, rings };
+      return { type: 'area', id, tags, rings };
     });
   });
 }
@@ -69,14 +71,18 @@ async function readAreaRelations(file: string): Promise<OsmRelation[]> {
   return relations;
 }
 
-function unbrokenLines(refs: number[], nodes: NodeIndex): LonLat[][] {
-  const lines: LonLat[][] = [[]];
+function unbrokenLines(refs: number[], nodes: NodeIndex) {
+  const pieces = [{ line: [] as LonLat[], refs: [] as number[] }];
   for (const ref of refs) {
     const at = nodes.get(ref);
-    if (at) lines.at(-1)!.push(at);
-    else lines.push([]);
+    if (at) {
+      pieces.at(-1)!.line.push(at);
+      pieces.at(-1)!.refs.push(ref);
+    } else {
+      pieces.push({ line: [], refs: [] });
+    }
   }
-  return lines.filter((line) => line.length > 1);
+  return pieces.filter(({ line }) => line.length > 1);
 }
 
 /** A ring that the extract's edge has cut is closed straight across the gap. */
