@@ -1,10 +1,13 @@
 import { routeLengthM, type Maneuver, type RoutePoint } from '@otn/domain';
-import { toManeuvers } from './maneuvers';
+import { findForks } from './forks';
+import { toManeuvers, WITH_TURNS } from './maneuvers';
 import { matchLine, type MatchedRoad, type Piece } from './match';
 import { chainagesAlong } from './project';
 import type { RouteDescription } from './router.types';
 import { joinTouching, roadChain, roadClasses, structures, TOUCHING_M } from './sections';
 import { shapeTurns, turnThrough } from './shape-turns';
+import { findSideRoads } from './side-roads';
+import { withStays } from './stays';
 import { inTurn, unlessUnmatched } from './trace';
 import { decodeShape, type Valhalla } from './valhalla/client';
 
@@ -36,7 +39,7 @@ function withoutSpurs(route: readonly RoutePoint[], turns: Maneuver[]): Maneuver
 }
 
 async function matchedTurns(valhalla: Valhalla, route: readonly RoutePoint[], piece: Piece) {
-  const query = { ...piece.query, directions_type: 'maneuvers' };
+  const query = { ...piece.query, ...WITH_TURNS };
   const answer = await inTurn(() => valhalla('trace_route', query)).catch(unlessUnmatched);
   if (!answer) return shapeTurns(route, piece);
   const [{ shape, maneuvers }] = answer.trip.legs;
@@ -51,7 +54,7 @@ export async function describeRoute(
   valhalla: Valhalla,
   route: readonly RoutePoint[],
 ): Promise<RouteDescription> {
-  const roads: MatchedRoad[][] = [];
+  const roads: MatchedRoad[] = [];
   const matched: Maneuver[] = [];
   const shaped: Maneuver[][] = [];
   let reachedM = 0;
@@ -64,7 +67,7 @@ export async function describeRoute(
     for (const piece of chunk.pieces) {
       crossGapTo(piece.fromM);
       matched.push(...(await matchedTurns(valhalla, route, piece)));
-      roads.push(piece.roads);
+      roads.push(...piece.roads);
       reachedM = piece.toM;
     }
     crossGapTo(chunk.toM);
@@ -75,12 +78,14 @@ export async function describeRoute(
     turn.chainageM > (all[index - 1]?.chainageM ?? -1) &&
     matched.every(({ chainageM }) => Math.abs(chainageM - turn.chainageM) > FRINGE_M);
   const byChainage = (a: Maneuver, b: Maneuver) => a.chainageM - b.chainageM;
+  const turns = [...matched, ...shaped.flat().sort(byChainage).filter(isNew)];
+  const forks = await findForks(valhalla, roads);
   return {
-    maneuvers: [...matched, ...shaped.flat().sort(byChainage).filter(isNew)].sort(byChainage),
-    roads: roadChain(roads.flat(), routeLengthM(route)),
-    tunnels: structures(roads.flat(), 'tunnel'),
-    roadClasses: roadClasses(roads.flat()),
-    sideRoads: [],
+    maneuvers: withStays(route, turns, forks),
+    roads: roadChain(roads, routeLengthM(route)),
+    tunnels: structures(roads, 'tunnel'),
+    roadClasses: roadClasses(roads),
+    sideRoads: await findSideRoads(valhalla, route, forks, new Set(roads.map(({ id }) => id))),
     restAreas: [],
   };
 }

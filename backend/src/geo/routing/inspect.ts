@@ -1,5 +1,5 @@
 import { routeLengthM } from '@otn/domain';
-import type { Inspection, InspectionRequest } from '@otn/domain';
+import type { Inspection, InspectionRequest, LatLon } from '@otn/domain';
 import { exceededLimits, type Load } from './limits';
 import { matchLine, type MatchedRoad } from './match';
 import { measureInSlices } from './measure';
@@ -7,11 +7,18 @@ import { joinTouching, roadChain, structures, toSection } from './sections';
 import { APPROVED, inTurn } from './trace';
 import type { Valhalla } from './valhalla/client';
 
+/** A place on the road itself, away from its junctions. */
+function middleOf({ line }: MatchedRoad): LatLon {
+  const index = (line.length - 2) >> 1;
+  const [a, b] = [line[index]!, line[index + 1]!];
+  return { lat: (a.lat + b.lat) / 2, lon: (a.lon + b.lon) / 2 };
+}
+
 /** Map matching does not tell a road's limits, so each road is looked up at its middle. */
 async function limitsOn(valhalla: Valhalla, roads: MatchedRoad[], load: Load) {
   if (roads.length === 0 || Object.keys(load).length === 0) return [];
-  const locations = roads.map(({ middle }) => ({
-    ...middle,
+  const locations = roads.map((road) => ({
+    ...middleOf(road),
     radius: 2,
     search_cutoff: 5,
     node_snap_tolerance: 0,

@@ -21,8 +21,8 @@ export interface Span {
 }
 
 export interface MatchedRoad extends MatchedEdge, Span {
-  /** A place on the road itself, away from its junctions. */
-  middle: LatLon;
+  /** As the map draws it. */
+  line: LatLon[];
 }
 
 /** A stretch of the line that follows connected roads. */
@@ -74,10 +74,12 @@ async function matchSamples(
   const { line, chainagesM, query } = answer;
   const roads = answer.edges.map((edge) => {
     const { begin_shape_index: begin, end_shape_index: end } = edge;
-    const index = Math.floor((begin + end - 1) / 2);
-    const [a, b] = [line[Math.max(begin, index)]!, line[index + 1]!];
-    const middle = { lat: (a.lat + b.lat) / 2, lon: (a.lon + b.lon) / 2 };
-    return { ...edge, fromM: chainagesM[begin]!, toM: chainagesM[end]!, middle };
+    return {
+      ...edge,
+      fromM: chainagesM[begin]!,
+      toM: chainagesM[end]!,
+      line: line.slice(begin, end + 1),
+    };
   });
   return [{ fromM, toM, roads, query, queryFromM: fromM }];
 }

@@ -11,14 +11,14 @@ export const APPROVED = {
     truck: { ignore_restrictions: true, ignore_access: true, ignore_oneways: true },
   },
 };
+/** As that, but only the way that traffic goes. */
+export const WITH_THE_TRAFFIC = {
+  costing: 'truck',
+  costing_options: { truck: { ignore_restrictions: true, hgv_no_access_penalty: 0 } },
+};
 const MATCHING = {
-  ...APPROVED,
   shape_match: 'map_snap',
   trace_options: { search_radius: 20, gps_accuracy: 5, interpolation_distance: 0 },
-};
-const WITH_THE_TRAFFIC = {
-  ...MATCHING,
-  costing_options: { truck: { ignore_restrictions: true, hgv_no_access_penalty: 0 } },
 };
 /** A match that keeps to one-way streets wins unless it lies this much further from the line. */
 const WITH_THE_TRAFFIC_SLACK_M = 5;
@@ -50,7 +50,7 @@ async function trace(
   rules: object,
 ) {
   const shape = samplesM.map((atM) => placeAt(route, atM)).map(({ lat, lon }) => ({ lat, lon }));
-  const query = { ...rules, shape };
+  const query = { ...MATCHING, ...rules, shape };
   const filters = { action: 'include', attributes: ATTRIBUTES };
   const answer = await inTurn(() => valhalla('trace_attributes', { ...query, filters })).catch(
     unlessUnmatched,
@@ -82,6 +82,6 @@ export async function bestMatch(
       return !breaks && offM <= otherOffM + WITH_THE_TRAFFIC_SLACK_M;
     });
   if (fitsAsWellAs(undefined)) return kept;
-  const free = await trace(valhalla, route, samplesM, MATCHING);
+  const free = await trace(valhalla, route, samplesM, APPROVED);
   return fitsAsWellAs(free) ? kept : free;
 }

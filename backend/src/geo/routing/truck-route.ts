@@ -8,7 +8,7 @@ import {
   type TruckRoute,
 } from '@otn/domain';
 import { exceededLimits } from './limits';
-import { toManeuvers } from './maneuvers';
+import { toManeuvers, WITH_TURNS } from './maneuvers';
 import { openEnds, toLocation } from './route-ends';
 import { RoutingError } from './routing-error';
 import type { Candidate } from './valhalla/answers.types';
@@ -70,7 +70,7 @@ export async function truckRoute(valhalla: Valhalla, request: RouteRequest): Pro
     mayEndOn: (road) => fits(road) && !isAvoided(road),
     mayLeave: isOnlyTooHeavy,
   });
-  const { trip } = await valhalla('route', { ...costing, locations, directions_type: 'maneuvers' });
+  const { trip } = await valhalla('route', { ...costing, ...WITH_TURNS, locations });
   if (trip.warnings?.some(({ code }) => code === EXCLUSIONS_IGNORED_WARNING)) {
     throw new RoutingError('unavailable', { cause: 'Valhalla needs allow_hard_exclusions.' });
   }

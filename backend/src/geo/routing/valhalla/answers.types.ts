@@ -6,6 +6,8 @@ export interface ValhallaManeuver {
   street_names?: string[];
   begin_street_names?: string[];
   roundabout_exit_count?: number;
+  /** From left to right. Each field is a mask of arrows. */
+  lanes?: { directions: number; valid?: number; active?: number }[];
   sign?: Partial<
     Record<`exit_${'number' | 'branch' | 'toward' | 'name'}_elements`, { text: string }[]>
   >;
@@ -25,8 +27,17 @@ export interface Candidate {
   /** Metres from the place. */
   distance: number;
   edge_id: { value: number };
-  edge: { toll: boolean; bridge: boolean; classification: { classification: string } };
-  edge_info: { shape: string };
+  /** 0 where the road begins at the place. */
+  percent_along: number;
+  edge: {
+    toll: boolean;
+    bridge: boolean;
+    /** Whether it runs in the direction of `shape`. */
+    forward: boolean;
+    lane_count: number;
+    classification: { classification: string; use: string };
+  };
+  edge_info: { shape: string; names?: string[] };
   access_restrictions: {
     type: string;
     truck: boolean;
