@@ -1,3 +1,3 @@
 // First, because the system may start the app for this task alone.
-import './src/features/trip/services/position-task';
+import './src/runtime/startup/position-task';
 import 'expo-router/entry';

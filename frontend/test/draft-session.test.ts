@@ -1,5 +1,5 @@
 import { emptyDraft } from '@otn/domain';
-import { AppError } from '@/api/failure';
+import { AppError } from '@/lib/failure';
 import { openDraftSession } from '@/features/editor/services/draft-session';
 
 beforeEach(() => jest.useFakeTimers());

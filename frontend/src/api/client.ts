@@ -1,12 +1,12 @@
 import type { Tokens } from '@otn/domain';
 import { CanceledError, create, isAxiosError, type AxiosResponse } from 'axios';
 import { API_PATH, API_URL } from '@/config/env';
-import { sessionRefused, subscriptionRefused } from '@/features/auth/account.slice';
+import { failureOf } from '@/lib/failure';
+import { sessionRefused, subscriptionRefused } from '@/store/slices/account.slice';
 import { store } from '@/store/store';
-import { failureOf } from './failure';
 import { readTokens, saveTokens } from './tokens';
 
-export { failureOf } from './failure';
+export { failureOf } from '@/lib/failure';
 
 declare module 'axios' {
   interface AxiosRequestConfig {

@@ -1,7 +1,7 @@
 import type { AxiosProgressEvent, AxiosRequestConfig } from 'axios';
+import { AppError } from '@/lib/failure';
 import { uploadBodyOf } from '@/lib/files';
 import { api, TIMEOUT_MS } from './client';
-import { AppError } from './failure';
 
 interface TransferOptions extends AxiosRequestConfig {
   /** For an answer that the server has to work on first. */

@@ -1,15 +1,17 @@
+import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { failureOf } from '@/api/failure';
-import { useAppSelector } from '@/store/hooks';
-import { formatsFor, type Formats } from './formats';
+import { failureOf } from '@/lib/failure';
+import { formatsFor, type Formats, type Units } from './formats';
 
 export * from './formats';
 export { i18n } from './instance';
 export * from './languages';
 
+export const UnitsContext = createContext<Units>('metric');
+
 export function useFormat(): Formats {
   const { i18n } = useTranslation();
-  const units = useAppSelector((state) => state.settings.units);
+  const units = use(UnitsContext);
   return formatsFor(i18n.language, units);
 }
 

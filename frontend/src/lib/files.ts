@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import { AppError } from '@/api/failure';
+import { AppError } from './failure';
 
 // Paths are relative to the app's documents, because iOS moves that folder on every update.
 const fileAt = (path: string) => new File(Paths.document, path);

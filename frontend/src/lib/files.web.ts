@@ -1,5 +1,5 @@
 import { createStore, promisifyRequest, set } from 'idb-keyval';
-import { AppError } from '@/api/failure';
+import { AppError } from './failure';
 
 // A file is a run of blobs under the keys [path, offset], so that an append rewrites nothing.
 const parts = createStore('files', 'parts');

@@ -4,13 +4,15 @@ import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 import { Provider } from 'react-redux';
+import { queryClient } from '@/api/query-client';
+import { UnitsContext } from '@/i18n';
 import { store, useAppSelector } from '@/store';
 import { SchemeContext, themes } from '@/theme';
-import { queryClient } from './query-client';
 
 function Appearance({ children }: PropsWithChildren) {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = useAppSelector((state) => state.settings.appearance);
+  const units = useAppSelector((state) => state.settings.units);
   const scheme = appearance === 'system' ? system : appearance;
   const { colors } = themes[scheme];
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -24,7 +26,9 @@ function Appearance({ children }: PropsWithChildren) {
   };
   return (
     <SchemeContext value={scheme}>
-      <ThemeProvider value={{ ...base, colors: navigationColors }}>{children}</ThemeProvider>
+      <ThemeProvider value={{ ...base, colors: navigationColors }}>
+        <UnitsContext value={units}>{children}</UnitsContext>
+      </ThemeProvider>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
     </SchemeContext>
   );

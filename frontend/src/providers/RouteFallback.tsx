@@ -1,7 +1,7 @@
-import { AppError } from '@/api/failure';
 import { ErrorState, Loading } from '@/components/ui/States';
-import { useObservable } from '@/features/trip/hooks/use-observable';
 import { i18n } from '@/i18n/instance';
+import { AppError } from '@/lib/failure';
+import { useObservable } from '@/lib/use-observable';
 import { failedChunks } from './chunks';
 
 /** After an update, only a new page knows the chunks' names. Offline, a reload would end the app. */

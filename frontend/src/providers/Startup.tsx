@@ -5,12 +5,12 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Platform } from 'react-native';
-import { AppError } from '@/api/failure';
 import { ErrorState, Loading, Screen } from '@/components/ui';
 import { SERVER_URL } from '@/config/env';
-import { startApp } from '@/features/sync/services/start-app.service';
 import { applyLanguage, deviceLanguage } from '@/i18n/instance';
-import { setUpPage } from '@/lib/page';
+import { AppError } from '@/lib/failure';
+import { startApp } from '@/runtime/startup/start-app.service';
+import { setUpPage } from './page';
 
 void SplashScreen.preventAutoHideAsync();
 setUpPage();

@@ -1,6 +1,6 @@
 // Installs the loader that is wrapped below.
 import 'expo';
-import { observable } from '@/features/trip/services/observable';
+import { observable } from '@/lib/observable';
 import { backoffMs } from '@/lib/backoff';
 import { onChanceToConnect } from '@/lib/connection';
 

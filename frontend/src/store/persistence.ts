@@ -1,9 +1,9 @@
-import { AppError } from '@/api/failure';
-import type { AccountState } from '@/features/auth/account.slice';
+import { AppError } from '@/lib/failure';
 import { restored } from './actions';
 import { readEntry, writeEntries } from './entries';
 import { onWriteByOtherWindow } from './other-windows';
-import { writeEnded } from './storage.slice';
+import type { AccountState } from './slices/account.slice';
+import { writeEnded } from './slices/storage.slice';
 import { store, type RootState } from './store';
 
 /** Raise it with any change to a stored slice or file, and migrate in `open`. */

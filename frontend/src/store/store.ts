@@ -1,14 +1,14 @@
 import { combineSlices, configureStore, type UnknownAction } from '@reduxjs/toolkit';
-import { accountSlice } from '@/features/auth/account.slice';
-import { offlineSlice } from '@/features/offline/offline.slice';
-import { transfersSlice } from '@/features/offline/transfers.slice';
-import { outboxSlice } from '@/features/outbox/outbox.slice';
-import { permitsSlice } from '@/features/permits/permits.slice';
-import { settingsSlice } from '@/features/settings/settings.slice';
-import { lockoutSlice } from '@/features/sharing/lockout.slice';
-import { tripSlice } from '@/features/trip/trip.slice';
 import { restored } from './actions';
-import { storageSlice } from './storage.slice';
+import { accountSlice } from './slices/account.slice';
+import { lockoutSlice } from './slices/lockout.slice';
+import { offlineSlice } from './slices/offline.slice';
+import { outboxSlice } from './slices/outbox.slice';
+import { permitsSlice } from './slices/permits.slice';
+import { settingsSlice } from './slices/settings.slice';
+import { storageSlice } from './slices/storage.slice';
+import { transfersSlice } from './slices/transfers.slice';
+import { tripSlice } from './slices/trip.slice';
 
 const slices = combineSlices(
   accountSlice,

@@ -12,8 +12,8 @@ let requestRoute;
 beforeEach(async () => {
   phone = androidPhone();
   requestRoute = jest.fn();
-  jest.doMock('@/features/navigation/api/route.api', () => ({ requestRoute }));
-  jest.doMock('@/features/auth/gate', () => ({ selectGate: () => phone.gate ?? 'open' }));
+  jest.doMock('@/api/route.api', () => ({ requestRoute }));
+  jest.doMock('@/data/account/gate', () => ({ selectGate: () => phone.gate ?? 'open' }));
   // Signs in, with a permit that is not valid yet and so starts no trip.
   await phone.depart(planOf(), { validFrom: '2027-03-30' });
 });
@@ -21,7 +21,7 @@ afterEach(() => jest.useRealTimers());
 
 async function navigate(route, goal = {}) {
   requestRoute.mockResolvedValueOnce(route);
-  const { startNavigation } = require('@/features/navigation/services/start-navigation');
+  const { startNavigation } = require('@/runtime/navigation/start-navigation');
   const started = startNavigation({
     label: 'Depot',
     to: route.routePoints[1],

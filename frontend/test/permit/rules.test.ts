@@ -5,7 +5,7 @@ import {
   minutesLocked,
   serverLocked,
   wrongCodeTried,
-} from '@/features/sharing/lockout.slice';
+} from '@/store/slices/lockout.slice';
 import { pastedShare } from '@/features/sharing/pasted-share';
 import { withAxleAdded, withAxleRemoved } from '@/features/vehicle/services/axles';
 import { faultsOf } from '@/features/vehicle/services/vehicle-check';

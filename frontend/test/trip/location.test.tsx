@@ -4,7 +4,7 @@ import * as Location from 'expo-location';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { LocationCheck } from '@/features/trip/components/DeviceChecks';
 import { LocationDialog } from '@/features/trip/components/LocationDialog';
-import { askLocationAccess } from '@/features/trip/services/location-access';
+import { askLocationAccess } from '@/runtime/positions/location-access';
 import { applyLanguage } from '@/i18n/instance';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));

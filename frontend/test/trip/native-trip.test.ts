@@ -287,7 +287,7 @@ test('after a night of rest, driving on resumes, checks the permit and offers th
     expect.stringMatching(/^In force here/),
     'Auflage a.',
   ]);
-  expect(require('@/features/permits').refreshPermits).toHaveBeenCalled();
+  expect(require('@/data/permits').refreshPermits).toHaveBeenCalled();
   expect(phone.stored().briefingUntilM).toBeGreaterThan(1_400);
 });
 

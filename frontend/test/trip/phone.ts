@@ -38,16 +38,16 @@ export function androidPhone() {
       multiSet: async (pairs) =>
         pairs.forEach(([key, value]) => (storage.set(key, value), phone.writes++)),
     }));
-    jest.doMock('@/features/permits', () => ({
-      ...jest.requireActual('@/features/permits/selectors'),
+    jest.doMock('@/data/permits', () => ({
+      ...jest.requireActual('@/data/permits/selectors'),
       loadApprovedRoute: async (_, revision) => JSON.parse(files.get(revision)),
       refreshPermits: jest.fn(async () => {}),
     }));
-    jest.doMock('@/features/offline', () => jest.requireActual('@/features/offline/selectors'));
-    jest.doMock('@/features/outbox', () => ({
+    jest.doMock('@/data/offline', () => jest.requireActual('@/data/offline/selectors'));
+    jest.doMock('@/data/outbox/queue.service', () => ({
       queueTripRecord: (record) => phone.records.push(record),
     }));
-    jest.doMock('@/features/sync/services/sync.service', () => ({ startSync: () => () => {} }));
+    jest.doMock('@/data/sync/sync.service', () => ({ startSync: () => () => {} }));
     jest.doMock('@/lib/files', () => ({}));
     jest.doMock('expo-crypto', () => ({ randomUUID: () => `trip-${Date.now()}` }));
     jest.doMock('expo-haptics', () => ({
@@ -109,8 +109,8 @@ export function androidPhone() {
     Object.defineProperty(AppState, 'currentState', {
       get: () => (phone.locked ? 'background' : 'active'),
     });
-    require('@/features/trip/services/position-task');
-    phone.app = { ...require('@/store'), ...require('@/features/trip/services/trips') };
+    require('@/runtime/startup/position-task');
+    phone.app = { ...require('@/store'), ...require('@/runtime/trip/trips') };
   }
 
   async function wait(ms: number) {
@@ -186,7 +186,7 @@ export function androidPhone() {
     const { account } = phone.app.store.getState();
     const user = { id: 'driver', language: 'en' };
     await require('@/store/persistence').switchAccount({ ...account, user });
-    await require('@/features/sync/services/start-app.service').startApp();
+    await require('@/runtime/startup/start-app.service').startApp();
   }
 
   async function depart(plan, { mode = 'transport', ...permit } = {}) {

@@ -1,4 +1,4 @@
-import { revisionChanges } from '@/features/trip/services/revision-changes';
+import { revisionChanges } from '@/runtime/trip/revision-changes';
 import { condition, planOf, routePoints } from './road';
 
 test('lists what was added, changed and removed, but not what only a detour renumbered', () => {

@@ -1,6 +1,6 @@
-import { RATES, simulationPlayer } from '@/features/simulation/services/simulation-player';
-import { VoiceQueue } from '@/features/voice/services/voice-queue';
-import { wordingFor } from '@/features/voice/wording/wording';
+import { RATES, simulationPlayer } from '@/runtime/simulation/simulation-player';
+import { VoiceQueue } from '@/runtime/speech/voice-queue';
+import { wordingFor } from '@/runtime/speech/wording';
 import { applyLanguage } from '@/i18n/instance';
 import { fakeSpeaker } from '../voice/fake-speaker';
 import { condition, planOf } from './road';

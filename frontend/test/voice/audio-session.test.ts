@@ -1,4 +1,4 @@
-import { setTalking } from '@/features/voice/services/audio-session';
+import { setTalking } from '@/runtime/speech/audio-session';
 
 const mockCalls: string[] = [];
 jest.mock('expo-audio', () => ({

@@ -1,5 +1,5 @@
-import { ringDueAlarms } from '@/features/voice/services/alarms';
-import { VoiceQueue } from '@/features/voice/services/voice-queue';
+import { ringDueAlarms } from '@/lib/scheduler';
+import { VoiceQueue } from '@/runtime/speech/voice-queue';
 import { fakeSpeaker } from './fake-speaker';
 
 beforeEach(() => jest.useFakeTimers());

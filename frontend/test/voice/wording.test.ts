@@ -1,5 +1,5 @@
-import { expandAbbreviations, officialPhrases } from '@/features/voice/wording/official-text';
-import { wordingFor } from '@/features/voice/wording/wording';
+import { expandAbbreviations, officialPhrases } from '@/runtime/speech/official-text';
+import { wordingFor } from '@/runtime/speech/wording';
 import { applyLanguage } from '@/i18n/instance';
 import { condition } from '../trip/road';
 

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
+import { selectGate } from '@/data/account/gate';
 import { useAppSelector } from '@/store';
-import { selectGate } from '../gate';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SubscriptionScreen } from '../screens/SubscriptionScreen';
 

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, Notice, Stack } from '@/components/ui';
-import { selectRunningTrip } from '@/features/trip/trip.slice';
+import { signOut } from '@/data/account/session.service';
 import { useErrorText } from '@/i18n';
 import { useAppSelector } from '@/store';
-import { signOut } from '../services/session.service';
+import { selectRunningTrip } from '@/store/slices/trip.slice';
 
 /** Asks first where signing out would remove offline permits or leave something unsent. */
 export function SignOutButton() {

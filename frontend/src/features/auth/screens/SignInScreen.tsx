@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 import icon from '@assets/icon.png';
 import { Button, FormField, IconButton, Notice, Screen, Stack, Text } from '@/components/ui';
+import { signIn } from '@/data/account/session.service';
 import { useErrorText } from '@/i18n';
 import { makeStyles } from '@/theme';
-import { signIn } from '../services/session.service';
 
 export function SignInScreen() {
   const { t } = useTranslation(['auth', 'common']);

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Badge, EmptyState, Icon } from '@/components/ui';
-import { selectAnnouncedIds } from '@/features/trip/trip.slice';
 import { useReadAloud } from '@/features/voice/hooks/use-read-aloud';
-import { currentWording } from '@/features/voice/wording/current-wording';
+import { currentWording } from '@/runtime/speech/current-wording';
 import { useAppSelector } from '@/store';
+import { selectAnnouncedIds } from '@/store/slices/trip.slice';
 import { makeStyles } from '@/theme';
 import { ConditionCard } from './ConditionCard';
 

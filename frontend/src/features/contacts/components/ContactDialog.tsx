@@ -6,9 +6,9 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
+import { FormDialog } from '@/components/forms/FormDialog';
 import { Button, ConfirmDialog, FormField, Notice } from '@/components/ui';
-import { FormDialog } from '@/features/permit-detail/components/FormDialog';
-import { removeContact, saveContact } from '@/features/permits';
+import { removeContact, saveContact } from '@/data/permits';
 import { useErrorText } from '@/i18n';
 
 const typedContactSchema = contactSchema.extend({

@@ -13,7 +13,7 @@ import {
   Stack,
   Text,
 } from '@/components/ui';
-import { OutboxNotice } from '@/features/outbox';
+import { OutboxNotice } from '@/features/outbox/components/OutboxNotice';
 import { ContactDialog } from './ContactDialog';
 
 export function ContactList({ details: { permit, contacts } }: { details: PermitDetails }) {

@@ -1,9 +1,9 @@
 import { coverSheetSchema, LIMITS, type CoverSheet } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useUncheckedMark } from '@/components/forms/use-unchecked-mark';
 import { Row, Stack, TextField } from '@/components/ui';
 import { ParsedField } from '@/components/ui/ParsedField';
-import { useUncheckedMark } from '@/features/permit-detail/hooks/use-unchecked-mark';
 import { DayField } from './DayField';
 
 interface CoverSheetFormProps {

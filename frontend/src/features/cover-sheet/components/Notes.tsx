@@ -2,9 +2,9 @@ import { notesEditSchema, type Permit } from '@otn/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnsaved } from '@/components/forms/UnsavedGuard';
 import { Button, Card, Notice, Section, TextField } from '@/components/ui';
-import { useUnsaved } from '@/features/permit-detail/components/UnsavedGuard';
-import { saveNotes } from '@/features/permits';
+import { saveNotes } from '@/data/permits';
 import { useErrorText, useValidationText } from '@/i18n';
 
 export function Notes({ permit }: { permit: Permit }) {

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Stack } from '@/components/ui';
-import { OfflineCard } from '@/features/offline';
-import { OutboxNotice } from '@/features/outbox';
+import { OfflineCard } from '@/features/offline/components/OfflineCard';
+import { OutboxNotice } from '@/features/outbox/components/OutboxNotice';
 import { PermitNotices } from '@/features/permit-detail/components/PermitNotices';
 import { PermitTab } from '@/features/permit-detail/components/PermitTab';
 import { RevisionNotice } from '@/features/permit-detail/components/RevisionNotice';

@@ -1,6 +1,6 @@
 import type { Permit } from '@otn/domain';
 import { upload } from '@/api/transfer';
-import type { PickedFile } from '@/features/permits';
+import type { PickedFile } from '@/data/permits';
 
 /** @param onProgress is given the share that has been sent, from 0 to 1 */
 export const uploadPermitPdf = (file: PickedFile, onProgress: (share: number) => void) =>

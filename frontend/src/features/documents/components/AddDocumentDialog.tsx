@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Choice, Dialog, Notice, Stack } from '@/components/ui';
-import { addDocument, type PickedFile } from '@/features/permits';
+import { addDocument, type PickedFile } from '@/data/permits';
 import { useErrorText } from '@/i18n';
 import { DOCUMENT_TYPES, pickFile, pickPhoto } from '../services/pick';
 

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, Notice, Text, TextField } from '@/components/ui';
-import { removeDocument } from '@/features/permits';
+import { removeDocument } from '@/data/permits';
 import { useErrorText } from '@/i18n';
 
 interface DeleteDocumentDialogProps {

@@ -6,7 +6,6 @@ import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { AppError, failureOf } from '@/api/failure';
 import {
   Button,
   EmptyState,
@@ -19,8 +18,10 @@ import {
   Screen,
   Stack,
 } from '@/components/ui';
-import { openDocument, usePermitDetails } from '@/features/permits';
+import { openDocument } from '@/data/permits';
+import { usePermitDetails } from '@/features/permits';
 import { useErrorText } from '@/i18n';
+import { AppError, failureOf } from '@/lib/failure';
 import { makeStyles } from '@/theme';
 import { PdfView } from '../components/PdfView';
 import { openInOtherApp } from '../services/hand-over';

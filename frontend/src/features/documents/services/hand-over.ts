@@ -1,6 +1,6 @@
 import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { PickedFile } from '@/features/permits';
+import type { PickedFile } from '@/data/permits';
 
 /** At up to four bytes a letter, under a file system's 255. */
 const LONGEST_NAME = 60;

@@ -1,4 +1,4 @@
-import type { PickedFile } from '@/features/permits';
+import type { PickedFile } from '@/data/permits';
 
 /** The browser's download, from which the system opens the file. */
 export async function saveCopy({ uri, fileName }: PickedFile): Promise<boolean> {

@@ -4,8 +4,8 @@ import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
-import { AppError } from '@/api/failure';
-import type { PickedFile } from '@/features/permits';
+import type { PickedFile } from '@/data/permits';
+import { AppError } from '@/lib/failure';
 
 export const PDF = 'application/pdf';
 export const DOCUMENT_TYPES = [PDF, 'image/jpeg', 'image/png', 'image/webp', 'image/heic'];

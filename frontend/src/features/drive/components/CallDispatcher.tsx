@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 import { Button } from '@/components/ui';
-import { selectPermitDetails } from '@/features/permits';
+import { selectPermitDetails } from '@/data/permits';
 import { useAppSelector } from '@/store';
 
 /** A role is free text. This is how "dispatcher" begins in the app's languages. */

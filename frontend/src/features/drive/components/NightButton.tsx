@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { settingsChanged } from '@/features/settings/settings.slice';
 import { useAppDispatch } from '@/store';
+import { settingsChanged } from '@/store/slices/settings.slice';
 import { useTheme } from '@/theme';
 import { MapButton } from './MapButton';
 

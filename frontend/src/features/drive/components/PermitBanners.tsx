@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, ErrorState, Fact, Loading } from '@/components/ui';
-import { OfflineCard, selectOfflineCopy } from '@/features/offline';
-import { selectPermit, useApprovedRoute } from '@/features/permits';
+import { selectOfflineCopy } from '@/data/offline';
+import { selectPermit } from '@/data/permits';
+import { OfflineCard } from '@/features/offline/components/OfflineCard';
+import { useApprovedRoute } from '@/features/permits';
 import { RevisionChanges } from '@/features/trip/components/RevisionChanges';
-import { useObservable } from '@/features/trip/hooks/use-observable';
-import type { PermitTrip } from '@/features/trip/services/permit-trip';
-import { permitTrouble } from '@/features/trip/services/permit-trouble';
-import type { StoredTrip } from '@/features/trip/trip.slice';
 import { useFormat } from '@/i18n';
+import { useObservable } from '@/lib/use-observable';
+import type { PermitTrip } from '@/runtime/trip/permit-trip';
+import { permitTrouble } from '@/runtime/trip/permit-trouble';
 import { useAppSelector } from '@/store';
+import type { StoredTrip } from '@/store/slices/trip.slice';
 import { Banner } from './Banner';
 
 const STANDSTILL_KMH = 3;

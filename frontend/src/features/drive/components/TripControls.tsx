@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui';
-import { useObservable } from '@/features/trip/hooks/use-observable';
-import type { LiveGuidance } from '@/features/trip/services/live-guidance';
+import { useObservable } from '@/lib/use-observable';
+import type { LiveGuidance } from '@/runtime/trip/live-guidance';
 import { HoldButton } from './HoldButton';
 import { Tile } from './Tile';
 

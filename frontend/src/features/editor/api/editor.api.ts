@@ -10,8 +10,8 @@ import type {
   VersionedDraft,
 } from '@otn/domain';
 import { randomUUID } from 'expo-crypto';
+import { permitPath } from '@/api/permits.api';
 import { transfer } from '@/api/transfer';
-import { permitPath } from '@/features/permits';
 
 /** For the calls that make the server read or match up to 200,000 points before it answers. */
 const SLOW_MS = 120_000;

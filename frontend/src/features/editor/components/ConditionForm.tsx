@@ -11,7 +11,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Choice, IconButton, Row, TextField, Toggle } from '@/components/ui';
 import { useReadAloud } from '@/features/voice/hooks/use-read-aloud';
-import { currentWording } from '@/features/voice/wording/current-wording';
+import { currentWording } from '@/runtime/speech/current-wording';
 import { useEditor } from '../hooks/use-editor';
 import { EntryField } from './EntryField';
 import { LanguageSelect } from './LanguageSelect';

@@ -1,10 +1,10 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { failureOf } from '@/api/failure';
 import { Button, Notice } from '@/components/ui';
-import { useDroppedFile } from '@/features/office/hooks/use-dropped-file';
 import { useErrorText } from '@/i18n';
+import { failureOf } from '@/lib/failure';
+import { useDroppedFile } from '@/lib/use-dropped-file';
 import { useTheme } from '@/theme';
 import { useEditor } from '../hooks/use-editor';
 import { kindOfFile } from '../hooks/use-file-import';

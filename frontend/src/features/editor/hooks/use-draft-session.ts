@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
-import { useLeaveWarning } from '@/features/permit-detail/hooks/use-leave-warning';
+import { useLeaveWarning } from '@/components/forms/use-leave-warning';
 import { useAppSelector } from '@/store';
 import { fetchDraft, putDraft } from '../api/editor.api';
 import { openBackup } from '../services/draft-backup';

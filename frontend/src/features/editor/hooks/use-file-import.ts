@@ -1,7 +1,7 @@
 import { type ConditionTable, type ImportedLine, LIMITS } from '@otn/domain';
 import { useMutation } from '@tanstack/react-query';
-import { AppError } from '@/api/failure';
-import { refreshPermit } from '@/features/permits';
+import { refreshPermit } from '@/data/permits';
+import { AppError } from '@/lib/failure';
 import { readConditionTable, readRouteFile, uploadPermitDocument } from '../api/editor.api';
 import type { DraftSession } from '../services/draft-session';
 

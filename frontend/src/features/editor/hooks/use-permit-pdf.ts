@@ -2,7 +2,7 @@ import { type Draft, findPassages, lettersOf, type PermitDetails } from '@otn/do
 import { useQuery } from '@tanstack/react-query';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useMemo, useState } from 'react';
-import { openDocument } from '@/features/permits';
+import { openDocument } from '@/data/permits';
 import { guessLanguage } from '../services/language';
 
 async function readPages(pdf: PDFDocumentProxy) {

@@ -1,6 +1,6 @@
 import { type DraftRoute, LIMITS, measureDraft, type Pen, withRoute } from '@otn/domain';
 import { useRef, useState } from 'react';
-import { AppError } from '@/api/failure';
+import { AppError } from '@/lib/failure';
 import { planLeg } from '../api/editor.api';
 import type { DraftSession } from '../services/draft-session';
 

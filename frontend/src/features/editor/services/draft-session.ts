@@ -1,6 +1,6 @@
 import { type Draft, isSameDraft, mergeDrafts, type VersionedDraft } from '@otn/domain';
-import { failureOf } from '@/api/failure';
 import { backoffMs } from '@/lib/backoff';
+import { failureOf } from '@/lib/failure';
 import type { Backup, Unsaved } from './draft-backup';
 
 const SAVE_AFTER_MS = 600;

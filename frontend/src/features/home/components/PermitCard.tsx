@@ -2,7 +2,7 @@ import type { Permit } from '@otn/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Icon, IconChip, Row, Stack, Text } from '@/components/ui';
-import { selectIsOfflineReady } from '@/features/offline/selectors';
+import { selectIsOfflineReady } from '@/data/offline/selectors';
 import { StatusBadge } from '@/features/permits/components/StatusBadge';
 import { useFormat } from '@/i18n';
 import { useAppSelector } from '@/store';

@@ -1,7 +1,7 @@
 import { statusAt, type Permit, type PermitStatus } from '@otn/domain';
 import { useQuery } from '@tanstack/react-query';
-import { LISTED_PERMITS, searchPermits } from '@/features/permits/api/permits.api';
-import { refreshPermits } from '@/features/permits/services/refresh.service';
+import { LISTED_PERMITS, searchPermits } from '@/api/permits.api';
+import { refreshPermits } from '@/data/permits/refresh.service';
 import { useNow } from '@/lib/use-now';
 import { useAppSelector } from '@/store';
 

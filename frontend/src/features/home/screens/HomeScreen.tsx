@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { failureOf } from '@/api/failure';
 import { EmptyState, ErrorState, Loading, Notice, Screen, Stack, TextField } from '@/components/ui';
-import { OutboxNotice } from '@/features/outbox';
+import { OutboxNotice } from '@/features/outbox/components/OutboxNotice';
 import { BackToTripButton } from '@/features/trip/components/BackToTripButton';
-import { selectRunningTrip } from '@/features/trip/trip.slice';
 import { useErrorText } from '@/i18n';
+import { failureOf } from '@/lib/failure';
 import { useAppSelector } from '@/store';
+import { selectRunningTrip } from '@/store/slices/trip.slice';
 import { makeStyles } from '@/theme';
 import { AddButtons, AddTiles } from '../components/AddActions';
 import { OfficeLink } from '../components/OfficeLink';

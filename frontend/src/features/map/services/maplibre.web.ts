@@ -1,5 +1,5 @@
 import type * as MapLibre from 'maplibre-gl';
-import { failureOf } from '@/api/failure';
+import { failureOf } from '@/lib/failure';
 import { readBlob } from '@/lib/files.web';
 import type { Scheme } from '@/theme';
 import { fetchTile } from '../api/map.api';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
+import { FormDialog } from '@/components/forms/FormDialog';
 import { Notice } from '@/components/ui';
-import { FormDialog } from '@/features/permit-detail/components/FormDialog';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useSettings } from '@/store/use-settings';
 import { draftOf, optionsOf, type OptionsDraft } from '../services/route-options';
 import { RouteOptionsForm } from './RouteOptionsForm';
 import { VehicleRow } from './VehicleRow';

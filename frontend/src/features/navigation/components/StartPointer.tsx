@@ -3,8 +3,8 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui';
-import { followPositions } from '@/features/trip/services/positions';
 import { useFormat } from '@/i18n';
+import { followPositions } from '@/runtime/positions/positions';
 
 const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 

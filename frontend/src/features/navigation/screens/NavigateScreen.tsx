@@ -14,17 +14,17 @@ import {
   Section,
 } from '@/components/ui';
 import { PlaceSearch } from '@/features/search/components/PlaceSearch';
-import { useSettings } from '@/features/settings/hooks/use-settings';
 import { BackToTripButton } from '@/features/trip/components/BackToTripButton';
 import { LocationDialog } from '@/features/trip/components/LocationDialog';
-import { allowsGuidance, askLocationAccess } from '@/features/trip/services/location-access';
-import { selectRunningTrip } from '@/features/trip/trip.slice';
 import { useErrorText } from '@/i18n';
+import { startNavigation } from '@/runtime/navigation/start-navigation';
+import { allowsGuidance, askLocationAccess } from '@/runtime/positions/location-access';
 import { useAppSelector } from '@/store';
+import { selectRunningTrip } from '@/store/slices/trip.slice';
+import { useSettings } from '@/store/use-settings';
 import { ResumeButton } from '../components/ResumeButton';
 import { RouteOptionsForm } from '../components/RouteOptionsForm';
 import { draftOf, optionsOf, type OptionsDraft } from '../services/route-options';
-import { startNavigation } from '../services/start-navigation';
 
 /** Free truck navigation: a destination, the truck, and go. */
 export function NavigateScreen() {

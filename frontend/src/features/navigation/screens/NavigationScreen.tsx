@@ -6,11 +6,11 @@ import { Banner } from '@/features/drive/components/Banner';
 import { DriveLayout } from '@/features/drive/components/DriveLayout';
 import { HoldButton } from '@/features/drive/components/HoldButton';
 import { LocationBanner } from '@/features/drive/components/LocationBanner';
-import { useObservable } from '@/features/trip/hooks/use-observable';
-import { selectRunningTrip } from '@/features/trip/trip.slice';
 import { useErrorText } from '@/i18n';
+import { useObservable } from '@/lib/use-observable';
+import { activeNavigation, type Navigation } from '@/runtime/navigation/navigation';
 import { useAppSelector } from '@/store';
-import { activeNavigation, type Navigation } from '../services/navigation';
+import { selectRunningTrip } from '@/store/slices/trip.slice';
 
 function Guiding({ navigation }: { navigation: Navigation }) {
   const { t } = useTranslation(['navigation', 'drive', 'common', 'permit', 'errors']);

@@ -15,25 +15,25 @@ import {
   Screen,
   Section,
 } from '@/components/ui';
-import { OfflineCard } from '@/features/offline';
+import { OfflineCard } from '@/features/offline/components/OfflineCard';
 import { useApprovedRoute, usePermitDetails } from '@/features/permits';
-import { useSettings } from '@/features/settings/hooks/use-settings';
 import { LocationDialog } from '@/features/trip/components/LocationDialog';
 import { ModeChoice } from '@/features/trip/components/ModeChoice';
 import { useLocationAccess } from '@/features/trip/hooks/use-location-access';
-import { allowsGuidance } from '@/features/trip/services/location-access';
-import { selectStartBlocker, startTrip } from '@/features/trip/services/trips';
-import { selectRunningTrip } from '@/features/trip/trip.slice';
 import { useErrorText } from '@/i18n';
 import { useNow } from '@/lib/use-now';
+import { startNavigation } from '@/runtime/navigation/start-navigation';
+import { allowsGuidance } from '@/runtime/positions/location-access';
+import { selectStartBlocker, startTrip } from '@/runtime/trip/trips';
 import { useAppSelector } from '@/store';
+import { selectRunningTrip } from '@/store/slices/trip.slice';
+import { useSettings } from '@/store/use-settings';
 import { EscortVehicleRow } from '../components/EscortVehicleRow';
 import { ResumeButton } from '../components/ResumeButton';
 import { AvoidToggles } from '../components/RouteOptionsForm';
 import { StartPointer } from '../components/StartPointer';
 import { VehicleRow } from '../components/VehicleRow';
 import { transportOptions } from '../services/route-options';
-import { startNavigation } from '../services/start-navigation';
 
 /** The way to a permit's start: routed up to 40 t, and above that by distance and direction. */
 export function ToStartScreen() {

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Icon, IconChip, Row, Stack, Text, Touchable, type IconName } from '@/components/ui';
-import { signOut } from '@/features/auth/services/session.service';
+import { signOut } from '@/data/account/session.service';
 import { makeStyles, useLayout } from '@/theme';
 import { useChange } from '../hooks/use-office-data';
 import { ErrorNotice } from './Loaded';

@@ -1,8 +1,8 @@
 import type { LatLon } from '@otn/domain';
 import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
+import { loadApprovedRoute } from '@/data/permits/route.service';
 import { RouteMap } from '@/features/map/components/RouteMap';
-import { loadApprovedRoute } from '@/features/permits/services/route.service';
 import { makeStyles } from '@/theme';
 import { fetchRevision } from '../api/office.api';
 import { Loaded } from './Loaded';

@@ -1,8 +1,9 @@
 import { formatPermitId, type PermitDetails, type RevisionInfo } from '@otn/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { permitPath } from '@/api/permits.api';
 import { Button, Notice, Row, Section, Text } from '@/components/ui';
-import { permitPath, StatusBadge } from '@/features/permits';
+import { StatusBadge } from '@/features/permits';
 import { useFormat } from '@/i18n';
 import { BackLink } from '../components/BackLink';
 import { Facts } from '../components/Facts';

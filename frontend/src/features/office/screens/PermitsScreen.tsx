@@ -4,8 +4,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppError } from '@/api/failure';
 import { Button, EmptyState, Notice, ProgressBar } from '@/components/ui';
+import { AppError } from '@/lib/failure';
+import { useDroppedFile } from '@/lib/use-dropped-file';
 import { makeStyles } from '@/theme';
 import { createPermit, createPermitFrom } from '../api/office.api';
 import { ErrorNotice, Loaded } from '../components/Loaded';
@@ -13,7 +14,6 @@ import { Page } from '../components/Page';
 import { PermitFilters, usePermitFilters } from '../components/PermitFilters';
 import { PermitTable } from '../components/PermitTable';
 import { ShowMore } from '../components/ShowMore';
-import { useDroppedFile } from '../hooks/use-dropped-file';
 import { useChange, usePagedList } from '../hooks/use-office-data';
 
 export function PermitsScreen() {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { AppError } from '@/api/failure';
 import { Button, Card, IconChip, Notice, ProgressBar, Row, Stack, Text } from '@/components/ui';
+import { downloadForOffline } from '@/data/offline/download.service';
+import { bytesOf, selectIsOfflineReady, selectOfflineCopy } from '@/data/offline/selectors';
 import { useErrorText, useFormat } from '@/i18n';
+import { AppError } from '@/lib/failure';
 import { useAppSelector } from '@/store';
-import { bytesOf, selectIsOfflineReady, selectOfflineCopy } from '../selectors';
-import { downloadForOffline } from '../services/download.service';
 
 /** Download for offline, for a released permit: its button, its progress and its result. */
 export function OfflineCard({ permitId }: { permitId: string }) {

@@ -1,13 +1,13 @@
 import type { Contact, VehicleProfile } from '@otn/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppError } from '@/api/failure';
 import { Button, Card, ConfirmDialog, Fact, Notice, Row } from '@/components/ui';
-import { selectPermit } from '@/features/permits/selectors';
+import { discardEdit, retryItem } from '@/data/outbox/queue.service';
+import { selectPermit } from '@/data/permits/selectors';
 import { useErrorText, useFormat, type Formats } from '@/i18n';
+import { AppError } from '@/lib/failure';
 import { useAppSelector } from '@/store';
-import type { OutboxItem } from '../outbox.slice';
-import { discardEdit, retryItem } from '../services/queue.service';
+import type { OutboxItem } from '@/store/slices/outbox.slice';
 
 function describe(value: string | Contact | VehicleProfile | null, format: Formats) {
   if (value === null || typeof value === 'string') return value;

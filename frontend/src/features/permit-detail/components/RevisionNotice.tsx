@@ -2,11 +2,11 @@ import type { Permit } from '@otn/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, ErrorState, Loading, Notice } from '@/components/ui';
-import { dropOlderRevisions, selectOfflineCopy } from '@/features/offline';
+import { dropOlderRevisions, selectOfflineCopy } from '@/data/offline';
 import { useApprovedRoute } from '@/features/permits';
 import { RevisionChanges } from '@/features/trip/components/RevisionChanges';
-import { selectRunningTrip } from '@/features/trip/trip.slice';
 import { useAppSelector } from '@/store';
+import { selectRunningTrip } from '@/store/slices/trip.slice';
 
 /** Stays until the driver has seen how the permit differs from the revision that they knew. */
 export function RevisionNotice({ permit }: { permit: Permit }) {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Row, Stack } from '@/components/ui';
 import { BackToTripButton } from '@/features/trip/components/BackToTripButton';
-import { selectRunningTrip } from '@/features/trip/trip.slice';
 import { useAppSelector } from '@/store';
+import { selectRunningTrip } from '@/store/slices/trip.slice';
 
 /** Start trip is never disabled: the departure screen says what stands in its way. */
 export function TripActions({ permit }: { permit: Permit }) {

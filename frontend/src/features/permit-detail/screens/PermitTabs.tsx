@@ -2,11 +2,11 @@ import { Tabs, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { UnsavedGuard } from '@/components/forms/UnsavedGuard';
 import { ErrorState, goBack, Icon, Loading, Screen } from '@/components/ui';
 import { usePermitDetails } from '@/features/permits';
 import { useLayout, useTheme } from '@/theme';
 import { useTabBarOptions } from '@/theme/use-tab-bar-options';
-import { UnsavedGuard } from '../components/UnsavedGuard';
 import { ShownPermit } from '../hooks/use-shown-permit';
 import { fitTabs } from '../tab-widths';
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
+import { loadApprovedRoute } from '@/data/permits/route.service';
+import { selectPermit } from '@/data/permits/selectors';
 import { useAppSelector } from '@/store';
-import { selectPermit } from '../selectors';
-import { loadApprovedRoute } from '../services/route.service';
 
 /** The route of the given revision, or of the newest that the device knows of. */
 export function useApprovedRoute(id: string, revision?: number) {

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
+import { refreshPermit } from '@/data/permits/refresh.service';
+import { selectPermitDetails } from '@/data/permits/selectors';
 import { useAppSelector } from '@/store';
-import { selectPermitDetails } from '../selectors';
-import { refreshPermit } from '../services/refresh.service';
 
 /** What the device holds at once, refreshed behind it. `error` matters only without `details`. */
 export function usePermitDetails(id: string) {

@@ -2,10 +2,10 @@ import { LIMITS, type LatLon, type Place } from '@otn/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView } from 'react-native';
-import { failureOf } from '@/api/failure';
 import { Icon, Notice, Stack, Text, TextField } from '@/components/ui';
 import { Touchable } from '@/components/ui/Touchable';
 import { useErrorText } from '@/i18n';
+import { failureOf } from '@/lib/failure';
 import { makeStyles, useTheme } from '@/theme';
 import { usePlaceSearch } from '../hooks/use-place-search';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { patchLanguage } from '@/api/auth.api';
 import { Choice, Dialog, ListRow } from '@/components/ui';
-import { patchLanguage } from '@/features/auth/api/auth.api';
+import { selectLanguage } from '@/data/account/language';
 import { LANGUAGE_NAMES, type Language } from '@/i18n';
 import { useAppSelector } from '@/store';
-import { useSettings } from '../hooks/use-settings';
-import { selectLanguage } from '../language';
+import { useSettings } from '@/store/use-settings';
 
 const OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({
   value: value as Language,

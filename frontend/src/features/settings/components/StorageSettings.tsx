@@ -10,8 +10,8 @@ import {
   Notice,
   Stack,
 } from '@/components/ui';
-import { bytesOf } from '@/features/offline/selectors';
-import { removeAllOffline, removeOffline } from '@/features/offline/services/cleanup.service';
+import { removeAllOffline, removeOffline } from '@/data/files/cleanup.service';
+import { bytesOf } from '@/data/offline/selectors';
 import { useErrorText, useFormat } from '@/i18n';
 import { useAppSelector } from '@/store';
 

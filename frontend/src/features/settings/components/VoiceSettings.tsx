@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Choice, Text, Toggle } from '@/components/ui';
 import { useReadAloud } from '@/features/voice/hooks/use-read-aloud';
-import { useSettings } from '../hooks/use-settings';
+import { useSettings } from '@/store/use-settings';
 
 /** None is 0: silence is the switch, which says what it means. */
 const VOLUMES = [0.25, 0.5, 0.75, 1];

@@ -3,10 +3,10 @@ import { Card, Choice, ListCard, ListRow, Screen, Section, Text, Toggle } from '
 import { SignOutButton } from '@/features/auth/components/SignOutButton';
 import { EscortVehicleRow } from '@/features/navigation/components/EscortVehicleRow';
 import { useAppSelector } from '@/store';
+import { useSettings } from '@/store/use-settings';
 import { LanguageRow } from '../components/LanguageRow';
 import { StorageSettings } from '../components/StorageSettings';
 import { VoiceSettings } from '../components/VoiceSettings';
-import { useSettings } from '../hooks/use-settings';
 
 const UNITS = ['metric', 'imperial'] as const;
 const APPEARANCES = ['system', 'light', 'dark'] as const;

@@ -1,10 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { failureOf } from '@/api/failure';
-import { permitsReceived } from '@/features/permits/permits.slice';
+import { failureOf } from '@/lib/failure';
 import { useAppDispatch, useAppSelector } from '@/store';
+import {
+  codeAccepted,
+  minutesLocked,
+  serverLocked,
+  wrongCodeTried,
+} from '@/store/slices/lockout.slice';
+import { permitsReceived } from '@/store/slices/permits.slice';
 import { redeemShareCode } from '../api/sharing.api';
-import { codeAccepted, minutesLocked, serverLocked, wrongCodeTried } from '../lockout.slice';
 
 /** Redeems share codes, and keeps count of the wrong ones. */
 export function useRedemption() {

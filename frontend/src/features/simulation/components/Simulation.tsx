@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DriveLayout } from '@/features/drive/components/DriveLayout';
 import { MapButton } from '@/features/drive/components/MapButton';
-import type { Plan } from '@/features/trip/services/scene';
-import { voice } from '@/features/voice/services/voice';
-import { currentWording } from '@/features/voice/wording/current-wording';
-import { simulationPlayer } from '../services/simulation-player';
+import { simulationPlayer } from '@/runtime/simulation/simulation-player';
+import { currentWording } from '@/runtime/speech/current-wording';
+import { voice } from '@/runtime/speech/voice';
+import type { Plan } from '@/runtime/trip/scene';
 import { SimulationControls } from './SimulationControls';
 
 interface SimulationProps {

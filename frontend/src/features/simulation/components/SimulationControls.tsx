@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choice, IconButton, Row, Stack, Text } from '@/components/ui';
 import { Tile } from '@/features/drive/components/Tile';
-import { useObservable } from '@/features/trip/hooks/use-observable';
 import { useFormat } from '@/i18n';
+import { useObservable } from '@/lib/use-observable';
+import { RATES, type SimulationPlayer } from '@/runtime/simulation/simulation-player';
 import { useTheme } from '@/theme';
-import { RATES, type SimulationPlayer } from '../services/simulation-player';
 
 export function SimulationControls({ player }: { player: SimulationPlayer }) {
   const { t } = useTranslation('drive');

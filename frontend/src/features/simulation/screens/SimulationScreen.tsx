@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, goBack, Loading, Screen } from '@/components/ui';
-import { selectOfflineCopy } from '@/features/offline';
-import { selectVehicleLengthM, useApprovedRoute, usePermitDetails } from '@/features/permits';
-import { selectRunningTrip } from '@/features/trip/trip.slice';
+import { selectOfflineCopy } from '@/data/offline';
+import { selectVehicleLengthM } from '@/data/permits';
+import { useApprovedRoute, usePermitDetails } from '@/features/permits';
 import { useAppSelector } from '@/store';
+import { selectRunningTrip } from '@/store/slices/trip.slice';
 import { Simulation } from '../components/Simulation';
 
 export function SimulationScreen({ permitId }: { permitId: string }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Button, Section, Text } from '@/components/ui';
 import { ConditionCard } from '@/features/conditions/components/ConditionCard';
 import { useReadAloud } from '@/features/voice/hooks/use-read-aloud';
-import { currentWording } from '@/features/voice/wording/current-wording';
+import { currentWording } from '@/runtime/speech/current-wording';
 
 interface BriefingProps {
   conditions: Condition[];

@@ -6,13 +6,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { useReadAloud } from '@/features/voice/hooks/use-read-aloud';
-import { findVoices } from '@/features/voice/services/installed-voices';
-import type { Delivery } from '@/features/voice/services/voice-queue';
-import { currentWording } from '@/features/voice/wording/current-wording';
-import { baseLanguage } from '@/features/voice/wording/official-text';
 import { isLanguage, LANGUAGE_NAMES } from '@/i18n';
+import { CAN_GUIDE_LOCKED, type LocationAccess } from '@/runtime/positions/location-access';
+import { currentWording } from '@/runtime/speech/current-wording';
+import { findVoices } from '@/runtime/speech/installed-voices';
+import { baseLanguage } from '@/runtime/speech/official-text';
+import type { Delivery } from '@/runtime/speech/voice-queue';
 import { useAppSelector } from '@/store';
-import { CAN_GUIDE_LOCKED, type LocationAccess } from '../services/location-access';
 import { Check } from './Check';
 
 /** A lit screen with GPS and a map uses this much in two or three hours. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Notice, Stack, Text } from '@/components/ui';
 import { ConditionCard } from '@/features/conditions/components/ConditionCard';
 import { useFormat } from '@/i18n';
-import { revisionChanges } from '../services/revision-changes';
+import { revisionChanges } from '@/runtime/trip/revision-changes';
 
 const LOOKS = {
   added: { tone: 'success', icon: 'add' },

@@ -1,7 +1,7 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { store } from '@/store';
-import { selectRunningTrip } from '../trip.slice';
+import { selectRunningTrip } from '@/store/slices/trip.slice';
 
 /** Reopens the app into the trip that was running when it was closed. */
 export function TripResumer() {

@@ -4,7 +4,7 @@ import {
   askLocationAccess,
   checkLocationAccess,
   type LocationAccess,
-} from '../services/location-access';
+} from '@/runtime/positions/location-access';
 
 /** Asks at once, and looks again when the user returns from the settings. Null until answered. */
 export function useLocationAccess() {

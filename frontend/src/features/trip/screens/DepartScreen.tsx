@@ -14,11 +14,14 @@ import {
   Section,
   Text,
 } from '@/components/ui';
-import { OfflineCard } from '@/features/offline';
+import { OfflineCard } from '@/features/offline/components/OfflineCard';
 import { useApprovedRoute, usePermitDetails } from '@/features/permits';
 import { useErrorText, useFormat } from '@/i18n';
 import { useNow } from '@/lib/use-now';
+import { allowsGuidance } from '@/runtime/positions/location-access';
+import { selectStartBlocker, startTrip } from '@/runtime/trip/trips';
 import { useAppSelector } from '@/store';
+import { selectRunningTrip } from '@/store/slices/trip.slice';
 import { BackToTripButton } from '../components/BackToTripButton';
 import { Briefing } from '../components/Briefing';
 import { Check } from '../components/Check';
@@ -26,9 +29,6 @@ import { BatteryCheck, LocationCheck, SoundCheck, VoicesCheck } from '../compone
 import { LocationDialog } from '../components/LocationDialog';
 import { ModeChoice } from '../components/ModeChoice';
 import { useLocationAccess } from '../hooks/use-location-access';
-import { allowsGuidance } from '../services/location-access';
-import { selectStartBlocker, startTrip } from '../services/trips';
-import { selectRunningTrip } from '../trip.slice';
 
 export function DepartScreen({ permitId }: { permitId: string }) {
   const { t } = useTranslation('drive');

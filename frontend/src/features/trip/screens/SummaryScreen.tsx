@@ -15,11 +15,11 @@ import {
   Text,
 } from '@/components/ui';
 import { ConditionCard } from '@/features/conditions/components/ConditionCard';
-import { OutboxNotice } from '@/features/outbox';
+import { OutboxNotice } from '@/features/outbox/components/OutboxNotice';
 import { useFormat } from '@/i18n';
 import { useAppSelector } from '@/store';
+import { selectLatestTrip } from '@/store/slices/trip.slice';
 import { useTheme } from '@/theme';
-import { selectLatestTrip } from '../trip.slice';
 
 function Outcome({ condition, outcome, announcedAt, delivery, ...passing }: ConditionOutcome) {
   const { t } = useTranslation('drive');

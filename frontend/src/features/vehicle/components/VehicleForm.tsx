@@ -1,8 +1,8 @@
 import { dimensionsSchema, type DraftVehicle, type VehicleProfile } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useUncheckedMark } from '@/components/forms/use-unchecked-mark';
 import { Card, Row, Section, Stack } from '@/components/ui';
-import { useUncheckedMark } from '@/features/permit-detail/hooks/use-unchecked-mark';
 import { useValidationText } from '@/i18n';
 import { faultsOf } from '../services/vehicle-check';
 import { AxleList } from './AxleList';

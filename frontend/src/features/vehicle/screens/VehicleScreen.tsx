@@ -2,12 +2,12 @@ import { vehicleProfileSchema, type DraftVehicle, type VehicleProfile } from '@o
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnsaved } from '@/components/forms/UnsavedGuard';
 import { Button, EmptyState, Notice, Stack } from '@/components/ui';
-import { OutboxNotice } from '@/features/outbox';
+import { saveVehicleEdit } from '@/data/permits';
+import { OutboxNotice } from '@/features/outbox/components/OutboxNotice';
 import { PermitTab } from '@/features/permit-detail/components/PermitTab';
-import { useUnsaved } from '@/features/permit-detail/components/UnsavedGuard';
 import { useShownPermit } from '@/features/permit-detail/hooks/use-shown-permit';
-import { saveVehicleEdit } from '@/features/permits';
 import { useErrorText } from '@/i18n';
 import { VehicleForm } from '../components/VehicleForm';
 import { faultsOf, isSameVehicle } from '../services/vehicle-check';

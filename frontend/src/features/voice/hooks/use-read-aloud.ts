@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { voice } from '../services/voice';
-import type { Delivery, Phrase } from '../services/voice-queue';
+import { voice } from '@/runtime/speech/voice';
+import type { Delivery, Phrase } from '@/runtime/speech/voice-queue';
 
 export interface Reading {
   id: string;

@@ -1,0 +1,48 @@
+import type { Credentials } from '@otn/domain';
+import { getMe, getSubscription, postLogin, postLogout } from '@/api/auth.api';
+import { clearTokens, readTokens, saveTokens } from '@/api/tokens';
+import { removeAllOffline } from '@/data/files/cleanup.service';
+import { AppError } from '@/lib/failure';
+import { store } from '@/store';
+import { switchAccount } from '@/store/persistence';
+import { accountSlice, clockRead, subscriptionChecked, userChanged } from '@/store/slices/account.slice';
+import { permitsForgotten } from '@/store/slices/permits.slice';
+import { selectRunningTrip } from '@/store/slices/trip.slice';
+import { CHECK_EVERY_MS } from './gate';
+
+export async function signIn(credentials: Credentials) {
+  const { user, ...tokens } = await postLogin(credentials);
+  const account = { ...accountSlice.getInitialState(), user, clockMs: Date.now() };
+  if (user.companyId) account.subscription = await getSubscription(tokens.accessToken);
+  // Nobody is signed in while the tokens change, so no request goes out under the wrong user.
+  await switchAccount(undefined);
+  await saveTokens(tokens);
+  await switchAccount(account);
+}
+
+/** Ends the session and keeps all that the user stored, for when they sign in again. */
+export async function closeSession() {
+  const tokens = await readTokens();
+  await switchAccount(undefined);
+  await clearTokens();
+  // Without a network the token is simply forgotten, and runs out on the server.
+  if (tokens) postLogout(tokens.refreshToken).catch(() => {});
+}
+
+/** Takes the user's permits off the device. Unsent records and settings stay for their return. */
+export async function signOut() {
+  if (selectRunningTrip(store.getState())) throw new AppError('tripRunning');
+  await removeAllOffline();
+  store.dispatch(permitsForgotten());
+  await closeSession();
+}
+
+/** Counts the time since the last check, and checks again when it is due or `always`. */
+export async function checkSubscription({ always = false } = {}) {
+  store.dispatch(clockRead(Date.now()));
+  const { user, uncheckedMs, subscription } = store.getState().account;
+  const isDue = always || uncheckedMs >= CHECK_EVERY_MS || subscription.status !== 'active';
+  if (!user?.companyId || !isDue) return;
+  store.dispatch(subscriptionChecked({ subscription: await getSubscription(), nowMs: Date.now() }));
+  store.dispatch(userChanged(await getMe()));
+}

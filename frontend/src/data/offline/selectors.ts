@@ -1,0 +1,37 @@
+import { tripBlocker, type TripBlocker } from '@otn/domain';
+import type { RootState } from '@/store';
+import type { OfflineCopy } from '@/store/slices/offline.slice';
+
+/** The newest copy, or that of the given revision. */
+export const selectOfflineCopy = (
+  state: RootState,
+  permitId: string,
+  revision?: number,
+): OfflineCopy | undefined =>
+  state.offline.copies[permitId]?.find((copy) => copy.revision === (revision ?? copy.revision));
+
+/** The tick: the newest known revision is on the device, with every document. */
+export function selectIsOfflineReady(state: RootState, permitId: string): boolean {
+  const copy = selectOfflineCopy(state, permitId);
+  const documents = state.permits.details[permitId]?.documents;
+  if (!copy || !documents || copy.revision !== state.permits.byId?.[permitId]?.revision)
+    return false;
+  return documents.every(({ id }) => copy.documentIds.includes(id));
+}
+
+export function selectTripBlocker(
+  state: RootState,
+  permitId: string,
+  nowMs: number,
+): TripBlocker | null {
+  const permit = state.permits.byId?.[permitId];
+  if (!permit) return 'notOffline';
+  const blocker = tripBlocker(permit, selectOfflineCopy(state, permitId)?.revision, nowMs);
+  // A paper that was added after the download is asked for at a roadside check too.
+  return blocker ?? (selectIsOfflineReady(state, permitId) ? null : 'notOffline');
+}
+
+export function bytesOf(copies: OfflineCopy[]): number {
+  const files = Object.assign({}, ...copies.map((copy) => copy.files)) as OfflineCopy['files'];
+  return Object.values(files).reduce((sum, bytes) => sum + bytes, 0);
+}

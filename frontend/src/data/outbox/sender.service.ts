@@ -1,0 +1,69 @@
+import { backoffMs } from '@/lib/backoff';
+import { failureOf, type Failure } from '@/lib/failure';
+import { store } from '@/store';
+import { itemRefused, itemRemoved, type OutboxItem } from '@/store/slices/outbox.slice';
+import { detailsReceived } from '@/store/slices/permits.slice';
+import { deliver, targetOf } from './deliver.service';
+
+/** Failures that say nothing against the item itself. */
+const isPassing = ({ code, status }: Failure) =>
+  ['offline', 'cancelled', 'subscription'].includes(code) ||
+  (status !== undefined && (status >= 500 || [401, 408, 429].includes(status)));
+
+/** Sends what can be sent, and says whether anything has to be tried again. */
+async function sendAll(pending: () => OutboxItem[]): Promise<boolean> {
+  const held = new Set<string>();
+  let mustRetry = false;
+  for (const { id } of pending()) {
+    const item = pending().find((candidate) => candidate.id === id);
+    if (!item) continue;
+    const target = targetOf(item);
+    if (item.refusal) held.add(target);
+    if (held.has(target)) continue;
+    try {
+      const details = await deliver(item);
+      if (details) store.dispatch(detailsReceived(details));
+      store.dispatch(itemRemoved(id));
+    } catch (error) {
+      const failure = failureOf(error);
+      held.add(target);
+      if (isPassing(failure)) mustRetry = true;
+      else {
+        const refusal = { code: failure.code, current: failure.current };
+        store.dispatch(itemRefused({ id, refusal }));
+      }
+    }
+  }
+  return mustRetry;
+}
+
+function createLane(pending: () => OutboxItem[]) {
+  let running: Promise<void> | undefined;
+  let isAskedAgain = false;
+  let failures = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function run() {
+    clearTimeout(timer);
+    let mustRetry;
+    do {
+      isAskedAgain = false;
+      mustRetry = await sendAll(pending);
+    } while (isAskedAgain);
+    running = undefined;
+    failures = mustRetry ? failures + 1 : 0;
+    if (mustRetry) timer = setTimeout(send, backoffMs(failures));
+  }
+
+  function send() {
+    isAskedAgain = true;
+    return (running ??= run());
+  }
+  return send;
+}
+
+// Trip records have a lane of their own, so that a long upload does not hold them up.
+export const sendRecords = createLane(() => store.getState().outbox.records);
+export const sendEdits = createLane(() => store.getState().outbox.edits);
+
+export const sendOutbox = () => Promise.all([sendRecords(), sendEdits()]);

@@ -1,0 +1,28 @@
+import type { PermitDetails } from '@otn/domain';
+import type { QueuedEdit } from '@/store/slices/outbox.slice';
+
+/** The list with the item of this ID replaced, added or, for null, taken out. */
+function put<Item extends { id: string }>(items: Item[], id: string, value: Item | null): Item[] {
+  if (!value) return items.filter((item) => item.id !== id);
+  const isNew = items.every((item) => item.id !== id);
+  return isNew ? [...items, value] : items.map((item) => (item.id === id ? value : item));
+}
+
+function apply(details: PermitDetails, edit: QueuedEdit): PermitDetails {
+  switch (edit.kind) {
+    case 'notes':
+      return { ...details, permit: { ...details.permit, notes: edit.value } };
+    case 'vehicleEdit':
+      return { ...details, vehicleEdit: edit.value };
+    case 'contact':
+      return { ...details, contacts: put(details.contacts, edit.contactId, edit.value) };
+    case 'addDocument':
+      return { ...details, documents: put(details.documents, edit.document.id, edit.document) };
+    case 'removeDocument':
+      if (edit.refusal) return details;
+      return { ...details, documents: put(details.documents, edit.documentId, null) };
+  }
+}
+
+export const withUnsent = (details: PermitDetails, edits: QueuedEdit[]): PermitDetails =>
+  edits.filter((edit) => edit.permitId === details.permit.id).reduce(apply, details);

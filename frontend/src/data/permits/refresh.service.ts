@@ -1,0 +1,50 @@
+import { getDetails, getPermits, LISTED_PERMITS } from '@/api/permits.api';
+import { removeOffline } from '@/data/files/cleanup.service';
+import { failureOf } from '@/lib/failure';
+import { store } from '@/store';
+import { detailsReceived, permitsReceived, permitsRemoved } from '@/store/slices/permits.slice';
+import { selectRunningTrip } from '@/store/slices/trip.slice';
+import { selectPermit } from './selectors';
+
+/** The server no longer gives this permit: it was deleted, or the share was revoked. */
+async function letGo(id: string) {
+  const state = store.getState();
+  const permit = selectPermit(state, id);
+  if (permit && selectRunningTrip(state)?.permitId === id) {
+    // The trip keeps its route and papers, and the driver hears that the permit has changed.
+    store.dispatch(permitsReceived([{ ...permit, status: 'withdrawn' }]));
+  } else {
+    store.dispatch(permitsRemoved([id]));
+    await removeOffline(id);
+  }
+}
+
+export async function refreshPermit(id: string) {
+  try {
+    store.dispatch(detailsReceived(await getDetails(id)));
+  } catch (error) {
+    const failure = failureOf(error);
+    // Only the server's own word removes anything, not a proxy's or a hotspot's error page.
+    if (failure.code === 'notFound' && 'message' in failure) await letGo(id);
+    throw error;
+  }
+}
+
+/** Brings the list up to date, and the details of every permit that is kept for offline use. */
+export async function refreshPermits() {
+  const knownIds = Object.keys(store.getState().permits.byId ?? {});
+  const listed = await getPermits();
+  store.dispatch(permitsReceived(listed.slice(0, LISTED_PERMITS)));
+
+  const { offline, permits } = store.getState();
+  const listedIds = new Set(listed.map(({ id }) => id));
+  const isKept = (id: string) => id in offline.copies;
+  store.dispatch(permitsRemoved(knownIds.filter((id) => !listedIds.has(id) && !isKept(id))));
+  for (const id of Object.keys(offline.copies)) {
+    const isCurrent = permits.details[id]?.updatedAt === permits.byId?.[id]?.updatedAt;
+    if (listedIds.has(id) && isCurrent) continue;
+    await refreshPermit(id).catch((error: unknown) => {
+      if (failureOf(error).status !== 404) throw error;
+    });
+  }
+}

@@ -1,0 +1,46 @@
+import type { PushMessage } from '@otn/domain';
+import { api, TIMEOUT_MS } from '@/api/client';
+import { backoffMs } from '@/lib/backoff';
+import type { PushChannel } from './push-channel';
+
+/** The server holds a question open this long before it answers "nothing". */
+const HOLD_MS = 25_000;
+
+interface Batch {
+  cursor: string | number;
+  messages: PushMessage[];
+}
+
+/** Push with no vendor: one request to our own server is always waiting for news. */
+export function createLongPollChannel(): PushChannel {
+  const handlers = new Set<(message: PushMessage) => void>();
+  let registration: AbortController | undefined;
+  let cursor: Batch['cursor'] | undefined;
+
+  async function poll(signal: AbortSignal, failures = 0): Promise<void> {
+    try {
+      const timeout = HOLD_MS + TIMEOUT_MS;
+      const { data } = await api.get<Batch>('/push', { params: { cursor }, signal, timeout });
+      cursor = data.cursor;
+      for (const message of data.messages) handlers.forEach((handler) => handler(message));
+      void poll(signal);
+    } catch {
+      if (!signal.aborted)
+        setTimeout(() => void poll(signal, failures + 1), backoffMs(failures + 1));
+    }
+  }
+
+  return {
+    register() {
+      registration?.abort();
+      registration = new AbortController();
+      cursor = undefined;
+      return poll(registration.signal);
+    },
+    onMessage(handler) {
+      handlers.add(handler);
+      return () => handlers.delete(handler);
+    },
+    unregister: () => registration?.abort(),
+  };
+}

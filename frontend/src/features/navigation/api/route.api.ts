@@ -1,6 +1,0 @@
-import type { RouteRequest, TruckRoute } from '@otn/domain';
-import { api } from '@/api/client';
-
-export async function requestRoute(request: RouteRequest) {
-  return (await api.post<TruckRoute>('/route', request)).data;
-}

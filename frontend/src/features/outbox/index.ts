@@ -1,2 +1,0 @@
-export * from './components/OutboxNotice';
-export { queueTripRecord } from './services/queue.service';

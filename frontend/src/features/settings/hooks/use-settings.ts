@@ -1,9 +1,0 @@
-import { useAppDispatch, useAppSelector } from '@/store';
-import { settingsChanged, type Settings } from '../settings.slice';
-
-export function useSettings() {
-  const dispatch = useAppDispatch();
-  const settings = useAppSelector((state) => state.settings);
-  const change = (changes: Partial<Settings>) => void dispatch(settingsChanged(changes));
-  return [settings, change] as const;
-}

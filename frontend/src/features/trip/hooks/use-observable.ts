@@ -1,5 +1,0 @@
-import { useSyncExternalStore } from 'react';
-import type { Observable } from '../services/observable';
-
-export const useObservable = <Value>({ subscribe, get }: Observable<Value>): Value =>
-  useSyncExternalStore(subscribe, get);

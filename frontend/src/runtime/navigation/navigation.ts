@@ -1,0 +1,146 @@
+import {
+  distanceM,
+  type LatLon,
+  type RouteRequest,
+  type TripMode,
+  type TruckRoute,
+} from '@otn/domain';
+import type { GuidanceView } from '@otn/guidance';
+import { requestRoute } from '@/api/route.api';
+import { selectGate } from '@/data/account/gate';
+import { i18n } from '@/i18n/instance';
+import { failureOf } from '@/lib/failure';
+import { observable } from '@/lib/observable';
+import { followPositions } from '@/runtime/positions/positions';
+import { currentWording } from '@/runtime/speech/current-wording';
+import { voice } from '@/runtime/speech/voice';
+import { LiveGuidance } from '@/runtime/trip/live-guidance';
+import { startTrip, type StartBlocker } from '@/runtime/trip/trips';
+import { store } from '@/store';
+import { selectRunningTrip } from '@/store/slices/trip.slice';
+
+export interface Goal extends Omit<RouteRequest, 'from'> {
+  label: string;
+  /** The trip that takes over at the destination. */
+  trip?: { permitId: string; mode: TripMode };
+}
+
+export interface NavigationStatus {
+  /** Why the latest search for a new route failed. The old route stays. */
+  rerouteError?: unknown;
+  /** Why the permit trip could not take over. */
+  blocker?: StartBlocker | 'failed';
+}
+
+const REROUTE_EVERY_MS = 8_000;
+/** From less far away, the server would give the same answer again. */
+const MOVED_M = 50;
+/** Slower than this, a receiver's heading is noise. */
+export const HEADING_FROM_KMH = 7;
+/** Early enough for the trip to be listening when the vehicle passes the start. */
+const HANDOVER_M = 120;
+
+export const activeNavigation = observable<Navigation | null>(null);
+
+/** Guidance on a routed way. Unlike a permit's route, it is replaced when the vehicle leaves it. */
+export class Navigation {
+  readonly guidance: LiveGuidance;
+  readonly status = observable<NavigationStatus>({});
+  private askedAtMs = Date.now();
+  /** The last one while moving: a truck that has stopped to wait still cannot turn round. */
+  private headingDeg?: number;
+  private isAsking = false;
+  private hasTriedHandover = false;
+
+  constructor(
+    readonly goal: Goal,
+    route: TruckRoute,
+    /** Where the vehicle was when the server last answered. */
+    private answeredAt: LatLon,
+  ) {
+    this.guidance = new LiveGuidance(route, { kind: 'free', onStep: () => this.review() });
+  }
+
+  start() {
+    activeNavigation.get()?.end();
+    activeNavigation.set(this);
+    this.guidance.start();
+  }
+
+  end() {
+    this.guidance.stop();
+    this.guidance.narrator.hush();
+    if (activeNavigation.get() === this) activeNavigation.set(null);
+  }
+
+  private review() {
+    const state = store.getState();
+    if (selectRunningTrip(state) || selectGate(state) !== 'open') return this.end();
+
+    const view = this.guidance.view();
+    if (view.speedKmh >= HEADING_FROM_KMH) this.headingDeg = view.headingDeg;
+    const isNearEnd = view.status === 'onRoute' && view.remainingM <= HANDOVER_M && !view.turn;
+    if (this.goal.trip && !this.hasTriedHandover && (isNearEnd || view.status === 'finished')) {
+      void this.handOver(this.goal.trip);
+    }
+    if (this.needsNewRoute(view)) void this.reroute(view.position!);
+    else if (!isLost(view) && this.status.get().rerouteError)
+      this.report({ rerouteError: undefined });
+  }
+
+  private needsNewRoute(view: GuidanceView) {
+    if (!isLost(view) || !view.position || view.gpsWeak || this.isAsking) return false;
+    const isDue = Date.now() - this.askedAtMs >= REROUTE_EVERY_MS;
+    return isDue && distanceM(view.position, this.answeredAt) >= MOVED_M;
+  }
+
+  private async reroute({ lat, lon }: LatLon) {
+    const { to, options } = this.goal;
+    const from = { lat, lon, headingDeg: this.headingDeg };
+    const isStillLost = () => activeNavigation.get() === this && isLost(this.guidance.view());
+    this.isAsking = true;
+    this.askedAtMs = Date.now();
+    try {
+      const route = await requestRoute({ from, to, options });
+      this.answeredAt = from;
+      if (!isStillLost()) return;
+      this.report({ rerouteError: undefined });
+      this.guidance.changePlan(route);
+      // From a yard or a car park, each route would be announced and none could be followed.
+      if (distanceM(from, route.routePoints[0]!) < MOVED_M) this.say('newRoute');
+    } catch (rerouteError) {
+      if (failureOf(rerouteError).status === 422) this.answeredAt = from;
+      if (!isStillLost()) return;
+      if (!this.status.get().rerouteError) this.say('noNewRoute');
+      this.report({ rerouteError });
+    } finally {
+      this.isAsking = false;
+    }
+  }
+
+  private async handOver({ permitId, mode }: NonNullable<Goal['trip']>) {
+    this.hasTriedHandover = true;
+    // Android lets no background service start while the screen is locked, so it must not stop.
+    const release = followPositions(() => {});
+    const blocker = await startTrip(permitId, mode).catch(() => 'failed' as const);
+    if (blocker) {
+      this.say('tripNotStarted');
+      this.report({ blocker });
+    } else {
+      this.end();
+    }
+    release();
+  }
+
+  private report(changes: NavigationStatus) {
+    this.status.set({ ...this.status.get(), ...changes });
+  }
+
+  private say(remark: 'newRoute' | 'noNewRoute' | 'tripNotStarted') {
+    const text = i18n.t(`navigation:spoken.${remark}`);
+    voice.say({ rank: 'first', compose: () => [currentWording().phrase(text)] });
+  }
+}
+
+const isLost = ({ status, wrongWay }: GuidanceView) =>
+  status === 'deviated' || status === 'toStart' || wrongWay;

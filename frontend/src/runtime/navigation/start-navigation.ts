@@ -1,0 +1,30 @@
+import type { Fix } from '@otn/guidance';
+import { requestRoute } from '@/api/route.api';
+import { AppError } from '@/lib/failure';
+import { followPositions } from '@/runtime/positions/positions';
+import { HEADING_FROM_KMH, Navigation, type Goal } from './navigation';
+
+const FIRST_FIX_MS = 30_000;
+const KMH_PER_MPS = 3.6;
+
+/** Finds the way from where the vehicle is, and guides along it. The caller asks for location access. */
+export async function startNavigation(goal: Goal) {
+  let release = () => {};
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  try {
+    const fix = await new Promise<Fix>((resolve, reject) => {
+      timer = setTimeout(() => reject(new AppError('noPosition')), FIRST_FIX_MS);
+      release = followPositions((fixes) => resolve(fixes.at(-1)!));
+    });
+    const { lat, lon, speedMps } = fix;
+    // iOS reports an unknown heading as -1.
+    const headingDeg = fix.headingDeg ?? -1;
+    const isHeaded = headingDeg >= 0 && (speedMps ?? 0) * KMH_PER_MPS >= HEADING_FROM_KMH;
+    const from = { lat, lon, headingDeg: isHeaded ? headingDeg : undefined };
+    const route = await requestRoute({ from, to: goal.to, options: goal.options });
+    new Navigation(goal, route, from).start();
+  } finally {
+    clearTimeout(timer);
+    release();
+  }
+}

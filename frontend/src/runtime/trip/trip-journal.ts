@@ -1,0 +1,87 @@
+import { LIMITS, type LatLon } from '@otn/domain';
+import { queueTripRecord } from '@/data/outbox/queue.service';
+import { store } from '@/store';
+import { selectLatestTrip, tripStored, type StoredTrip } from '@/store/slices/trip.slice';
+import type { Entry } from './trip-events';
+
+/** How old the office's picture of a quiet trip may get. */
+const RECORD_EVERY_MS = 30_000;
+/** How much of a quiet trip a kill may lose. The next fix makes up for it. */
+const STORE_EVERY_MS = 10_000;
+
+type Moment = Pick<StoredTrip, 'guidance' | 'owedIds'> & { position: LatLon | null };
+
+/** Keeps a trip on the device and hands its records to the outbox. */
+export class TripJournal {
+  private storedAtMs = -Infinity;
+  private recordedAtMs = -Infinity;
+
+  constructor(
+    public trip: StoredTrip,
+    private readonly moment: () => Moment,
+  ) {}
+
+  /** Another window has taken the trip over, a new trip has begun, or its user has signed out. */
+  isSuperseded() {
+    const latest = selectLatestTrip(store.getState());
+    return latest?.id !== this.trip.id || latest.version > this.trip.version;
+  }
+
+  /** Adds to the trip, for the next write to store. */
+  note(entries: Entry[], change?: Partial<StoredTrip>) {
+    this.trip = { ...this.trip, ...change, ...this.withEntries(entries) };
+  }
+
+  /** Writes at once if there is anything to note, and otherwise when it is time. */
+  write(entries: Entry[], change?: Partial<StoredTrip>) {
+    const nowMs = Date.now();
+    const isDue = (sinceMs: number, everyMs: number) => Math.abs(nowMs - sinceMs) >= everyMs;
+    const hasNews = entries.length > 0 || this.trip.queuedEvents < this.trip.events.length;
+    if (!hasNews && !change && !isDue(this.storedAtMs, STORE_EVERY_MS)) return;
+    if (this.isSuperseded()) return;
+
+    const { position, ...moment } = this.moment();
+    this.note(entries, { ...moment, ...change });
+    if (hasNews || isDue(this.recordedAtMs, RECORD_EVERY_MS)) {
+      this.recordedAtMs = nowMs;
+      do this.queueRecord(position);
+      while (this.trip.queuedEvents < this.trip.events.length);
+    }
+    this.storedAtMs = nowMs;
+    store.dispatch(tripStored(this.trip));
+  }
+
+  private withEntries(entries: Entry[]) {
+    if (entries.length === 0) return {};
+    const { events, announcedIds } = this.trip;
+    const announced = entries.flatMap(({ type, conditionId }) =>
+      type === 'announced' && conditionId ? [conditionId] : [],
+    );
+    return {
+      events: [...events, ...entries.map((entry, i) => ({ ...entry, seq: events.length + i }))],
+      announcedIds: [...new Set([...announcedIds, ...announced])],
+    };
+  }
+
+  private queueRecord(position: LatLon | null) {
+    const { id, permitId, revision, mode, startedAt, endedAt, guidance, queuedEvents } = this.trip;
+    const events = this.trip.events.slice(queuedEvents, queuedEvents + LIMITS.tripEventsPerRecord);
+    const version = this.trip.version + 1;
+    this.trip = { ...this.trip, version, queuedEvents: queuedEvents + events.length };
+    queueTripRecord({
+      id,
+      permitId,
+      revision,
+      mode,
+      startedAt,
+      endedAt,
+      state: guidance.status,
+      announcedConditionIds: this.trip.announcedIds,
+      deviationCount: guidance.deviationCount,
+      progressM: Math.max(0, guidance.progressM),
+      position,
+      version,
+      events,
+    });
+  }
+}
