@@ -1,7 +1,8 @@
 export type { GuidanceEvent } from './events';
 export type { Fix, GuidanceInput, GuidanceOptions } from './inputs';
-export { replayTrack } from './replay';
-export { prepareRoute, type GuidedRoute } from './route/prepare';
+export { replaySteps, replayTrack } from './replay';
+export { firstFrom, prepareRoute, REMINDER_M, type GuidedRoute } from './route/prepare';
+export { KMH } from './rules';
 export { rehearse, type RehearsalFinding } from './simulation/rehearse';
 export {
   advanceSimulation,
@@ -14,4 +15,6 @@ export {
 export { startGuidance, type GuidanceState } from './state';
 export { step, type StepResult } from './step';
 export { announcedIds } from './trip/marks';
+export { slowDownM } from './trip/speed';
+export { earlyM, imminentM } from './trip/turns';
 export { viewOf, type GuidanceView } from './view';

@@ -5,21 +5,26 @@ import { startGuidance } from './state';
 import { step, type StepResult } from './step';
 
 /** Runs a track as a fresh trip on its own clock, with a tick at every moment that falls due. */
-export function* replayTrack(
+export function* replaySteps(
   route: GuidedRoute,
   fixes: Iterable<Fix>,
   options?: GuidanceOptions,
-): Generator<GuidanceEvent> {
+): Generator<StepResult> {
   let result: StepResult | undefined;
   for (const fix of fixes) {
     if (!Number.isFinite(fix.t)) continue;
     result ??= { state: startGuidance(route, fix.t, options), events: [], nextDueAt: null };
     while (result.nextDueAt !== null && result.nextDueAt < fix.t) {
       result = step(route, result.state, { type: 'tick', now: result.nextDueAt });
-      yield* result.events;
+      yield result;
     }
     const now = Math.max(fix.t, result.state.clock.now);
     result = step(route, result.state, { type: 'fixes', fixes: [fix], now });
-    yield* result.events;
+    yield result;
   }
+}
+
+/** The events of such a trip. */
+export function* replayTrack(...track: Parameters<typeof replaySteps>): Generator<GuidanceEvent> {
+  for (const { events } of replaySteps(...track)) yield* events;
 }

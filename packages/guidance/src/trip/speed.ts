@@ -29,19 +29,23 @@ export function strictest(route: GuidedRoute, indices: readonly number[]): Condi
   return found;
 }
 
+/** How far before a limit a vehicle at this speed is told to slow down. Null if it need not be. */
+export function slowDownM(speedMps: number, limitKmh: number): number | null {
+  if (speedMps / KMH <= limitKmh + COASTING_KMH) return null;
+  return speedMps * REACTION_S + (speedMps ** 2 - (limitKmh * KMH) ** 2) / (2 * BRAKING_MPS2);
+}
+
 /** Warns of each limit ahead at the last place from which gentle braking still meets it. */
 export function warnToSlowDown(run: Run, m: number, reachM: number): void {
   const { route, state } = run;
   const { v, a } = state.motion;
-  const brakingM = (toMps: number) => (v * v - toMps * toMps) / (2 * BRAKING_MPS2);
-  const actsAtM = reachM + v * REACTION_S;
-  const untilM = actsAtM + brakingM(0);
+  const untilM = reachM + (slowDownM(v, 0) ?? 0);
   for (let index = state.nextCondition; index < route.conditions.length; index++) {
     const { id: conditionId, chainageM, speedLimitKmh: limitKmh } = route.conditions[index]!;
     if (chainageM > untilM) return;
-    if (limitKmh === undefined || chainageM < m || v / KMH <= limitKmh + COASTING_KMH) continue;
+    if (limitKmh === undefined || chainageM < m || has(state, index, Mark.slowDown)) continue;
+    if (chainageM > reachM + (slowDownM(v, limitKmh) ?? -Infinity)) continue;
     const limitMps = limitKmh * KMH;
-    if (chainageM > actsAtM + brakingM(limitMps) || has(state, index, Mark.slowDown)) continue;
     const distanceM = chainageM - m;
     const isBrakingEnough = v * v + 2 * a * distanceM <= (limitMps + COASTING_KMH * KMH) ** 2;
     if (isBrakingEnough) continue;

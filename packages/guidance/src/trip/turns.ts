@@ -2,8 +2,8 @@ import { firstFrom } from '../route/prepare';
 import { emit, type Run } from '../run';
 
 /** A long vehicle needs half a minute to get into lane, and some seconds to hear "now". */
-const earlyM = (speedMps: number) => Math.max(250, 30 * speedMps);
-const imminentM = (speedMps: number) => Math.max(40, 7 * speedMps);
+export const earlyM = (speedMps: number) => Math.max(250, 30 * speedMps);
+export const imminentM = (speedMps: number) => Math.max(40, 7 * speedMps);
 /** A turn this soon after another is named along with it. */
 const FOLLOWING_M = 150;
 
