@@ -46,6 +46,21 @@ const CHOICES: Record<string, any[]> = {
   'maxweight:hgv': [{ maxweight: '30', 'maxweight:hgv': '7.5' }, ...weight],
   'the heaviest axle': [{ maxaxleload: '8' }, axles(8, 8, 8), axles(6, 8.5, 6)],
   'an axle load that is not given': [{ maxaxleload: '8' }, { totalWeightT: 7.5 }, {}],
+  'a ban above a weight': [{ 'hgv:conditional': 'no @ (weight>7.5)' }, ...weight],
+  'a ban from a weight on': [
+    { 'motor_vehicle:conditional': 'no @ weightrating >= 7,6 t' },
+    ...weight,
+  ],
+  'a ban by weight and hour, after another clause': [
+    { 'vehicle:forward:conditional': 'yes @ (Sa; Su); no @ (weight>7.5 AND 22:00-06:00)' },
+    ...weight,
+  ],
+  'a ban by length': [{ 'access:conditional': 'no @ (length>12)' }, { lengthM: 12 }, {}],
+  'a weight limit at night': [{ 'maxweight:conditional': '7.5 @ (22:00-06:00)' }, ...weight],
+  'a ban on articulated trucks': [{ hgv_articulated: 'no' }, { lengthM: 12 }, {}],
+  'a ban on trailers': [{ 'trailer:forward': 'no' }, { lengthM: 12 }, {}],
+  'a narrow road': [{ width: '2,3 m' }, { widthM: 2.3 }, { widthM: 2.4 }],
+  'a narrow gate': [{}, { widthM: 2.3 }, { widthM: 2.4 }, { barrier: 'entrance', opening: '2.3' }],
   toll: [{ toll: 'yes' }, ...toll],
   'toll:hgv': [{ 'toll:hgv': 'yes' }, ...toll],
   'toll:N3': [{ 'toll:N3': 'yes' }, ...toll],
@@ -58,13 +73,34 @@ const CHOICES: Record<string, any[]> = {
     { heightM: 10 },
   ],
 };
-const rowOf = (name: string) => 2000 * Object.keys(CHOICES).indexOf(name);
-const [BRIDGE_Y, ONLY_WAY_Y, FORK_Y, ZONE_Y] = [-2000, -4000, -6000, -8000];
+
+/** The middle's tags, its node's, and whether a truck must go round. */
+const BANS: Record<string, any[]> = {
+  'a ban on cars': [{ motorcar: 'no' }, undefined, true],
+  'a ban on cars that exempts trucks': [{ motorcar: 'no', hgv: 'yes' }, undefined, false],
+  'a ban at night': [{ 'hgv:conditional': 'no @ (22:00-06:00)' }, undefined, true],
+  'a ban in winter': [{ 'access:conditional': 'no @ Nov-Apr' }, undefined, true],
+  'works that have ended': [{ 'access:conditional': 'no @ (2016 Jan-2017 Mar)' }, undefined, false],
+  'works that go on': [{ 'access:conditional': 'no @ (2016 Jan-2099 Mar)' }, undefined, true],
+  'a ban on dangerous goods': [{ 'hgv:conditional': 'no @ hazmat' }, undefined, false],
+  'a ban on a node': [{}, { barrier: 'entrance', motorcar: 'no' }, true],
+  'a concrete barrier': [{}, { barrier: 'jersey_barrier' }, true],
+  'a kind of barrier that is not known': [{}, { barrier: 'tank_trap' }, true],
+  'a toll booth': [{}, { barrier: 'toll_booth' }, false],
+  'the width of a traffic island': [{}, { traffic_calming: 'island', width: '1' }, false],
+};
+const rowOf = (name: string) => 2000 * Object.keys({ ...CHOICES, ...BANS }).indexOf(name);
+const [BRIDGE_Y, ONLY_WAY_Y, FORK_Y, ZONE_Y, SIGN_Y] = [-2000, -4000, -6000, -8000, -10_000];
 
 const { router, valhalla, at } = await routerOver((sketch) => {
   for (const [name, [tags, , , nodeTags]] of Object.entries(CHOICES)) {
     drawChoice(sketch, rowOf(name), tags, nodeTags);
   }
+  for (const [name, [tags, nodeTags]] of Object.entries(BANS)) {
+    drawChoice(sketch, rowOf(name), tags, nodeTags);
+  }
+  drawChoice(sketch, SIGN_Y, {});
+  sketch.node([400, SIGN_Y], { maxheight: '3.6' });
   drawChoice(sketch, BRIDGE_Y, { bridge: 'yes', maxweight: '15' });
   drawChoice(sketch, ZONE_Y, {
     maxweightrating: '7.5',
@@ -123,6 +159,15 @@ test.each(Object.keys(CHOICES))('heeds %s', async (name) => {
   const [, passes, goesRound] = CHOICES[name];
   expect(await lengthM(rowOf(name), 50, 950, passes)).toBeCloseTo(900, -2);
   expect(await lengthM(rowOf(name), 50, 950, goesRound)).toBeCloseTo(1900, -2);
+});
+
+test.each(Object.keys(BANS))('knows %s', async (name) => {
+  expect(await lengthM(rowOf(name), 50, 950)).toBeCloseTo(BANS[name][2] ? 1900 : 900, -2);
+});
+
+test('a limit on a node bars the way through it, and not the street that ends there', async () => {
+  expect(await lengthM(SIGN_Y, 50, 950)).toBeCloseTo(1900, -2);
+  expect(await lengthM(SIGN_Y, 550, 950)).toBeCloseTo(400, -2);
 });
 
 test('a limit in one direction leaves the other open', async () => {

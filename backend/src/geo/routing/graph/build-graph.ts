@@ -9,7 +9,7 @@ import { GRAPH_TILES, valhallaConfig } from '../valhalla/config';
 import { prepareRoads } from './prepare-roads';
 
 /** Raise it when the same extract would give another graph, so that stored ones are rebuilt. */
-export const GRAPH_FORMAT = 3;
+export const GRAPH_FORMAT = 4;
 
 /** Builds the routing graph into `dir`, beside a `valhalla.json` for a service that runs there. */
 export async function buildGraph(extract: string, dir: string, onProgress: (step: string) => void) {

@@ -19,18 +19,18 @@ const UNITS: Record<string, number> = {
 /** The keys that Valhalla reads, each with all keys that mean the same to a truck. */
 const LIMIT_KEYS = {
   maxheight: ['maxheight'],
-  maxwidth: ['maxwidth'],
+  maxwidth: ['maxwidth', 'width', 'opening'],
   maxlength: ['maxlength'],
   maxweight: ['maxweight', 'maxweightrating', 'maxgcweight', 'maxgcweightrating'],
   maxaxleload: ['maxaxleload'],
 };
 /** What may follow such a key, in any order, and leave it binding on a truck. */
-const BINDING = 'physical legal hgv goods hgv_articulated lanes left right both_ways'.split(' ');
+const BINDING = /^(physical|legal|hgv|goods|hgv_articulated|lanes|left|right|both_ways|\d+)$/;
 const DIRECTIONS = ['forward', 'backward'];
 const DESTINATION_EXEMPT = /^(none|no) ?@ ?\(?(destination|delivery)\)?$/;
 
 /** A tag's value in metres or tonnes. Of several, such as one for each lane, the lowest counts. */
-function parseLimit(value: string): number | undefined {
+export function parseLimit(value: string): number | undefined {
   if (value === 'below_default') return UNKNOWN_LOW_HEIGHT_M;
   const figures = value.split(/[;|]/).flatMap((part) => {
     const match = /(\d+(?:[.,]\d+)?)\s*([a-z']*)(?:\s*(\d+)\s*(?:"|''|in))?/.exec(
@@ -51,7 +51,9 @@ function limitsIn(sources: Tags[], keys: string[], directions: string[]) {
   return sources.flatMap((tags) =>
     Object.entries(tags).flatMap(([key, value]) => {
       const [kind = '', ...parts] = key.split(':');
-      const binds = parts.every((part) => BINDING.includes(part) || directions.includes(part));
+      const binds = kind.startsWith('max')
+        ? parts.every((part) => BINDING.test(part) || directions.includes(part))
+        : parts.every((part) => part === 'carriageway');
       const limit = binds && keys.includes(kind) ? parseLimit(value) : undefined;
       const isExempt = DESTINATION_EXEMPT.test(tags[`${key}:conditional`] ?? '');
       return limit === undefined ? [] : [{ limit, isExempt }];
@@ -59,7 +61,8 @@ function limitsIn(sources: Tags[], keys: string[], directions: string[]) {
   );
 }
 
-const isLimitKey = (key: string) => /^max(height|width|length|weight|gcweight|axleload)/.test(key);
+const isLimitKey = (key: string) =>
+  /^(max(height|width|length|weight|gcweight|axleload)|width|opening$)/.test(key);
 
 const hasLimit = (tags: Tags) => Object.keys(tags).some(isLimitKey);
 
@@ -68,7 +71,10 @@ export function nodeLimits(tags: Tags): Tags | undefined {
   const hasHeight = limitsIn([tags], LIMIT_KEYS.maxheight, DIRECTIONS).length > 0;
   if (tags.barrier === 'height_restrictor' && !hasHeight)
     return { ...tags, maxheight: 'below_default' };
-  return hasLimit(tags) ? tags : undefined;
+  // The width of a tree or a sign beside the road is none of the road's.
+  const { width, opening, ...signed } = tags;
+  const binding = tags.barrier ? tags : signed;
+  return hasLimit(binding) ? binding : undefined;
 }
 
 /** A way's tags with the strictest of its own and its nodes' limits, as Valhalla spells them. */

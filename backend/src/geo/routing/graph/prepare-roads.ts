@@ -7,6 +7,8 @@ import {
   type OsmWay,
   type Tags,
 } from '../../osm';
+import { withPlainBans } from './ban-tags';
+import { cutAtLimits, isCutPiece } from './cut-way';
 import { nodeLimits, withPlainLimits } from './limit-tags';
 
 /** Left out, so that a line is never matched to the cycle path beside its road. */
@@ -39,23 +41,23 @@ function hasTruckToll(tags: Tags, place: LonLat): boolean {
 export async function* prepareRoads(file: string): AsyncGenerator<OsmElement[]> {
   const places = new NodeIndex();
   const limitedNodes = new Map<number, Tags>();
+  // Valhalla wants ways in the order of their ids, so these come last.
+  const cutPieces: OsmWay[] = [];
 
   function prepareWay(way: OsmWay): OsmWay[] {
     if (!way.tags || !isDrivable(way.tags)) return [];
     const known = way.refs.find((ref) => places.get(ref));
     if (known === undefined) return [];
     const place = places.get(known)!;
-    const nodeTags = way.refs
-      .map((ref) => limitedNodes.get(ref))
-      .filter((tags) => tags !== undefined);
-    const tags: Tags = {
-      driving_side: driveSide(place) ?? 'right',
-      ...withPlainLimits(way.tags, nodeTags),
-    };
+    const tags: Tags = { driving_side: driveSide(place) ?? 'right', ...withPlainBans(way.tags) };
     if (hasTruckToll(tags, place)) tags.toll = 'yes';
     // Valhalla drops a road that is closed to everyone, but a permit's line may follow it.
     if (tags.access === 'no') tags.foot = 'yes';
-    return [{ ...way, tags }];
+    const pieces = cutAtLimits(way, (ref) => limitedNodes.get(ref)).map(
+      ({ id, refs, nodeTags }) => ({ ...way, id, refs, tags: withPlainLimits(tags, nodeTags) }),
+    );
+    cutPieces.push(...pieces.filter(isCutPiece));
+    return pieces.filter((piece) => !isCutPiece(piece));
   }
 
   for await (const block of readOsm(file)) {
@@ -63,10 +65,13 @@ export async function* prepareRoads(file: string): AsyncGenerator<OsmElement[]> 
       if (element.type === 'way') return prepareWay(element);
       if (element.type === 'node') {
         places.add(element);
-        const limits = element.tags && nodeLimits(element.tags);
+        const tags = element.tags && withPlainBans(element.tags);
+        const limits = tags && nodeLimits(tags);
         if (limits) limitedNodes.set(element.id, limits);
+        return [{ ...element, tags }];
       }
       return [element];
     });
   }
+  yield cutPieces;
 }
