@@ -1,11 +1,13 @@
 import { tmpdir, userInfo } from 'node:os';
 import { join, resolve } from 'node:path';
+import { ROADS_FORMAT } from '../roads';
 import { buildGraph, GRAPH_FORMAT } from '../routing/graph/build-graph';
 import { createRouter } from '../routing/router';
 import type { Router } from '../routing/router.types';
 import { localValhalla, remoteValhalla, type Valhalla } from '../routing/valhalla/client';
 import { buildMap, MAP_FORMAT, mapFiles, openTiles, type TileArchive } from '../tiles';
 import { buildOnce } from './build-once';
+import { buildRoads, ROADS_FILE } from './build-roads';
 import { obtainExtract } from './extract';
 
 export interface RegionOptions {
@@ -30,6 +32,8 @@ export interface Region {
   valhalla: Valhalla;
   tiles: TileArchive;
   placesFile: string;
+  /** For `openRoads`. */
+  roadsFile: string;
   close(): Promise<void>;
 }
 
@@ -54,6 +58,7 @@ export async function openRegion({
       buildMap(...task, { withTiles }),
     ),
   );
+  const roadsFile = join(await part(`roads-${ROADS_FORMAT}`, buildRoads), ROADS_FILE);
   const tiles = await openTiles(tilesFile ?? map.tilesFile);
   return {
     id,
@@ -63,6 +68,7 @@ export async function openRegion({
     valhalla,
     tiles,
     placesFile: map.placesFile,
+    roadsFile,
     close: () => tiles.close(),
   };
 }

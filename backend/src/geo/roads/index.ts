@@ -1,0 +1,2 @@
+export { buildRoadIndex, isForRoadIndex, ROADS_FORMAT } from './build';
+export { openRoads, restAreasNear, type Roads } from './roads';

@@ -1,0 +1,99 @@
+import type { LatLon } from '@otn/domain';
+
+const METRES_PER_DEGREE = 111_200;
+const RADIANS = Math.PI / 180;
+/** The index is read by cells of about 550 by 360 m. */
+const CELLS_PER_DEGREE = 200;
+const COLUMNS = 360 * CELLS_PER_DEGREE;
+/** Less than a cell's narrower side, as far north as roads go. */
+const CELL_STEP_M = 150;
+
+const eastM = (lat: number) => METRES_PER_DEGREE * Math.cos(lat * RADIANS);
+
+/** Quick, and good to half a percent between near places. Chainage does not rest on it. */
+export function apartM(a: LatLon, b: LatLon): number {
+  const x = (b.lon - a.lon) * eastM(a.lat);
+  const y = (b.lat - a.lat) * METRES_PER_DEGREE;
+  return Math.sqrt(x * x + y * y);
+}
+
+export const headingDeg = (a: LatLon, b: LatLon): number =>
+  Math.atan2((b.lon - a.lon) * eastM(a.lat), (b.lat - a.lat) * METRES_PER_DEGREE) / RADIANS;
+
+/** From -180 to 180, to the right if positive. */
+export const turnDeg = (fromDeg: number, toDeg: number): number =>
+  ((toDeg - fromDeg + 900) % 360) - 180;
+
+export const between = (a: LatLon, b: LatLon, share: number): LatLon => ({
+  lat: a.lat + (b.lat - a.lat) * share,
+  lon: a.lon + (b.lon - a.lon) * share,
+});
+
+export const centreOf = (places: readonly LatLon[]): LatLon => ({
+  lat: places.reduce((sum, { lat }) => sum + lat, 0) / places.length,
+  lon: places.reduce((sum, { lon }) => sum + lon, 0) / places.length,
+});
+
+export interface Foot extends LatLon {
+  /** The point of the line that starts the nearest segment. */
+  index: number;
+  offsetM: number;
+}
+
+/** Where a line of at least two points comes nearest to a place. */
+export function footOn(line: readonly LatLon[], place: LatLon): Foot {
+  const scale = eastM(place.lat);
+  let [index, bestShare, squareM] = [0, 0, Infinity];
+  for (let at = 0; at < line.length - 1; at++) {
+    const from = line[at]!;
+    const to = line[at + 1]!;
+    const x = (place.lon - from.lon) * scale;
+    const y = (place.lat - from.lat) * METRES_PER_DEGREE;
+    const dx = (to.lon - from.lon) * scale;
+    const dy = (to.lat - from.lat) * METRES_PER_DEGREE;
+    const share = Math.min(1, Math.max(0, (x * dx + y * dy) / (dx * dx + dy * dy || 1)));
+    const square = (x - share * dx) ** 2 + (y - share * dy) ** 2;
+    if (square < squareM) [index, bestShare, squareM] = [at, share, square];
+  }
+  const { lat, lon } = between(line[index]!, line[index + 1]!, bestShare);
+  return { lat, lon, index, offsetM: Math.sqrt(squareM) };
+}
+
+export const cellOf = ({ lat, lon }: LatLon): number =>
+  Math.floor((lat + 90) * CELLS_PER_DEGREE) * COLUMNS + Math.floor((lon + 180) * CELLS_PER_DEGREE);
+
+export const middleOfCell = (cell: number): LatLon => ({
+  lat: (Math.floor(cell / COLUMNS) + 0.5) / CELLS_PER_DEGREE - 90,
+  lon: ((cell % COLUMNS) + 0.5) / CELLS_PER_DEGREE - 180,
+});
+
+/** Every cell that may hold something within `reachM` of a place. */
+export function cellsAround({ lat, lon }: LatLon, reachM: number): number[] {
+  const [north, east] = [reachM / METRES_PER_DEGREE, reachM / eastM(lat)];
+  const first = cellOf({ lat: lat - north, lon: lon - east });
+  const last = cellOf({ lat: lat + north, lon: lon + east });
+  const width = (last - first) % COLUMNS;
+  const cells: number[] = [];
+  for (let row = first; row <= last; row += COLUMNS) {
+    for (let cell = row; cell <= row + width; cell++) cells.push(cell);
+  }
+  return cells;
+}
+
+/** The cells that a line passes within `reachM`. */
+export function cellsAlong(line: readonly LatLon[], reachM = 0): Set<number> {
+  const cells = new Set<number>();
+  const add = (place: LatLon) => {
+    if (reachM === 0) cells.add(cellOf(place));
+    else for (const cell of cellsAround(place, reachM)) cells.add(cell);
+  };
+  line.forEach((to, index) => {
+    const from = line[index - 1];
+    if (from && cellOf(from) !== cellOf(to)) {
+      const steps = Math.ceil(apartM(from, to) / CELL_STEP_M) + 1;
+      for (let step = 1; step < steps; step++) add(between(from, to, step / steps));
+    }
+    add(to);
+  });
+  return cells;
+}
