@@ -109,8 +109,8 @@ export function withPlainBans(tags: Tags, thisYear = new Date().getUTCFullYear()
   }
 
   const { barrier } = tags;
-  if (barrier && (!PASSABLE_BARRIER.test(barrier) || FOOT_GATE.test(barrier))) {
-    plain.barrier = 'block';
-  }
+  const stops = (kind: string) =>
+    plain.hgv === 'no' || !PASSABLE_BARRIER.test(kind) || FOOT_GATE.test(kind);
+  if (barrier && stops(barrier)) plain.barrier = 'block';
   return plain;
 }
