@@ -1,6 +1,7 @@
 export * from './conditions';
 export * from './drafting';
 export * from './geometry/chainage';
+export * from './geometry/plane';
 export * from './importing';
 export * from './limits';
 export * from './rules/confirmation';

@@ -1,6 +1,13 @@
-import { distanceM, routeLengthM, segmentAt, type LatLon, type RoutePoint } from '@otn/domain';
+import {
+  distanceM,
+  metresPerDegree,
+  projectOntoSegment,
+  routeLengthM,
+  segmentAt,
+  type LatLon,
+  type RoutePoint,
+} from '@otn/domain';
 
-const METRES_PER_DEGREE = 111_320;
 /** How far a matched line may run ahead of or behind the given one from one point to the next. */
 const DRIFT_M = 80;
 /** Where a route passes a place twice, the pass nearer the expected chainage wins by this much. */
@@ -14,17 +21,15 @@ export function nearestChainage(
 ): number {
   const first = expected ? segmentAt(route, expected.atM - expected.reachM) : 0;
   const last = segmentAt(route, expected ? expected.atM + expected.reachM : routeLengthM(route));
-  const eastM = METRES_PER_DEGREE * Math.cos((place.lat * Math.PI) / 180);
+  const scale = metresPerDegree(place.lat);
   let best = { cost: Infinity, chainageM: 0 };
   for (let index = first; index <= last; index++) {
     const from = route[index]!;
     const to = route[index + 1]!;
-    const [x, y] = [(place.lon - from.lon) * eastM, (place.lat - from.lat) * METRES_PER_DEGREE];
-    const [dx, dy] = [(to.lon - from.lon) * eastM, (to.lat - from.lat) * METRES_PER_DEGREE];
-    const share = Math.min(1, Math.max(0, (x * dx + y * dy) / (dx * dx + dy * dy || 1)));
+    const { share, offsetM } = projectOntoSegment(place, from, to, scale);
     const chainageM = from.chainageM + share * (to.chainageM - from.chainageM);
     const driftM = expected ? Math.abs(chainageM - expected.atM) : 0;
-    const cost = Math.hypot(x - share * dx, y - share * dy) + driftM * OFFSET_PER_DRIFT;
+    const cost = offsetM + driftM * OFFSET_PER_DRIFT;
     if (cost < best.cost) best = { cost, chainageM };
   }
   return best.chainageM;

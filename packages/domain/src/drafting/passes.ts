@@ -1,4 +1,5 @@
 import { bearingDeg, segmentAt } from '../geometry/chainage';
+import { metresPerDegree, projectOntoSegment } from '../geometry/plane';
 import type { LatLon } from '../schemas/common';
 import type { RoutePoint } from '../schemas/route';
 
@@ -13,8 +14,6 @@ export interface Pass extends LatLon {
 /** A place on the ground, with the direction of travel there if it is known. */
 export type Place = LatLon & { headingDeg?: number };
 
-/** Good to half a percent, which is ample for choosing a segment. Chainage does not rest on it. */
-const METRES_PER_DEGREE = 111_200;
 /** Tells a road from the one that crosses it, and from its own opposite carriageway. */
 const SAME_DIRECTION_DEG = 45;
 /** Beyond this the local plane no longer says how far away the route is. */
@@ -26,17 +25,12 @@ const SAME_PASS_SLACK_M = 5;
 const angleBetween = (aDeg: number, bDeg: number) => Math.abs(((aDeg - bDeg + 540) % 360) - 180);
 
 function nearSegments(route: readonly RoutePoint[], place: LatLon, radiusM: number): Pass[] {
-  const metresPerLon = METRES_PER_DEGREE * Math.cos((place.lat * Math.PI) / 180);
+  const scale = metresPerDegree(place.lat);
   const near: Pass[] = [];
   for (let index = 0; index < route.length - 1; index++) {
     const from = route[index]!;
     const to = route[index + 1]!;
-    const x = (from.lon - place.lon) * metresPerLon;
-    const y = (from.lat - place.lat) * METRES_PER_DEGREE;
-    const dx = (to.lon - from.lon) * metresPerLon;
-    const dy = (to.lat - from.lat) * METRES_PER_DEGREE;
-    const share = Math.min(1, Math.max(0, -(x * dx + y * dy) / (dx * dx + dy * dy || 1)));
-    const offsetM = Math.hypot(x + dx * share, y + dy * share);
+    const { share, offsetM } = projectOntoSegment(place, from, to, scale);
     if (offsetM <= radiusM) {
       near.push({
         lat: from.lat + (to.lat - from.lat) * share,

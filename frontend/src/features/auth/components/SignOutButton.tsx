@@ -1,12 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, Notice, Stack } from '@/components/ui';
-import { signOut } from '@/data/account/session.service';
 import { useErrorText } from '@/i18n';
 import { useAppSelector } from '@/store';
 import { selectRunningTrip } from '@/store/slices/trip.slice';
+import { useSignOut } from '../hooks/use-session';
 
 /** Asks first where signing out would remove offline permits or leave something unsent. */
 export function SignOutButton() {
@@ -16,12 +14,7 @@ export function SignOutButton() {
   const hasCopies = useAppSelector(({ offline }) => Object.keys(offline.copies).length > 0);
   const hasUnsent = useAppSelector(({ outbox }) => outbox.edits.length + outbox.records.length > 0);
   const isOnTrip = useAppSelector((state) => !!selectRunningTrip(state));
-  const { mutate, error, isPending } = useMutation({
-    mutationFn: signOut,
-    // The next user starts at Home, not on this one's last page.
-    onSuccess: () => router.replace('/'),
-    onSettled: () => setAsking(false),
-  });
+  const { mutate, error, isPending } = useSignOut(() => setAsking(false));
   const mustAsk = !isOnTrip && (hasCopies || hasUnsent);
   return (
     <Stack>

@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { credentialsSchema } from '@otn/domain';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 import icon from '@assets/icon.png';
 import { Button, FormField, IconButton, Notice, Screen, Stack, Text } from '@/components/ui';
-import { signIn } from '@/data/account/session.service';
 import { useErrorText } from '@/i18n';
 import { makeStyles } from '@/theme';
+import { useSignIn } from '../hooks/use-session';
 
 export function SignInScreen() {
   const { t } = useTranslation(['auth', 'common']);
@@ -20,7 +19,7 @@ export function SignInScreen() {
     resolver: zodResolver(credentialsSchema),
     defaultValues: { email: '', password: '' },
   });
-  const { mutate, error, isPending } = useMutation({ mutationFn: signIn });
+  const { mutate, error, isPending } = useSignIn();
   const submit = handleSubmit((credentials) => mutate(credentials));
 
   return (

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { contactSchema, LIMITS, normalisePhone, type Contact } from '@otn/domain';
-import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { Button, ConfirmDialog, FormField, Notice } from '@/components/ui';
-import { removeContact, saveContact } from '@/data/permits';
 import { useErrorText } from '@/i18n';
+import { useChangeContact } from '../hooks/use-change-contact';
 
 const typedContactSchema = contactSchema.extend({
   phone: z.string().overwrite(normalisePhone).pipe(contactSchema.shape.phone),
@@ -30,9 +29,7 @@ export function ContactDialog({ permitId, contact, onClose }: ContactDialogProps
     resolver: zodResolver(typedContactSchema),
     defaultValues: contact ?? { id: randomUUID(), label: '', role: '', phone: '' },
   });
-  const change = useMutation({
-    mutationFn: (value: Contact | null) =>
-      value ? saveContact(permitId, value, contact) : removeContact(permitId, contact!.id),
+  const change = useChangeContact(permitId, contact, {
     onSuccess: onClose,
     onError: () => setDeleting(false),
   });

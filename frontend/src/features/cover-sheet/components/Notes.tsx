@@ -1,11 +1,10 @@
 import { notesEditSchema, type Permit } from '@otn/domain';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnsaved } from '@/components/forms/UnsavedGuard';
 import { Button, Card, Notice, Section, TextField } from '@/components/ui';
-import { saveNotes } from '@/data/permits';
 import { useErrorText, useValidationText } from '@/i18n';
+import { useSaveNotes } from '../hooks/use-save-notes';
 
 export function Notes({ permit }: { permit: Permit }) {
   const { t } = useTranslation('permit');
@@ -15,11 +14,9 @@ export function Notes({ permit }: { permit: Permit }) {
   const [edit, setEdit] = useState<{ value: string; base: string }>();
   const isUnsaved = edit !== undefined && edit.value !== permit.notes;
   const fault = edit && notesEditSchema.safeParse(edit).error?.issues[0]?.message;
-  const save = useMutation({
-    mutationFn: (value: string) => saveNotes(permit.id, value, permit.notes),
-    onSuccess: (_, value) =>
-      setEdit((now) => (now && now.value !== value ? { ...now, base: value } : undefined)),
-  });
+  const save = useSaveNotes(permit, (value) =>
+    setEdit((now) => (now && now.value !== value ? { ...now, base: value } : undefined)),
+  );
   useUnsaved(isUnsaved);
 
   return (

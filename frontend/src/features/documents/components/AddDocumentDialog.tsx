@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Choice, Dialog, Notice, Stack } from '@/components/ui';
-import { addDocument, type PickedFile } from '@/data/permits';
 import { useErrorText } from '@/i18n';
+import { useAddDocument } from '../hooks/use-documents';
 import { DOCUMENT_TYPES, pickFile, pickPhoto } from '../services/pick';
 
 const KINDS = ['own', 'exemption70'] as const;
@@ -19,14 +18,7 @@ export function AddDocumentDialog({
   const { t } = useTranslation('documents');
   const errorText = useErrorText();
   const [kind, setKind] = useState<(typeof KINDS)[number]>('own');
-  const add = useMutation({
-    async mutationFn(pick: () => Promise<PickedFile | null>) {
-      const file = await pick();
-      if (!file) return;
-      await addDocument(permitId, kind, file);
-      onClose();
-    },
-  });
+  const add = useAddDocument(permitId, kind, onClose);
   const source = (pick: typeof pickPhoto) => ({
     disabled: add.isPending,
     busy: add.isPending && add.variables === pick,

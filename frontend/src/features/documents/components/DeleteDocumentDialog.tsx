@@ -1,10 +1,9 @@
 import { confirmsName, type PermitDocument } from '@otn/domain';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, Notice, Text, TextField } from '@/components/ui';
-import { removeDocument } from '@/data/permits';
 import { useErrorText } from '@/i18n';
+import { useRemoveDocument } from '../hooks/use-documents';
 
 interface DeleteDocumentDialogProps {
   document: PermitDocument;
@@ -17,10 +16,7 @@ export function DeleteDocumentDialog({ document, onClose }: DeleteDocumentDialog
   const [typed, setTyped] = useState('');
   const [wasRefused, setRefused] = useState(false);
   const isConfirmed = confirmsName(typed, document.fileName);
-  const remove = useMutation({
-    mutationFn: () => removeDocument(document, typed),
-    onSuccess: onClose,
-  });
+  const remove = useRemoveDocument(document, typed, onClose);
   const confirm = () => (isConfirmed ? remove.mutate() : setRefused(true));
 
   return (

@@ -1,13 +1,11 @@
 import { DOCUMENT_KINDS, isProtected, type PermitDetails, type PermitDocument } from '@otn/domain';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog, EmptyState, ListCard, Notice, Stack } from '@/components/ui';
-import { openDocument } from '@/data/permits';
 import { OutboxNotice } from '@/features/outbox/components/OutboxNotice';
 import { useErrorText } from '@/i18n';
 import { useNow } from '@/lib/use-now';
-import { saveCopy } from '../services/hand-over';
+import { useSaveCopy } from '../hooks/use-documents';
 import { AddDocumentDialog } from './AddDocumentDialog';
 import { DeleteDocumentDialog } from './DeleteDocumentDialog';
 import { DocumentRow } from './DocumentRow';
@@ -27,10 +25,7 @@ export function DocumentList({ details: { permit, documents } }: { details: Perm
     .filter(({ unreleased }) => !unreleased)
     .sort((a, b) => rankOf(a) - rankOf(b) || b.addedAt.localeCompare(a.addedAt));
   const permitPdf = sorted.find(({ kind, superseded }) => kind === 'permit' && !superseded);
-  const download = useMutation({
-    mutationFn: async (document: PermitDocument) =>
-      saveCopy({ ...document, uri: await openDocument(document) }),
-  });
+  const download = useSaveCopy();
   const stopDeleting = () => setDeleting(undefined);
 
   function refusalOf(document: PermitDocument) {

@@ -1,5 +1,4 @@
 import type { PermitDocument } from '@otn/domain';
-import { useMutation, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { lazy, Suspense, useState } from 'react';
@@ -18,13 +17,12 @@ import {
   Screen,
   Stack,
 } from '@/components/ui';
-import { openDocument } from '@/data/permits';
 import { usePermitDetails } from '@/features/permits';
 import { useErrorText } from '@/i18n';
 import { AppError, failureOf } from '@/lib/failure';
 import { makeStyles } from '@/theme';
 import { PdfView } from '../components/PdfView';
-import { openInOtherApp } from '../services/hand-over';
+import { useDocumentUri, useOpenInOtherApp } from '../hooks/use-documents';
 import { PDF } from '../services/pick';
 
 const ImageView = lazy(() => import('../components/ImageView'));
@@ -49,17 +47,8 @@ function Viewer({ document }: { document: PermitDocument }) {
   const styles = useStyles();
   const [isFullScreen, setFullScreen] = useState(false);
   // Asked anew on each opening, since the file may have been cleared away in between.
-  const {
-    data: uri,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: ['document-uri', document.id],
-    queryFn: () => openDocument(document),
-    staleTime: 'static',
-    gcTime: 0,
-  });
-  const handOver = useMutation({ mutationFn: openInOtherApp });
+  const { data: uri, error, refetch } = useDocumentUri(document);
+  const handOver = useOpenInOtherApp();
 
   const actions = uri && (
     <>

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,23 +12,13 @@ import {
   Text,
 } from '@/components/ui';
 import { useErrorText } from '@/i18n';
-import { uploadPermitPdf } from '../api/upload.api';
-import { PDF, pickFile } from '../services/pick';
+import { useUploadPermit } from '../hooks/use-upload-permit';
 
 export function UploadPermitScreen() {
   const { t } = useTranslation('documents');
   const errorText = useErrorText();
   const [progress, setProgress] = useState<{ name: string; share: number }>();
-  const upload = useMutation({
-    async mutationFn() {
-      const file = await pickFile([PDF]);
-      if (!file) return null;
-      const report = (share: number) => setProgress({ name: file.fileName, share });
-      report(0);
-      return uploadPermitPdf(file, report);
-    },
-    onSettled: () => setProgress(undefined),
-  });
+  const upload = useUploadPermit(setProgress);
   const choose = () =>
     upload.mutate(undefined, {
       onSuccess: (permit) => permit && router.replace(`/permits/${permit.id}`),

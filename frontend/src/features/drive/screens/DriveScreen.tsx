@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { Redirect, Stack, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,7 @@ import { BackHandler, Platform } from 'react-native';
 import { Button, EmptyState, ErrorState, Loading, Row, Screen } from '@/components/ui';
 import { selectOfflineCopy } from '@/data/offline';
 import { useObservable } from '@/lib/use-observable';
-import { abandonTrip, activeTrip, resumeTrip } from '@/runtime/trip/trips';
+import { abandonTrip, activeTrip } from '@/runtime/trip/trips';
 import { useAppSelector } from '@/store';
 import { selectLatestTrip, type StoredTrip } from '@/store/slices/trip.slice';
 import { CallDispatcher } from '../components/CallDispatcher';
@@ -15,6 +14,7 @@ import { HoldButton } from '../components/HoldButton';
 import { LocationBanner } from '../components/LocationBanner';
 import { PermitBanners } from '../components/PermitBanners';
 import { TripControls } from '../components/TripControls';
+import { useResumedTrip } from '../hooks/use-resumed-trip';
 
 function RunningTrip({ stored }: { stored: StoredTrip }) {
   const { t } = useTranslation('drive');
@@ -23,12 +23,7 @@ function RunningTrip({ stored }: { stored: StoredTrip }) {
   const corridorPath = useAppSelector(
     (state) => selectOfflineCopy(state, permitId, revision)?.corridorPath,
   );
-  const resumed = useQuery({
-    queryKey: ['resumed', id],
-    queryFn: () => resumeTrip().then(() => id),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const resumed = useResumedTrip(id);
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'android') return;

@@ -1,14 +1,10 @@
 import type { Draft, ReleaseBlocker } from '@otn/domain';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, Notice, Section, Toggle } from '@/components/ui';
-import { refreshPermit } from '@/data/permits';
 import { useErrorText } from '@/i18n';
-import { AppError } from '@/lib/failure';
-import { releaseDraft } from '../api/editor.api';
 import { useEditor, type Step } from '../hooks/use-editor';
+import { useRelease } from '../hooks/use-release';
 import { excerptOf } from '../services/excerpt';
 import { Rehearsal } from './Rehearsal';
 import { ShortList } from './ShortList';
@@ -51,28 +47,12 @@ function Blocker({ blocker }: { blocker: ReleaseBlocker }) {
 export function ReleaseStep() {
   const { t } = useTranslation('editor');
   const errorText = useErrorText();
-  const queries = useQueryClient();
   const { blockers, points, draft, details, session } = useEditor();
   const { id, revision, status } = details.permit;
   // The word is given for the draft as it was. Any edit, such as another PDF, takes it back.
   const [confirmed, setConfirmed] = useState<Draft>();
   const isConfirmed = confirmed === draft;
-  const release = useMutation({
-    async mutationFn() {
-      await session.save();
-      const { base, saveError, conflict } = session.getState();
-      if (saveError) throw saveError;
-      if (conflict) throw new AppError('conflict');
-      await releaseDraft(id, base.version);
-    },
-    onSuccess() {
-      refreshPermit(id).catch(() => {});
-      void queries.invalidateQueries({ refetchType: 'none' });
-      router.navigate(`/office/permits/${id}`);
-    },
-    // A conflict is then shown with what the other dispatcher changed.
-    onError: () => void session.refresh().catch(() => {}),
-  });
+  const release = useRelease(id, session);
   // One line for all the unchecked fields of a sheet.
   const listed = blockers.filter(
     (each) =>

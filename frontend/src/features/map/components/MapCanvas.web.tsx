@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import type { Map as WebMap } from 'maplibre-gl';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { mapInfoQuery } from '../api/map.api';
 import { useMapColors } from '../hooks/use-map-colors';
+import { useMapInfo } from '../hooks/use-map-info';
 import { useWebMap } from '../hooks/use-web-map.web';
 import type { Bounds } from '../map.types';
 import { Attribution, MapUnavailable } from './MapNotes';
@@ -27,7 +26,7 @@ export function MapCanvas({ onMap, bounds, style, children }: MapCanvasProps) {
     setMap(opened);
     onMap(opened);
   });
-  const region = useQuery({ ...mapInfoQuery, enabled: !bounds });
+  const region = useMapInfo(!bounds);
   const firstView = bounds ?? region.data?.bounds;
   const hasView = useRef(false);
 

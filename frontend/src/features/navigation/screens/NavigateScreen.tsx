@@ -1,6 +1,4 @@
 import { MAX_ROUTED_WEIGHT_T, type Place } from '@otn/domain';
-import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -17,13 +15,12 @@ import { PlaceSearch } from '@/features/search/components/PlaceSearch';
 import { BackToTripButton } from '@/features/trip/components/BackToTripButton';
 import { LocationDialog } from '@/features/trip/components/LocationDialog';
 import { useErrorText } from '@/i18n';
-import { startNavigation } from '@/runtime/navigation/start-navigation';
-import { allowsGuidance, askLocationAccess } from '@/runtime/positions/location-access';
 import { useAppSelector } from '@/store';
 import { selectRunningTrip } from '@/store/slices/trip.slice';
 import { useSettings } from '@/store/use-settings';
 import { ResumeButton } from '../components/ResumeButton';
 import { RouteOptionsForm } from '../components/RouteOptionsForm';
+import { useNavigateToPlace } from '../hooks/use-start-navigation';
 import { draftOf, optionsOf, type OptionsDraft } from '../services/route-options';
 
 /** Free truck navigation: a destination, the truck, and go. */
@@ -38,14 +35,7 @@ export function NavigateScreen() {
   const options = optionsOf(draft);
   const isTooHeavy = (draft.totalWeightT ?? 0) > MAX_ROUTED_WEIGHT_T;
 
-  const start = useMutation({
-    mutationFn: async ({ label, ...to }: Place) => {
-      const access = await askLocationAccess();
-      if (allowsGuidance(access)) await startNavigation({ label, to, options: options! });
-      return access;
-    },
-    onSuccess: (access) => allowsGuidance(access) && router.push('/navigation'),
-  });
+  const start = useNavigateToPlace(options);
   const go = () => start.mutate(destination!);
   const choose = (place: Place | undefined) => {
     start.reset();

@@ -1,6 +1,5 @@
 import { MAX_ROUTED_WEIGHT_T, placeAt, type TripMode } from '@otn/domain';
-import { useMutation } from '@tanstack/react-query';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -20,11 +19,11 @@ import { useApprovedRoute, usePermitDetails } from '@/features/permits';
 import { LocationDialog } from '@/features/trip/components/LocationDialog';
 import { ModeChoice } from '@/features/trip/components/ModeChoice';
 import { useLocationAccess } from '@/features/trip/hooks/use-location-access';
+import { useStartTrip } from '@/features/trip/hooks/use-start-trip';
 import { useErrorText } from '@/i18n';
 import { useNow } from '@/lib/use-now';
-import { startNavigation } from '@/runtime/navigation/start-navigation';
 import { allowsGuidance } from '@/runtime/positions/location-access';
-import { selectStartBlocker, startTrip } from '@/runtime/trip/trips';
+import { selectStartBlocker } from '@/runtime/trip/trips';
 import { useAppSelector } from '@/store';
 import { selectRunningTrip } from '@/store/slices/trip.slice';
 import { useSettings } from '@/store/use-settings';
@@ -33,6 +32,7 @@ import { ResumeButton } from '../components/ResumeButton';
 import { AvoidToggles } from '../components/RouteOptionsForm';
 import { StartPointer } from '../components/StartPointer';
 import { VehicleRow } from '../components/VehicleRow';
+import { useNavigateToStart } from '../hooks/use-start-navigation';
 import { transportOptions } from '../services/route-options';
 
 /** The way to a permit's start: routed up to 40 t, and above that by distance and direction. */
@@ -48,11 +48,8 @@ export function ToStartScreen() {
   const blocker = useAppSelector((state) => selectStartBlocker(state, permitId, nowMs));
   const isRunning = useAppSelector((state) => selectRunningTrip(state)?.permitId === permitId);
   const { access, askAgain } = useLocationAccess();
-  const navigate = useMutation({
-    mutationFn: startNavigation,
-    onSuccess: () => router.replace('/navigation'),
-  });
-  const point = useMutation({ mutationFn: () => startTrip(permitId, mode) });
+  const navigate = useNavigateToStart();
+  const point = useStartTrip(permitId, mode);
 
   const frame = { narrow: true, title: t('permit:actions.toStart'), onBack: goBack };
   if (isRunning) return <Redirect href="/drive" />;

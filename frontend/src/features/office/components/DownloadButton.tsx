@@ -1,7 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog, type IconName } from '@/components/ui';
-import { download } from '../api/office.api';
+import { useDownload } from '../hooks/use-download';
 import { ErrorNotice } from './Loaded';
 
 interface DownloadButtonProps {
@@ -15,9 +14,11 @@ interface DownloadButtonProps {
 export function DownloadButton(props: DownloadButtonProps) {
   const { label, icon = 'download-outline', path, params, fileName } = props;
   const { i18n } = useTranslation();
-  const { mutate, isPending, error, reset } = useMutation({
-    mutationFn: () => download(path, { ...params, language: i18n.language }, fileName),
-  });
+  const { mutate, isPending, error, reset } = useDownload(
+    path,
+    { ...params, language: i18n.language },
+    fileName,
+  );
   return (
     <>
       <Button

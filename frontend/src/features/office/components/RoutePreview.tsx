@@ -1,10 +1,8 @@
 import type { LatLon } from '@otn/domain';
-import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
-import { loadApprovedRoute } from '@/data/permits/route.service';
 import { RouteMap } from '@/features/map/components/RouteMap';
 import { makeStyles } from '@/theme';
-import { fetchRevision } from '../api/office.api';
+import { useRevisionRoute } from '../hooks/use-revision-route';
 import { Loaded } from './Loaded';
 
 interface RoutePreviewProps {
@@ -17,13 +15,7 @@ interface RoutePreviewProps {
 export function RoutePreview({ permitId, revision, isSuperseded, vehicleAt }: RoutePreviewProps) {
   const styles = useStyles();
   // Whoever holds a permit gets its newest revision. The earlier ones are only the owner's.
-  const route = useQuery({
-    queryKey: ['office-route', permitId, revision, isSuperseded],
-    queryFn: () =>
-      isSuperseded ? fetchRevision(permitId, revision) : loadApprovedRoute(permitId, revision),
-    staleTime: Infinity,
-    structuralSharing: false,
-  });
+  const route = useRevisionRoute(permitId, revision, isSuperseded);
   return (
     <View style={styles.frame}>
       <Loaded query={route}>

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,10 +9,10 @@ import {
   Notice,
   Stack,
 } from '@/components/ui';
-import { removeAllOffline, removeOffline } from '@/data/files/cleanup.service';
 import { bytesOf } from '@/data/offline/selectors';
 import { useErrorText, useFormat } from '@/i18n';
 import { useAppSelector } from '@/store';
+import { useRemoveOffline } from '../hooks/use-remove-offline';
 
 export function StorageSettings() {
   const { t } = useTranslation(['settings', 'common']);
@@ -22,10 +21,7 @@ export function StorageSettings() {
   const copies = useAppSelector((state) => state.offline.copies);
   const permits = useAppSelector((state) => state.permits.byId);
   const [asked, setAsked] = useState<{ permitId?: string }>();
-  const removal = useMutation({
-    mutationFn: (permitId?: string) => (permitId ? removeOffline(permitId) : removeAllOffline()),
-    onSettled: () => setAsked(undefined),
-  });
+  const removal = useRemoveOffline(() => setAsked(undefined));
   const titleOf = (id: string) => permits?.[id]?.title || t('common:untitled');
 
   return (

@@ -1,32 +1,13 @@
-import { formatPermitId, type ShareCode } from '@otn/domain';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog, ErrorState, Loading, Row, Text } from '@/components/ui';
-import { useFormat } from '@/i18n';
-import { createShareCode } from '../api/sharing.api';
+import { useCopyShareCode, useNewShareCode } from '../hooks/use-share-code';
 import { ShareCodeFacts } from './ShareCodeFacts';
 
 export function ShareDialog({ permitId, onClose }: { permitId: string; onClose: () => void }) {
   const { t } = useTranslation(['sharing', 'common']);
-  const format = useFormat();
   // One code for each opening: it must not change while it is being read out.
-  const { data, error, refetch } = useQuery({
-    queryKey: ['newShareCode', permitId],
-    queryFn: () => createShareCode(permitId),
-    staleTime: 'static',
-    gcTime: 0,
-  });
-  const copy = useMutation({
-    mutationFn: ({ code, expiresAt }: ShareCode) =>
-      setStringAsync(
-        t('share.message', {
-          permitId: formatPermitId(permitId),
-          code,
-          expiry: format.dateTime(expiresAt),
-        }),
-      ),
-  });
+  const { data, error, refetch } = useNewShareCode(permitId);
+  const copy = useCopyShareCode(permitId);
 
   const actions = (
     <Row wrap>

@@ -1,5 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
-import { BatteryState, getPowerStateAsync } from 'expo-battery';
+import { BatteryState } from 'expo-battery';
 import { openSettings } from 'expo-linking';
 import { requestBackgroundPermissionsAsync } from 'expo-location';
 import { useState } from 'react';
@@ -9,16 +8,14 @@ import { useReadAloud } from '@/features/voice/hooks/use-read-aloud';
 import { isLanguage, LANGUAGE_NAMES } from '@/i18n';
 import { CAN_GUIDE_LOCKED, type LocationAccess } from '@/runtime/positions/location-access';
 import { currentWording } from '@/runtime/speech/current-wording';
-import { findVoices } from '@/runtime/speech/installed-voices';
 import { baseLanguage } from '@/runtime/speech/official-text';
 import type { Delivery } from '@/runtime/speech/voice-queue';
 import { useAppSelector } from '@/store';
+import { useInstalledVoices, usePowerState } from '../hooks/use-device';
 import { Check } from './Check';
 
 /** A lit screen with GPS and a map uses this much in two or three hours. */
 const LOW_BATTERY = 0.5;
-/** The device is asked again while the driver plugs it in or installs a voice. */
-const POLLED = { refetchInterval: 4_000, gcTime: 0 } as const;
 
 const languageName = (code: string) => (isLanguage(code) ? LANGUAGE_NAMES[code] : code);
 
@@ -54,7 +51,7 @@ export function SoundCheck() {
 /** @param languages those of the permit's conditions */
 export function VoicesCheck({ languages }: { languages: string[] }) {
   const { t, i18n } = useTranslation('drive');
-  const { data: installed } = useQuery({ queryKey: ['voices'], queryFn: findVoices, ...POLLED });
+  const { data: installed } = useInstalledVoices();
   const needed = [...new Set([i18n.language, ...languages].map(baseLanguage))];
   const missing = needed.filter((language) => installed && !installed.has(language));
   const names = (missing.length > 0 ? missing : needed).map(languageName).join(', ');
@@ -102,7 +99,7 @@ export function LocationCheck({ access, onChanged }: LocationCheckProps) {
 
 export function BatteryCheck() {
   const { t } = useTranslation('drive');
-  const { data } = useQuery({ queryKey: ['power'], queryFn: getPowerStateAsync, ...POLLED });
+  const { data } = usePowerState();
   const { batteryLevel = -1, batteryState = BatteryState.UNKNOWN, lowPowerMode } = data ?? {};
   const [state, result] = (() => {
     if (lowPowerMode) return ['saving', 'warning'] as const;

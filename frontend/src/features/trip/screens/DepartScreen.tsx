@@ -1,5 +1,4 @@
 import type { TripMode } from '@otn/domain';
-import { useMutation } from '@tanstack/react-query';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +18,7 @@ import { useApprovedRoute, usePermitDetails } from '@/features/permits';
 import { useErrorText, useFormat } from '@/i18n';
 import { useNow } from '@/lib/use-now';
 import { allowsGuidance } from '@/runtime/positions/location-access';
-import { selectStartBlocker, startTrip } from '@/runtime/trip/trips';
+import { selectStartBlocker } from '@/runtime/trip/trips';
 import { useAppSelector } from '@/store';
 import { selectRunningTrip } from '@/store/slices/trip.slice';
 import { BackToTripButton } from '../components/BackToTripButton';
@@ -29,6 +28,7 @@ import { BatteryCheck, LocationCheck, SoundCheck, VoicesCheck } from '../compone
 import { LocationDialog } from '../components/LocationDialog';
 import { ModeChoice } from '../components/ModeChoice';
 import { useLocationAccess } from '../hooks/use-location-access';
+import { useStartTrip } from '../hooks/use-start-trip';
 
 export function DepartScreen({ permitId }: { permitId: string }) {
   const { t } = useTranslation('drive');
@@ -43,9 +43,7 @@ export function DepartScreen({ permitId }: { permitId: string }) {
   const [mode, setMode] = useState<TripMode>(escortByDefault ? 'escort' : 'transport');
   const [briefed, setBriefed] = useState<Record<string, string>>({});
   const { access, askAgain } = useLocationAccess();
-  const start = useMutation({
-    mutationFn: () => startTrip(permitId, mode, briefed),
-  });
+  const start = useStartTrip(permitId, mode, briefed);
 
   if (isRunning) return <Redirect href="/drive" />;
 

@@ -1,15 +1,14 @@
 import { vehicleProfileSchema, type DraftVehicle, type VehicleProfile } from '@otn/domain';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnsaved } from '@/components/forms/UnsavedGuard';
 import { Button, EmptyState, Notice, Stack } from '@/components/ui';
-import { saveVehicleEdit } from '@/data/permits';
 import { OutboxNotice } from '@/features/outbox/components/OutboxNotice';
 import { PermitTab } from '@/features/permit-detail/components/PermitTab';
 import { useShownPermit } from '@/features/permit-detail/hooks/use-shown-permit';
 import { useErrorText } from '@/i18n';
 import { VehicleForm } from '../components/VehicleForm';
+import { useSaveVehicle } from '../hooks/use-save-vehicle';
 import { faultsOf, isSameVehicle } from '../services/vehicle-check';
 
 export function VehicleScreen() {
@@ -35,11 +34,7 @@ function ApprovedVehicle({ approved }: { approved: VehicleProfile }) {
   const isUnsaved = !isSameVehicle(shown, stored);
   useUnsaved(isUnsaved);
 
-  const save = useMutation({
-    mutationFn: (value: VehicleProfile) =>
-      saveVehicleEdit(permit.id, isSameVehicle(value, approved) ? null : value, edit!.base),
-    onSuccess: () => setEdit(undefined),
-  });
+  const save = useSaveVehicle(permit.id, () => setEdit(undefined));
 
   function change(value: DraftVehicle) {
     save.reset();
@@ -49,7 +44,7 @@ function ApprovedVehicle({ approved }: { approved: VehicleProfile }) {
   function submit() {
     const { data } = vehicleProfileSchema.safeParse(shown);
     setRefused(!data);
-    if (data) save.mutate(data);
+    if (data) save.mutate({ value: isSameVehicle(data, approved) ? null : data, base: edit!.base });
   }
 
   const faults = faultsOf(shown);

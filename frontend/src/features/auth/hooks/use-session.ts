@@ -1,0 +1,13 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { signIn, signOut } from '@/data/account/session.service';
+
+export const useSignIn = () => useMutation({ mutationFn: signIn });
+
+export const useSignOut = (onSettled: () => void) =>
+  useMutation({
+    mutationFn: signOut,
+    // The next user starts at Home, not on this one's last page.
+    onSuccess: () => router.replace('/'),
+    onSettled,
+  });
