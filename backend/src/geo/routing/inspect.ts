@@ -1,10 +1,13 @@
 import { routeLengthM } from '@otn/domain';
-import type { Inspection, InspectionRequest, LatLon } from '@otn/domain';
+import type { Inspection, InspectionRequest, LatLon, RouteSection } from '@otn/domain';
+import { endRoads } from './end-roads';
 import { exceededLimits, type Load } from './limits';
-import { matchLine, type MatchedRoad } from './match';
+import { matchLine, type MatchedRoad, type Span } from './match';
+import { roadName } from './maneuvers';
 import { measureInSlices } from './measure';
 import { joinTouching, roadChain, structures, toSection } from './sections';
 import { APPROVED, inTurn } from './trace';
+import type { Candidate } from './valhalla/answers.types';
 import type { Valhalla } from './valhalla/client';
 
 /** A place on the road itself, away from its junctions. */
@@ -13,6 +16,9 @@ function middleOf({ line }: MatchedRoad): LatLon {
   const [a, b] = [line[index]!, line[index + 1]!];
   return { lat: (a.lat + b.lat) / 2, lon: (a.lon + b.lon) / 2 };
 }
+
+const exceededOn = (section: RouteSection, road: Candidate, load: Load) =>
+  exceededLimits(road, load).map(({ kind, limit }) => ({ ...section, kind, limit }));
 
 /** Map matching does not tell a road's limits, so each road is looked up at its middle. */
 async function limitsOn(valhalla: Valhalla, roads: MatchedRoad[], load: Load) {
@@ -27,8 +33,7 @@ async function limitsOn(valhalla: Valhalla, roads: MatchedRoad[], load: Load) {
   const found = await inTurn(() => valhalla('locate', { ...APPROVED, locations, verbose: true }));
   return roads.flatMap((road, index) => {
     const candidate = found[index]?.edges?.find(({ edge_id }) => edge_id.value === road.id);
-    const limits = candidate ? exceededLimits(candidate, load) : [];
-    return limits.map(({ kind, limit }) => ({ ...toSection(road), kind, limit }));
+    return candidate ? exceededOn(toSection(road), candidate, load) : [];
   });
 }
 
@@ -46,12 +51,21 @@ export async function inspectRoute(
     limits.push(...(await limitsOn(valhalla, matched, vehicle)));
   }
 
-  const byKind = limits.sort((a, b) => a.kind.localeCompare(b.kind));
+  const bridges = structures(roads, 'bridge');
+  const matched = { fromM: roads[0]?.fromM ?? 0, toM: roads.at(-1)?.toM ?? routeLengthM(route) };
+  for (const { road, ...span } of await endRoads(valhalla, route, matched)) {
+    const section = { name: roadName(road.edge_info.names) ?? '', ...span };
+    if (road.edge.bridge) bridges.push(section);
+    limits.push(...exceededOn(section, road, vehicle));
+  }
+
+  const byStart = (a: Span, b: Span) => a.fromM - b.fromM;
+  const byKind = limits.sort((a, b) => a.kind.localeCompare(b.kind) || byStart(a, b));
   return {
     roads: roadChain(roads, routeLengthM(route)),
-    bridges: structures(roads, 'bridge'),
+    bridges: joinTouching(bridges.sort(byStart), () => true),
     exceeded: joinTouching(byKind, (a, b) => a.kind === b.kind && a.limit === b.limit).sort(
-      (a, b) => a.fromM - b.fromM,
+      byStart,
     ),
   };
 }
