@@ -2,27 +2,17 @@ import expo from 'eslint-config-expo/flat.js';
 import prettier from 'eslint-config-prettier';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { importRules, TESTS } from './eslint.imports.js';
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
-const FRONTEND = ['@otn/frontend', '**/frontend/**', '@/**'];
-const BACKEND = ['@otn/backend', '**/backend/**'];
-const GUIDANCE = ['@otn/guidance', '**/guidance/src/**'];
-const PLATFORM = ['react', 'react-*', 'expo', 'expo-*', 'node:*'];
-
-const forbid = (files, group) => ({
-  files,
-  ignores: TESTS,
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      {
-        patterns: [
-          { group, message: 'Imports run one way: frontend, backend → guidance → domain.' },
-        ],
-      },
-    ],
-  },
-});
+const EMPTY_CATCH = {
+  selector:
+    "CallExpression[callee.property.name='catch'] > ArrowFunctionExpression > BlockStatement[body.length=0]",
+  message: 'Pass the failure to lib/log.',
+};
+const BARE_QUERY = {
+  selector: 'CallExpression[callee.name=/^use(Query|InfiniteQuery|Mutation)$/]',
+  message: 'A query or mutation is a named hook under hooks/.',
+};
 
 export default defineConfig([
   { ignores: ['**/dist', '**/.expo', 'data', 'frontend/{android,ios}', '**/expo-env.d.ts'] },
@@ -54,23 +44,19 @@ export default defineConfig([
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
-  forbid(['frontend/{app,src}/**'], BACKEND),
-  forbid(['backend/src/**'], FRONTEND),
-  forbid(['packages/guidance/src/**'], [...FRONTEND, ...BACKEND, ...PLATFORM]),
-  forbid(['packages/domain/src/**'], [...FRONTEND, ...BACKEND, ...GUIDANCE, ...PLATFORM]),
   {
-    files: ['packages/guidance/src/**'],
-    ignores: TESTS,
+    files: ['frontend/{app,src}/**'],
     rules: {
-      'no-restricted-globals': [
-        'error',
-        'Date',
-        'performance',
-        'setTimeout',
-        'setInterval',
-        'fetch',
-      ],
+      'no-empty': 'error',
+      'no-console': 'error',
+      'no-restricted-syntax': ['error', EMPTY_CATCH, BARE_QUERY],
     },
   },
+  {
+    files: ['frontend/src/**/hooks/**'],
+    rules: { 'no-restricted-syntax': ['error', EMPTY_CATCH] },
+  },
+  { files: ['frontend/src/lib/log.ts'], rules: { 'no-console': 'off' } },
+  ...importRules,
   prettier,
 ]);

@@ -1,6 +1,7 @@
 import type { AxiosProgressEvent, AxiosRequestConfig } from 'axios';
 import { AppError } from '@/lib/failure';
 import { uploadBodyOf } from '@/lib/files';
+import { setAlarm } from '@/lib/scheduler';
 import { api, TIMEOUT_MS } from './client';
 
 interface TransferOptions extends AxiosRequestConfig {
@@ -13,10 +14,11 @@ interface TransferOptions extends AxiosRequestConfig {
 export async function transfer<Answer>(options: TransferOptions): Promise<Answer> {
   const { silenceMs = TIMEOUT_MS, onProgress, ...config } = options;
   const silence = new AbortController();
-  let timer = setTimeout(() => silence.abort(), silenceMs);
+  const awaitProgress = () => setAlarm(silenceMs, () => silence.abort());
+  let cancelAlarm = awaitProgress();
   function noteProgress({ loaded, total }: AxiosProgressEvent, isWatched: boolean) {
-    clearTimeout(timer);
-    timer = setTimeout(() => silence.abort(), silenceMs);
+    cancelAlarm();
+    cancelAlarm = awaitProgress();
     if (isWatched) onProgress?.(loaded, total);
   }
   const isUpload = config.data !== undefined;
@@ -32,7 +34,7 @@ export async function transfer<Answer>(options: TransferOptions): Promise<Answer
   } catch (error) {
     throw silence.signal.aborted ? new AppError('offline', { cause: error }) : error;
   } finally {
-    clearTimeout(timer);
+    cancelAlarm();
   }
 }
 

@@ -1,7 +1,7 @@
 import 'i18next';
-import type app from '../locales/en';
-import type editor from '../locales/en/editor.json';
-import type office from '../locales/en/office.json';
+import type app from '@/locales/en';
+import type editor from '@/locales/en/editor.json';
+import type office from '@/locales/en/office.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

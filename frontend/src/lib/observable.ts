@@ -3,6 +3,7 @@ export function observable<Value>(value: Value) {
   const listeners = new Set<() => void>();
   return {
     get: () => value,
+    isWatched: () => listeners.size > 0,
     set(next: Value) {
       value = next;
       listeners.forEach((listener) => listener());

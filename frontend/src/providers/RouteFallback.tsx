@@ -1,14 +1,15 @@
 import { ErrorState, Loading } from '@/components/ui/States';
 import { i18n } from '@/i18n/instance';
 import { AppError } from '@/lib/failure';
+import { logged } from '@/lib/log';
 import { useObservable } from '@/lib/use-observable';
-import { failedChunks } from './chunks';
+import { failedChunks } from './chunk-loader';
 
 /** After an update, only a new page knows the chunks' names. Offline, a reload would end the app. */
 const reloadIfReachable = () =>
   fetch('/', { method: 'HEAD', cache: 'no-store' }).then(
     ({ ok }) => ok && location.reload(),
-    () => {},
+    logged('reach the server'),
   );
 
 /**

@@ -1,4 +1,5 @@
 import { AppError } from '@/lib/failure';
+import { logged } from '@/lib/log';
 import { restored } from './actions';
 import { readEntry, writeEntries } from './entries';
 import { onWriteByOtherWindow } from './other-windows';
@@ -97,7 +98,7 @@ async function open() {
   const { account } = await readSlices(keysOf(undefined));
   await restore(account);
   // A failure shows as `storage.isFailing`, and the next change tries again.
-  store.subscribe(() => void saved().catch(() => {}));
+  store.subscribe(() => void saved().catch(logged('store a change')));
   onWriteByOtherWindow((key) => void takeUpWrite(key));
 }
 

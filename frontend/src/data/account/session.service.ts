@@ -3,6 +3,7 @@ import { getMe, getSubscription, postLogin, postLogout } from '@/api/auth.api';
 import { clearTokens, readTokens, saveTokens } from '@/api/tokens';
 import { removeAllOffline } from '@/data/files/cleanup.service';
 import { AppError } from '@/lib/failure';
+import { logged } from '@/lib/log';
 import { store } from '@/store';
 import { switchAccount } from '@/store/persistence';
 import { accountSlice, clockRead, subscriptionChecked, userChanged } from '@/store/slices/account.slice';
@@ -26,7 +27,7 @@ export async function closeSession() {
   await switchAccount(undefined);
   await clearTokens();
   // Without a network the token is simply forgotten, and runs out on the server.
-  if (tokens) postLogout(tokens.refreshToken).catch(() => {});
+  if (tokens) postLogout(tokens.refreshToken).catch(logged('end the session on the server'));
 }
 
 /** Takes the user's permits off the device. Unsent records and settings stay for their return. */

@@ -1,5 +1,6 @@
 import { backoffMs } from '@/lib/backoff';
 import { failureOf, type Failure } from '@/lib/failure';
+import { setAlarm } from '@/lib/scheduler';
 import { store } from '@/store';
 import { itemRefused, itemRemoved, type OutboxItem } from '@/store/slices/outbox.slice';
 import { detailsReceived } from '@/store/slices/permits.slice';
@@ -41,10 +42,10 @@ function createLane(pending: () => OutboxItem[]) {
   let running: Promise<void> | undefined;
   let isAskedAgain = false;
   let failures = 0;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let cancelRetry: (() => void) | undefined;
 
   async function run() {
-    clearTimeout(timer);
+    cancelRetry?.();
     let mustRetry;
     do {
       isAskedAgain = false;
@@ -52,7 +53,7 @@ function createLane(pending: () => OutboxItem[]) {
     } while (isAskedAgain);
     running = undefined;
     failures = mustRetry ? failures + 1 : 0;
-    if (mustRetry) timer = setTimeout(send, backoffMs(failures));
+    if (mustRetry) cancelRetry = setAlarm(backoffMs(failures), send);
   }
 
   function send() {

@@ -1,6 +1,8 @@
 import type { PushMessage } from '@otn/domain';
 import { api, TIMEOUT_MS } from '@/api/client';
 import { backoffMs } from '@/lib/backoff';
+import { logFailure } from '@/lib/log';
+import { setAlarm } from '@/lib/scheduler';
 import type { PushChannel } from './push-channel';
 
 /** The server holds a question open this long before it answers "nothing". */
@@ -24,9 +26,10 @@ export function createLongPollChannel(): PushChannel {
       cursor = data.cursor;
       for (const message of data.messages) handlers.forEach((handler) => handler(message));
       void poll(signal);
-    } catch {
-      if (!signal.aborted)
-        setTimeout(() => void poll(signal, failures + 1), backoffMs(failures + 1));
+    } catch (error) {
+      if (signal.aborted) return;
+      logFailure('wait for news', error);
+      setAlarm(backoffMs(failures + 1), () => void poll(signal, failures + 1));
     }
   }
 

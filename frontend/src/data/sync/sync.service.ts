@@ -6,6 +6,8 @@ import { sendOutbox } from '@/data/outbox/sender.service';
 import { refreshPermit, refreshPermits } from '@/data/permits/refresh.service';
 import { selectPermit } from '@/data/permits/selectors';
 import { onChanceToConnect } from '@/lib/connection';
+import { logFailure } from '@/lib/log';
+import { repeatAlarm } from '@/lib/scheduler';
 import { store, watch, type RootState } from '@/store';
 import type { PushChannel } from './push-channel';
 
@@ -17,7 +19,9 @@ const TICKS_PER_REFRESH = 10;
 const quietly = (work: Promise<unknown>) =>
   work.then(
     () => true,
-    () => false,
+    (error: unknown) => {
+ logFailure('keep in step', error);
+ return false;},
   );
 
 /** Changes whenever a permit that is kept offline gets a new revision or other documents. */
@@ -47,9 +51,8 @@ export function startSync(push: PushChannel): () => void {
     else await quietly(checkSubscription());
   }
 
-  const timer = setInterval(() => void tick(), TICK_MS);
   const stops = [
-    () => clearInterval(timer),
+    repeatAlarm(TICK_MS, () => void tick()),
     () => push.unregister(),
     push.onMessage(async ({ permitId }) => {
       const isFetched = await quietly(refreshPermit(permitId));

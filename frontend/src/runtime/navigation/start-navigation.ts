@@ -1,6 +1,7 @@
 import type { Fix } from '@otn/guidance';
 import { requestRoute } from '@/api/route.api';
 import { AppError } from '@/lib/failure';
+import { setAlarm } from '@/lib/scheduler';
 import { followPositions } from '@/runtime/positions/positions';
 import { HEADING_FROM_KMH, Navigation, type Goal } from './navigation';
 
@@ -10,10 +11,10 @@ const KMH_PER_MPS = 3.6;
 /** Finds the way from where the vehicle is, and guides along it. The caller asks for location access. */
 export async function startNavigation(goal: Goal) {
   let release = () => {};
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let cancelAlarm = () => {};
   try {
     const fix = await new Promise<Fix>((resolve, reject) => {
-      timer = setTimeout(() => reject(new AppError('noPosition')), FIRST_FIX_MS);
+      cancelAlarm = setAlarm(FIRST_FIX_MS, () => reject(new AppError('noPosition')));
       release = followPositions((fixes) => resolve(fixes.at(-1)!));
     });
     const { lat, lon, speedMps } = fix;
@@ -24,7 +25,7 @@ export async function startNavigation(goal: Goal) {
     const route = await requestRoute({ from, to: goal.to, options: goal.options });
     new Navigation(goal, route, from).start();
   } finally {
-    clearTimeout(timer);
+    cancelAlarm();
     release();
   }
 }

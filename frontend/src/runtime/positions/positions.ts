@@ -1,6 +1,7 @@
 import type { Fix } from '@otn/guidance';
 import * as Location from 'expo-location';
 import { AppState } from 'react-native';
+import { logged } from '@/lib/log';
 import { setAlarm } from '@/lib/scheduler';
 import { setBeating } from '@/runtime/speech/audio-session';
 import { voice } from '@/runtime/speech/voice';
@@ -71,7 +72,7 @@ export function syncReceiver() {
       setBeating(followers.size > 0);
       return followers.size > 0 ? switchOn() : switchOff();
     })
-    .catch((error) => console.warn('Location:', error));
+    .catch(logged('switch the receiver'));
   return changes;
 }
 

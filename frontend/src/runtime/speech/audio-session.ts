@@ -2,6 +2,7 @@ import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-aud
 import { AppState, Platform } from 'react-native';
 import silenceFile from '@assets/sounds/silence.wav';
 import toneFile from '@assets/sounds/tone.wav';
+import { logged } from '@/lib/log';
 import { ringDueAlarms } from '@/lib/scheduler';
 
 /** At 80 km/h an alarm that waits for the next beat is at most 2 m late. */
@@ -53,7 +54,7 @@ async function applyWanted() {
 
 /** A session that the system refuses, as during a call, must not keep the voice from trying. */
 function enqueue(change: () => Promise<void>) {
-  changes = changes.then(change).catch((error) => console.warn('Audio session:', error));
+  changes = changes.then(change).catch(logged('change the audio session'));
   return changes;
 }
 

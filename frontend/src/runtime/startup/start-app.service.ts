@@ -6,6 +6,7 @@ import { createLongPollChannel } from '@/data/sync/long-poll-channel';
 import { startSync } from '@/data/sync/sync.service';
 import { applyLanguage } from '@/i18n/instance';
 import { onChanceToConnect } from '@/lib/connection';
+import { logged } from '@/lib/log';
 import { openStore, store, watch, type RootState } from '@/store';
 import { clockRead } from '@/store/slices/account.slice';
 
@@ -17,7 +18,8 @@ async function start() {
   if (store.getState().account.user) store.dispatch(clockRead(Date.now()));
   await applyLanguage(selectLanguage(store.getState()));
   // A language whose texts cannot be fetched leaves the last one in use until they can.
-  const followLanguage = () => applyLanguage(selectLanguage(store.getState())).catch(() => {});
+  const followLanguage = () =>
+    applyLanguage(selectLanguage(store.getState())).catch(logged('fetch the texts'));
   watch(selectLanguage, followLanguage);
   onChanceToConnect(followLanguage);
   watch(selectMustSignOut, (must) => must && void closeSession());

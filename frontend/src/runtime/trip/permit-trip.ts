@@ -2,6 +2,7 @@ import type { ApprovedRoute, Condition } from '@otn/domain';
 import type { GuidanceEvent } from '@otn/guidance';
 import { refreshPermits, selectPermit, selectVehicleLengthM } from '@/data/permits';
 import { vibrateAlarm } from '@/lib/haptics';
+import { logged } from '@/lib/log';
 import { store } from '@/store';
 import type { StoredTrip } from '@/store/slices/trip.slice';
 import { LiveGuidance } from './live-guidance';
@@ -13,6 +14,10 @@ import { TripJournal } from './trip-journal';
 /** The shortest part of a driver's daily rest. */
 const LONG_REST_MS = 3 * 3_600_000;
 const BRIEFING_OFFERED_FOR_M = 1_000;
+
+const isDeviation = (event: GuidanceEvent) => event.type === 'state' && event.state === 'deviated';
+const endsLongRest = (event: GuidanceEvent) =>
+  event.type === 'resumed' && event.restMs >= LONG_REST_MS;
 
 /** A running trip on a permit: live guidance, its record, and a watch on the permit. */
 export class PermitTrip {
@@ -27,11 +32,7 @@ export class PermitTrip {
     this.guidance = new LiveGuidance(route, {
       state: trip.guidance,
       onStep: (events) => this.stepped(events),
-      onDelivered: (conditionId, stage, delivery) => {
-        const delivered = this.entry({ type: 'delivered', conditionId, stage, delivery });
-        const announced = this.entry({ type: 'announced', conditionId, stage });
-        this.journal.write(stage === 'briefing' ? [announced, delivered] : [delivered]);
-      },
+      onDelivered: (...delivered) => this.delivered(...delivered),
     });
     this.journal = new TripJournal(trip, () => ({
       guidance: this.guidance.state,
@@ -62,43 +63,61 @@ export class PermitTrip {
     this.route = route;
     // Before what the new route announces, and stored only with the state that it gives.
     this.journal.note([this.entry({ type: 'revisionTaken', revision })], { revision });
-    this.guidance.changePlan(
-      route,
-      selectVehicleLengthM(store.getState(), this.journal.trip.permitId),
-    );
+    const { permitId, announcedIds } = this.journal.trip;
+    this.guidance.changePlan(route, selectVehicleLengthM(store.getState(), permitId));
     this.guidance.narrator.tell('revisionTaken', 'first');
-    this.brief(({ id }) => changed.includes(id) || !this.journal.trip.announcedIds.includes(id));
+    this.brief(({ id }) => changed.includes(id) || !announcedIds.includes(id));
   }
 
   private entry(entry: Omit<Entry, 'at'>): Entry {
     return { ...entry, at: new Date().toISOString(), chainageM: this.guidance.view().chainageM };
   }
 
-  private stepped(events: readonly GuidanceEvent[]) {
-    if (this.journal.isSuperseded()) {
-      this.guidance.stop();
-      this.guidance.narrator.hush();
-      return this.onSuperseded();
-    }
-    if (events.some((event) => event.type === 'state' && event.state === 'deviated'))
-      vibrateAlarm();
-    const { position, chainageM, status, leftAt } = this.guidance.scene.get().view;
-    // Turns and warnings leave no entry, but must not be said again after a restart either.
-    let change: Partial<StoredTrip> | undefined = events.length > 0 ? {} : undefined;
-    if (events.some((event) => event.type === 'resumed' && event.restMs >= LONG_REST_MS)) {
-      change = { toldOf: null, briefingUntilM: chainageM + BRIEFING_OFFERED_FOR_M };
-      refreshPermits().catch(() => {});
-    }
-    const isOver = status === 'finished' || status === 'aborted';
-    if (isOver) change = { endedAt: new Date().toISOString(), conditions: this.route.conditions };
-    const place = leftAt ? { lat: leftAt.lat, lon: leftAt.lon } : position;
-    this.journal.write(
-      events.flatMap((event) => entriesOf(event, place)),
-      change,
-    );
-    if (!isOver) this.watchPermit();
+  private delivered(conditionId: string, stage: Entry['stage'], delivery: Entry['delivery']) {
+    const delivered = this.entry({ type: 'delivered', conditionId, stage, delivery });
+    // The engine announces what has a place. The briefing is the trip's own.
+    const announced = this.entry({ type: 'announced', conditionId, stage });
+    this.journal.write(stage === 'briefing' ? [announced, delivered] : [delivered]);
   }
 
+  /** After every step of the engine. */
+  private stepped(events: readonly GuidanceEvent[]) {
+    if (this.journal.isSuperseded()) return this.giveWay();
+    if (events.some(isDeviation)) vibrateAlarm();
+    this.record(events);
+    if (events.some(endsLongRest)) this.afterLongRest();
+    if (!this.journal.trip.endedAt) this.watchPermit();
+  }
+
+  private giveWay() {
+    this.guidance.stop();
+    this.guidance.narrator.hush();
+    this.onSuperseded();
+  }
+
+  private record(events: readonly GuidanceEvent[]) {
+    const { position, status, leftAt } = this.guidance.scene.get().view;
+    const place = leftAt ? { lat: leftAt.lat, lon: leftAt.lon } : position;
+    const entries = events.flatMap((event) => entriesOf(event, place));
+    if (status === 'finished' || status === 'aborted') {
+      const endedAt = new Date().toISOString();
+      this.journal.write(entries, { endedAt, conditions: this.route.conditions });
+    } else if (events.length > 0) {
+      // Turns and warnings leave no entry, but must not be said again after a restart either.
+      this.journal.write(entries);
+    } else {
+      this.journal.writeIfDue();
+    }
+  }
+
+  /** The permit may have changed overnight, and the driver too: what was said is on offer again. */
+  private afterLongRest() {
+    const briefingUntilM = this.guidance.view().chainageM + BRIEFING_OFFERED_FOR_M;
+    this.journal.write([], { toldOf: null, briefingUntilM });
+    refreshPermits().catch(logged('check the permit after a rest'));
+  }
+
+  /** Says each change to the permit once. */
   private watchPermit() {
     const { permitId, revision, toldOf } = this.journal.trip;
     const permit = selectPermit(store.getState(), permitId);
@@ -106,9 +125,8 @@ export class PermitTrip {
     if (!trouble) return;
     const news = `${trouble} ${permit.revision}`;
     if (news === toldOf) return;
-    this.journal.write([this.entry({ type: 'permitChanged', revision: permit.revision })], {
-      toldOf: news,
-    });
+    const entry = this.entry({ type: 'permitChanged', revision: permit.revision });
+    this.journal.write([entry], { toldOf: news });
     this.guidance.narrator.tell(trouble, 'alarm');
   }
 }

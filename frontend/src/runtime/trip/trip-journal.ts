@@ -9,6 +9,9 @@ const RECORD_EVERY_MS = 30_000;
 /** How much of a quiet trip a kill may lose. The next fix makes up for it. */
 const STORE_EVERY_MS = 10_000;
 
+/** Also if the clock was set back by as much. */
+const isDue = (sinceMs: number, everyMs: number) => Math.abs(Date.now() - sinceMs) >= everyMs;
+
 type Moment = Pick<StoredTrip, 'guidance' | 'owedIds'> & { position: LatLon | null };
 
 /** Keeps a trip on the device and hands its records to the outbox. */
@@ -32,23 +35,26 @@ export class TripJournal {
     this.trip = { ...this.trip, ...change, ...this.withEntries(entries) };
   }
 
-  /** Writes at once if there is anything to note, and otherwise when it is time. */
-  write(entries: Entry[], change?: Partial<StoredTrip>) {
-    const nowMs = Date.now();
-    const isDue = (sinceMs: number, everyMs: number) => Math.abs(nowMs - sinceMs) >= everyMs;
-    const hasNews = entries.length > 0 || this.trip.queuedEvents < this.trip.events.length;
-    if (!hasNews && !change && !isDue(this.storedAtMs, STORE_EVERY_MS)) return;
-    if (this.isSuperseded()) return;
+  /** For a step in which nothing happened. */
+  writeIfDue() {
+    if (this.hasUnqueuedEvents() || isDue(this.storedAtMs, STORE_EVERY_MS)) this.write([]);
+  }
 
+  write(entries: Entry[], change?: Partial<StoredTrip>) {
+    if (this.isSuperseded()) return;
     const { position, ...moment } = this.moment();
     this.note(entries, { ...moment, ...change });
-    if (hasNews || isDue(this.recordedAtMs, RECORD_EVERY_MS)) {
-      this.recordedAtMs = nowMs;
+    if (this.hasUnqueuedEvents() || isDue(this.recordedAtMs, RECORD_EVERY_MS)) {
+      this.recordedAtMs = Date.now();
       do this.queueRecord(position);
-      while (this.trip.queuedEvents < this.trip.events.length);
+      while (this.hasUnqueuedEvents());
     }
-    this.storedAtMs = nowMs;
+    this.storedAtMs = Date.now();
     store.dispatch(tripStored(this.trip));
+  }
+
+  private hasUnqueuedEvents() {
+    return this.trip.queuedEvents < this.trip.events.length;
   }
 
   private withEntries(entries: Entry[]) {

@@ -1,6 +1,7 @@
 import { openURL } from 'expo-linking';
 import { Button } from '@/components/ui';
 import { selectPermitDetails } from '@/data/permits';
+import { logged } from '@/lib/log';
 import { useAppSelector } from '@/store';
 
 /** A role is free text. This is how "dispatcher" begins in the app's languages. */
@@ -20,7 +21,7 @@ export function CallDispatcher({ permitId }: { permitId: string }) {
       icon="call"
       label={[role || label, phone].filter(Boolean).join(' ')}
       // A tablet without a dialer still shows the number.
-      onPress={() => openURL(`tel:${phone}`).catch(() => {})}
+      onPress={() => openURL(`tel:${phone}`).catch(logged('dial'))}
     />
   );
 }

@@ -1,12 +1,13 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId } from 'react';
 import { AppState } from 'react-native';
+import { logged } from '@/lib/log';
 
 /** A browser may refuse the lock, and drops it whenever the page is hidden. */
 export function useScreenAwake() {
   const tag = useId();
   useEffect(() => {
-    const refused = () => {};
+    const refused = logged('keep the screen awake');
     const keepAwake = () => activateKeepAwakeAsync(tag).catch(refused);
     void keepAwake();
     const returns = AppState.addEventListener('change', (state) => {

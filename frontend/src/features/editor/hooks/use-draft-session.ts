@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useLeaveWarning } from '@/components/forms/use-leave-warning';
+import { logged } from '@/lib/log';
 import { useAppSelector } from '@/store';
 import { fetchDraft, putDraft } from '../api/editor.api';
 import { openBackup } from '../services/draft-backup';
@@ -40,7 +41,11 @@ export function useDraftState(session: DraftSession) {
     const { signal } = listening;
     const save = () => void session.save();
     // A look that fails is made up for by the next save, which meets the same conflict.
-    window.addEventListener('focus', () => void session.refresh().catch(() => {}), { signal });
+    window.addEventListener(
+      'focus',
+      () => void session.refresh().catch(logged('fetch the draft')),
+      { signal },
+    );
     window.addEventListener('online', save, { signal });
     window.addEventListener('beforeunload', save, { signal });
     document.addEventListener('visibilitychange', save, { signal });

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useMemo, useState } from 'react';
 import { openDocument } from '@/data/permits';
+import { logged } from '@/lib/log';
 import { guessLanguage } from '../services/language';
 
 async function readPages(pdf: PDFDocumentProxy) {
@@ -37,7 +38,7 @@ export function usePermitPdf(
     onLoad: (pdf: PDFDocumentProxy) =>
       void readPages(pdf).then(
         (pages) => setRead({ ...pages, uri: file.data }),
-        () => {},
+        logged('read the text of a PDF'),
       ),
     letters: text?.letters,
     /** For a new condition whose own words are too few to tell. */

@@ -1,6 +1,7 @@
 import type { Draft, VersionedDraft } from '@otn/domain';
 import { randomUUID } from 'expo-crypto';
 import { createStore, getMany, keys, promisifyRequest } from 'idb-keyval';
+import { logFailure } from '@/lib/log';
 
 /** Edits that the server does not have yet, and the version that they were made on. */
 export interface Unsaved {
@@ -31,7 +32,10 @@ async function storedFor(userId: string, permitId: string) {
  * removes only what it has written or taken over, so no tab can lose what another one keeps.
  */
 export async function openBackup(userId: string, permitId: string): Promise<Backup> {
-  const left = await storedFor(userId, permitId).catch(() => []);
+  const left = await storedFor(userId, permitId).catch((error: unknown) => {
+    logFailure('read the backup of a draft', error);
+    return [];
+  });
   const own = new Set<string[]>();
   return {
     recover() {

@@ -1,6 +1,8 @@
 import { type Draft, isSameDraft, mergeDrafts, type VersionedDraft } from '@otn/domain';
 import { backoffMs } from '@/lib/backoff';
 import { failureOf } from '@/lib/failure';
+import { logged } from '@/lib/log';
+import { observable } from '@/lib/observable';
 import type { Backup, Unsaved } from './draft-backup';
 
 const SAVE_AFTER_MS = 600;
@@ -25,20 +27,23 @@ export type DraftSession = ReturnType<typeof openDraftSession>;
 /** One dispatcher's working copy of a draft, with undo and autosave. */
 export function openDraftSession(link: DraftLink, stored: VersionedDraft) {
   const unsaved = link.recover();
-  let state: DraftState = { base: stored, draft: stored.draft, ...unsaved, past: [], future: [] };
+  const session = observable<DraftState>({
+    base: stored,
+    draft: stored.draft,
+    ...unsaved,
+    past: [],
+    future: [],
+  });
+  const state = session.get;
   let lastGroup: string | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let saving: Promise<void> | undefined;
   let failures = 0;
   /** Sent without an answer, so the server may hold any of them. */
   let unanswered: Draft[] = [];
-  const listeners = new Set<() => void>();
-  const isDirty = () => state.draft !== state.base.draft;
+  const isDirty = () => state().draft !== state().base.draft;
 
-  function update(change: Partial<DraftState>) {
-    state = { ...state, ...change };
-    listeners.forEach((listener) => listener());
-  }
+  const update = (change: Partial<DraftState>) => session.set({ ...state(), ...change });
 
   function saveIn(delayMs: number) {
     clearTimeout(timer);
@@ -47,7 +52,9 @@ export function openDraftSession(link: DraftLink, stored: VersionedDraft) {
 
   // Without room in the browser the edits are still in memory, and leaving the page asks first.
   const keep = () =>
-    link.keep(isDirty() ? { base: state.base, draft: state.draft } : null).catch(() => {});
+    link
+      .keep(isDirty() ? { base: state().base, draft: state().draft } : null)
+      .catch(logged('back up the draft'));
 
   function change(next: Partial<DraftState>, group?: string) {
     lastGroup = group;
@@ -60,7 +67,7 @@ export function openDraftSession(link: DraftLink, stored: VersionedDraft) {
     change({ base, draft, past: [], future: [], conflict: undefined });
 
   async function send() {
-    const { base, draft } = state;
+    const { base, draft } = state();
     try {
       const { version } = await link.put({ version: base.version, draft });
       update({ base: { version, draft } });
@@ -80,15 +87,15 @@ export function openDraftSession(link: DraftLink, stored: VersionedDraft) {
 
   async function sendAll() {
     try {
-      while (isDirty() && !state.conflict) await send();
+      while (isDirty() && !state().conflict) await send();
       failures = 0;
       update({ saveError: undefined });
       // Each tab that was closed with unsaved edits has its turn, and meets the others as a conflict.
-      const left = !state.conflict && link.recover();
+      const left = !state().conflict && link.recover();
       if (left) restartFrom(left.base, left.draft);
     } catch (saveError) {
       update({ saveError });
-      if (listeners.size > 0) saveIn(backoffMs(++failures));
+      if (session.isWatched()) saveIn(backoffMs(++failures));
     }
     await keep();
   }
@@ -106,34 +113,31 @@ export function openDraftSession(link: DraftLink, stored: VersionedDraft) {
   if (unsaved) saveIn(0);
 
   return {
-    getState: () => state,
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    getState: session.get,
+    subscribe: session.subscribe,
     save,
 
     /** Edits of one `group` in a row, such as typing in a field, are undone together. */
     edit(recipe: (draft: Draft) => Draft, group?: string) {
-      const draft = recipe(state.draft);
-      if (draft === state.draft) return;
+      const draft = recipe(state().draft);
+      if (draft === state().draft) return;
       const isSameStep = group !== undefined && group === lastGroup;
-      const past = isSameStep ? state.past : [...state.past, state.draft].slice(-UNDO_STEPS);
+      const past = isSameStep ? state().past : [...state().past, state().draft].slice(-UNDO_STEPS);
       change({ draft, past, future: [] }, group);
     },
     undo() {
-      const { past, draft, future } = state;
+      const { past, draft, future } = state();
       if (past.length > 0)
         change({ draft: past.at(-1), past: past.slice(0, -1), future: [draft, ...future] });
     },
     redo() {
-      const { past, draft, future } = state;
+      const { past, draft, future } = state();
       if (future.length > 0)
         change({ draft: future[0], past: [...past, draft], future: future.slice(1) });
     },
 
     settleConflict(winner: 'mine' | 'theirs') {
-      const { base, draft: mine, conflict } = state;
+      const { base, draft: mine, conflict } = state();
       if (!conflict) return;
       restartFrom(
         conflict,
@@ -143,9 +147,9 @@ export function openDraftSession(link: DraftLink, stored: VersionedDraft) {
 
     /** Looks for edits by somebody else, which are then shown like any conflict. */
     async refresh() {
-      const { base } = state;
+      const { base } = state();
       const theirs = await link.fetch();
-      if (isDirty() || state.base !== base || theirs.version <= base.version) return;
+      if (isDirty() || state().base !== base || theirs.version <= base.version) return;
       const isUnchanged = isSameDraft(theirs.draft, base.draft);
       update(isUnchanged ? { base: { ...base, version: theirs.version } } : { conflict: theirs });
     },

@@ -2,6 +2,7 @@ import type { CameraOptions, Map as WebMap } from 'maplibre-gl';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { onChanceToConnect } from '@/lib/connection';
+import { logFailure } from '@/lib/log';
 import { useTheme } from '@/theme';
 import { loadMapLibre, loadStyle } from '../services/maplibre.web';
 import { BASE_SOURCE } from '../style/label-layers';
@@ -69,7 +70,7 @@ export function useWebMap(
       opened.on('error', (event) => {
         isIncomplete = true;
         // Without a network tiles fail by the dozen. The route is drawn all the same.
-        if (!('tile' in event)) console.error(event.error);
+        if (!('tile' in event)) logFailure('draw the map', event.error);
       });
       await opened.once('style.load');
       if (!isCurrent) return;
@@ -77,7 +78,8 @@ export function useWebMap(
       setFailed(false);
       handOver.current(opened);
     };
-    open().catch(() => {
+    open().catch((error: unknown) => {
+      logFailure('open the map', error);
       isIncomplete = true;
       setFailed(true);
     });

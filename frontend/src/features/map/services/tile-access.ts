@@ -2,6 +2,7 @@ import { TransformRequestManager } from '@maplibre/maplibre-react-native';
 import { api } from '@/api/client';
 import { readTokens } from '@/api/tokens';
 import { API_URL } from '@/config/env';
+import { logged } from '@/lib/log';
 import { TILES_PATH } from '../api/map.api';
 
 export const SERVER_TILES = `${API_URL}${TILES_PATH}`;
@@ -13,7 +14,7 @@ let openMaps = 0;
 
 async function renewHeader() {
   // Any call renews a token that has run out. Offline, the map shows what it has cached.
-  await api.get('/map').catch(() => {});
+  await api.get('/map').catch(logged('renew access to the map'));
   const tokens = await readTokens();
   if (!tokens || openMaps === 0) return;
   TransformRequestManager.addHeader({

@@ -4,6 +4,7 @@ import { patchLanguage } from '@/api/auth.api';
 import { Choice, Dialog, ListRow } from '@/components/ui';
 import { selectLanguage } from '@/data/account/language';
 import { LANGUAGE_NAMES, type Language } from '@/i18n';
+import { logged } from '@/lib/log';
 import { useAppSelector } from '@/store';
 import { useSettings } from '@/store/use-settings';
 
@@ -22,7 +23,7 @@ export function LanguageRow() {
     change({ language: chosen });
     setOpen(false);
     // The account's language is only the first choice on another device, so it may lag behind.
-    patchLanguage(chosen).catch(() => {});
+    patchLanguage(chosen).catch(logged('tell the server the language'));
   }
 
   return (
