@@ -1,1 +1,2 @@
-export * from './propose';
+export * from './confirming';
+export { type Proposal, proposeFromWords, REPEATABLE } from './propose';

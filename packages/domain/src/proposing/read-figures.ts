@@ -1,0 +1,56 @@
+import type { Rule } from '../schemas/rule';
+import { ruleWord } from './languages';
+import { everywhere, pattern } from './patterns';
+
+const WALKING_PACE_KMH = 5;
+/** A figure up to this, beside "walking pace", says what that pace is. */
+const BRISK_WALK_KMH = 10;
+const KM_PER_MILE = 1.609344;
+
+const NUMBER = /(?<!\d|\d[.,])\d{1,4}(?:[.,]\d{1,2})?(?![.,]?\d)/;
+const toNumber = (figure: string) => Number(figure.replace(',', '.'));
+
+const SPEED_UNIT = ruleWord((words) => words.speedUnit);
+const DOWN_TO = ruleWord((words) => words.downTo);
+const SPEED = everywhere(
+  pattern`(?<!\b${ruleWord((words) => words.notALimit)} (?:\w+ )?)(?:(${NUMBER}) ?(?:(mph)|${SPEED_UNIT})\b(?! ${DOWN_TO} \d)|\b${ruleWord((words) => words.speedLead)}[ :=]*(${NUMBER})(?! ?(?:m|${SPEED_UNIT})))`,
+);
+const OTHER_SPEED = ruleWord((words) => words.otherSpeed);
+const WALKING_PACE = ruleWord((words) => words.walkingPace);
+
+export function speedsIn(clause: string, wholeText: string): Rule[] {
+  const limitsIn = (text: string) =>
+    [...text.matchAll(SPEED)].map(([, figure, miles, bare]) =>
+      miles ? Math.floor(toNumber(figure!) * KM_PER_MILE) : toNumber(figure ?? bare!),
+    );
+  const speeds = OTHER_SPEED.test(clause) ? [] : limitsIn(clause);
+  if (WALKING_PACE.test(clause) && limitsIn(wholeText).every((kmh) => kmh > BRISK_WALK_KMH)) {
+    speeds.push(WALKING_PACE_KMH);
+  }
+  return speeds.map((kmh) => ({ kind: 'speedLimit', kmh }));
+}
+
+const LENGTH = pattern`(${NUMBER}) ?(cm|m|met(?:er|re)[ns]?)\b`;
+
+/** Reads the length that follows some words, or else stands directly before them. */
+function lengthBeside(words: RegExp) {
+  const after = pattern`${words}\D{0,80}${LENGTH}`;
+  const before = pattern`${LENGTH} (?:\w+ )?${words}`;
+  return (clause: string) => {
+    const [, figure, unit] = after.exec(clause) ?? before.exec(clause) ?? [];
+    return figure === undefined ? undefined : toNumber(figure) / (unit === 'cm' ? 100 : 1);
+  };
+}
+
+export const loweredHeightIn = lengthBeside(pattern`\b${DOWN_TO}(?= )`);
+const OTHER_GAP = ruleWord((words) => words.otherGap);
+const LENGTHS = (['gap', 'clearWidth', 'clearHeight'] as const).map((kind) => ({
+  kind,
+  read: lengthBeside(ruleWord((words) => words[kind])),
+}));
+
+export const lengthsIn = (clause: string): Rule[] =>
+  LENGTHS.flatMap(({ kind, read }) => {
+    const metres = kind === 'gap' && OTHER_GAP.test(clause) ? undefined : read(clause);
+    return metres === undefined ? [] : [{ kind, metres }];
+  });

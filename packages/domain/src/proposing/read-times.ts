@@ -1,0 +1,124 @@
+import type { DrivingTime, Season } from '../schemas/driving-time';
+import { ruleWord, timeWord } from './languages';
+import { anyOf, everywhere, pattern } from './patterns';
+import { PHONE, rulesInClause } from './read-clause';
+import {
+  AND,
+  DAYS,
+  type Days,
+  readDays,
+  readSeasons,
+  readSpans,
+  SEASONS,
+  type Span,
+  SPANS,
+} from './time-tokens';
+
+/** What stands between two commas of a sentence. */
+interface Piece {
+  spans?: Span[];
+  days?: Days;
+  exceptDays?: Days;
+  roads?: DrivingTime['roads'];
+  seasons?: Season[];
+  mode?: DrivingTime['mode'];
+  /** Its other words. */
+  rest: string;
+}
+
+const EVERY_DAY: Days = { days: [1, 2, 3, 4, 5, 6, 7] };
+const WHOLE_DAY: Span = { from: '00:00', to: '00:00' };
+
+const word = (words: RegExp) => pattern`\b${words}\b`;
+const EXCEPT = word(timeWord((words) => words.except));
+const FILLER = timeWord((words) => words.filler);
+const TOKEN = everywhere(
+  pattern`(?<spans>${SPANS})|(?<seasons>${SEASONS})|(?<except>${EXCEPT} (?:${FILLER} )*)?(?<days>${DAYS})|(?<other>${word(timeWord((words) => words.otherRoads))})|(?<motorway>${word(timeWord((words) => words.motorway))})|(?<end>[,;](?!\d)| ${AND} )|\w+|.`,
+);
+const NEGATION = everywhere(
+  anyOf(
+    ruleWord((words) => words.not),
+    word(timeWord((words) => words.barred)),
+    EXCEPT,
+  ),
+);
+const ONLY = word(timeWord((words) => words.only));
+const OFFICE_HOURS = anyOf(
+  PHONE,
+  timeWord((words) => words.officeHours),
+);
+const DRIVING_TIME = timeWord((words) => words.drivingTime);
+
+function piecesOf(sentence: string): Piece[] {
+  const pieces: Piece[] = [{ rest: '' }];
+  for (const token of sentence.matchAll(TOKEN)) {
+    const { spans, seasons, except, days, other, motorway, end } = token.groups!;
+    const last = pieces.at(-1)!;
+    // Lines of a table come with no comma between them.
+    const repeats = (spans && last.spans) || (days && !except && last.days && last.spans);
+    if (end || repeats) pieces.push({ rest: '' });
+    const piece = pieces.at(-1)!;
+    if (spans) piece.spans = readSpans(spans);
+    else if (seasons) piece.seasons = [...(piece.seasons ?? []), ...readSeasons(seasons)];
+    else if (days) piece[except ? 'exceptDays' : 'days'] = readDays(days);
+    else if (other || motorway) piece.roads = other ? 'other' : 'motorway';
+    else if (!end) piece.rest += token[0];
+  }
+  for (const piece of pieces) {
+    const negations = piece.rest.match(NEGATION)?.length ?? 0;
+    if (negations % 2 === 1) piece.mode = 'barred';
+    else if (negations > 0 || ONLY.test(piece.rest)) piece.mode = 'allowed';
+  }
+  return pieces;
+}
+
+function without({ days, holidays }: Days, except: Days | undefined): Days {
+  const kept = except?.holidays === 'also' ? 'never' : holidays;
+  return {
+    days: days.filter((day) => !except?.days.includes(day)),
+    ...(kept && { holidays: kept }),
+  };
+}
+
+/** A piece takes what it does not say from those before it, or else from the sentence's close. */
+function rulesOfPieces(pieces: Piece[]): DrivingTime[] {
+  const close = pieces.slice(pieces.findLastIndex((piece) => piece.spans) + 1);
+  return pieces.flatMap((piece, index) => {
+    const sources = [...pieces.slice(0, index + 1).reverse(), ...close];
+    const said = <Key extends keyof Piece>(key: Key) => sources.find((each) => each[key])?.[key];
+    const seasons = said('seasons');
+    return (piece.spans ?? []).map(({ days, ...span }) => ({
+      kind: 'drivingTime' as const,
+      mode: said('mode') ?? 'allowed',
+      roads: said('roads') ?? 'all',
+      ...without(days ? { days } : (said('days') ?? EVERY_DAY), said('exceptDays')),
+      ...span,
+      ...(seasons && { seasons }),
+    }));
+  });
+}
+
+/** The driving times that a sentence states, or `unclear` where it has some that cannot be read. */
+export function timesIn(sentence: string): DrivingTime[] | 'unclear' {
+  if (OFFICE_HOURS.test(sentence)) return [];
+  const pieces = piecesOf(sentence);
+  const hasHours = pieces.some((piece) => piece.spans);
+  if (!hasHours && DRIVING_TIME.test(sentence)) return 'unclear';
+
+  // "Not on Sundays" stands by itself, unless it leads up to hours.
+  const lastHours = pieces.findLastIndex((piece) => piece.spans);
+  const wholeDays = pieces.filter(
+    ({ days, seasons, mode }, index) =>
+      index > lastHours && (days ?? seasons) && (hasHours ? mode === 'barred' : mode),
+  );
+  const timed = [...pieces.filter((piece) => piece.spans), ...wholeDays];
+  // Hours beside another rule may say when that rule holds, and not when to drive.
+  if (timed.some(({ rest }) => rulesInClause(rest, rest).length > 0)) return 'unclear';
+  const rules = [
+    ...rulesOfPieces(pieces.filter((piece) => !wholeDays.includes(piece))),
+    ...wholeDays.flatMap((piece) => rulesOfPieces([{ ...piece, spans: [WHOLE_DAY] }])),
+  ];
+  // "Only on 3 March" bars all other dates, which a season cannot say.
+  const onlyOnDates = wholeDays.some(({ mode, days }) => mode === 'allowed' && !days);
+  return onlyOnDates ? 'unclear' : rules;
+}
