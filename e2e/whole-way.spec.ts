@@ -29,9 +29,8 @@ test('from the PDF to the cab of another company, and back as a report', async (
   const at = (chainageM: number) => placeAt(demo.routePoints, chainageM);
   const pdf = await samplePermitPdf({
     cover: { ...demo.permit, number: '20270004711_B_01' },
-    vehicle: demo.vehicleProfile,
+    parts: [{ label: '1', loaded: true, vehicle: demo.vehicleProfile, roads: demo.roads }],
     conditions: [{ text: GENERAL, general: true }, { text: BRIDGE }, { text: LANE }],
-    roads: demo.roads,
   });
 
   await signIn(page, DISPATCHER, { at: '/office/permits' });

@@ -6,3 +6,7 @@ import type { Context } from '../context';
 export type Endpoints = FastifyPluginAsyncZod<{ context: Context }>;
 
 export const idParams = z.object({ id: z.string() });
+
+export const partQuery = z.object({
+  part: z.string().max(64).optional().describe("A route part's ID or label"),
+});

@@ -1,57 +1,34 @@
 import {
   formatPermitId,
   type ApprovedRoute,
+  type PartSummary,
   type PermitDetails,
   type ShareCode,
 } from '@otn/domain';
 import { formatsFor } from './formats';
-import { labelsFor } from './labels';
+import { labelsFor, partTitle, type Labels } from './labels';
 import { Paper } from './paper';
 import { shareQrPng } from './qr';
 
-export interface Handout
-  extends
-    Pick<PermitDetails, 'permit' | 'vehicleProfile' | 'contacts'>,
-    Pick<ApprovedRoute, 'conditions' | 'roads'> {
+type PrintedPart = PartSummary & Pick<ApprovedRoute, 'conditions' | 'roads'>;
+
+export interface Handout extends Pick<PermitDetails, 'permit' | 'contacts'> {
+  parts: PrintedPart[];
   share?: ShareCode;
   language: string;
 }
 
-/** The cover sheet and every condition of a released permit, to print for the cab. */
-export async function handoutPdf(handout: Handout) {
-  const { permit, vehicleProfile: vehicle, contacts, conditions, roads, share } = handout;
-  const labels = labelsFor(handout.language);
-  const format = formatsFor(labels, permit.timeZone);
-  const permitId = formatPermitId(permit.id);
-  const name = permit.title || permit.number;
-  const paper = new Paper(name, (page, pages) =>
-    [labels.page(page, pages), `${labels.revision} ${permit.revision}`, permitId, name].join(' · '),
-  );
-
-  paper.title(labels.handout, name);
-  if (permit.status === 'withdrawn') paper.heading(labels.withdrawn);
-  paper.paragraph(labels.notThePermit);
+function writePart(
+  paper: Paper,
+  { vehicleProfile: vehicle, conditions, roads, ...part }: PrintedPart,
+  labels: Labels,
+  format: ReturnType<typeof formatsFor>,
+) {
+  paper.heading(labels.route);
   paper.facts([
-    [labels.number, permit.number],
-    [labels.authority, permit.authority],
-    [labels.haulier, permit.haulier],
-    [labels.validity, `${format.day(permit.validFrom)} – ${format.day(permit.validTo)}`],
-    [labels.start, permit.startAddress],
-    [labels.destination, permit.endAddress],
-    [labels.routeLength, `${format.number(permit.lengthM / 1000)} km`],
+    [labels.routeLength, `${format.number(part.lengthM / 1000)} km`],
     [labels.roads, roads.flatMap((road) => road.name || []).join(' → ')],
-    [labels.load, permit.loadDescription],
-    // A sheet with a code goes to other companies, which never see the owner's notes.
-    [labels.notes, share ? '' : permit.notes],
   ]);
-
-  if (share) {
-    paper.panel(await shareQrPng(permit.id, share.code), labels.shareHow, [
-      [labels.shareCode, share.code],
-      [labels.permitId, permitId],
-      [labels.shareUntil, format.time(share.expiresAt)],
-    ]);
-  }
 
   if (vehicle) {
     const { lengthM, widthM, heightM, axles } = vehicle;
@@ -63,11 +40,6 @@ export async function handoutPdf(handout: Handout) {
       [labels.axleLoads, axles.map(({ loadT }) => format.number(loadT)).join(' · ')],
       [labels.axleSpacings, spacings.map(format.number).join(' · ')],
     ]);
-  }
-
-  if (contacts.length > 0) {
-    paper.heading(labels.contacts);
-    paper.facts(contacts.map(({ role, label, phone }) => [role, `${label} ${phone}`.trim()]));
   }
 
   paper.heading(labels.conditions);
@@ -87,5 +59,54 @@ export async function handoutPdf(handout: Handout) {
     ]),
     labels.noConditions,
   );
+}
+
+/** The cover sheet and every condition of a released permit, to print for the cab. */
+export async function handoutPdf(handout: Handout) {
+  const { permit, parts, contacts, share } = handout;
+  const labels = labelsFor(handout.language);
+  const format = formatsFor(labels, permit.timeZone);
+  const permitId = formatPermitId(permit.id);
+  const name = permit.title || permit.number;
+  const paper = new Paper(name, (page, pages) =>
+    [labels.page(page, pages), `${labels.revision} ${permit.revision}`, permitId, name].join(' · '),
+  );
+
+  paper.title(labels.handout, name);
+  if (permit.status === 'withdrawn') paper.heading(labels.withdrawn);
+  paper.paragraph(labels.notThePermit);
+  paper.facts([
+    [labels.number, permit.number],
+    [labels.authority, permit.authority],
+    [labels.haulier, permit.haulier],
+    [labels.validity, `${format.day(permit.validFrom)} – ${format.day(permit.validTo)}`],
+    [labels.start, permit.startAddress],
+    [labels.destination, permit.endAddress],
+    [labels.load, permit.loadDescription],
+    // A sheet with a code goes to other companies, which never see the owner's notes.
+    [labels.notes, share ? '' : permit.notes],
+  ]);
+
+  if (share) {
+    paper.panel(await shareQrPng(permit.id, share.code), labels.shareHow, [
+      [labels.shareCode, share.code],
+      [labels.permitId, permitId],
+      [labels.shareUntil, format.time(share.expiresAt)],
+    ]);
+  }
+
+  if (contacts.length > 0) {
+    paper.heading(labels.contacts);
+    paper.facts(contacts.map(({ role, label, phone }) => [role, `${label} ${phone}`.trim()]));
+  }
+
+  for (const part of parts) {
+    if (permit.partCount > 1) {
+      // A part begins a sheet of its own, so that its conditions are not read for another's.
+      paper.pdf.addPage();
+      paper.title(name, partTitle(part, labels));
+    }
+    writePart(paper, part, labels, format);
+  }
   return paper.finish();
 }

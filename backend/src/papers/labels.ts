@@ -1,3 +1,5 @@
+import type { PartHead } from '@otn/domain';
+
 const en = {
   locale: 'en-GB',
   csvSeparator: ',',
@@ -16,6 +18,11 @@ const en = {
   destination: 'Destination',
   load: 'Load',
   notes: 'Notes',
+  route: 'Route',
+  part: 'Route part',
+  loaded: 'Loaded',
+  empty: 'Empty',
+  endedEarly: 'Ended early',
   routeLength: 'Route length',
   roads: 'Roads',
   vehicle: 'Approved vehicle',
@@ -108,6 +115,11 @@ const de: Labels = {
   destination: 'Ziel',
   load: 'Ladung',
   notes: 'Notizen',
+  route: 'Fahrtweg',
+  part: 'Fahrtwegteil',
+  loaded: 'Lastfahrt',
+  empty: 'Leerfahrt',
+  endedEarly: 'Vorzeitig beendet',
   routeLength: 'Streckenlänge',
   roads: 'Straßen',
   vehicle: 'Genehmigtes Fahrzeug',
@@ -182,3 +194,6 @@ const de: Labels = {
 
 /** Papers are labelled in German or, for any other language, in English. */
 export const labelsFor = (language: string): Labels => (/^de\b/i.test(language) ? de : en);
+
+export const partTitle = ({ label, name, loaded }: PartHead, labels: Labels) =>
+  [label, loaded ? labels.loaded : labels.empty, name].filter(Boolean).join(' · ');

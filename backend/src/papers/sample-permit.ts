@@ -1,11 +1,10 @@
-import type { Condition, CoverSheet, RouteSection, VehicleProfile } from '@otn/domain';
+import type { Condition, CoverSheet, PartHead, RouteSection, VehicleProfile } from '@otn/domain';
 import { Paper } from './paper';
 
 interface SamplePermit {
   cover: CoverSheet;
-  vehicle: VehicleProfile;
+  parts: (PartHead & { vehicle: VehicleProfile; roads: readonly Pick<RouteSection, 'name'>[] })[];
   conditions: readonly Pick<Condition, 'text' | 'general'>[];
-  roads: readonly Pick<RouteSection, 'name'>[];
 }
 
 const NOTICE = 'MUSTER – kein amtlicher Bescheid / SAMPLE – not an official permit';
@@ -13,19 +12,10 @@ const NOTICE = 'MUSTER – kein amtlicher Bescheid / SAMPLE – not an official 
 const decimal = (value: number) => value.toFixed(2).replace('.', ',');
 const day = (iso: string | null) => iso?.split('-').reverse().join('.') ?? '';
 
-/** An invented permit, labelled as VEMAGS labels its own. The conditions begin on page 2. */
-export function samplePermitPdf({ cover, vehicle, conditions, roads }: SamplePermit) {
-  const paper = new Paper(`Muster ${cover.number}`, (page, of) => `${NOTICE} · ${page} / ${of}`);
-  paper.title(NOTICE, 'Erlaubnis für Großraum- und Schwerverkehr');
-  paper.facts([
-    ['Bescheidversion:', cover.number],
-    ['Behörde:', cover.authority],
-    ['Firma:', cover.haulier],
-    ['Geltungszeitraum:', `vom ${day(cover.validFrom)} bis ${day(cover.validTo)}`],
-    ['Ladung:', cover.loadDescription],
-  ]);
+const runOf = (loaded: boolean) => (loaded ? 'Lastfahrt' : 'Leerfahrt');
 
-  paper.heading('Fahrzeugkombination');
+function writeVehicle(paper: Paper, heading: string, vehicle: VehicleProfile) {
+  paper.heading(heading);
   paper.facts([
     ['Länge:', `${decimal(vehicle.lengthM)} m`],
     ['Breite:', `${decimal(vehicle.widthM)} m`],
@@ -37,13 +27,34 @@ export function samplePermitPdf({ cover, vehicle, conditions, roads }: SamplePer
       vehicle.axles.flatMap(({ spacingToNextM: m }) => (m ? decimal(m) : [])).join('   '),
     ],
   ]);
+}
 
-  paper.heading('Fahrtwegteil: 1 - Lastfahrt');
+/** An invented permit, labelled as VEMAGS labels its own. The conditions begin a new page. */
+export function samplePermitPdf({ cover, parts, conditions }: SamplePermit) {
+  const paper = new Paper(`Muster ${cover.number}`, (page, of) => `${NOTICE} · ${page} / ${of}`);
+  paper.title(NOTICE, 'Erlaubnis für Großraum- und Schwerverkehr');
   paper.facts([
-    ['Start:', cover.startAddress],
-    ['Fahrtweg:', roads.flatMap(({ name }) => name || []).join(' - ')],
-    ['Ziel:', cover.endAddress],
+    ['Bescheidversion:', cover.number],
+    ['Behörde:', cover.authority],
+    ['Firma:', cover.haulier],
+    ['Geltungszeitraum:', `vom ${day(cover.validFrom)} bis ${day(cover.validTo)}`],
+    ['Ladung:', cover.loadDescription],
   ]);
+
+  const vehicles = new Map(parts.map(({ loaded, vehicle }) => [loaded, vehicle]));
+  for (const loaded of [true, false]) {
+    const vehicle = vehicles.get(loaded);
+    if (vehicle) writeVehicle(paper, `Fahrzeugkombination - ${runOf(loaded)}`, vehicle);
+  }
+
+  for (const { label, loaded, roads } of parts) {
+    paper.heading(`Fahrtwegteil: ${label} - ${runOf(loaded)}`);
+    paper.facts([
+      ['Start:', loaded ? cover.startAddress : ''],
+      ['Fahrtweg:', roads.flatMap(({ name }) => name || []).join(' - ')],
+      ['Ziel:', loaded ? cover.endAddress : ''],
+    ]);
+  }
 
   paper.pdf.addPage();
   let number = 0;

@@ -7,7 +7,7 @@ import {
 } from '@otn/domain';
 import { stringify } from 'csv-stringify/sync';
 import { formatsFor } from './formats';
-import { labelsFor, type Labels } from './labels';
+import { labelsFor, partTitle, type Labels } from './labels';
 import { Paper } from './paper';
 
 export interface TripReport {
@@ -36,6 +36,7 @@ const CSV_COLUMNS = [
   'number',
   'driver',
   'timeZone',
+  'part',
 ] as const;
 
 const remarksOn = (
@@ -65,8 +66,9 @@ export function tripReportPdf({ trip, events, conditions, timeZone, language }: 
   paper.facts([
     [labels.number, trip.permitNumber],
     [labels.revision, String(trip.revision)],
+    [labels.part, trip.part ? partTitle(trip.part, labels) : ''],
     [labels.driver, `${trip.driverName} (${labels.modes[trip.mode]})`],
-    [labels.state, labels.states[trip.state]],
+    [labels.state, trip.endedEarly ? labels.endedEarly : labels.states[trip.state]],
     [labels.started, format.time(trip.startedAt)],
     [labels.ended, format.time(trip.endedAt)],
     [labels.timeZone, timeZone],
@@ -125,7 +127,8 @@ export function tripReportCsv({ trip, events, conditions, timeZone, language }: 
   const labels = labelsFor(language);
   const format = formatsFor(labels, timeZone);
   const summary = summariseTrip(events, conditions);
-  const common = { number: trip.permitNumber, driver: trip.driverName, timeZone };
+  const part = trip.part && partTitle(trip.part, labels);
+  const common = { number: trip.permitNumber, driver: trip.driverName, timeZone, part };
   const rows = [
     ...summary.conditions.map(({ condition, ...entry }) => ({
       ...common,

@@ -1,48 +1,37 @@
 import { promisify } from 'node:util';
-import { constants, crc32, deflateRaw, deflateRawSync } from 'node:zlib';
+import { gzip } from 'node:zlib';
+import { REVISION_FORMAT, type Bundle } from '@otn/domain';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
-import type { HeldPermit } from './permit-mapper';
 import { detailsOf, findPermit } from './permit.service';
-import { revisionFile } from './revision.service';
+import { approvedRoute } from './revision.service';
 import type { Caller } from './session.service';
 
-/** A revision's JSON without its closing brace, as it is and as an unfinished deflate stream. */
-interface Opening {
-  plain: Buffer;
-  deflated: Buffer;
-  crc: number;
-}
-
-/** RFC 1952: magic number, deflate, no flags, no time, unknown system. */
-const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0xff]);
-
-const openings = new LRUCache<string, Opening, { context: Context; permit: HeldPermit }>({
+const written = new LRUCache<string, Buffer, () => Promise<Buffer>>({
   maxSize: 96 * 2 ** 20,
-  sizeCalculation: ({ plain, deflated }) => plain.length + deflated.length,
+  sizeCalculation: (bytes, key) => bytes.length + key.length,
   ignoreFetchAbort: true,
-  async fetchMethod(_key, _stale, { context: { context, permit } }) {
-    const plain = (await revisionFile(context, permit)).subarray(0, -1);
-    const deflated = await promisify(deflateRaw)(plain, { finishFlush: constants.Z_SYNC_FLUSH });
-    return { plain, deflated, crc: crc32(plain) };
-  },
+  fetchMethod: (_key, _stale, { context: write }) => write(),
 });
 
 /**
- * A `Bundle` as JSON, in pieces. The route is large and immutable, so it is read and compressed
- * once. Each request adds only the small part that changes and that depends on the caller.
+ * A `Bundle` as JSON. The details name the revision and the part, and so the large route too:
+ * callers who see the same details get the same bytes, which are written and compressed once.
  */
-export async function bundlePieces(context: Context, caller: Caller, id: string, gzip: boolean) {
+export async function bundleBytes(
+  context: Context,
+  caller: Caller,
+  id: string,
+  { part, compressed }: { part?: string; compressed: boolean },
+) {
   const permit = await findPermit(context, caller, id);
-  const details = await detailsOf(context, caller, permit);
-  const { plain, deflated, crc } = await openings.forceFetch(`${permit.id} ${permit.revision}`, {
-    context: { context, permit },
+  const details = await detailsOf(context, caller, permit, part);
+  return written.forceFetch(JSON.stringify([compressed, details]), {
+    async context() {
+      const route = await approvedRoute(context, permit, details.partId);
+      const bundle: Bundle = { format: REVISION_FORMAT, ...details, ...route };
+      const plain = Buffer.from(JSON.stringify(bundle));
+      return compressed ? promisify(gzip)(plain) : plain;
+    },
   });
-  const rest = Buffer.from(`,${JSON.stringify(details).slice(1)}`);
-  if (!gzip) return [plain, rest];
-
-  const trailer = Buffer.alloc(8);
-  trailer.writeUInt32LE(crc32(rest, crc), 0);
-  trailer.writeUInt32LE(plain.length + rest.length, 4);
-  return [GZIP_HEADER, deflated, deflateRawSync(rest), trailer];
 }

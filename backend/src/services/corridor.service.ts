@@ -8,17 +8,17 @@ import type { CorridorInfo } from '@otn/domain';
 import type { Context } from '../context';
 import { writeCorridor } from '../geo/tiles';
 import { findPermit } from './permit.service';
-import { approvedRoute, findRevision } from './revision.service';
+import { approvedParts, findRevision } from './revision.service';
 import type { Caller } from './session.service';
 
 type StoredCorridor = CorridorInfo & { fileKey: string };
 
 /** Raise it when `writeCorridor` writes something else, so that stored ones are cut again. */
-const CORRIDOR_FORMAT = 2;
+const CORRIDOR_FORMAT = 3;
 
 const inProgress = new Map<string, Promise<StoredCorridor>>();
 
-/** The map along a released route. It is cut once for each revision and map, then kept. */
+/** The map along all parts of a released route. It is cut once for each revision and map, then kept. */
 export async function corridorOf(
   context: Context,
   caller: Caller,
@@ -33,11 +33,12 @@ export async function corridorOf(
 
   async function findOrCut(): Promise<StoredCorridor> {
     if (await files.size(infoKey)) return (await json(await files.read(infoKey))) as StoredCorridor;
-    const { routePoints } = await approvedRoute(context, permit, revision);
+    const parts = await approvedParts(context, permit, revision);
+    const lines = new Map(parts.map(({ id, route }) => [id, route.routePoints]));
     const folder = await mkdtemp(join(tmpdir(), 'corridor-'));
     try {
       const file = join(folder, 'corridor.pmtiles');
-      const { uncovered } = await writeCorridor(region.tiles, routePoints, file);
+      const { uncovered } = await writeCorridor(region.tiles, lines, file);
       const md5 = await md5Of(file);
       // Named by content and stored before its record, so that two processes cannot mix theirs.
       const fileKey = `${key}-${md5}.pmtiles`;

@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto';
 import {
   emptyDraft,
   LIMITS,
-  measureDraft,
+  partDrafts,
+  partSummary,
   PERMIT_ID_ALPHABET,
   PERMIT_ID_LENGTH,
-  routeLengthM,
+  storedDraftSchema,
   type Contact,
   type Draft,
+  type PermitPart,
   type VersionedDraft,
 } from '@otn/domain';
 import { and, eq, isNull, ne, or } from 'drizzle-orm';
@@ -17,7 +19,7 @@ import { ApiError, tooMany } from '../errors';
 import { audit } from './audit.service';
 import { announceChange } from './change.service';
 import { removeFileIfUnused } from './document.service';
-import { coverColumns, toPermit } from './permit-mapper';
+import { coverColumns, succeedParts, toPermit } from './permit-mapper';
 import { storePermitPdf } from './permit-pdf';
 import { findOwnPermit, requireOwner, updatePermit, withPermit } from './permit.service';
 import { randomText } from './random-text';
@@ -31,9 +33,12 @@ export const staleDraft = () =>
   new ApiError(409, 'conflict', 'Somebody else has saved this draft in the meantime.');
 
 /** What the list shows of a permit that has never been released. */
-const draftColumns = (id: string, draft: Draft) => ({
+const draftColumns = (id: string, draft: Draft, before: PermitPart[] = []) => ({
   ...coverColumns(id, draft.cover),
-  lengthM: routeLengthM(measureDraft(draft.route)),
+  parts: succeedParts(
+    before,
+    partDrafts(draft).map((part) => ({ ...partSummary(part), vehicleProfile: null })),
+  ),
   conditionCount: draft.conditions.length,
   permitDocumentId: draft.permitDocumentId,
 });
@@ -74,7 +79,7 @@ export async function createDraftFromPdf(
   const draft: Draft = {
     ...blank,
     cover: { ...blank.cover, title: fileName.replace(/\.pdf$/i, ''), ...read.cover },
-    vehicle: { ...blank.vehicle, ...read.vehicle },
+    parts: blank.parts.map((part) => ({ ...part, vehicle: { ...part.vehicle, ...read.vehicle } })),
     permitDocumentId: id,
     unchecked: read.unchecked,
   };
@@ -85,17 +90,13 @@ export async function createDraftFromPdf(
   };
 }
 
-export async function storedDraft({ db }: Context, permitId: string) {
+export async function storedDraft({ db }: Context, permitId: string): Promise<VersionedDraft> {
   const [row] = await db.select().from(drafts).where(eq(drafts.permitId, permitId));
-  return row!;
+  return { version: row!.version, draft: storedDraftSchema.parse(JSON.parse(row!.body)) };
 }
 
-/** @returns a `VersionedDraft` as JSON text */
-export async function readDraft(context: Context, caller: Caller, id: string) {
-  const permit = await findOwnPermit(context, caller, id);
-  const { version, body } = await storedDraft(context, permit.id);
-  return `{"version":${version},"draft":${body}}`;
-}
+export const readDraft = async (context: Context, caller: Caller, id: string) =>
+  storedDraft(context, (await findOwnPermit(context, caller, id)).id);
 
 export function saveDraft(
   context: Context,
@@ -104,7 +105,8 @@ export function saveDraft(
   { version, draft }: VersionedDraft,
 ) {
   // Neighbouring legs both hold the point at which they meet.
-  const pointCount = draft.route.legs.reduce((sum, leg) => sum + leg.points.length - 1, 1);
+  const legs = draft.parts.flatMap(({ route }) => route.legs);
+  const pointCount = legs.reduce((sum, leg) => sum + leg.points.length - 1, draft.parts.length);
   if (pointCount > LIMITS.routePoints) throw tooMany(LIMITS.routePoints, 'route points');
 
   return withPermit(context, caller, id, async (tx, permit) => {
@@ -115,7 +117,9 @@ export function saveDraft(
       .where(and(eq(drafts.permitId, permit.id), eq(drafts.version, version)))
       .returning({ version: drafts.version });
     if (!saved) throw staleDraft();
-    if (permit.revision === 0) await updatePermit(tx, permit.id, draftColumns(permit.id, draft));
+    if (permit.revision === 0) {
+      await updatePermit(tx, permit.id, draftColumns(permit.id, draft, permit.parts));
+    }
     return saved;
   });
 }
@@ -124,7 +128,7 @@ export function saveDraft(
 export const duplicatePermit = (context: Context, caller: Caller, id: string) =>
   withPermit(context, caller, id, async (tx, permit) => {
     const { contacts } = requireOwner(permit);
-    const draft = JSON.parse((await storedDraft(tx, permit.id)).body) as Draft;
+    const { draft } = await storedDraft(tx, permit.id);
     const isWanted = or(
       ne(documents.kind, 'permit'),
       eq(documents.id, draft.permitDocumentId ?? ''),

@@ -3,8 +3,9 @@ import { notFound } from '../errors';
 import type writePaper from '../papers/papers.task';
 import type { PaperOrder } from '../papers/papers.task';
 import { runTask } from '../workers/pool';
-import { findPermit, permitDetails } from './permit.service';
-import { approvedRoute } from './revision.service';
+import { requirePart } from './permit-mapper';
+import { permitDetails } from './permit.service';
+import { approvedParts } from './revision.service';
 import type { Caller } from './session.service';
 import { liveCode } from './share.service';
 import { tripReport } from './trip.service';
@@ -17,34 +18,45 @@ export interface PaperFile {
 
 const write = (order: PaperOrder) => runTask<typeof writePaper>('papers/papers.task', order);
 
-async function released(context: Context, caller: Caller, id: string) {
-  const details = await permitDetails(context, caller, id);
-  const { revision } = details.permit;
-  if (revision === 0) throw notFound('released revision');
-  const route = await approvedRoute(context, await findPermit(context, caller, id), revision);
-  return { ...details, route };
+/** The permit with the part that is named, or else with all of them. */
+async function released(context: Context, caller: Caller, id: string, part?: string) {
+  const { permit, contacts } = await permitDetails(context, caller, id);
+  if (permit.revision === 0) throw notFound('released revision');
+  const all = await approvedParts(context, permit);
+  const parts = part === undefined ? all : [requirePart(all, part)];
+  const name = parts.length < all.length ? `${permit.id}-${parts[0]!.label}` : permit.id;
+  return { permit, contacts, parts, name: name.replace(/[^\w.-]/g, '_') };
 }
 
-export async function gpxOf(context: Context, caller: Caller, id: string): Promise<PaperFile> {
-  const { permit, route } = await released(context, caller, id);
-  const name = permit.title || permit.number;
-  const content = await write({ kind: 'routeGpx', content: { ...route, name } });
-  return { name: permit.id, extension: 'gpx', content };
+export async function gpxOf(
+  context: Context,
+  caller: Caller,
+  id: string,
+  part?: string,
+): Promise<PaperFile> {
+  const { permit, parts, name } = await released(context, caller, id, part);
+  const content = await write({ kind: 'routeGpx', content: { permit, parts } });
+  return { name, extension: 'gpx', content };
 }
 
 export async function handoutOf(
   context: Context,
   caller: Caller,
   id: string,
-  { code, language }: { code?: string; language: string },
+  { code, language, part }: { code?: string; language: string; part?: string },
 ): Promise<PaperFile> {
-  const { route, ...details } = await released(context, caller, id);
+  const { name, parts, ...details } = await released(context, caller, id, part);
   const share = code ? await liveCode(context, caller, id, code) : undefined;
+  const printed = parts.map(({ route: { conditions, roads }, ...summary }) => ({
+    ...summary,
+    conditions,
+    roads,
+  }));
   const content = await write({
     kind: 'handoutPdf',
-    content: { ...details, conditions: route.conditions, roads: route.roads, share, language },
+    content: { ...details, parts: printed, share, language },
   });
-  return { name: details.permit.id, extension: 'pdf', content };
+  return { name, extension: 'pdf', content };
 }
 
 export async function reportOf(

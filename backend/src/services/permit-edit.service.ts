@@ -4,11 +4,13 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { holders } from '../db/schema/permits';
 import { ApiError, tooMany } from '../errors';
-import type { HeldPermit } from './permit-mapper';
+import { requirePart, type HeldPermit } from './permit-mapper';
 import { permitDetails, requireOwner, updatePermit, withPermit } from './permit.service';
 import type { Caller } from './session.service';
 
 interface Field<Value> {
+  /** The route part that it belongs to, if any. */
+  part?: string;
   read(permit: HeldPermit): Value;
   write(tx: Context, permit: HeldPermit, value: Value): Promise<unknown>;
 }
@@ -29,7 +31,7 @@ export const applyEdit = <Value>(
       }
       await field.write(tx, permit, value);
     }
-    return permitDetails(tx, caller, id);
+    return permitDetails(tx, caller, id, field.part);
   });
 
 export const notesField = (caller: Caller): Field<string> => ({
@@ -44,10 +46,16 @@ export const notesField = (caller: Caller): Field<string> => ({
   },
 });
 
-export const vehicleEditField: Field<VehicleProfile | null> = {
-  read: (permit) => requireOwner(permit).vehicleEdit,
-  write: (tx, { id }, vehicleEdit) => updatePermit(tx, id, { vehicleEdit }),
-};
+export const vehicleEditField = (part?: string): Field<VehicleProfile | null> => ({
+  part,
+  read: (permit) => requirePart(requireOwner(permit).parts, part).vehicleEdit,
+  write(tx, { id, parts }, vehicleEdit) {
+    const edited = requirePart(parts, part);
+    return updatePermit(tx, id, {
+      parts: parts.map((each) => (each === edited ? { ...each, vehicleEdit } : each)),
+    });
+  },
+});
 
 export const contactField = (contactId: string): Field<Contact | null> => ({
   read: (permit) => requireOwner(permit).contacts.find(({ id }) => id === contactId) ?? null,

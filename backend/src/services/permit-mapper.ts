@@ -1,18 +1,25 @@
+import { isDeepStrictEqual } from 'node:util';
 import { TZDate } from '@date-fns/tz';
 import {
+  findPart,
   isProtected,
+  mainParts,
   statusAt,
   type CoverSheet,
+  type PartHead,
+  type PartSummary,
   type Permit,
   type PermitDocument,
+  type PermitPart,
 } from '@otn/domain';
 import type { documents, permits } from '../db/schema/permits';
+import { notFound } from '../errors';
 
 /** A permit as one caller holds it. For a share holder, `notes` are their own. */
 export type HeldPermit = typeof permits.$inferSelect & { shared: boolean };
 
 export function toPermit(row: HeldPermit, now: Date): Permit {
-  const { id, companyId, cover, notes, revision, shared, lengthM, conditionCount } = row;
+  const { id, companyId, cover, notes, revision, shared, parts, changedIn, conditionCount } = row;
   return {
     id,
     companyId,
@@ -21,11 +28,29 @@ export function toPermit(row: HeldPermit, now: Date): Permit {
     status: statusAt({ ...cover, status: row.status }, now.getTime()),
     revision,
     shared,
-    lengthM,
+    changedIn,
+    partCount: parts.length,
+    lengthM: mainParts(parts).reduce((sum, part) => sum + part.lengthM, 0),
     conditionCount,
     updatedAt: row.updatedAt.toISOString(),
   };
 }
+
+/** The part of this ID or label, by default the first loaded one. Else a 404. */
+export function requirePart<Part extends PartHead>(parts: Part[], wanted?: string): Part {
+  const part = findPart(parts, wanted);
+  if (!part) throw notFound('route part');
+  return part;
+}
+
+/** A permit's new parts, with what drivers have entered and driven on those that it had. */
+export const succeedParts = (before: PermitPart[], parts: PartSummary[]): PermitPart[] =>
+  parts.map((part) => {
+    const { vehicleEdit = null, driven = false } = before.find(({ id }) => id === part.id) ?? {};
+    // A driver's values that have now been approved are no longer a difference to show.
+    const isApproved = isDeepStrictEqual(vehicleEdit, part.vehicleProfile);
+    return { ...part, vehicleEdit: isApproved ? null : vehicleEdit, driven };
+  });
 
 export function toDocument(
   row: typeof documents.$inferSelect,

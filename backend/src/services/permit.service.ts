@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { documents, holders, permits } from '../db/schema/permits';
 import { forbidden, notFound } from '../errors';
 import { announceChange } from './change.service';
-import { toDocument, toPermit, type HeldPermit } from './permit-mapper';
+import { requirePart, toDocument, toPermit, type HeldPermit } from './permit-mapper';
 import type { Caller } from './session.service';
 import { inTransaction } from './transaction';
 
@@ -33,7 +33,7 @@ export const findOwnPermit = async (context: Context, caller: Caller, id: string
 
 export async function lockPermit({ db }: Context, id: string) {
   const [row] = await db
-    .select({ status: permits.status })
+    .select({ status: permits.status, parts: permits.parts })
     .from(permits)
     .where(eq(permits.id, normalisePermitId(id)))
     .for('no key update');
@@ -88,7 +88,9 @@ export async function detailsOf(
   { db, clock }: Context,
   caller: Caller,
   permit: HeldPermit,
+  wantedPart?: string,
 ): Promise<PermitDetails> {
+  const part = requirePart(permit.parts, wantedPart);
   const rows = await db
     .select()
     .from(documents)
@@ -96,12 +98,14 @@ export async function detailsOf(
     .orderBy(documents.addedAt, documents.id);
   return {
     permit: toPermit(permit, clock.now()),
-    vehicleProfile: permit.vehicleProfile,
-    vehicleEdit: permit.vehicleEdit,
+    parts: permit.parts,
+    partId: part.id,
+    vehicleProfile: part.vehicleProfile,
+    vehicleEdit: part.vehicleEdit,
     contacts: permit.contacts,
     documents: rows.map((row) => toDocument(row, permit, clock.now())),
   };
 }
 
-export const permitDetails = async (context: Context, caller: Caller, id: string) =>
-  detailsOf(context, caller, await findPermit(context, caller, id));
+export const permitDetails = async (context: Context, caller: Caller, id: string, part?: string) =>
+  detailsOf(context, caller, await findPermit(context, caller, id), part);

@@ -2,25 +2,28 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
   measureDraft,
+  partDrafts,
+  partSummary,
   releaseBlockers,
   releasedConditions,
-  routeLengthM,
+  REVISION_FORMAT,
   vehicleProfileSchema,
-  type ApprovedRoute,
-  type Draft,
+  type CoverSheet,
+  type PartDraft,
   type ReleaseBlocker,
+  type RevisionFile,
 } from '@otn/domain';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { documents, drafts, revisions } from '../db/schema/permits';
 import { ApiError } from '../errors';
 import { audit } from './audit.service';
-import { staleDraft, storedDraft } from './draft.service';
-import { coverColumns, toPermit, type HeldPermit } from './permit-mapper';
-import { findOwnPermit, requireOwner, updatePermit, withPermit } from './permit.service';
-import { findRevision, notReleased } from './revision.service';
+import { readDraft, staleDraft } from './draft.service';
+import { coverColumns, succeedParts, toPermit, type HeldPermit } from './permit-mapper';
+import { requireOwner, updatePermit, withPermit } from './permit.service';
+import { approvedParts, findRevision, notReleased, type ApprovedPart } from './revision.service';
 import type { Caller } from './session.service';
-import { statusFromTrips } from './trip-record.service';
+import { progressFromTrips } from './trip-record.service';
 
 const blocked = (blockers: ReleaseBlocker[]) =>
   new ApiError(422, 'blocked', 'This draft cannot be released yet.', { blockers });
@@ -46,20 +49,49 @@ async function publishPermitPdf({ db }: Context, permitId: string, documentId: s
   if (!pdf) throw blocked([{ code: 'noPermitDocument' }]);
 }
 
+async function approve({ region }: Context, part: PartDraft): Promise<ApprovedPart> {
+  const routePoints = measureDraft(part.route);
+  const guidance = await region.router.describe(routePoints);
+  return {
+    ...partSummary(part),
+    vehicleProfile: vehicleProfileSchema.parse(part.vehicle),
+    route: { routePoints, conditions: releasedConditions(part), ...guidance },
+  };
+}
+
+/** What a driver has to keep to. Turns and side roads come from the map, not from the permit. */
+const termsOf = ({ loaded, vehicleProfile, route }: ApprovedPart) =>
+  JSON.stringify([loaded, vehicleProfile, route.routePoints, route.conditions]);
+
+/** The IDs of the parts on which a release changes nothing for the driver. */
+async function untouchedParts(
+  context: Context,
+  permit: HeldPermit,
+  cover: CoverSheet,
+  parts: ApprovedPart[],
+) {
+  // After a restore, devices may run on revisions that the server no longer knows.
+  const isComparable = permit.revision > permit.revisionFloor;
+  if (!isComparable || !isDeepStrictEqual(permit.cover, cover)) return [];
+  const before = new Map(
+    (await approvedParts(context, permit)).map((old) => [old.id, termsOf(old)]),
+  );
+  return parts.filter((part) => before.get(part.id) === termsOf(part)).map(({ id }) => id);
+}
+
 export async function releaseDraft(context: Context, caller: Caller, id: string, version: number) {
-  const stored = await storedDraft(context, (await findOwnPermit(context, caller, id)).id);
+  const { draft, ...stored } = await readDraft(context, caller, id);
   if (stored.version !== version) throw staleDraft();
-  const draft = JSON.parse(stored.body) as Draft;
   const blockers = releaseBlockers(draft);
   if (blockers.length > 0) throw blocked(blockers);
 
-  const routePoints = measureDraft(draft.route);
-  const conditions = releasedConditions(draft);
-  const { maneuvers, roads } = await context.region.router.describe(routePoints);
-  const route: ApprovedRoute = { routePoints, conditions, maneuvers, roads };
+  const parts: ApprovedPart[] = [];
+  for (const part of partDrafts(draft)) parts.push(await approve(context, part));
+  const routes = parts.map(({ id: partId, route }) => ({ partId, route }));
+  const file: RevisionFile = { format: REVISION_FORMAT, routes };
   // The file is whole before a row names it.
   const fileKey = `revisions/${randomUUID()}.json`;
-  await context.files.put(fileKey, Buffer.from(JSON.stringify(route)));
+  await context.files.put(fileKey, Buffer.from(JSON.stringify(file)));
 
   const released = await withPermit(context, caller, id, async (tx, permit) => {
     const isDraftUnchanged = and(eq(drafts.permitId, permit.id), eq(drafts.version, version));
@@ -70,10 +102,16 @@ export async function releaseDraft(context: Context, caller: Caller, id: string,
     const approved = {
       revision: Math.max(permit.revision, permit.revisionFloor) + 1,
       cover: draft.cover,
-      vehicleProfile: vehicleProfileSchema.parse(draft.vehicle),
       permitDocumentId: draft.permitDocumentId,
-      lengthM: routeLengthM(routePoints),
+      parts: parts.map(({ route: _route, ...summary }) => summary),
     };
+    const untouched = await untouchedParts(tx, permit, draft.cover, parts);
+    const changedIn = Object.fromEntries(
+      parts.map(({ id }) => [
+        id,
+        untouched.includes(id) ? permit.changedIn[id]! : approved.revision,
+      ]),
+    );
     await tx.db.insert(revisions).values({
       ...approved,
       permitId: permit.id,
@@ -86,10 +124,9 @@ export async function releaseDraft(context: Context, caller: Caller, id: string,
     return updatePermit(tx, permit.id, {
       ...approved,
       ...coverColumns(permit.id, draft.cover),
-      status: await statusFromTrips(tx, permit.id),
-      conditionCount: conditions.length,
-      // A driver's values that have now been approved are no longer a difference to show.
-      ...(isDeepStrictEqual(permit.vehicleEdit, approved.vehicleProfile) && { vehicleEdit: null }),
+      ...(await progressFromTrips(tx, permit.id, succeedParts(permit.parts, approved.parts))),
+      changedIn,
+      conditionCount: draft.conditions.length,
     });
   });
   return toPermit(released, context.clock.now());

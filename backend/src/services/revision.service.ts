@@ -1,10 +1,18 @@
 import { buffer } from 'node:stream/consumers';
-import type { ApprovedRoute, RevisionInfo } from '@otn/domain';
+import {
+  approvedRouteSchema,
+  revisionFileSchema,
+  type ApprovedRoute,
+  type RevisionFile,
+  type RevisionInfo,
+} from '@otn/domain';
 import { and, desc, eq, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import { users } from '../db/schema/accounts';
 import { drafts, revisions } from '../db/schema/permits';
 import { ApiError, notFound } from '../errors';
+import { requirePart } from './permit-mapper';
 
 type PermitRef = { id: string; revision: number };
 
@@ -23,22 +31,43 @@ export async function findRevision({ db }: Context, permit: PermitRef, revision 
   return row;
 }
 
-/** An `ApprovedRoute` as JSON. */
-export async function revisionFile(
+/** Files never change, and checking a long route takes as long as some hundred requests. */
+const readFiles = new LRUCache<string, RevisionFile, Context>({
+  maxSize: 32 * 2 ** 20,
+  ignoreFetchAbort: true,
+  async fetchMethod(fileKey, _stale, { context, options }) {
+    const bytes = await buffer(await context.files.read(fileKey));
+    options.size = bytes.length;
+    return revisionFileSchema.parse(JSON.parse(String(bytes)));
+  },
+});
+
+/** A revision's parts, each with its route. */
+export async function approvedParts(context: Context, permit: PermitRef, revision?: number) {
+  const { fileKey, parts } = await findRevision(context, permit, revision);
+  const { routes } = await readFiles.forceFetch(fileKey, { context });
+  return parts.map((part) => ({
+    ...part,
+    route: routes.find(({ partId }) => partId === part.id)!.route,
+  }));
+}
+export type ApprovedPart = Awaited<ReturnType<typeof approvedParts>>[number];
+
+const NO_ROUTE = approvedRouteSchema.parse({
+  routePoints: [],
+  conditions: [],
+  maneuvers: [],
+  roads: [],
+});
+
+export async function approvedRoute(
   context: Context,
   permit: PermitRef,
-  revision = permit.revision,
-) {
-  if (revision === 0) {
-    const empty: ApprovedRoute = { routePoints: [], conditions: [], maneuvers: [], roads: [] };
-    return Buffer.from(JSON.stringify(empty));
-  }
-  const { fileKey } = await findRevision(context, permit, revision);
-  return buffer(await context.files.read(fileKey));
+  part?: string,
+): Promise<ApprovedRoute> {
+  if (permit.revision === 0) return NO_ROUTE;
+  return requirePart(await approvedParts(context, permit), part).route;
 }
-
-export const approvedRoute = async (...which: Parameters<typeof revisionFile>) =>
-  JSON.parse(String(await revisionFile(...which))) as ApprovedRoute;
 
 export async function listRevisions({ db }: Context, permitId: string): Promise<RevisionInfo[]> {
   const rows = await db

@@ -1,9 +1,18 @@
-import { normalisePermitId, type TripRecord, type TripState } from '@otn/domain';
+import { isDeepStrictEqual } from 'node:util';
+import {
+  hasEndedEarly,
+  isCompleted,
+  normalisePermitId,
+  type PermitPart,
+  type TripRecord,
+  type TripState,
+} from '@otn/domain';
 import { and, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { holders, permits, revisions } from '../db/schema/permits';
 import { tripEvents, trips } from '../db/schema/trips';
 import { ApiError, notFound } from '../errors';
+import { requirePart } from './permit-mapper';
 import { lockPermit, updatePermit } from './permit.service';
 import type { Caller } from './session.service';
 import { inTransaction } from './transaction';
@@ -12,20 +21,26 @@ const END_STATES: TripState[] = ['finished', 'aborted'];
 const hasEnded = (state: TripState) => END_STATES.includes(state);
 export const isEnded = inArray(trips.state, END_STATES);
 
-export async function statusFromTrips({ db }: Context, permitId: string) {
-  const states = await db
-    .selectDistinct({ state: trips.state })
+/** A permit's status and which parts are driven, as its trips in transport mode tell. */
+export async function progressFromTrips({ db }: Context, permitId: string, known: PermitPart[]) {
+  const runs = await db
+    .selectDistinct({ partId: trips.partId, state: trips.state, endedEarly: trips.endedEarly })
     .from(trips)
     .where(and(eq(trips.permitId, permitId), eq(trips.mode, 'transport')));
-  if (states.some(({ state }) => !hasEnded(state))) return 'inTrip';
-  return states.some(({ state }) => state === 'finished') ? 'completed' : 'ready';
+  const arrivals = runs.filter(({ state, endedEarly }) => state === 'finished' && !endedEarly);
+  const parts = known.map((part) => ({
+    ...part,
+    driven: arrivals.some(({ partId }) => partId === part.id),
+  }));
+  const atRest = isCompleted(parts) ? 'completed' : 'ready';
+  return { parts, status: runs.every(({ state }) => hasEnded(state)) ? atRest : 'inTrip' } as const;
 }
 
-async function updatePermitStatus(tx: Context, permitId: string) {
-  const { status } = (await lockPermit(tx, permitId))!;
-  const fromTrips = await statusFromTrips(tx, permitId);
-  if (status === 'withdrawn' || status === fromTrips) return;
-  await updatePermit(tx, permitId, { status: fromTrips });
+async function updateProgress(tx: Context, permitId: string) {
+  const stored = (await lockPermit(tx, permitId))!;
+  const { parts, status } = await progressFromTrips(tx, permitId, stored.parts);
+  const progress = { parts, status: stored.status === 'withdrawn' ? stored.status : status };
+  if (!isDeepStrictEqual(stored, progress)) await updatePermit(tx, permitId, progress);
 }
 
 /** A holder who has been revoked still hands in the trip that they were on. */
@@ -34,7 +49,7 @@ async function drivenPermit({ db }: Context, caller: Caller, record: TripRecord)
     .select({
       id: permits.id,
       companyId: permits.companyId,
-      revision: revisions.revision,
+      parts: revisions.parts,
       status: permits.status,
     })
     .from(permits)
@@ -50,8 +65,8 @@ async function drivenPermit({ db }: Context, caller: Caller, record: TripRecord)
       ),
     );
   if (!permit) throw notFound('permit');
-  if (permit.revision === null) throw notFound('revision');
-  return permit;
+  if (permit.parts === null) throw notFound('revision');
+  return { ...permit, part: requirePart(permit.parts, record.partId) };
 }
 
 /** How a record changes a stored trip. `excluded` is the record. */
@@ -63,6 +78,7 @@ function mergeOf({ state, version }: TripRecord) {
   return {
     revision: newest('revision'),
     state: newest('state'),
+    endedEarly: newest('ended_early'),
     endedAt: newest('ended_at'),
     progressM: newest('progress_m'),
     position: newest('position'),
@@ -82,13 +98,15 @@ function mergeOf({ state, version }: TripRecord) {
  */
 export async function recordTrip(context: Context, caller: Caller, record: TripRecord) {
   const { db, clock } = context;
-  const { id: permitId, companyId, status } = await drivenPermit(context, caller, record);
+  const { id: permitId, companyId, status, part } = await drivenPermit(context, caller, record);
   const { events, ...trip } = record;
   const [stored] = await db
     .insert(trips)
     .values({
       ...trip,
       permitId,
+      partId: part.id,
+      endedEarly: hasEndedEarly(trip, part.lengthM),
       companyId,
       userId: caller.id,
       firstRevision: trip.revision,
@@ -111,6 +129,6 @@ export async function recordTrip(context: Context, caller: Caller, record: TripR
       .onConflictDoNothing();
   }
   if (trip.mode === 'transport' && (status !== 'inTrip' || hasEnded(stored.state))) {
-    await inTransaction(context, (tx) => updatePermitStatus(tx, permitId));
+    await inTransaction(context, (tx) => updateProgress(tx, permitId));
   }
 }

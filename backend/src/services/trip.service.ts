@@ -1,4 +1,9 @@
-import { normalisePermitId, revisedConditions, type TripOverview } from '@otn/domain';
+import {
+  normalisePermitId,
+  partHeadSchema,
+  revisedConditions,
+  type TripOverview,
+} from '@otn/domain';
 import { and, desc, eq, not, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import { users } from '../db/schema/accounts';
@@ -6,7 +11,7 @@ import { permits, revisions } from '../db/schema/permits';
 import { tripEvents, trips } from '../db/schema/trips';
 import { notFound } from '../errors';
 import { pageOf, pastPosition, type PageRequest } from './paging';
-import { approvedRoute, displayName } from './revision.service';
+import { approvedParts, displayName } from './revision.service';
 import type { Caller } from './session.service';
 import { isEnded } from './trip-record.service';
 
@@ -21,7 +26,7 @@ const selectTrips = ({ db }: Context) =>
       driverName: displayName,
       cover: revisions.cover,
       latestRevision: permits.revision,
-      lengthM: revisions.lengthM,
+      parts: revisions.parts,
     })
     .from(trips)
     .innerJoin(users, eq(users.id, trips.userId))
@@ -34,12 +39,16 @@ const selectTrips = ({ db }: Context) =>
 function toOverview({
   trip,
   cover,
+  parts,
   ...named
 }: Awaited<ReturnType<typeof selectTrips>>[0]): TripOverview {
   const { companyId, firstRevision, announcedConditionIds, ...shown } = trip;
+  const part = parts.find(({ id }) => id === trip.partId);
   return {
     ...shown,
     ...named,
+    part: part && parts.length > 1 ? partHeadSchema.parse(part) : null,
+    lengthM: part?.lengthM ?? 0,
     permitTitle: cover.title,
     permitNumber: cover.number,
     startedAt: trip.startedAt.toISOString(),
@@ -78,13 +87,14 @@ export async function tripReport(context: Context, caller: Caller, id: string) {
     .orderBy(tripEvents.seq);
   const events = rows.map(({ event }) => event);
 
-  const { permitId, firstRevision, revision: lastRevision } = row.trip;
+  const { permitId, partId, firstRevision, revision: lastRevision } = row.trip;
   const taken = events.flatMap(({ type, revision = 0 }) =>
     type === 'revisionTaken' && revision > 0 && revision < lastRevision ? revision : [],
   );
   const driven = [];
   for (const revision of new Set([lastRevision, ...taken.reverse(), firstRevision])) {
-    const { conditions } = await approvedRoute(context, { id: permitId, revision });
+    const parts = await approvedParts(context, { id: permitId, revision });
+    const conditions = parts.find(({ id }) => id === partId)?.route.conditions ?? [];
     driven.push({ revision, conditions });
   }
   return {

@@ -26,7 +26,7 @@ describe('drafts and revisions', () => {
     expect(ok(await driver.get(`/permits/${id}/bundle`)).routePoints).toEqual([]);
     const refused = await revise(dispatcher, id);
     expect(outcome(refused)).toBe('422 blocked');
-    expect(refused.json().blockers).toContainEqual({ code: 'noRoute' });
+    expect(refused.json().blockers).toContainEqual({ code: 'noRoute', partId: 'main' });
     ok(await dispatcher.delete(`/permits/${id}`));
     expect(outcome(await dispatcher.get(`/permits/${id}`))).toBe('404 notFound');
     expect(outcome(await dispatcher.delete(`/permits/${permitId}`))).toBe('409 released');

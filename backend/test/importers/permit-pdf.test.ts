@@ -29,7 +29,11 @@ it('reads back the sample permit, wrapped values included', async () => {
     spacingToNextM: index < 19 ? 1.36 : null,
   }));
   const vehicle = { lengthM: 32.5, widthM: 3.5, heightM: 4.35, totalWeightT: 150, axles };
-  const pdf = await samplePermitPdf({ cover, vehicle, conditions: [{ text: 'Halt' }], roads: [] });
+  const pdf = await samplePermitPdf({
+    cover,
+    parts: [{ label: '1', loaded: true, vehicle, roads: [] }],
+    conditions: [{ text: 'Halt' }],
+  });
   const result = await readPermitPdf(pdf);
   expect(result).toMatchObject({ cover, vehicle, hasText: true });
   expect(result.unchecked).toHaveLength(13);

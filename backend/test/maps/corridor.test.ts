@@ -22,6 +22,8 @@ const WORLD = mapOf([-180, -85, 180, 85]);
 const eastwards = (fromLon, toLon) =>
   measureRoute([fromLon, toLon].map((lon) => ({ lon, lat: 50 })));
 
+const only = (line) => new Map([['main', line]]);
+
 it('holds every place within 2 km at every zoom, however long the segments', () =>
   fc.assert(
     fc.asyncProperty(
@@ -38,7 +40,7 @@ it('holds every place within 2 km at every zoom, however long the segments', () 
         const start = { lat: lat / 10, lon: 9.3 };
         const end = computeDestinationPoint(start, lengthM, headingDeg);
         const route = measureRoute([start, { lat: end.latitude, lon: end.longitude }]);
-        expect(await writeCorridor(WORLD, route, file)).toEqual({ uncovered: [] });
+        expect(await writeCorridor(WORLD, only(route), file)).toEqual({ uncovered: [] });
         const corridor = await openTiles(file);
         for (const [percent, sideDeg, zoom] of probes) {
           const edge = computeDestinationPoint(
@@ -57,7 +59,7 @@ it('holds every place within 2 km at every zoom, however long the segments', () 
   ));
 
 it('leaves out what is far from the route', async () => {
-  await writeCorridor(WORLD, eastwards(9, 9.2), file);
+  await writeCorridor(WORLD, only(eastwards(9, 9.2)), file);
   const corridor = await openTiles(file);
   expect(await corridor.read(...tileAt([9.1, 50.04]))).toBeUndefined();
   await corridor.close();
@@ -68,10 +70,10 @@ it('names the parts beyond the map, and those over a hole in it', async () => {
   const route = eastwards(9, 9.4);
   const metresAt = (lon) => expect.closeTo(((lon - 9) / 0.4) * routeLengthM(route), -3.6);
   const map = mapOf([9.1, 49, 9.3, 51], (tile) => tile.join() !== hole);
-  expect((await writeCorridor(map, route, file)).uncovered).toEqual([
-    { fromM: 0, toM: metresAt(9.1) },
-    { fromM: metresAt(9.19), toM: metresAt(9.21) },
-    { fromM: metresAt(9.3), toM: routeLengthM(route) },
+  expect((await writeCorridor(map, only(route), file)).uncovered).toEqual([
+    { partId: 'main', fromM: 0, toM: metresAt(9.1) },
+    { partId: 'main', fromM: metresAt(9.19), toM: metresAt(9.21) },
+    { partId: 'main', fromM: metresAt(9.3), toM: routeLengthM(route) },
   ]);
 });
 
@@ -84,7 +86,7 @@ it("takes no tile address from a prebuilt map, which a phone would ask in the fi
     metadata: { ...own, tiles: ['https://tiles.example/{z}/{x}/{y}'], maxzoom: '15' },
   });
   const map = await openTiles(`${file}.map`);
-  await writeCorridor(map, eastwards(9, 9.1), file);
+  await writeCorridor(map, only(eastwards(9, 9.1)), file);
   await map.close();
   const bytes = new Uint8Array(await readFile(file)).buffer;
   const corridor = new PMTiles({
@@ -98,10 +100,10 @@ it('gives a readable file for a route wholly outside the map', async () => {
   const route = eastwards(9, 9.1);
   const { uncovered } = await writeCorridor(
     mapOf([1, 42, 2, 43], () => false),
-    route,
+    only(route),
     file,
   );
-  expect(uncovered).toEqual([{ fromM: 0, toM: routeLengthM(route) }]);
+  expect(uncovered).toEqual([{ partId: 'main', fromM: 0, toM: routeLengthM(route) }]);
   const corridor = await openTiles(file);
   expect(await corridor.read(...tileAt([9, 50]))).toBeUndefined();
   await corridor.close();

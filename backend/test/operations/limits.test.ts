@@ -98,26 +98,40 @@ test('200,000 points with 5,000 conditions are released and served', async () =>
 test('a draft past a limit is refused, and the saved one stays', async () => {
   const path = `${await newPath()}/draft`;
   const save = async (draft) => outcome(await office.put(path, { version: 1, draft }));
-  const { route } = withLongRoute(draft, LIMITS.routePoints / 2 + 1, 0);
-  expect(await save({ ...draft, route: { ...route, legs: [route.legs[0], route.legs[0]] } })).toBe(
+  const [{ route }] = withLongRoute(draft, LIMITS.routePoints / 2 + 1, 0).parts;
+  expect(await save({ ...draft, parts: draft.parts.map((part) => ({ ...part, route })) })).toBe(
     '422 tooMany',
   );
   expect(await save(withLongRoute(draft, 100, LIMITS.conditions + 1))).toBe('400 invalid');
   // The most items that fit in a body, each of them wrong.
   const rubbish = { ...route.legs[0], points: Array(10_000_000).fill({}) };
-  expect(await save({ ...draft, route: { ...route, legs: [rubbish] } })).toBe('413 tooLarge');
+  expect(
+    await save({ ...draft, parts: [{ ...draft.parts[0], route: { ...route, legs: [rubbish] } }] }),
+  ).toBe('413 tooLarge');
   expect(await save({ ...draft, conditions: Array(200_000).fill({}) })).toBe('400 invalid');
   expect(await save(draft)).toBe('200');
 });
 
-test('via points, axles and the text of a condition are taken up to their limits', async () => {
-  const [via] = draft.route.vias;
+test('parts, via points, axles and the text of a condition are taken up to their limits', async () => {
+  const [part] = draft.parts;
+  const [via] = part.route.vias;
   const leg = { kind: 'freehand', points: [via, via], confirmed: true };
   const drafts = {
-    viaPoints: (count) => ({
-      route: { vias: Array(count).fill(via), legs: Array(count - 1).fill(leg) },
+    parts: (count) => ({
+      parts: Array.from({ length: count }, (_, at) => ({
+        ...part,
+        id: `p${at}`,
+        route: { vias: [], legs: [] },
+      })),
     }),
-    axles: (count) => ({ vehicle: { axles: Array(count).fill(draft.vehicle.axles[0]) } }),
+    viaPoints: (count) => ({
+      parts: [
+        { ...part, route: { vias: Array(count).fill(via), legs: Array(count - 1).fill(leg) } },
+      ],
+    }),
+    axles: (count) => ({
+      parts: [{ ...part, vehicle: { axles: Array(count).fill(part.vehicle.axles[0]) } }],
+    }),
     conditionChars: (count) => ({
       conditions: [{ ...draft.conditions[0], text: 'ü'.repeat(count) }],
     }),

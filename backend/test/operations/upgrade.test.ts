@@ -28,6 +28,11 @@ test.each(releases)('the data folder in %s opens with all that it held', async (
   const { password, seen } = JSON.parse(readFileSync(join(DATA_DIR, 'expected.json'), 'utf8'));
   const server = await startProcess({ DATA_DIR });
   const office = await server.signIn('dispatcher@demo.example', password);
+  for (const { draft: stored } of Object.values<any>(seen)) {
+    if (!stored || stored.draft.format) continue;
+    const { vehicle, route, ...rest } = stored.draft;
+    stored.draft = { ...rest, parts: [{ label: '1', loaded: true, vehicle, route }] };
+  }
   expect(await everythingSeenBy(office)).toMatchObject(seen);
 });
 

@@ -1,4 +1,4 @@
-import { emptyDraft } from '@otn/domain';
+import { emptyDraft, FIRST_PART } from '@otn/domain';
 import { parse } from 'csv-parse/sync';
 import { expect, it } from 'vitest';
 import { pdfLines } from '../../src/importers/permit/pdf-lines';
@@ -73,11 +73,15 @@ it('prints every word of every condition, across pages and alphabets', async () 
     ...emptyDraft().cover,
     id: 'ABCDEFGHJ',
     revision: 2,
-    lengthM: 2000,
     status: 'withdrawn',
   };
   const text = await textOf(
-    handoutPdf({ permit, contacts: [], roads: [], conditions, language: 'de' }),
+    handoutPdf({
+      permit,
+      contacts: [],
+      parts: [{ ...FIRST_PART, lengthM: 2000, roads: [], conditions }],
+      language: 'de',
+    }),
   );
   expect(text.match(/Nr\d+x Łódź Győr Русе/g)).toHaveLength(60);
   expect(text.match(/Wort/g)).toHaveLength(200);
@@ -87,7 +91,10 @@ it('prints every word of every condition, across pages and alphabets', async () 
 it('exports GPX that reads back as the same line, whatever the texts hold', () => {
   const routePoints = [49, 49.0012345].map((lat) => ({ lat, lon: 11 }));
   const conditions = [condition('a', 'Höhe < 4 m & </desc>\u0001')];
-  const gpx = routeGpx({ name: 'A & <B>', routePoints, conditions });
+  const gpx = routeGpx({
+    permit: { title: 'A & <B>', partCount: 1 },
+    parts: [{ ...FIRST_PART, route: { routePoints, conditions } }],
+  });
   expect(gpx).not.toContain('\u0001');
   expect(readRouteFile(Buffer.from(gpx)).lines).toMatchObject([
     { name: 'A & <B>', points: routePoints },

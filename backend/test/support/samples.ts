@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import type { Draft, TripRecord } from '@otn/domain';
+import { defaultPart, type Draft, type TripRecord } from '@otn/domain';
 
 export const pdfOfSize = (bytes: number) =>
   Buffer.concat([Buffer.from('%PDF-1.7\n'), Buffer.alloc(bytes - 9, randomBytes(4093))]);
@@ -24,7 +24,12 @@ export const tripRecord = (permitId: string, fields: Partial<TripRecord> = {}): 
 export const passedEvent = (seq: number) =>
   ({ seq, at: '2027-01-01T20:10:00.000Z', type: 'passed', chainageM: seq }) as const;
 
-/** The draft on a gently winding line outside any test region, with a point every 20 m. */
+/** The draft with only its loaded part. */
+export function withOnePart(draft: Draft): Draft {
+  return { ...draft, parts: [{ ...defaultPart(draft.parts), label: '1' }] };
+}
+
+/** The draft's loaded part on a gently winding line outside any test region, with a point every 20 m. */
 export function withLongRoute(draft: Draft, pointCount: number, conditionCount: number): Draft {
   const points = Array.from({ length: pointCount }, (_, index) => ({
     lat: Number((20 + index * 0.00018).toFixed(6)),
@@ -44,7 +49,8 @@ export function withLongRoute(draft: Draft, pointCount: number, conditionCount: 
     } as const;
   });
   const legs = [{ kind: 'imported' as const, points, confirmed: true }];
-  return { ...draft, route: { vias: [points[0]!, points.at(-1)!], legs }, conditions };
+  const route = { vias: [points[0]!, points.at(-1)!], legs };
+  return { ...draft, parts: [{ ...withOnePart(draft).parts[0]!, route }], conditions };
 }
 
 interface Answer {

@@ -5,6 +5,9 @@ export const LIMITS = {
   documentBytes: 100 * MB,
   /** Also the most that a KMZ or xlsx file may unpack to. */
   routeFileBytes: 50 * MB,
+  parts: 50,
+  partLabelChars: 20,
+  /** Of all parts together. */
   routePoints: 200_000,
   viaPoints: 1_000,
   conditions: 5_000,

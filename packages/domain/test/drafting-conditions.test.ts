@@ -18,7 +18,7 @@ import {
   unwrapText,
   withRoute,
 } from '../src';
-import { at, draftOn, routeVia, words } from './drafting-support';
+import { at, draftOf, draftOn, partOn, routeVia, words } from './drafting-support';
 
 const straight = routeVia([
   [0, 0],
@@ -53,7 +53,7 @@ describe('release', () => {
     ).toEqual([
       { code: 'validityOrder' },
       { code: 'unchecked', field: 'cover.number' },
-      { code: 'noText', conditionId: 'c0' },
+      { code: 'noText', conditionId: 'c0', partId: 'main' },
       { code: 'unplaced', conditionId: 'loose' },
     ]);
   });
@@ -67,12 +67,12 @@ describe('release', () => {
       ]).legs,
     ];
     expect(releaseBlockers(draftOn({ ...straight, legs }))).toEqual([
-      { code: 'brokenRoute', leg: 1 },
+      { code: 'brokenRoute', leg: 1, partId: 'main' },
     ]);
   });
 
   it('lists general conditions first, then by chainage, with nothing of the editor left', () => {
-    const draft = draftOn(straight, [3000, 3200], 1000);
+    const draft = partOn(straight, [3000, 3200], 1000);
     draft.conditions.push({ ...words('night'), general: true });
     const released = releasedConditions(draft);
     expect(released.map(({ id, order, chainageM }) => [id, order, chainageM])).toEqual([
@@ -89,7 +89,7 @@ describe('release', () => {
     fc.assert(
       fc.property(anyM, anyM, (chainageM, endChainageM) => {
         const [condition] = releasedConditions(
-          change(draftOn(straight, [1000, 1200]), 0, { chainageM, endChainageM }),
+          change(partOn(straight, [1000, 1200]), 0, { chainageM, endChainageM }),
         );
         expect(condition.chainageM).toBeCloseTo(1000, 1);
         expect(condition.endChainageM).toBeCloseTo(1200, 1);
@@ -102,7 +102,7 @@ describe('release', () => {
     ['names neither of two passes', bothWays, { chainageM: 1900, headingDeg: undefined }],
   ])('blocks a condition said to be placed that %s', (_, route, values) => {
     expect(releaseBlockers(change(draftOn(route, 500), 0, values))).toEqual([
-      { code: 'offRoute', conditionId: 'c0' },
+      { code: 'offRoute', conditionId: 'c0', partId: 'main' },
     ]);
   });
 });
@@ -163,9 +163,10 @@ describe('a row of a table', () => {
   });
 
   it('finds its coordinates on a route that is drawn later', () => {
+    const { route } = emptyDraft().parts[0];
     const early = {
-      ...emptyDraft(),
-      conditions: [fromRow({ position: at(700, 5) }, emptyDraft().route)],
+      route,
+      conditions: [fromRow({ position: at(700, 5) }, route)],
     };
     expect(withRoute(early, straight).conditions[0]).toMatchObject({
       placement: 'placed',
@@ -232,17 +233,19 @@ describe("two dispatchers' edits", () => {
   const base = draftOn(straight, 1000, 2000);
 
   it('combine where one changed the route and the other its conditions', () => {
-    const theirs = withRoute(
-      base,
-      routeVia([
-        [-500, 0],
-        [0, 0],
-        [5000, 0],
-      ]),
+    const theirs = draftOf(
+      withRoute(
+        partOn(straight, 1000, 2000),
+        routeVia([
+          [-500, 0],
+          [0, 0],
+          [5000, 0],
+        ]),
+      ),
     );
     const mine = change(draftOn(straight, 1000, 2000, 3000), 0, { text: 'Neu' });
     const { draft, ...parts } = mergeDrafts({ base, mine, theirs }, 'mine');
-    expect(parts).toEqual({ theirs: [{ part: 'route' }], clashes: [] });
+    expect(parts).toEqual({ theirs: [{ piece: 'route', label: '1' }], clashes: [] });
     expect(draft.conditions[0].text).toBe('Neu');
     expect(draft.conditions.map((each) => Math.round(each.chainageM / 10))).toEqual([
       150, 250, 350,
@@ -264,7 +267,7 @@ describe("two dispatchers' edits", () => {
       ['theirs', 1],
     ] as const) {
       const { draft, clashes } = mergeDrafts({ base, mine, theirs }, winner);
-      expect(clashes).toEqual([{ part: 'condition', text: 'Meins' }]);
+      expect(clashes).toEqual([{ piece: 'condition', text: 'Meins' }]);
       expect(draft.cover).toMatchObject({ haulier: 'Wir', number: '2' });
       expect(draft.conditions).toHaveLength(count);
     }

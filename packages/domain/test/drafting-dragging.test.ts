@@ -10,7 +10,7 @@ import {
   routeLengthM,
   staysOnPass,
 } from '../src';
-import { anyCorners, anyShare, at, draftOn, routeVia } from './drafting-support';
+import { anyCorners, anyShare, at, partOn, routeVia } from './drafting-support';
 
 const FREE = { reachM: 40, snapM: 0, snaps: [] };
 const outAndBack = measureDraft(
@@ -98,7 +98,7 @@ it('a drag keeps its carriageway, or leaves the choice to a person', () => {
 });
 
 it('moving the start of a stretch leaves its end on the ground, unless it goes past it', () => {
-  const { route, conditions } = draftOn(
+  const { route, conditions } = partOn(
     routeVia([
       [0, 0],
       [3_000, 0],

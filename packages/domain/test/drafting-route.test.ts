@@ -29,14 +29,16 @@ import {
   anyCorners,
   anyShare,
   at,
-  draftOn,
+  draftOf,
+  partOn,
   roadPen,
   routeVia,
   through,
 } from './drafting-support';
 
 const lengthOf = (route: DraftRoute) => routeLengthM(measureDraft(route));
-const codes = (route: DraftRoute) => releaseBlockers(draftOn(route)).map(({ code }) => code);
+const codes = (route: DraftRoute) =>
+  releaseBlockers(draftOf(partOn(route))).map(({ code }) => code);
 const warning = (kind: any, fromIndex: number, toIndex = fromIndex + 1) => ({
   kind,
   fromIndex,
@@ -109,7 +111,7 @@ describe('conditions on a changed route', () => {
         async (corners, a, b, via, to) => {
           const route = routeVia(corners);
           const [fromM, toM] = [a, b].sort().map((share) => share * lengthOf(route));
-          const before = draftOn(route, fromM, [fromM, toM]);
+          const before = partOn(route, fromM, [fromM, toM]);
           const after = withRoute(
             before,
             await moveVia(route, via % corners.length, at(...to), roadPen),
@@ -117,7 +119,7 @@ describe('conditions on a changed route', () => {
           const line = measureDraft(after.route);
           after.conditions.forEach((condition, index) => {
             expect(distanceM(condition, before.conditions[index])).toBe(0);
-            const isBlocked = releaseBlockers(after).some(
+            const isBlocked = releaseBlockers(draftOf(after)).some(
               (each: any) => each.conditionId === condition.id,
             );
             expect(isBlocked).toBe(condition.placement === 'offRoute');
@@ -133,7 +135,7 @@ describe('conditions on a changed route', () => {
   });
 
   it('shift by the length of a detour before them', async () => {
-    const before = draftOn(thereAndBack, [5500, 5700]);
+    const before = partOn(thereAndBack, [5500, 5700]);
     const after = withRoute(before, await moveVia(thereAndBack, 1, at(1000, -800), roadPen));
     const detourM = lengthOf(after.route) - lengthOf(thereAndBack);
     expect(after.conditions[0].chainageM).toBeCloseTo(5500 + detourM, 6);
@@ -149,8 +151,10 @@ describe('conditions on a changed route', () => {
       [1000, 10],
       [0, 10],
     ]);
-    const left = withRoute(draftOn(thereAndBack, [1500, 1600]), detour);
-    expect(releaseBlockers(left)).toEqual([{ code: 'offRoute', conditionId: 'c0' }]);
+    const left = withRoute(partOn(thereAndBack, [1500, 1600]), detour);
+    expect(releaseBlockers(draftOf(left))).toEqual([
+      { code: 'offRoute', conditionId: 'c0', partId: 'main' },
+    ]);
     const [back] = withRoute(left, thereAndBack).conditions;
     expect(back.placement).toBe('placed');
     expect(back.chainageM).toBeCloseTo(1500, 1);
@@ -164,7 +168,7 @@ describe('conditions on a changed route', () => {
       [1000, 500],
       [0, 500],
     ];
-    const before = draftOn(routeVia([...lap(0), ...lap(0)]), 3500);
+    const before = partOn(routeVia([...lap(0), ...lap(0)]), 3500);
     const [moved] = withRoute(before, routeVia([...lap(4), ...lap(4), [0, 900]])).conditions;
     expect(moved.placement).toBe('placed');
     expect(Math.abs(moved.chainageM - 3500)).toBeLessThan(20);
@@ -177,7 +181,7 @@ describe('conditions on a changed route', () => {
 
   it('are left behind by a route that only crosses their road', () => {
     const after = withRoute(
-      draftOn(
+      partOn(
         routeVia([
           [0, 0],
           [1000, 0],

@@ -3,6 +3,8 @@ import {
   type Draft,
   type DraftRoute,
   emptyDraft,
+  FIRST_PART,
+  type PartDraft,
   type LatLon,
   type Leg,
   measureDraft,
@@ -53,10 +55,11 @@ export const roadPen: Pen = {
 export const words = (id: string, text = `Auflage ${id}`) =>
   unplacedCondition({ id, text, language: 'de' });
 
-/** A draft that can be released, with a condition at each chainage or over each pair of them. */
-export function draftOn(route: DraftRoute, ...places: (number | [number, number])[]): Draft {
+/** A draft of these parts that lacks nothing else for its release. */
+export function draftOf(...parts: PartDraft[]): Draft {
   const draft = emptyDraft();
   return {
+    ...draft,
     cover: {
       ...draft.cover,
       title: 'Trafo',
@@ -64,6 +67,18 @@ export function draftOn(route: DraftRoute, ...places: (number | [number, number]
       validFrom: '2027-01-01',
       validTo: '2027-02-01',
     },
+    permitDocumentId: 'pdf',
+    parts: parts.map(({ conditions, ...part }) => part),
+    conditions: parts.flatMap(({ id, conditions }) =>
+      conditions.map((each) => (each.general ? each : { ...each, partIds: [id] })),
+    ),
+  };
+}
+
+/** A part with a condition at each chainage or over each pair of them. */
+export function partOn(route: DraftRoute, ...places: (number | [number, number])[]): PartDraft {
+  return {
+    ...FIRST_PART,
     vehicle: {
       lengthM: 30,
       widthM: 4,
@@ -74,8 +89,6 @@ export function draftOn(route: DraftRoute, ...places: (number | [number, number]
         { index: 1, loadT: 10, spacingToNextM: null },
       ],
     },
-    permitDocumentId: 'pdf',
-    unchecked: [],
     route,
     conditions: places.map((place, index) => {
       const [fromM, toM] = [place].flat();
@@ -83,6 +96,8 @@ export function draftOn(route: DraftRoute, ...places: (number | [number, number]
     }),
   };
 }
+
+export const draftOn = (...how: Parameters<typeof partOn>) => draftOf(partOn(...how));
 
 /** Corners on a coarse grid, so that routes often cross and overlap themselves. */
 export const anyCorner = fc

@@ -1,8 +1,15 @@
-import type { Contact, CoverSheet, DocumentKind, PermitStatus, VehicleProfile } from '@otn/domain';
+import type {
+  Contact,
+  CoverSheet,
+  DocumentKind,
+  PartSummary,
+  Permit,
+  PermitPart,
+  PermitStatus,
+} from '@otn/domain';
 import {
   bigserial,
   boolean,
-  doublePrecision,
   index,
   integer,
   json,
@@ -29,11 +36,10 @@ export const permits = pgTable(
     searchText: text().notNull(),
     /** The first instant after the last valid day, in the permit's time zone. */
     expiresAt: instant(),
-    lengthM: doublePrecision().notNull().default(0),
     conditionCount: integer().notNull().default(0),
     permitDocumentId: text(),
-    vehicleProfile: json().$type<VehicleProfile>(),
-    vehicleEdit: json().$type<VehicleProfile>(),
+    parts: json().$type<PermitPart[]>().notNull(),
+    changedIn: json().$type<Permit['changedIn']>().notNull().default({}),
     contacts: json().$type<Contact[]>().notNull().default([]),
     notes: text().notNull().default(''),
     updatedAt: instant().notNull(),
@@ -51,7 +57,7 @@ const userId = () => text().references(() => users.id);
 export const drafts = pgTable('drafts', {
   permitId: permitId().primaryKey(),
   version: integer().notNull(),
-  /** A `Draft` as JSON text, which is sent on without being parsed. */
+  /** A `Draft` of any released format, as JSON text. */
   body: text().notNull(),
 });
 
@@ -62,11 +68,10 @@ export const revisions = pgTable(
     revision: integer().notNull(),
     draftVersion: integer().notNull(),
     cover: json().$type<CoverSheet>().notNull(),
-    vehicleProfile: json().$type<VehicleProfile>().notNull(),
+    parts: json().$type<PartSummary[]>().notNull(),
     permitDocumentId: text(),
-    /** The file that holds the `ApprovedRoute`. */
+    /** The file that holds the `RevisionFile`. */
     fileKey: text().notNull(),
-    lengthM: doublePrecision().notNull(),
     releasedAt: instant().notNull(),
     releasedBy: userId().notNull(),
   },

@@ -1,5 +1,6 @@
 import type { LatLon, TripEvent, TripMode, TripState } from '@otn/domain';
 import {
+  boolean,
   doublePrecision,
   index,
   integer,
@@ -30,8 +31,10 @@ export const trips = pgTable(
     revision: integer().notNull(),
     /** The oldest one that any of its records named. */
     firstRevision: integer().notNull(),
+    partId: text().notNull(),
     mode: text().$type<TripMode>().notNull(),
     state: text().$type<TripState>().notNull(),
+    endedEarly: boolean().notNull().default(false),
     startedAt: instant().notNull(),
     endedAt: instant(),
     announcedConditionIds: json().$type<string[]>().notNull(),

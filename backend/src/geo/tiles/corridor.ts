@@ -18,16 +18,19 @@ interface Sample {
   at: LonLat;
 }
 
-/** Copies the tiles along a route into a file of their own, one tile at a time. */
+/**
+ * Copies the tiles along a route into a file of their own, one tile at a time.
+ * @param lines by the ID of their route part
+ */
 export async function writeCorridor(
   map: TileArchive,
-  route: readonly RoutePoint[],
+  lines: ReadonlyMap<string, readonly RoutePoint[]>,
   file: string,
 ): Promise<Pick<CorridorInfo, 'uncovered'>> {
-  const samples = sample(route);
+  const parts = [...lines].map(([partId, line]) => ({ partId, samples: sample(line) }));
   const copied = new Set<number>();
   async function* tiles() {
-    for (const tileId of corridorTileIds(samples)) {
+    for (const tileId of corridorTileIds(parts.flatMap(({ samples }) => samples))) {
       const bytes = await map.read(...tileIdToZxy(tileId));
       if (!bytes) continue;
       copied.add(tileId);
@@ -48,7 +51,10 @@ export async function writeCorridor(
     const [x, y] = toWorld(at).map((world) => tileIndex(world, MAX_ZOOM));
     return contains(map.info.bounds, at) && copied.has(zxyToTileId(MAX_ZOOM, x!, y!));
   };
-  return { uncovered: stretchesWithout(isCovered, samples) };
+  const uncovered = parts.flatMap(({ partId, samples }) =>
+    stretchesWithout(isCovered, samples).map((stretch) => ({ partId, ...stretch })),
+  );
+  return { uncovered };
 }
 
 function sample(route: readonly RoutePoint[]): Sample[] {
@@ -96,7 +102,7 @@ function corridorTileIds(samples: Sample[]): number[] {
 
 /** Each stretch reaches to the covered samples on both its sides. */
 function stretchesWithout(isCovered: (sample: Sample) => boolean, samples: Sample[]) {
-  const stretches: CorridorInfo['uncovered'] = [];
+  const stretches: { fromM: number; toM: number }[] = [];
   samples.forEach((here, index) => {
     if (isCovered(here)) return;
     const fromM = (samples[index - 1] ?? here).chainageM;

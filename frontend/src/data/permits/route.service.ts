@@ -1,4 +1,4 @@
-import type { ApprovedRoute, Bundle } from '@otn/domain';
+import { approvedRouteSchema, type ApprovedRoute, type Bundle } from '@otn/domain';
 import { getBundle } from '@/api/permits.api';
 import { routePath } from '@/data/files/paths';
 import { AppError } from '@/lib/failure';
@@ -7,12 +7,7 @@ import { store } from '@/store';
 import { copyDropped } from '@/store/slices/offline.slice';
 import { detailsReceived } from '@/store/slices/permits.slice';
 
-export const routeOf = ({ routePoints, conditions, maneuvers, roads }: Bundle): ApprovedRoute => ({
-  routePoints,
-  conditions,
-  maneuvers,
-  roads,
-});
+export const routeOf = (bundle: Bundle): ApprovedRoute => approvedRouteSchema.parse(bundle);
 
 async function readStoredRoute(permitId: string, revision: number) {
   const path = routePath(permitId, revision);

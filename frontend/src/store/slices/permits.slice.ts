@@ -27,10 +27,18 @@ export const permitsSlice = createSlice({
       for (const permit of payload) keepNewer(state, permit);
     },
     detailsReceived(state, { payload }: PayloadAction<PermitDetails>) {
-      const { permit, vehicleProfile, vehicleEdit, contacts, documents } = payload;
+      const { permit, parts, partId, vehicleProfile, vehicleEdit, contacts, documents } = payload;
       if (!keepNewer(state, permit) && state.details[permit.id]) return;
       const { updatedAt } = permit;
-      state.details[permit.id] = { vehicleProfile, vehicleEdit, contacts, documents, updatedAt };
+      state.details[permit.id] = {
+        parts,
+        partId,
+        vehicleProfile,
+        vehicleEdit,
+        contacts,
+        documents,
+        updatedAt,
+      };
     },
     permitsRemoved(state, { payload: ids }: PayloadAction<string[]>) {
       for (const id of ids) {

@@ -1,8 +1,9 @@
 import { placeAt, routeLengthM } from '../geometry/chainage';
-import type { Draft, DraftCondition, DraftRoute } from '../schemas/draft';
+import type { DraftCondition, DraftRoute } from '../schemas/draft';
 import type { RoutePoint } from '../schemas/route';
 import { isSamePoint, measureDraft } from './line';
 import { ON_ROUTE_M } from './locate';
+import type { PartDraft } from './parts';
 import { passesNear, type Place } from './passes';
 
 /** Two versions of a route, which differ only between a shared head and a shared tail. */
@@ -91,8 +92,11 @@ function carry(
   return { ...anchored, placement: 'placed', chainageM: startM, endChainageM: endM };
 }
 
-/** The draft on another route. Conditions keep their place on the ground, or become `offRoute`. */
-export function withRoute(draft: Draft, route: DraftRoute): Draft {
+/** The part on another route. Conditions keep their place on the ground, or become `offRoute`. */
+export function withRoute<Part extends Pick<PartDraft, 'route' | 'conditions'>>(
+  draft: Part,
+  route: DraftRoute,
+): Part {
   const after = measureDraft(route);
   const change = changeBetween(measureDraft(draft.route), after);
   const conditions = draft.conditions.map((condition) => carry(condition, change, after));

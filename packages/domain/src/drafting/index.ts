@@ -5,6 +5,8 @@ export * from './imports';
 export { confirmLegs, legAt, splitRoute } from './legs';
 export { draftLine, measureDraft, viaChainages } from './line';
 export * from './merge';
+export * from './move-conditions';
+export * from './parts';
 export * from './passages';
 export { type Pass, passesMeant, passesNear } from './passes';
 export * from './placing';

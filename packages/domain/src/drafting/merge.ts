@@ -1,19 +1,21 @@
-import { type Draft, type DraftCondition, draftSchema } from '../schemas/draft';
+import { type Draft, type DraftCondition, type DraftPart, draftSchema } from '../schemas/draft';
 import { type CoverSheet, coverSheetSchema } from '../schemas/permit';
 import { withRoute } from './carry';
+import { partDraft, withoutPlace, withPartDraft } from './parts';
 
-/** A part of a draft that is taken whole from one of two dispatchers. */
-export type DraftPart =
-  | { part: 'cover'; field: keyof CoverSheet }
-  | { part: 'vehicle' | 'permitDocument' | 'route' }
-  | { part: 'condition'; text: string };
+/** A piece of a draft that is taken whole from one of two dispatchers. */
+export type DraftPiece =
+  | { piece: 'cover'; field: keyof CoverSheet }
+  | { piece: 'permitDocument' | 'partOrder' }
+  | { piece: 'part' | 'vehicle' | 'route'; label: string }
+  | { piece: 'condition'; text: string };
 
 export interface Merge {
   draft: Draft;
   /** What only the other dispatcher changed. */
-  theirs: DraftPart[];
+  theirs: DraftPiece[];
   /** What both changed, in different ways. */
-  clashes: DraftPart[];
+  clashes: DraftPiece[];
 }
 
 /** As the server would store it: trimmed, and with its keys in one order. */
@@ -29,56 +31,113 @@ function isSameCondition(a?: DraftCondition, b?: DraftCondition): boolean {
   if (!a || !b) return a === b;
   const derived = { chainageM: 0, endChainageM: 0, headingDeg: undefined, endAnchor: undefined };
   const isNear = (aM = 0, bM = 0) => Math.abs(aM - bM) <= SAME_CHAINAGE_M;
+  // A general condition's place means nothing, and changes with any part's route.
+  const placeless = a.general ? { placement: undefined } : {};
   const sortedEntries = (condition: DraftCondition) =>
-    Object.entries({ ...condition, ...derived })
+    Object.entries({ ...condition, ...derived, ...placeless })
       .filter(([, value]) => value !== undefined)
       .sort(([x], [y]) => x.localeCompare(y));
-  const isOnRoute = a.placement === 'placed';
+  const isOnRoute = !a.general && a.placement === 'placed';
   return (
     isSame(sortedEntries(a), sortedEntries(b)) &&
     (!isOnRoute || (isNear(a.chainageM, b.chainageM) && isNear(a.endChainageM, b.endChainageM)))
   );
 }
 
-/** Combines two dispatchers' edits of one draft. `winner` settles the parts that both changed. */
+type Choose = <Value>(
+  piece: DraftPiece,
+  values: Value[],
+  same?: (a: Value, b: Value) => boolean,
+) => Value;
+
+/** @param sides the base, mine and theirs */
+function mergeParts(sides: Draft[], choose: Choose): DraftPart[] {
+  const orders = sides.map(({ parts }) => parts.map(({ id }) => id));
+  const isInAll = (id: string) => orders.every((order) => order.includes(id));
+  const [, mine, theirs] = orders as [string[], string[], string[]];
+  const common = orders.map((order) => order.filter(isInAll));
+  const isMyOrder = choose({ piece: 'partOrder' }, common) === common[1];
+  const ids = new Set(isMyOrder ? [...mine, ...theirs] : [...theirs, ...mine]);
+
+  const parts = [...ids].flatMap((id) => {
+    const versions = sides.map(({ parts }) => parts.find((part) => part.id === id));
+    const { label } = (versions[1] ?? versions[2])!;
+    if (!isInAll(id)) return choose({ piece: 'part', label }, versions) ?? [];
+    const all = versions as DraftPart[];
+    const heads = all.map(({ vehicle: _vehicle, route: _route, ...head }) => head);
+    const field = <Key extends 'vehicle' | 'route'>(piece: Key) =>
+      choose(
+        { piece, label },
+        all.map((part) => part[piece]),
+      );
+    const head = choose({ piece: 'part', label }, heads);
+    return { ...head, vehicle: field('vehicle'), route: field('route') };
+  });
+  // Each of the two may have removed the part that the other kept.
+  return parts.length > 0 ? parts : sides[1]!.parts;
+}
+
+/** A side's conditions as they lie on the merged parts' routes. */
+const conditionsOn = (parts: DraftPart[], side: Draft) =>
+  parts
+    .filter(({ id }) => side.parts.some((part) => part.id === id))
+    .reduce(
+      (draft, { id, route }) => withPartDraft(draft, withRoute(partDraft(draft, id), route)),
+      side,
+    ).conditions;
+
+/** A condition whose part the other dispatcher removed is kept, for a person to place or delete. */
+function withinParts(parts: DraftPart[], condition: DraftCondition): DraftCondition {
+  if (!condition.partIds) return condition;
+  const partIds = condition.partIds.filter((id) => parts.some((part) => part.id === id));
+  if (partIds.length > 0) return { ...condition, partIds };
+  const { partIds: _gone, general: _general, ...homeless } = withoutPlace(condition);
+  return homeless;
+}
+
+/** Combines two dispatchers' edits of one draft. `winner` settles the pieces that both changed. */
 export function mergeDrafts(
   versions: Record<'base' | 'mine' | 'theirs', Draft>,
   winner: 'mine' | 'theirs',
 ): Merge {
   const sides = [versions.base, versions.mine, versions.theirs].map(canonical);
-  const theirs: DraftPart[] = [];
-  const clashes: DraftPart[] = [];
+  const theirs: DraftPiece[] = [];
+  const clashes: DraftPiece[] = [];
 
-  function choose<Value>(part: DraftPart, values: Value[], same: (a: Value, b: Value) => boolean) {
+  const choose: Choose = <Value>(
+    piece: DraftPiece,
+    values: Value[],
+    same: (a: Value, b: Value) => boolean = isSame,
+  ) => {
     const [was, my, their] = values as [Value, Value, Value];
     if (same(was, their) || same(my, their)) return my;
     const isClash = !same(was, my);
-    (isClash ? clashes : theirs).push(part);
+    (isClash ? clashes : theirs).push(piece);
     return isClash && winner === 'mine' ? my : their;
-  }
-  const pick = <Value>(part: DraftPart, read: (draft: Draft) => Value) =>
-    choose(part, sides.map(read), isSame);
+  };
+  const pick = <Value>(piece: DraftPiece, read: (draft: Draft) => Value) =>
+    choose(piece, sides.map(read));
 
   const cover = Object.fromEntries(
     coverSheetSchema
       .keyof()
       .options.map((field) => [
         field,
-        pick({ part: 'cover', field }, (draft) => draft.cover[field]),
+        pick({ piece: 'cover', field }, (draft) => draft.cover[field]),
       ]),
   ) as CoverSheet;
-  const vehicle = pick({ part: 'vehicle' }, (draft) => draft.vehicle);
-  const permitDocumentId = pick({ part: 'permitDocument' }, (draft) => draft.permitDocumentId);
-  const route = pick({ part: 'route' }, (draft) => draft.route);
+  const permitDocumentId = pick({ piece: 'permitDocument' }, (draft) => draft.permitDocumentId);
+  const parts = mergeParts(sides, choose);
 
   const byId = sides.map(
-    (side) => new Map(withRoute(side, route).conditions.map((each) => [each.id, each])),
+    (side) => new Map(conditionsOn(parts, side).map((each) => [each.id, each])),
   );
   const ids = new Set(byId.slice(1).flatMap((conditions) => [...conditions.keys()]));
   const conditions = [...ids].flatMap((id) => {
     const values = byId.map((each) => each.get(id));
     const text = (values[1] ?? values[2])!.text;
-    return choose({ part: 'condition', text }, values, isSameCondition) ?? [];
+    const chosen = choose({ piece: 'condition', text }, values, isSameCondition);
+    return chosen ? withinParts(parts, chosen) : [];
   });
 
   // A field is checked once either of them has checked it.
@@ -87,7 +146,7 @@ export function mergeDrafts(
     (field) => !was.includes(field) || (my.includes(field) && their.includes(field)),
   );
   return {
-    draft: { cover, vehicle, permitDocumentId, route, conditions, unchecked },
+    draft: { ...sides[1]!, cover, permitDocumentId, parts, conditions, unchecked },
     theirs,
     clashes,
   };

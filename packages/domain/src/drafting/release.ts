@@ -6,19 +6,26 @@ import { vehicleProfileSchema } from '../schemas/vehicle';
 import { legDoubt, type LegDoubt } from './doubts';
 import { measureDraft } from './line';
 import { locateCondition, ON_ROUTE_M } from './locate';
+import { partDrafts, type PartDraft } from './parts';
 
 const REQUIRED_COVER_FIELDS = ['title', 'number', 'validFrom', 'validTo'] as const;
 
-/** One reason why a draft cannot be released, with what finds its place in the editor. */
-export type ReleaseBlocker =
-  | { code: 'coverMissing'; field: (typeof REQUIRED_COVER_FIELDS)[number] }
-  | { code: 'unchecked'; field: string }
-  | { code: 'validityOrder' | 'vehicle' | 'noPermitDocument' | 'noRoute' | 'tooManyPoints' }
+type PartBlocker =
+  | { code: 'partLabel' | 'vehicle' | 'noRoute' | 'tooManyPoints' }
   | { code: 'brokenRoute'; leg: number }
   | (LegDoubt & { leg: number })
-  | { code: 'noText' | 'unplaced' | 'offRoute' | 'duplicateCondition'; conditionId: string };
+  | { code: 'offRoute'; conditionId: string };
 
-function sheetBlockers({ cover, vehicle, unchecked, permitDocumentId }: Draft): ReleaseBlocker[] {
+/** One reason why a draft cannot be released, with what finds its place in the editor. */
+export type ReleaseBlocker = { partId?: string } & (
+  | { code: 'coverMissing'; field: (typeof REQUIRED_COVER_FIELDS)[number] }
+  | { code: 'unchecked'; field: string }
+  | { code: 'validityOrder' | 'noPermitDocument' }
+  | { code: 'noText' | 'unplaced' | 'noPart' | 'duplicateCondition'; conditionId: string }
+  | PartBlocker
+);
+
+function sheetBlockers({ cover, unchecked, permitDocumentId }: Draft): ReleaseBlocker[] {
   const blockers: ReleaseBlocker[] = [];
   if (permitDocumentId === null) blockers.push({ code: 'noPermitDocument' });
   for (const field of REQUIRED_COVER_FIELDS) {
@@ -27,16 +34,15 @@ function sheetBlockers({ cover, vehicle, unchecked, permitDocumentId }: Draft): 
   if (cover.validFrom && cover.validTo && cover.validFrom > cover.validTo) {
     blockers.push({ code: 'validityOrder' });
   }
-  if (!vehicleProfileSchema.safeParse(vehicle).success) blockers.push({ code: 'vehicle' });
   for (const field of unchecked) blockers.push({ code: 'unchecked', field });
   return blockers;
 }
 
-function routeBlockers(route: DraftRoute): ReleaseBlocker[] {
+function routeBlockers(route: DraftRoute): PartBlocker[] {
   const points = measureDraft(route);
   if (routeLengthM(points) === 0) return [{ code: 'noRoute' }];
   if (points.length > LIMITS.routePoints) return [{ code: 'tooManyPoints' }];
-  return route.legs.flatMap((leg, index): ReleaseBlocker[] => {
+  return route.legs.flatMap((leg, index): PartBlocker[] => {
     const previousEnd = route.legs[index - 1]?.points.at(-1);
     if (previousEnd && distanceM(previousEnd, leg.points[0]!) > ON_ROUTE_M) {
       return [{ code: 'brokenRoute', leg: index }];
@@ -46,25 +52,48 @@ function routeBlockers(route: DraftRoute): ReleaseBlocker[] {
   });
 }
 
-function conditionBlockers({ route, conditions }: Draft): ReleaseBlocker[] {
-  const points = measureDraft(route);
+function partBlockers(part: PartDraft, { parts }: Draft): ReleaseBlocker[] {
+  const blockers: PartBlocker[] = [];
+  const label = part.label.trim();
+  const isTaken = parts.some((other) => other.id !== part.id && other.label.trim() === label);
+  if (!label || isTaken) blockers.push({ code: 'partLabel' });
+  if (!vehicleProfileSchema.safeParse(part.vehicle).success) blockers.push({ code: 'vehicle' });
+  blockers.push(...routeBlockers(part.route));
+  const points = measureDraft(part.route);
+  for (const condition of part.conditions) {
+    if (condition.general || condition.placement === 'unplaced') continue;
+    if (condition.placement === 'offRoute' || !locateCondition(points, condition)) {
+      blockers.push({ code: 'offRoute', conditionId: condition.id });
+    }
+  }
+  return blockers.map((blocker) => ({ ...blocker, partId: part.id }));
+}
+
+function conditionBlockers({ parts, conditions }: Draft): ReleaseBlocker[] {
+  const allIds = parts.map(({ id }) => id);
   const blockers: ReleaseBlocker[] = [];
   const seen = new Set<string>();
   for (const condition of conditions) {
-    const conditionId = condition.id;
-    if (seen.has(conditionId)) blockers.push({ code: 'duplicateCondition', conditionId });
+    const { id: conditionId, partIds = allIds } = condition;
+    const where = { conditionId, partId: condition.partIds?.[0] };
+    if (seen.has(conditionId)) blockers.push({ code: 'duplicateCondition', ...where });
     seen.add(conditionId);
-    if (!condition.text.trim()) blockers.push({ code: 'noText', conditionId });
-    if (condition.general) continue;
-    if (condition.placement !== 'placed') blockers.push({ code: condition.placement, conditionId });
-    else if (!locateCondition(points, condition)) blockers.push({ code: 'offRoute', conditionId });
+    if (!condition.text.trim()) blockers.push({ code: 'noText', ...where });
+    if (!condition.general && condition.placement === 'unplaced') {
+      blockers.push({ code: 'unplaced', ...where });
+    } else if (
+      partIds.some((id) => !allIds.includes(id)) ||
+      (!condition.general && partIds.length > 1)
+    ) {
+      blockers.push({ code: 'noPart', conditionId });
+    }
   }
   return blockers;
 }
 
 export const releaseBlockers = (draft: Draft): ReleaseBlocker[] => [
   ...sheetBlockers(draft),
-  ...routeBlockers(draft.route),
+  ...partDrafts(draft).flatMap((part) => partBlockers(part, draft)),
   ...conditionBlockers(draft),
 ];
 
@@ -72,10 +101,10 @@ const wordsSchema = conditionSchema.omit({ order: true, general: true, endChaina
 const wordsOf = (condition: DraftCondition) => wordsSchema.parse(condition);
 
 /**
- * The conditions as drivers get them: general ones first, then by chainage, which is measured
+ * A part's conditions as drivers get them: general ones first, then by chainage, which is measured
  * here. Those without a place on the route are left out, and `releaseBlockers` names them.
  */
-export function releasedConditions(draft: Pick<Draft, 'route' | 'conditions'>): Condition[] {
+export function releasedConditions(draft: Pick<PartDraft, 'route' | 'conditions'>): Condition[] {
   const route = measureDraft(draft.route);
   if (route.length < 2) return [];
   const pointAt = (chainageM: number) => {

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { idSchema, latLonSchema } from './common';
+import { FIRST_PART, partHeadSchema, type PartHead } from './part';
 import { coverSheetSchema } from './permit';
 import { conditionSchema } from './route';
 import { axleSchema, dimensionsSchema } from './vehicle';
@@ -26,6 +27,11 @@ export type DraftRoute = z.infer<typeof draftRouteSchema>;
 const anchorSchema = latLonSchema.extend({ headingDeg: z.number().min(0).max(360) });
 
 export const draftConditionSchema = conditionSchema.omit({ order: true }).extend({
+  /**
+   * The one part that it lies on, or those that a general condition holds for. Without any, a
+   * general condition holds for all parts, and the part of an unplaced one is not known yet.
+   */
+  partIds: z.array(idSchema).min(1).max(LIMITS.parts).optional(),
   /** `unplaced` has text but no place yet; `offRoute` was left behind when the route changed. */
   placement: z.enum(['placed', 'unplaced', 'offRoute']),
   /** With `lat` and `lon`, what finds the place again on a changed route. */
@@ -34,6 +40,8 @@ export const draftConditionSchema = conditionSchema.omit({ order: true }).extend
   endAnchor: anchorSchema.optional(),
   /** Letters and digits before it on `sourcePage`. Permits repeat one sentence for many places. */
   sourceOffset: z.int().min(0).optional(),
+  /** A fingerprint of the words and rules that a person confirmed. */
+  rulesConfirmed: z.string().max(40).optional(),
   /** From an imported table, such as "km 43,2". It helps a person find the place. */
   roadMarker: z.string().max(LIMITS.lineChars).optional(),
 });
@@ -45,20 +53,52 @@ export const draftVehicleSchema = dimensionsSchema
   .extend({ axles: z.array(axleSchema.partial({ loadT: true })).max(LIMITS.axles) });
 export type DraftVehicle = z.infer<typeof draftVehicleSchema>;
 
-/** A dispatcher's working copy. Drivers see none of it until it is released as a revision. */
-export const draftSchema = z.object({
-  cover: coverSheetSchema,
+export const draftPartSchema = partHeadSchema.extend({
   vehicle: draftVehicleSchema,
-  permitDocumentId: idSchema.nullable(),
   route: draftRouteSchema,
+});
+export type DraftPart = z.infer<typeof draftPartSchema>;
+
+/** Raise it when a draft gains something that an older editor would lose by saving. */
+export const DRAFT_FORMAT = 2;
+
+const hasUniqueIds = (parts: PartHead[]) =>
+  new Set(parts.map(({ id }) => id)).size === parts.length;
+
+/** A dispatcher's working copy. Drivers see none of it until it is released as a revision. */
+export const draftSchema = z.strictObject({
+  format: z.literal(DRAFT_FORMAT),
+  cover: coverSheetSchema,
+  permitDocumentId: idSchema.nullable(),
+  /** In the order of driving. */
+  parts: z.array(draftPartSchema).min(1).max(LIMITS.parts).refine(hasUniqueIds, 'duplicateId'),
   conditions: z.array(draftConditionSchema).max(LIMITS.conditions),
   /** Fields read from the PDF by machine that no person has confirmed, such as `cover.number`. */
   unchecked: z.array(z.string().max(40)).max(40),
 });
 export type Draft = z.infer<typeof draftSchema>;
 
+/** Format 1 had no number, and the vehicle and route of its only part in place of `parts`. */
+const firstFormatSchema = z.object({
+  ...draftSchema.omit({ format: true, parts: true }).shape,
+  ...draftPartSchema.pick({ vehicle: true, route: true }).shape,
+  format: z.undefined().optional(),
+});
+
+function fromFirstFormat({ vehicle, route, ...rest }: z.infer<typeof firstFormatSchema>): Draft {
+  const conditions = rest.conditions.map((condition) =>
+    condition.general ? condition : { ...condition, partIds: [FIRST_PART.id] },
+  );
+  return { ...rest, format: DRAFT_FORMAT, parts: [{ ...FIRST_PART, vehicle, route }], conditions };
+}
+
+/** Reads a draft of any released format. */
+export const storedDraftSchema = z
+  .discriminatedUnion('format', [draftSchema, firstFormatSchema])
+  .transform((draft) => (draft.format === undefined ? fromFirstFormat(draft) : draft));
+
 /** Saving names the version that was edited; a stale one is a 409 `conflict`. */
-export const versionedDraftSchema = z.object({ version: z.int(), draft: draftSchema });
+export const versionedDraftSchema = z.object({ version: z.int(), draft: storedDraftSchema });
 export type VersionedDraft = z.infer<typeof versionedDraftSchema>;
 
 export const releaseRequestSchema = z.object({
@@ -66,8 +106,15 @@ export const releaseRequestSchema = z.object({
   allConditionsTransferred: z.literal(true),
 });
 
+export const emptyPart = (head: PartHead): DraftPart => ({
+  ...head,
+  vehicle: { axles: [] },
+  route: { vias: [], legs: [] },
+});
+
 export function emptyDraft(): Draft {
   return {
+    format: DRAFT_FORMAT,
     cover: {
       title: '',
       number: '',
@@ -80,9 +127,8 @@ export function emptyDraft(): Draft {
       endAddress: '',
       loadDescription: '',
     },
-    vehicle: { axles: [] },
     permitDocumentId: null,
-    route: { vias: [], legs: [] },
+    parts: [emptyPart(FIRST_PART)],
     conditions: [],
     unchecked: [],
   };

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { latLonSchema } from './common';
+import { idSchema, latLonSchema } from './common';
 
 export const placeSchema = latLonSchema.extend({ label: z.string() });
 export type Place = z.infer<typeof placeSchema>;
@@ -16,7 +16,7 @@ export type MapInfo = z.infer<typeof mapInfoSchema>;
 export const corridorInfoSchema = z.object({
   sizeBytes: z.int(),
   md5: z.string(),
-  /** The parts of the route that will have no background. */
-  uncovered: z.array(z.object({ fromM: z.number(), toM: z.number() })),
+  /** The stretches that will have no background. */
+  uncovered: z.array(z.object({ partId: idSchema, fromM: z.number(), toM: z.number() })),
 });
 export type CorridorInfo = z.infer<typeof corridorInfoSchema>;

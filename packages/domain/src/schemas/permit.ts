@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { PHONE_PATTERN } from '../rules/phone';
 import { daySchema, editOf, idSchema, instantSchema, lineSchema } from './common';
-import { conditionSchema, maneuverSchema, routePointSchema, routeSectionSchema } from './route';
+import { permitPartSchema } from './part';
 import { vehicleProfileSchema } from './vehicle';
 
 export const PERMIT_STATUSES = [
@@ -52,6 +52,10 @@ export const permitSchema = coverSheetSchema.extend({
   revision: z.int(),
   /** True where the caller holds another company's permit through a share code. */
   shared: z.boolean(),
+  /** By part ID, the last revision that changed that part or the cover. Empty in a draft. */
+  changedIn: z.record(idSchema, z.int()),
+  partCount: z.int(),
+  /** Of the loaded parts together. */
   lengthM: z.number(),
   conditionCount: z.int(),
   /** Moves on with every change to the permit, its notes, contacts, axles or documents. */
@@ -95,27 +99,15 @@ export type PermitDocument = z.infer<typeof documentSchema>;
 /** Everything about a permit but its route: small, and open to change between revisions. */
 export const permitDetailsSchema = z.object({
   permit: permitSchema,
-  /** As approved. Null only in a draft. */
-  vehicleProfile: vehicleProfileSchema.nullable(),
-  /** What a driver entered, shown beside the approved values. */
-  vehicleEdit: vehicleProfileSchema.nullable(),
+  /** In the order of driving. */
+  parts: z.array(permitPartSchema).min(1),
+  /** The part that was asked for, by default the first loaded one. The vehicle is this part's. */
+  partId: idSchema,
+  ...permitPartSchema.pick({ vehicleProfile: true, vehicleEdit: true }).shape,
   contacts: z.array(contactSchema),
   documents: z.array(documentSchema),
 });
 export type PermitDetails = z.infer<typeof permitDetailsSchema>;
-
-/** The large, immutable part of a revision. All lists are empty before the first release. */
-export const approvedRouteSchema = z.object({
-  routePoints: z.array(routePointSchema),
-  /** General conditions first, then by chainage. */
-  conditions: z.array(conditionSchema),
-  maneuvers: z.array(maneuverSchema),
-  roads: z.array(routeSectionSchema),
-});
-export type ApprovedRoute = z.infer<typeof approvedRouteSchema>;
-
-export const bundleSchema = permitDetailsSchema.extend(approvedRouteSchema.shape);
-export type Bundle = z.infer<typeof bundleSchema>;
 
 export const notesEditSchema = editOf(notesSchema);
 export const vehicleEditSchema = editOf(vehicleProfileSchema.nullable());

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { idSchema, instantSchema, latLonSchema } from './common';
+import { partHeadSchema } from './part';
 
 export const TRIP_STATES = ['toStart', 'onRoute', 'deviated', 'finished', 'aborted'] as const;
 export type TripState = (typeof TRIP_STATES)[number];
@@ -22,6 +23,8 @@ export const tripEventSchema = z.object({
     'returned',
     'wrongWay',
     'overspeed',
+    'windowClosing',
+    'barredTime',
     'gpsLost',
     'gpsFound',
     'paused',
@@ -35,6 +38,12 @@ export const tripEventSchema = z.object({
   conditionId: idSchema.optional(),
   stage: z.enum(['advance', 'reminder', 'repeat', 'inForce', 'briefing']).optional(),
   delivery: z.enum(['spoken', 'voiceOff', 'failed']).optional(),
+  /** Where and when the official words began. The `delivered` event itself marks their end. */
+  fromM: z.number().optional(),
+  since: instantSchema.optional(),
+  /** A phone call held the words up. */
+  held: z.boolean().optional(),
+  minutesLeft: z.int32().optional(),
   speedKmh: z.number().optional(),
   /** The place was estimated, not measured. */
   estimated: z.boolean().optional(),
@@ -47,8 +56,12 @@ export const tripSchema = z.object({
   id: idSchema,
   permitId: z.string().max(80),
   revision: z.int32().min(1).default(1),
+  /** By default the first loaded part of the revision. */
+  partId: idSchema.optional(),
   mode: tripModeSchema,
   state: z.enum(TRIP_STATES),
+  /** Finished by hand, short of the end. By default `progressM` tells. */
+  endedEarly: z.boolean().optional(),
   startedAt: instantSchema,
   endedAt: instantSchema.nullable().default(null),
   announcedConditionIds: z.array(idSchema).max(2 * LIMITS.conditions),
@@ -67,6 +80,10 @@ export const tripRecordSchema = tripSchema.extend({
 export type TripRecord = z.infer<typeof tripRecordSchema>;
 
 export const tripOverviewSchema = tripSchema.omit({ announcedConditionIds: true }).extend({
+  endedEarly: z.boolean(),
+  partId: idSchema,
+  /** Null where the permit has no other part. */
+  part: partHeadSchema.nullable(),
   userId: z.string(),
   driverName: z.string(),
   permitTitle: z.string(),

@@ -18,10 +18,8 @@ export const draftEndpoints: Endpoints = async (api, { context }) => {
     createDraft(context, caller),
   );
 
-  api.get('/permits/:id/draft', { config, schema: { params } }, async (request, reply) =>
-    reply
-      .type('application/json')
-      .send(await readDraft(context, request.caller, request.params.id)),
+  api.get('/permits/:id/draft', { config, schema: { params } }, ({ caller, params }) =>
+    readDraft(context, caller, params.id),
   );
 
   api.put(

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { shareQrSvg } from '../../../papers/qr';
 import { gpxOf, handoutOf, reportOf, type PaperFile } from '../../../services/papers.service';
 import { liveCode } from '../../../services/share.service';
-import { idParams, type Endpoints } from '../../endpoints';
+import { idParams, partQuery, type Endpoints } from '../../endpoints';
 
 const languageQuery = z.object({ language: languageTagSchema.default('en') });
 const CONTENT_TYPES = {
@@ -25,8 +25,9 @@ export const papersEndpoints: Endpoints = async (api, { context }) => {
 
   api.get(
     '/permits/:id/route.gpx',
-    { config, schema: { params: idParams } },
-    async ({ caller, params }, reply) => send(reply, await gpxOf(context, caller, params.id)),
+    { config, schema: { params: idParams, querystring: partQuery } },
+    async ({ caller, params, query }, reply) =>
+      send(reply, await gpxOf(context, caller, params.id, query.part)),
   );
 
   api.get(
@@ -44,7 +45,7 @@ export const papersEndpoints: Endpoints = async (api, { context }) => {
       config,
       schema: {
         params: idParams,
-        querystring: languageQuery.extend({ code: z.string().optional() }),
+        querystring: languageQuery.extend({ ...partQuery.shape, code: z.string().optional() }),
       },
     },
     async ({ caller, params, query }, reply) =>

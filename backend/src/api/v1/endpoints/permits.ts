@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import {
   bundleSchema,
   contactEditSchema,
@@ -8,12 +7,13 @@ import {
   PERMIT_STATUSES,
   permitDetailsSchema,
   permitSchema,
+  REVISION_FORMAT,
   revisionInfoSchema,
   vehicleEditSchema,
 } from '@otn/domain';
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
-import { bundlePieces } from '../../../services/bundle.service';
+import { bundleBytes } from '../../../services/bundle.service';
 import {
   applyEdit,
   contactField,
@@ -22,8 +22,8 @@ import {
 } from '../../../services/permit-edit.service';
 import { listPermits } from '../../../services/permit-list.service';
 import { findOwnPermit, permitDetails } from '../../../services/permit.service';
-import { listRevisions, revisionFile } from '../../../services/revision.service';
-import { idParams, type Endpoints } from '../../endpoints';
+import { approvedRoute, listRevisions } from '../../../services/revision.service';
+import { idParams, partQuery, type Endpoints } from '../../endpoints';
 import { paged, pageQuery } from '../../paging';
 
 const listQuery = pageQuery.extend({
@@ -32,13 +32,11 @@ const listQuery = pageQuery.extend({
   expiresWithinDays: z.coerce.number().int().min(0).max(3_650).optional(),
 });
 
-function sendPieces(reply: FastifyReply, pieces: Buffer[], gzip: boolean) {
-  const length = pieces.reduce((sum, piece) => sum + piece.length, 0);
-  if (gzip) reply.header('content-encoding', 'gzip');
-  return reply
-    .type('application/json; charset=utf-8')
-    .header('content-length', length)
-    .send(Readable.from(pieces));
+const ACCEPTS_GZIP = /\bgzip\b(?!;\s*q=0(\.0*)?\s*(,|$))/;
+
+function sendJson(reply: FastifyReply, bytes: Buffer, compressed: boolean) {
+  if (compressed) reply.header('content-encoding', 'gzip');
+  return reply.type('application/json; charset=utf-8').send(bytes);
 }
 
 export const permitEndpoints: Endpoints = async (api, { context }) => {
@@ -52,16 +50,22 @@ export const permitEndpoints: Endpoints = async (api, { context }) => {
     async ({ caller, query }, reply) => paged(reply, await listPermits(context, caller, query)),
   );
 
-  api.get('/permits/:id', { config, schema: details }, ({ caller, params }) =>
-    permitDetails(context, caller, params.id),
+  api.get(
+    '/permits/:id',
+    { config, schema: { ...details, querystring: partQuery } },
+    ({ caller, params, query }) => permitDetails(context, caller, params.id, query.part),
   );
 
   api.get(
     '/permits/:id/bundle',
-    { config, schema: { params: idParams, response: { 200: bundleSchema } } },
-    async ({ caller, params, headers }, reply) => {
-      const gzip = /\bgzip\b(?!;\s*q=0(\.0*)?\s*(,|$))/.test(String(headers['accept-encoding']));
-      return sendPieces(reply, await bundlePieces(context, caller, params.id, gzip), gzip);
+    {
+      config,
+      schema: { params: idParams, querystring: partQuery, response: { 200: bundleSchema } },
+    },
+    async ({ caller, params, query, headers }, reply) => {
+      const compressed = ACCEPTS_GZIP.test(String(headers['accept-encoding']));
+      const bytes = await bundleBytes(context, caller, params.id, { ...query, compressed });
+      return sendJson(reply, bytes, compressed);
     },
   );
 
@@ -76,13 +80,15 @@ export const permitEndpoints: Endpoints = async (api, { context }) => {
     '/permits/:id/revisions/:revision',
     {
       config: office,
-      schema: { params: idParams.extend({ revision: z.coerce.number().pipe(z.int32().min(1)) }) },
+      schema: {
+        params: idParams.extend({ revision: z.coerce.number().pipe(z.int32().min(1)) }),
+        querystring: partQuery,
+      },
     },
-    async ({ caller, params }, reply) => {
-      const permit = await findOwnPermit(context, caller, params.id);
-      return reply
-        .type('application/json')
-        .send(await revisionFile(context, permit, params.revision));
+    async ({ caller, params: { id, revision }, query }) => {
+      const permit = await findOwnPermit(context, caller, id);
+      const route = await approvedRoute(context, { id: permit.id, revision }, query.part);
+      return { format: REVISION_FORMAT, ...route };
     },
   );
 
@@ -94,8 +100,9 @@ export const permitEndpoints: Endpoints = async (api, { context }) => {
 
   api.put(
     '/permits/:id/vehicle-edit',
-    { config, schema: { ...details, body: vehicleEditSchema } },
-    ({ caller, params, body }) => applyEdit(context, caller, params.id, vehicleEditField, body),
+    { config, schema: { ...details, querystring: partQuery, body: vehicleEditSchema } },
+    ({ caller, params, query, body }) =>
+      applyEdit(context, caller, params.id, vehicleEditField(query.part), body),
   );
 
   api.put(

@@ -9,9 +9,11 @@ import type {
   RouteFile,
   VersionedDraft,
 } from '@otn/domain';
+import { DRAFT_FORMAT, isNewerFormat, versionedDraftSchema } from '@otn/domain';
 import { randomUUID } from 'expo-crypto';
 import { permitPath } from '@/api/permits.api';
 import { transfer } from '@/api/transfer';
+import { AppError } from '@/lib/failure';
 
 /** For the calls that make the server read or match up to 200,000 points before it answers. */
 const SLOW_MS = 120_000;
@@ -25,8 +27,12 @@ function formOf(file: Blob) {
   return form;
 }
 
-export const fetchDraft = (permitId: string) =>
-  transfer<VersionedDraft>({ url: `${permitPath(permitId)}/draft` });
+export async function fetchDraft(permitId: string): Promise<VersionedDraft> {
+  const stored = await transfer<{ draft?: unknown }>({ url: `${permitPath(permitId)}/draft` });
+  // A page that was opened before an upgrade would save the draft without what it does not know.
+  if (isNewerFormat(stored.draft, DRAFT_FORMAT)) throw new AppError('newerFormat');
+  return versionedDraftSchema.parse(stored);
+}
 
 export const putDraft = (permitId: string, data: VersionedDraft) =>
   transfer<{ version: number }>({ method: 'put', url: `${permitPath(permitId)}/draft`, data });

@@ -13,6 +13,7 @@ import { Button, Card, Choice, IconButton, Row, TextField, Toggle } from '@/comp
 import { useReadAloud } from '@/features/voice/hooks/use-read-aloud';
 import { currentWording } from '@/runtime/speech/current-wording';
 import { useEditor } from '../hooks/use-editor';
+import { ConditionParts } from './ConditionParts';
 import { EntryField } from './EntryField';
 import { LanguageSelect } from './LanguageSelect';
 import { PlaceField } from './PlaceField';
@@ -107,6 +108,7 @@ export function ConditionForm({ condition }: { condition: DraftCondition }) {
           conditions.select(id);
         }}
       />
+      {general && <ConditionParts condition={condition} />}
       {!general && (
         <PlaceField
           label={t('condition.place')}

@@ -1,11 +1,12 @@
 import { inWorkingOrder, type DraftCondition } from '@otn/domain';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Notice, Row, Section, Text } from '@/components/ui';
 import type { Quote } from '../hooks/use-condition-editing';
 import { useEditor } from '../hooks/use-editor';
 import { ConditionForm } from './ConditionForm';
 import { ConditionLine } from './ConditionLine';
+import { ConditionSelection } from './ConditionSelection';
 import { FileButton } from './FileButton';
 import { PlaceField } from './PlaceField';
 import { ShortList } from './ShortList';
@@ -57,8 +58,9 @@ function usePastedTable() {
 
 export function ConditionsStep() {
   const { t } = useTranslation('editor');
-  const { draft, conditions, selected, points, pdf, show } = useEditor();
+  const { part, conditions, selected, points, pdf, show } = useEditor();
   const { aim } = conditions;
+  const [isSelecting, setSelecting] = useState(false);
   usePastedTable();
 
   function open(condition: DraftCondition) {
@@ -69,6 +71,7 @@ export function ConditionsStep() {
 
   if (aim && 'quote' in aim) return <QuoteCard quote={aim.quote} />;
   if (selected) return <ConditionForm key={selected.id} condition={selected} />;
+  if (isSelecting) return <ConditionSelection onDone={() => setSelecting(false)} />;
   return (
     <>
       {points.length === 0 && <Notice tone="warning" text={t('conditions.routeFirst')} />}
@@ -84,9 +87,18 @@ export function ConditionsStep() {
           onPress={() => conditions.add({ text: '', language: pdf.language })}
         />
         <FileButton kind="table" icon="grid-outline" label={t('conditions.import')} />
+        {part.conditions.length > 0 && (
+          <Button
+            compact
+            variant="secondary"
+            icon="checkbox-outline"
+            label={t('bulk.select')}
+            onPress={() => setSelecting(true)}
+          />
+        )}
       </Row>
-      <Section title={`${t('steps.conditions')} (${draft.conditions.length})`}>
-        <ShortList items={inWorkingOrder(draft.conditions)}>
+      <Section title={`${t('steps.conditions')} (${part.conditions.length})`}>
+        <ShortList items={inWorkingOrder(part.conditions)}>
           {(condition) => (
             <ConditionLine
               key={condition.id}

@@ -1,23 +1,28 @@
-import { mergeDrafts, type DraftPart } from '@otn/domain';
+import { mergeDrafts, type DraftPiece } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog, Section, Text } from '@/components/ui';
 import { useEditor } from '../hooks/use-editor';
 import { ShortList } from './ShortList';
 
-function Parts({ title, parts }: { title: string; parts: DraftPart[] }) {
-  const { t } = useTranslation(['editor', 'permit']);
-  function nameOf(part: DraftPart) {
-    if (part.part === 'cover') return t(`permit:cover.${part.field}`);
-    if (part.part === 'condition') return part.text;
-    return part.part === 'permitDocument' ? t('conflict.pdf') : t(`steps.${part.part}`);
+function Pieces({ title, pieces }: { title: string; pieces: DraftPiece[] }) {
+  const { t } = useTranslation(['editor', 'permit', 'common']);
+  const hasParts = useEditor().draft.parts.length > 1;
+  function nameOf(piece: DraftPiece) {
+    if (piece.piece === 'cover') return t(`permit:cover.${piece.field}`);
+    if (piece.piece === 'condition') return piece.text;
+    if (!('label' in piece))
+      return t(piece.piece === 'partOrder' ? 'conflict.partOrder' : 'conflict.pdf');
+    const part = `${t('common:part.title')} ${piece.label}`;
+    if (piece.piece === 'part') return part;
+    return hasParts ? `${part}: ${t(`steps.${piece.piece}`)}` : t(`steps.${piece.piece}`);
   }
-  if (parts.length === 0) return null;
+  if (pieces.length === 0) return null;
   return (
     <Section title={title}>
-      <ShortList items={parts}>
-        {(part, index) => (
+      <ShortList items={pieces}>
+        {(piece, index) => (
           <Text key={index} variant="small" numberOfLines={2}>
-            {nameOf(part)}
+            {nameOf(piece)}
           </Text>
         )}
       </ShortList>
@@ -48,8 +53,8 @@ export function ConflictDialog() {
       : settle('mine', t('conflict.combine'));
   return (
     <Dialog title={t('conflict.title')} actions={actions} onClose={() => {}}>
-      <Parts title={t('conflict.taken')} parts={theirs} />
-      <Parts title={t('conflict.both')} parts={clashes} />
+      <Pieces title={t('conflict.taken')} pieces={theirs} />
+      <Pieces title={t('conflict.both')} pieces={clashes} />
     </Dialog>
   );
 }

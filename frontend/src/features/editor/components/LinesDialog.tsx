@@ -9,7 +9,7 @@ import { useEditor } from '../hooks/use-editor';
 export function LinesDialog({ lines, onClose }: { lines: ImportedLine[]; onClose: () => void }) {
   const { t } = useTranslation('editor');
   const format = useFormat();
-  const { routing, draft, goTo, show } = useEditor();
+  const { routing, part, goTo, show } = useEditor();
   const [chosen, setChosen] = useState(lines[0]!);
   const route = importedRoute([chosen]);
 
@@ -36,7 +36,7 @@ export function LinesDialog({ lines, onClose }: { lines: ImportedLine[]; onClose
       onConfirm={take}
       onClose={onClose}
     >
-      {draft.route.legs.length > 0 && <Notice tone="warning" text={t('lines.replaces')} />}
+      {part.route.legs.length > 0 && <Notice tone="warning" text={t('lines.replaces')} />}
       {route === null && (
         <Notice
           tone="danger"

@@ -26,12 +26,12 @@ export function MapPane() {
   const { t } = useTranslation('editor');
   const styles = useStyles();
   const editor = useEditor();
-  const { draft, points, released, conditions, step, via, shown } = editor;
+  const { part, points, released, conditions, step, via, shown } = editor;
   const { selectedId, aim } = conditions;
   const inspection = editor.inspection.data;
   const [map, setMap] = useState<WebMap | null>(null);
   const [firstView] = useState(() => {
-    const first = shown ?? draft.route.vias.concat(points);
+    const first = shown ?? part.route.vias.concat(points);
     return first.length > 0 ? boundsOf(first) : undefined;
   });
 
@@ -39,10 +39,10 @@ export function MapPane() {
     () =>
       collectionOf(
         step === 'route'
-          ? routeHandles(draft, points, via, inspection)
-          : conditionHandles(draft, points, selectedId, inspection),
+          ? routeHandles(part, points, via, inspection)
+          : conditionHandles(part, points, selectedId, inspection),
       ),
-    [step, draft, points, via, selectedId, inspection],
+    [step, part, points, via, selectedId, inspection],
   );
   useRouteLayers(map, { route: points, conditions: released, selectedConditionId: selectedId });
   useOverlay(map, { id: HANDLES, data: handles, layersFor: handleLayers });

@@ -10,11 +10,11 @@ import { useEditor } from '../hooks/use-editor';
 import { excerptOf } from '../services/excerpt';
 import { ShortList } from './ShortList';
 
-/** For a draft that has a route. */
+/** For a part that has a route. */
 export function Rehearsal() {
   const { t } = useTranslation('editor');
   const format = useFormat();
-  const { points, released, conditions, draft } = useEditor();
+  const { points, released, conditions, part } = useEditor();
   const [isPlaying, setPlaying] = useState(false);
   const plan = useMemo(() => ({ routePoints: points, conditions: released }), [points, released]);
   const findings = useMemo(() => rehearse(prepareRoute(plan), currentWording().speakingMs), [plan]);
@@ -58,7 +58,7 @@ export function Rehearsal() {
       />
       {isPlaying && (
         <Modal aria-label={t('rehearsal.listen')} onRequestClose={stop}>
-          <Simulation plan={plan} vehicleLengthM={draft.vehicle.lengthM} onClose={stop} />
+          <Simulation plan={plan} vehicleLengthM={part.vehicle.lengthM} onClose={stop} />
         </Modal>
       )}
     </Section>

@@ -13,23 +13,24 @@ function stepOf(blocker: ReleaseBlocker): Step {
   if ('conditionId' in blocker) return 'conditions';
   if (blocker.code === 'vehicle' || ('field' in blocker && blocker.field.startsWith('vehicle.')))
     return 'vehicle';
-  return 'leg' in blocker || blocker.code === 'noRoute' || blocker.code === 'tooManyPoints'
-    ? 'route'
-    : 'cover';
+  return blocker.partId ? 'route' : 'cover';
 }
 
 function Blocker({ blocker }: { blocker: ReleaseBlocker }) {
   const { t } = useTranslation(['editor', 'permit']);
-  const { draft, conditions, goTo, show } = useEditor();
+  const { draft, conditions, goTo, goToPart, show } = useEditor();
+  const part = draft.parts.find(({ id }) => id === blocker.partId);
   const condition =
     'conditionId' in blocker
       ? draft.conditions.find(({ id }) => id === blocker.conditionId)
       : undefined;
   const step = stepOf(blocker);
   const field = blocker.code === 'coverMissing' ? t(`permit:cover.${blocker.field}`) : undefined;
+  const subject = field ?? (condition ? excerptOf(condition) : t(`steps.${step}`));
   function open() {
     goTo(step);
-    if ('leg' in blocker) show(draft.route.legs[blocker.leg]?.points);
+    if (part) goToPart(part.id);
+    if ('leg' in blocker) show(part?.route.legs[blocker.leg]?.points);
     if (condition) conditions.select(condition.id);
     if (condition?.placement === 'offRoute') show([condition]);
   }
@@ -38,7 +39,7 @@ function Blocker({ blocker }: { blocker: ReleaseBlocker }) {
       icon="alert-circle"
       tone="danger"
       title={t(`blocker.${blocker.code}`)}
-      subtitle={field ?? (condition ? excerptOf(condition) : t(`steps.${step}`))}
+      subtitle={part && draft.parts.length > 1 ? `${part.label} · ${subject}` : subject}
       onPress={open}
     />
   );

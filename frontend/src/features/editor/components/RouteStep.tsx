@@ -32,7 +32,7 @@ const PENS = ['routed', 'freehand'] as const;
 function Doubt({ leg, doubt }: { leg: number; doubt: LegDoubt }) {
   const { t } = useTranslation('editor');
   const format = useFormat();
-  const { routing, draft, show } = useEditor();
+  const { routing, part, show } = useEditor();
   const act = (label: string, onPress: () => unknown) => (
     <Button
       compact
@@ -48,7 +48,7 @@ function Doubt({ leg, doubt }: { leg: number; doubt: LegDoubt }) {
       text={t(`doubt.${doubt.code}`, { from: leg + 1, length: format.distance(doubt.lengthM) })}
     >
       <Row wrap gap="sm">
-        {act(t('show'), () => show(draft.route.legs[leg]!.points))}
+        {act(t('show'), () => show(part.route.legs[leg]!.points))}
         {act(t('doubt.route'), () =>
           routing.change((route, pen) => redrawLeg(route, leg, pen), 'routed'),
         )}
@@ -109,8 +109,8 @@ export function RouteStep() {
   const { t } = useTranslation('editor');
   const format = useFormat();
   const errorText = useErrorText();
-  const { routing, draft, points, via, show } = useEditor();
-  const { route } = draft;
+  const { routing, part, points, via, show } = useEditor();
+  const { route } = part;
   const doubts = route.legs.flatMap((each, leg) => {
     const doubt = legDoubt(each);
     return doubt ? { leg, doubt } : [];

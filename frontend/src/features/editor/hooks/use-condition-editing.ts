@@ -1,7 +1,6 @@
 import {
   type DraftCondition,
   endStretch,
-  LIMITS,
   measureDraft,
   placeCondition,
   suggestFromText,
@@ -10,6 +9,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { DraftSession } from '../services/draft-session';
+import type { PartSession } from '../services/part-session';
 
 /** Words selected in the PDF that are not a condition yet. */
 export type Quote = Pick<DraftCondition, 'text' | 'language' | 'sourcePage' | 'sourceOffset'>;
@@ -17,16 +17,17 @@ export type Quote = Pick<DraftCondition, 'text' | 'language' | 'sourcePage' | 's
 /** What a place is wanted for: the selected words, or one end of a condition. */
 export type Aim = { quote: Quote } | { id: string; end: 'start' | 'end' };
 
-export function useConditionEditing(session: DraftSession, firstId: string | undefined) {
+export function useConditionEditing(
+  session: DraftSession,
+  part: PartSession,
+  firstId: string | undefined,
+) {
   const [selectedId, setSelectedId] = useState(firstId);
   const [aim, setAim] = useState<Aim>();
   const [passQuestion, setPassQuestion] = useState<{ aim: Aim; chainagesM: number[] }>();
-  const route = () => measureDraft(session.getState().draft.route);
+  const route = () => measureDraft(part.get().route);
   const editAll = (recipe: (all: DraftCondition[]) => DraftCondition[], group?: string) =>
-    session.edit((draft) => {
-      const conditions = recipe(draft.conditions);
-      return conditions.length > LIMITS.conditions ? draft : { ...draft, conditions };
-    }, group);
+    part.edit((last) => ({ ...last, conditions: recipe(last.conditions) }), group);
 
   function select(id: string | undefined) {
     setSelectedId(id);

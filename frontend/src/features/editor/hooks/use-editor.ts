@@ -1,6 +1,7 @@
 import {
   type LatLon,
   measureDraft,
+  partDraft,
   type PermitDetails,
   releaseBlockers,
   releasedConditions,
@@ -8,6 +9,7 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import type { DraftSession } from '../services/draft-session';
+import { partSession } from '../services/part-session';
 import { useConditionEditing } from './use-condition-editing';
 import { useDraftState } from './use-draft-session';
 import { useFileImport } from './use-file-import';
@@ -18,25 +20,29 @@ import { useRouteEditing } from './use-route-editing';
 export const STEPS = ['cover', 'vehicle', 'route', 'conditions', 'extras', 'release'] as const;
 export type Step = (typeof STEPS)[number];
 
-/** All that the editor's panes share. The step and the chosen condition are kept in the address. */
+/** All that the editor's panes share. The step, part and chosen condition are kept in the address. */
 export function useEditorState(session: DraftSession, details: PermitDetails) {
-  const params = useLocalSearchParams<{ step?: string; condition?: string }>();
+  const params = useLocalSearchParams<{ step?: string; part?: string; condition?: string }>();
   const state = useDraftState(session);
   const { draft } = state;
   const [step, setStep] = useState<Step>(STEPS.find((each) => each === params.step) ?? 'cover');
   /** The map moves to each new list of points. */
   const [shown, show] = useState<readonly LatLon[]>();
   const [selectedVia, selectVia] = useState<LatLon>();
-  const conditions = useConditionEditing(session, params.condition);
-  const { route, conditions: drafted } = draft;
+  const [partId, setPartId] = useState(params.part ?? '');
+  const part = useMemo(() => partDraft(draft, partId), [draft, partId]);
+  const ofPart = partSession(session, part.id);
+  const conditions = useConditionEditing(session, ofPart, params.condition);
+  const { route, conditions: drafted } = part;
   const released = useMemo(
     () => releasedConditions({ route, conditions: drafted }),
     [route, drafted],
   );
+  const namedPart = draft.parts.length > 1 ? part.id : undefined;
 
   useEffect(() => {
-    router.setParams({ step, condition: conditions.selectedId });
-  }, [step, conditions.selectedId]);
+    router.setParams({ step, part: namedPart, condition: conditions.selectedId });
+  }, [step, namedPart, conditions.selectedId]);
 
   return {
     ...state,
@@ -48,6 +54,16 @@ export function useEditorState(session: DraftSession, details: PermitDetails) {
       conditions.setAim(undefined);
       selectVia(undefined);
     },
+    /** The route part that the vehicle, route and conditions steps show. */
+    part,
+    editPart: ofPart.edit,
+    goToPart(id: string) {
+      setPartId(id);
+      if (id === part.id) return;
+      conditions.select(undefined);
+      selectVia(undefined);
+      show(measureDraft(partDraft(session.getState().draft, id).route));
+    },
     shown,
     show,
     /** -1 if none is chosen. */
@@ -58,8 +74,8 @@ export function useEditorState(session: DraftSession, details: PermitDetails) {
     blockers: useMemo(() => releaseBlockers(draft), [draft]),
     conditions,
     selected: drafted.find((each) => each.id === conditions.selectedId),
-    routing: useRouteEditing(session),
-    inspection: useInspection(draft),
+    routing: useRouteEditing(ofPart),
+    inspection: useInspection(part),
     pdf: usePermitPdf(details, draft),
     files: useFileImport(session, details.permit.id),
   };

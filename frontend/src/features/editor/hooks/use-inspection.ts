@@ -1,4 +1,4 @@
-import { type Draft, draftLine, type DraftRoute } from '@otn/domain';
+import { type DraftPart, draftLine, type DraftRoute } from '@otn/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { inspectRoute } from '../api/editor.api';
@@ -14,7 +14,7 @@ function keyOf(route: DraftRoute) {
 }
 
 /** The roads, bridges and exceeded limits of the route, asked for once it has stopped changing. */
-export function useInspection({ route, vehicle: { axles, ...dimensions } }: Draft) {
+export function useInspection({ route, vehicle: { axles, ...dimensions } }: DraftPart) {
   const axleLoadT = Math.max(0, ...axles.map((axle) => axle.loadT ?? 0)) || undefined;
   const vehicle = { ...dimensions, axleLoadT };
   const key = JSON.stringify([keyOf(route), vehicle]);

@@ -2,26 +2,26 @@ import { type DraftRoute, LIMITS, measureDraft, type Pen, withRoute } from '@otn
 import { useRef, useState } from 'react';
 import { AppError } from '@/lib/failure';
 import { planLeg } from '../api/editor.api';
-import type { DraftSession } from '../services/draft-session';
+import type { PartSession } from '../services/part-session';
 
 type RouteEdit = (route: DraftRoute, pen: Pen) => DraftRoute | Promise<DraftRoute>;
 
 /** Runs edits of the route one after the other, so that quick clicks all count and keep their order. */
-export function useRouteEditing(session: DraftSession) {
+export function useRouteEditing(part: PartSession) {
   const [penKind, setPenKind] = useState<Pen['kind']>('routed');
   const [waiting, setWaiting] = useState(0);
   const [error, setError] = useState<unknown>();
   const queue = useRef(Promise.resolve());
 
   async function run(edit: RouteEdit, kind: Pen['kind']) {
-    const before = session.getState().draft.route;
+    const before = part.get().route;
     const route = await edit(before, { kind, plan: planLeg });
     if (route.vias.length > LIMITS.viaPoints || measureDraft(route).length > LIMITS.routePoints) {
       throw new AppError('tooLarge');
     }
     // An undo while the router was asked wins over its answer.
-    session.edit((draft) =>
-      draft.route === before && route !== before ? withRoute(draft, route) : draft,
+    part.edit((last) =>
+      last.route === before && route !== before ? withRoute(last, route) : last,
     );
   }
 

@@ -9,6 +9,7 @@ import { ConditionsStep } from '../components/ConditionsStep';
 import { ConflictDialog } from '../components/ConflictDialog';
 import { FileImport } from '../components/FileImport';
 import { MapPane } from '../components/MapPane';
+import { PartBar } from '../components/PartBar';
 import { PassDialog } from '../components/PassDialog';
 import { PdfPane } from '../components/PdfPane';
 import { ReleaseStep } from '../components/ReleaseStep';
@@ -41,7 +42,7 @@ function Editor({ session, details }: { session: DraftSession; details: PermitDe
   const { step } = editor;
   const StepPanel = PANELS[step];
   // A condition's form starts at its top, however far the list was scrolled.
-  const view = step === 'conditions' ? `${step} ${editor.selected?.id}` : step;
+  const view = step === 'conditions' ? editor.selected?.id : undefined;
   const needsMap = step === 'route' || step === 'conditions' || step === 'release';
   return (
     <EditorContext value={editor}>
@@ -67,8 +68,13 @@ function Editor({ session, details }: { session: DraftSession; details: PermitDe
           )}
         </Group>
         <View style={[styles.panel, isWide ? { width: needsMap ? 400 : '45%' } : styles.fill]}>
+          {(needsMap || step === 'vehicle') && <PartBar />}
           <FileImport />
-          <ScrollView key={view} tabIndex={0} contentContainerStyle={styles.content}>
+          <ScrollView
+            key={`${step} ${editor.part.id} ${view}`}
+            tabIndex={0}
+            contentContainerStyle={styles.content}
+          >
             <StepPanel />
           </ScrollView>
         </View>

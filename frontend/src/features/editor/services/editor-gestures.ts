@@ -28,8 +28,8 @@ const CONDITION_LAYERS = [
 export type Preview = (shape?: { at: LatLon; line?: LatLon[]; chainageM?: number }) => void;
 
 export function routeGestures(editor: Editor, preview: Preview): Gestures {
-  const { routing, points, draft } = editor;
-  const { vias } = draft.route;
+  const { routing, points, part } = editor;
+  const { vias } = part.route;
   const band = (before?: LatLon, after?: LatLon) => (at: LatLon) =>
     preview({ at, line: [before, at, after].filter((point) => !!point) });
   const viaUnder = (pointer: Pointer) => pointer.over('via')?.index as number | undefined;
@@ -46,7 +46,7 @@ export function routeGestures(editor: Editor, preview: Preview): Gestures {
     }
     const [pass] = passesNear(points, pointer, SNAP_PX * pointer.metresPerPixel);
     if (!pass) return undefined;
-    const leg = legAt(draft.route, pass.chainageM);
+    const leg = legAt(part.route, pass.chainageM);
     return {
       move: band(vias[leg], vias[leg + 1]),
       drop: (to) =>
@@ -70,7 +70,7 @@ export function routeGestures(editor: Editor, preview: Preview): Gestures {
 }
 
 export function conditionGestures(editor: Editor, preview: Preview): Gestures {
-  const { conditions, points, draft, inspection } = editor;
+  const { conditions, points, part, inspection } = editor;
   const { aim } = conditions;
   const bridges = inspection.data?.bridges ?? [];
   const snaps = {
@@ -90,7 +90,7 @@ export function conditionGestures(editor: Editor, preview: Preview): Gestures {
 
   function grab(pointer: Pointer): Drag | undefined {
     const hit = pointer.over(...CONDITION_LAYERS);
-    const condition = draft.conditions.find(({ id }) => id === hit?.id);
+    const condition = part.conditions.find(({ id }) => id === hit?.id);
     if (!condition) return undefined;
     const end = hit?.kind === 'end' ? 'end' : 'start';
     const fromM = (end === 'end' && condition.endChainageM) || condition.chainageM;

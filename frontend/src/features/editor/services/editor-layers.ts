@@ -3,7 +3,7 @@ import {
   legDoubt,
   lineBetween,
   placeAt,
-  type Draft,
+  type PartDraft,
   type Inspection,
   type RoutePoint,
 } from '@otn/domain';
@@ -16,7 +16,7 @@ export const HANDLES = 'handles';
 export const PREVIEW = 'preview';
 
 export function routeHandles(
-  { route }: Draft,
+  { route }: PartDraft,
   points: readonly RoutePoint[],
   via: number,
   inspection?: Inspection,
@@ -33,7 +33,7 @@ export function routeHandles(
 }
 
 export function conditionHandles(
-  { conditions }: Draft,
+  { conditions }: PartDraft,
   points: readonly RoutePoint[],
   selectedId?: string,
   inspection?: Inspection,
