@@ -23,7 +23,11 @@ function recordsOfOneTrip() {
     progressM: version * 100,
     deviationCount: version,
     events: [passedEvent(version), passedEvent(version + 1)],
-    ...(version === 3 && { state: 'finished', endedAt: '2027-01-01T21:00:00.000Z' }),
+    ...(version === 3 && {
+      state: 'finished',
+      endedEarly: false,
+      endedAt: '2027-01-01T21:00:00.000Z',
+    }),
   }));
 }
 
