@@ -26,3 +26,4 @@ export * from './schemas/share';
 export * from './schemas/trip';
 export * from './schemas/vehicle';
 export * from './trips';
+export * from './schemas/words';

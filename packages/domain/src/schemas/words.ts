@@ -1,0 +1,54 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { latLonSchema } from './common';
+import { routeSectionSchema } from './route';
+
+/** Why a piece of a line may not be what the route's text means. */
+export const ROUTE_DOUBTS = [
+  'unknownRoad',
+  'spelling',
+  'unnamedRoad',
+  'twoWays',
+  'turn',
+  'junction',
+  'manoeuvre',
+  'start',
+  'end',
+  'noLine',
+] as const;
+
+export const routeDoubtSchema = z.object({
+  code: z.enum(ROUTE_DOUBTS),
+  fromM: z.number(),
+  toM: z.number(),
+  /** The text's words that it is about. For `unnamedRoad`, the map's. */
+  words: z.string().max(LIMITS.lineChars),
+});
+export type RouteDoubt = z.infer<typeof routeDoubtSchema>;
+
+export const lineFromWordsSchema = z.object({
+  /** Empty if no road of the text is on the map. */
+  points: z.array(latLonSchema),
+  doubts: z.array(routeDoubtSchema),
+});
+export type LineFromWords = z.infer<typeof lineFromWordsSchema>;
+
+/** Why a place may not be the one that a condition's words mean. */
+export const PLACE_DOUBTS = [
+  /** Only a section is known, and all of it was taken. */
+  'section',
+  'passedTwice',
+  'kilometre',
+  'spelling',
+  /** A part of the words was not found on the line. */
+  'partly',
+] as const;
+
+export const foundPlaceSchema = z.object({
+  chainageM: z.number(),
+  endChainageM: z.number().optional(),
+  doubt: z.enum(PLACE_DOUBTS).optional(),
+  /** The section's bridges, or the other times that the line passes the place. */
+  choices: z.array(routeSectionSchema),
+});
+export type FoundPlace = z.infer<typeof foundPlaceSchema>;
