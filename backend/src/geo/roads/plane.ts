@@ -97,3 +97,12 @@ export function cellsAlong(line: readonly LatLon[], reachM = 0): Set<number> {
   });
   return cells;
 }
+
+/** A cell and those up to `count` rows and columns from it. */
+export function cellsBeside(cell: number, count: number): number[] {
+  const cells: number[] = [];
+  for (let north = -count; north <= count; north++) {
+    for (let east = -count; east <= count; east++) cells.push(cell + north * COLUMNS + east);
+  }
+  return cells;
+}

@@ -46,6 +46,7 @@ export function readRoads(db: Database) {
     .raw();
   const waysIn = db.prepare<[number], number>('SELECT way FROM way_cells WHERE cell = ?').pluck();
   const cellsOf = db.prepare<[string], number>('SELECT cell FROM labels WHERE key = ?').pluck();
+  const label = db.prepare<[string]>('SELECT 1 FROM labels WHERE key = ? LIMIT 1');
   const marksIn = db.prepare<[MarkKind, string], Mark>(
     `${MARKS} AND cell IN (SELECT value FROM json_each(?))`,
   );
@@ -63,6 +64,7 @@ export function readRoads(db: Database) {
     wayIdsIn: (cell: number) => waysIn.all(cell),
     /** The cells that a road's number or name occurs in. */
     cellsOf: (key: string) => cellsOf.all(key),
+    hasLabel: (key: string) => label.get(key) !== undefined,
     marksIn: (kind: MarkKind, cells: Iterable<number>) =>
       marksIn.all(kind, JSON.stringify([...cells])),
     marksNamed: (kind: MarkKind, key: string) => marksNamed.all(kind, key),

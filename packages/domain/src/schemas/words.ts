@@ -42,6 +42,8 @@ export const PLACE_DOUBTS = [
   'spelling',
   /** A part of the words was not found on the line. */
   'partly',
+  /** It lies on a piece of the line that is in doubt. */
+  'line',
 ] as const;
 
 export const foundPlaceSchema = z.object({
@@ -52,3 +54,11 @@ export const foundPlaceSchema = z.object({
   choices: z.array(routeSectionSchema),
 });
 export type FoundPlace = z.infer<typeof foundPlaceSchema>;
+
+/** A whole kilometre of a road's own count, where a line passes it. */
+export const roadKilometreSchema = latLonSchema.extend({
+  road: z.string(),
+  km: z.number(),
+  chainageM: z.number(),
+});
+export type RoadKilometre = z.infer<typeof roadKilometreSchema>;

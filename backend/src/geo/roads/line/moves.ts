@@ -1,0 +1,156 @@
+import { isReverse, type Edge, type Network } from '../network';
+import { apartM, footOn, turnDeg } from '../plane';
+import { rankOf } from '../way';
+import type { Manoeuvre } from '../words.types';
+import type { Step } from './steps';
+
+/** Having driven to the end of an edge, at one step of the text. Costs are in motorway metres. */
+export interface Visit {
+  edge: Edge;
+  step: number;
+  cost: number;
+  previous?: Visit;
+  standing: Standing;
+  /** Metres on roads that the text does not name, since the last one that it does. */
+  strayM: number;
+  /** Metres and degrees since the last named road, to tell a left turn from a right one. */
+  sinceM: number;
+  turnedDeg: number;
+  /** What is wrong with the move onto this edge. */
+  fault?: 'turn' | 'manoeuvre';
+  /** Other ways to get here, at a higher cost. */
+  rivals?: Visit[];
+}
+
+/** A `link` is what no text names: a ramp, a roundabout, or the motorway between two junctions. */
+type Standing = 'named' | 'link' | 'stray';
+
+/** What holds while driving from one step to the next. */
+export interface Stage {
+  index: number;
+  step: Step;
+  next?: Step;
+  allows: Set<Manoeuvre['allows']>;
+  /** Nothing fitted the text here, so any way will do. */
+  isLastResort: boolean;
+}
+
+/** By road class. Large roads are preferred, as an applicant would. */
+const COST_PER_M = [1, 1.1, 1.25, 1.35, 1.5, 1.8, 2, 3, 3, 4];
+const RAMP_COST_PER_M = 1.4;
+const STRAY = { factor: 5, namelessFactor: 2, freeFactor: 1.15, first: 80, longestM: 1_500 };
+const CLOSED_FACTOR = 2;
+const AGAINST = { allowedFactor: 3, lastResortFactor: 25 };
+const TURN = { corner: 20, hairpin: 250, fastHairpin: 3_000, banned: 800, round: 3_000 };
+const STATED_TURN = { withinM: 150, leastDeg: 20, missing: 60, opposite: 500 };
+/** The road that leads to a junction still counts as named this far beyond its circle. */
+const PAST_JUNCTION_M = 600;
+
+const isFast = ({ way }: Edge) => way.rank <= rankOf('trunk');
+const carries = (step: Step, { way }: Edge) => way.keys.some((key) => step.keys.has(key));
+
+const isWithin = ({ junctions }: Step, { points }: Edge, marginM: number) =>
+  junctions.some((junction) => footOn(points, junction).offsetM <= junction.radiusM + marginM);
+
+/** Driving this edge is driving a step's road, or passing its junction. */
+export const begins = (step: Step, edge: Edge): boolean =>
+  step.junctions.length > 0
+    ? (isFast(edge) || edge.way.ramp) && isWithin(step, edge, 0)
+    : carries(step, edge);
+
+function standingOf({ step, next }: Stage, edge: Edge): Standing {
+  const isJunction = step.junctions.length > 0;
+  const betweenJunctions = isJunction && (next?.junctions.length ?? 0) > 0;
+  const holds = !isJunction || betweenJunctions || isWithin(step, edge, PAST_JUNCTION_M);
+  if (holds && carries(step, edge)) return 'named';
+  if (edge.way.ramp || edge.way.roundabout) return 'link';
+  const besideJunction = [step, next].some((each) => each && isWithin(each, edge, 0));
+  return isFast(edge) && (betweenJunctions || besideJunction) ? 'link' : 'stray';
+}
+
+export const plainCostPerM = ({ way }: Edge): number =>
+  Math.max(COST_PER_M[way.rank]!, way.ramp ? RAMP_COST_PER_M : 0) *
+  (way.closed ? CLOSED_FACTOR : 1);
+
+export const isFree = ({ allows, isLastResort }: Stage) => isLastResort || allows.has('anyRoad');
+
+function turnCost(network: Network, stage: Stage, from: Edge, to: Edge, angleDeg: number) {
+  if (isReverse(from, to)) {
+    if (stage.allows.has('turningRound')) return { cost: TURN.hairpin };
+    return { cost: stage.isLastResort ? TURN.round : Infinity, isFault: true };
+  }
+  const isLifted = stage.allows.has('contraflow') || stage.allows.has('turningRound');
+  if (!isLifted && network.isBanned(from, to)) return { cost: TURN.banned, isFault: true };
+  if (angleDeg > 110 && !isLifted && isFast(from) && isFast(to)) return { cost: TURN.fastHairpin };
+  return { cost: angleDeg > 140 ? TURN.hairpin : angleDeg > 45 ? TURN.corner : 0 };
+}
+
+/**
+ * The visit that follows from driving an edge, if the stage permits that.
+ * @param advances the edge begins the next step
+ */
+export function move(
+  network: Network,
+  stage: Stage,
+  from: Visit,
+  edge: Edge,
+  advances: boolean,
+): Visit | undefined {
+  const step = advances ? stage.next! : stage.step;
+  const isNewRoad = advances && step.junctions.length === 0;
+  let standing = isNewRoad ? 'named' : standingOf(stage, edge);
+  if (advances && standing === 'stray') standing = 'link';
+  const angleDeg = turnDeg(from.edge.endDeg, edge.startDeg);
+  const turn = turnCost(network, stage, from.edge, edge, Math.abs(angleDeg));
+  let cost = from.cost + turn.cost;
+  let fault: Visit['fault'] = turn.isFault ? 'manoeuvre' : undefined;
+  let perM = plainCostPerM(edge);
+
+  if (edge.against) {
+    const isAllowed = stage.allows.has('contraflow');
+    if (!isAllowed && !stage.isLastResort) return undefined;
+    perM *= isAllowed ? AGAINST.allowedFactor : AGAINST.lastResortFactor;
+    fault = 'manoeuvre';
+  }
+  const strayM = standing === 'named' ? 0 : from.strayM + (standing === 'stray' ? edge.lengthM : 0);
+  if (standing === 'stray' && isFree(stage)) perM *= STRAY.freeFactor;
+  else if (standing === 'stray') {
+    if (strayM > STRAY.longestM) return undefined;
+    perM *= edge.way.keys.length > 0 ? STRAY.factor : STRAY.namelessFactor;
+    if (from.strayM === 0) cost += STRAY.first;
+  }
+
+  const turnedDeg = from.turnedDeg + angleDeg;
+  if (isNewRoad && step.item.turn && from.sinceM <= STATED_TURN.withinM) {
+    const towardsDeg = step.item.turn === 'right' ? turnedDeg : -turnedDeg;
+    const isOpposite = towardsDeg < -2 * STATED_TURN.leastDeg && !from.edge.way.roundabout;
+    if (isOpposite) fault ??= 'turn';
+    if (towardsDeg < STATED_TURN.leastDeg) {
+      cost += isOpposite ? STATED_TURN.opposite : STATED_TURN.missing;
+    }
+  }
+  cost += perM * edge.lengthM;
+  if (cost === Infinity) return undefined;
+  const isNamed = standing === 'named' && !edge.way.ramp;
+  return {
+    edge,
+    step: stage.index + (advances ? 1 : 0),
+    cost,
+    previous: from,
+    standing,
+    strayM,
+    sinceM: isNamed ? 0 : from.sinceM + edge.lengthM,
+    turnedDeg: isNamed ? 0 : turnedDeg + turnDeg(edge.startDeg, edge.endDeg),
+    fault,
+  };
+}
+
+/** Far from both ends of a gap in the text only large roads are tried, or a country would be. */
+export function isTooSmall(
+  { edge, strayM }: Visit,
+  targets: readonly { lat: number; lon: number }[],
+) {
+  const { rank } = edge.way;
+  const reachM = rank > rankOf('tertiary') ? 3_000 : rank > rankOf('primary') ? 15_000 : Infinity;
+  return strayM > reachM && targets.every((target) => apartM(edge.points[0]!, target) > reachM);
+}

@@ -1,0 +1,166 @@
+import type { LatLon } from '@otn/domain';
+import TinyQueue from 'tinyqueue';
+import { least } from '../../search/nearby';
+import type { Edge, Network } from '../network';
+import { apartM, footOn, middleOfCell } from '../plane';
+import { guidesOf, restFrom, type Guide, type Target } from './guide';
+import { begins, isFree, isTooSmall, move, plainCostPerM, type Stage, type Visit } from './moves';
+import type { Step } from './steps';
+
+/** What is known of where the route begins or ends. */
+export interface EndHint {
+  at?: LatLon;
+  /** The towns of the address's name, to tell streets of one name apart. */
+  towns: LatLon[];
+}
+
+/** A stage goes on until its ways cost this much more than the best one to the next step. */
+const BEAM = 6_000;
+const FREE_BEAM = 2_000;
+/** A stage that needs more has lost its way. */
+const MOST_VISITS = 200_000;
+const MOST_TARGETS = 48;
+const TOWN_RADIUS_M = 8_000;
+/** For each metre between a line's end and the stated one. Less than straying there would cost. */
+const MISS_COST_PER_M = 4;
+
+const endOf = ({ edge }: Visit) => edge.points.at(-1)!;
+
+function missCost({ at, towns }: EndHint, points: readonly LatLon[]): number {
+  if (at) return MISS_COST_PER_M * footOn(points, at).offsetM;
+  const town = least(towns, (each) => apartM(each, points[0]!));
+  return town ? MISS_COST_PER_M * Math.max(0, apartM(town, points[0]!) - TOWN_RADIUS_M) : 0;
+}
+
+function lowest<Item>(items: Iterable<Item>, cost: (item: Item) => number, within: number) {
+  const ranked = [...items]
+    .map((item) => ({ item, cost: cost(item) }))
+    .sort((a, b) => a.cost - b.cost);
+  return ranked.filter(({ cost }) => cost <= ranked[0]!.cost + within).map(({ item }) => item);
+}
+
+function firstVisits(network: Network, step: Step, { targets }: Guide, start: EndHint): Visit[] {
+  const promise = (cell: number) => {
+    const middle = middleOfCell(cell);
+    return restFrom(middle, targets) + missCost(start, [middle, middle]);
+  };
+  const ways = new Set(lowest(step.cells, promise, BEAM).flatMap((cell) => network.waysIn(cell)));
+  return [...ways]
+    .filter((way) => step.junctions.length > 0 || way.keys.some((key) => step.keys.has(key)))
+    .flatMap((way) => network.edgesOf(way))
+    .filter((edge) => !edge.against && begins(step, edge))
+    .map((edge) => {
+      const drivenM = start.at ? apartM(footOn(edge.points, start.at), edge.points.at(-1)!) : 0;
+      const cost = missCost(start, edge.points) + drivenM * plainCostPerM(edge);
+      return { edge, step: 0, cost, standing: 'named', strayM: 0, sinceM: 0, turnedDeg: 0 };
+    });
+}
+
+/** Keeps the cheaper of two visits to an edge, and the other as its rival. */
+function keep(visits: Map<Edge, Visit>, visit: Visit): boolean {
+  const known = visits.get(visit.edge);
+  if (known && known.cost <= visit.cost) {
+    (known.rivals ??= []).push(visit);
+    return false;
+  }
+  if (known) visit.rivals = [known, ...(known.rivals ?? [])];
+  visits.set(visit.edge, visit);
+  return true;
+}
+
+/** Best first from a step's beginnings, until `promiseOf` has judged all that could still win. */
+function explore(
+  network: Network,
+  stage: Stage,
+  entries: Visit[],
+  allTargets: Target[],
+  promiseOf: (visit: Visit) => number,
+) {
+  const from = endOf(least(entries, ({ cost }) => cost)!);
+  const targets = lowest(allTargets, (each) => apartM(from, each) + each.restM, Infinity).slice(
+    0,
+    MOST_TARGETS,
+  );
+  const visits = new Map(entries.map((visit) => [visit.edge, visit]));
+  const ranked = (visit: Visit) => ({ visit, rank: visit.cost + restFrom(endOf(visit), targets) });
+  const queue = new TinyQueue(entries.map(ranked), (a, b) => a.rank - b.rank);
+  const beam = isFree(stage) ? FREE_BEAM : BEAM;
+  let limit = Infinity;
+  for (let top = queue.pop(); top && top.rank <= limit; top = queue.pop()) {
+    const { visit } = top;
+    if (visits.size > MOST_VISITS) break;
+    if (visits.get(visit.edge) !== visit) continue;
+    limit = Math.min(limit, promiseOf(visit) + beam);
+    for (const edge of network.edgesFrom(visit.edge.to)) {
+      const moved = move(network, stage, visit, edge, false);
+      if (moved && !isTooSmall(moved, targets) && keep(visits, moved)) queue.push(ranked(moved));
+    }
+  }
+}
+
+function stageOf(steps: Step[], index: number, { meetsNext }: Guide): Stage {
+  const [step, next] = [steps[index]!, steps[index + 1]];
+  const allows = new Set(step.after.flatMap((aside) => aside.allows ?? []));
+  // "Against the traffic" stands before the road that is entered so.
+  if (steps[index - 1]?.after.some((aside) => aside.allows === 'contraflow')) {
+    allows.add('contraflow');
+  }
+  if (!meetsNext || (step.junctions.length > 0 && next?.junctions.length)) allows.add('anyRoad');
+  return { index, step, next, allows, isLastResort: false };
+}
+
+/** The ways onto the next step. */
+function advance(network: Network, stage: Stage, entries: Visit[], [own, next]: Guide[]) {
+  const exits = new Map<Edge, Visit>();
+  explore(network, stage, entries, own!.targets, (visit) => {
+    let promise = Infinity;
+    for (const edge of network.edgesFrom(visit.edge.to)) {
+      const moved = begins(stage.next!, edge) && move(network, stage, visit, edge, true);
+      if (moved && keep(exits, moved)) {
+        promise = Math.min(promise, moved.cost + restFrom(endOf(moved), next!.targets));
+      }
+    }
+    return promise;
+  });
+  return [...exits.values()];
+}
+
+/** The visits at which the route may end, best first. */
+function finish(network: Network, stage: Stage, entries: Visit[], end: EndHint): Visit[] {
+  const ends: Visit[] = [];
+  const note = (visit: Visit) => {
+    const { points } = visit.edge;
+    const spareM = end.at ? apartM(footOn(points, end.at), endOf(visit)) : visit.edge.lengthM;
+    const cost = visit.cost - spareM * plainCostPerM(visit.edge) + missCost(end, points);
+    ends.push({
+      ...visit,
+      cost,
+      rivals: visit.rivals?.map((rival) => ({ ...rival, cost: rival.cost + cost - visit.cost })),
+    });
+    return cost;
+  };
+  if (end.at) explore(network, stage, entries, [{ ...end.at, restM: 0 }], note);
+  else entries.forEach(note);
+  return ends.sort((a, b) => a.cost - b.cost);
+}
+
+/**
+ * The cheapest ways that drive each step in its order, best first. Where no way leads on, they end
+ * at an earlier step.
+ */
+export function searchSteps(network: Network, steps: Step[], start: EndHint, end: EndHint) {
+  const guides = guidesOf(steps, end.at);
+  let visits = firstVisits(network, steps[0]!, guides[0]!, start);
+  for (let index = 0; visits.length > 0; index++) {
+    const stage = stageOf(steps, index, guides[index]!);
+    if (!stage.next) return finish(network, stage, visits, end);
+    const ahead = guides.slice(index, index + 2);
+    let exits = advance(network, stage, visits, ahead);
+    if (exits.length === 0) {
+      exits = advance(network, { ...stage, isLastResort: true }, visits, ahead);
+    }
+    if (exits.length === 0) return finish(network, stage, visits, { towns: [] });
+    visits = exits;
+  }
+  return [];
+}
