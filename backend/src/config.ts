@@ -19,6 +19,7 @@ const environmentSchema = z
     TILES_FILE: z.string().optional(),
     TRUST_PROXY: list.optional(),
     CORS_ORIGINS: list.optional(),
+    RATE_LIMIT: z.coerce.number().int().positive().default(12_000),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
   })
   .refine(
@@ -50,6 +51,7 @@ export function readConfig(environment: NodeJS.ProcessEnv) {
     region: { source: env.REGION, valhallaUrl: env.VALHALLA_URL, tilesFile: env.TILES_FILE },
     trustedProxies: env.TRUST_PROXY,
     corsOrigins: env.CORS_ORIGINS,
+    requestsPerMinute: env.RATE_LIMIT,
     logLevel: env.LOG_LEVEL,
   };
 }

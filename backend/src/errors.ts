@@ -20,6 +20,9 @@ export const tooLarge = (limitBytes: number) =>
     limitBytes,
   });
 
+export const tooOften = (retryAfterS: number) =>
+  new ApiError(429, 'tooOften', 'Too many requests. Try again shortly.', { retryAfterS });
+
 export const unavailable = (part: string, cause: unknown) =>
   Object.assign(new ApiError(503, 'unavailable', `The ${part} cannot be reached. Try again.`), {
     cause,

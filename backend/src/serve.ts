@@ -8,11 +8,13 @@ import { createFirstAccounts, createRegionDemo } from './seed/first-start';
 import { STAND_IN_PASSWORD } from './seed/stand-in-accounts';
 import { keepHouse } from './services/housekeeping.service';
 import { loadSigningKey } from './services/session.service';
+import { sweepFiles } from './services/sweep.service';
 import { openStandIn } from './stand-in';
 import { openStores, upgradeSchema } from './stores';
 import { stopTasks } from './workers/pool';
 
 const HOUSEKEEPING_INTERVAL_MS = 10 * MINUTE_MS;
+const SWEEP_INTERVAL_MS = 360 * MINUTE_MS;
 /** How long requests under way may take to finish when the server is stopped. */
 const GRACE_MS = 5_000;
 
@@ -24,14 +26,15 @@ async function listen(context: Context, closeStores: () => Promise<unknown>) {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new Error(`Port ${port} is in use. Set PORT to another.`);
   });
-  const timer = setInterval(
-    () => keepHouse(context).catch((error: Error) => app.log.error({ err: error.cause ?? error })),
-    HOUSEKEEPING_INTERVAL_MS,
-  );
+  const logFailure = (error: Error) => app.log.error({ err: error.cause ?? error });
+  const timers = [
+    setInterval(() => keepHouse(context).catch(logFailure), HOUSEKEEPING_INTERVAL_MS),
+    setInterval(() => sweepFiles(context).catch(logFailure), SWEEP_INTERVAL_MS),
+  ];
 
   let stopping: Promise<void> | undefined;
   async function stop() {
-    clearInterval(timer);
+    timers.forEach(clearInterval);
     setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
     await app.close();
     await Promise.all([stopTasks(), closeStores()]);
@@ -42,7 +45,6 @@ async function listen(context: Context, closeStores: () => Promise<unknown>) {
 }
 
 export async function serve(config: Config) {
-  // First, because a long build would keep the data folder's lock from being renewed.
   const region = await openLoadedRegion(config, console.log);
   const { db, files, close } = await openStores(config);
   await upgradeSchema(db, config, console.log);

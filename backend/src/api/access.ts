@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { ApiError, forbidden } from '../errors';
 import { callerOf, type Caller } from '../services/session.service';
+import { servedCompany } from '../workers/turns';
 
 /**
  * Who may call a route:
@@ -49,4 +50,7 @@ export function guardRoutes(api: FastifyInstance, context: Context) {
     request.caller = await callerOf(context, token, request.ip);
     authorise(request.caller, access);
   });
+  api.addHook('preHandler', ({ caller }, _reply, done) =>
+    servedCompany.run(caller?.companyId ?? null, done),
+  );
 }

@@ -10,7 +10,9 @@ const CONNECTION_LOST = /Connection terminated|timeout exceeded|not queryable|re
 const BAD_VALUE = /^22...$/;
 
 function explain(error: FastifyError, request: FastifyRequest): ApiError {
-  if (error instanceof ApiError) return error;
+  // Drizzle wraps what the database throws.
+  const refusal = [error, error.cause].find((thrown) => thrown instanceof ApiError);
+  if (refusal) return refusal;
   if (error instanceof RoutingError) {
     return new ApiError(error.code === 'unavailable' ? 503 : 422, error.code, error.message);
   }

@@ -8,6 +8,7 @@ import * as z from 'zod';
 import type { Db } from '../db/database';
 import { migrate, migrations, schemaVersion } from '../db/migrate';
 import { permits } from '../db/schema/permits';
+import { usedFileKeys } from '../services/sweep.service';
 import type { FileStore } from '../storage/file-store';
 import { folderStore, PARTIAL_FOLDER } from '../storage/folder-store';
 import { dumpRows, listTables, loadRows } from './tables';
@@ -27,13 +28,6 @@ async function checksumOf(store: FileStore, path: string) {
   const hash = createHash('sha256');
   for await (const chunk of await store.read(path)) hash.update(chunk);
   return hash.digest('hex');
-}
-
-async function usedFileKeys(db: Db) {
-  const { rows } = await db.execute<{ key: string }>(
-    sql`select file_key as key from documents union select file_key from revisions`,
-  );
-  return rows.map(({ key }) => key);
 }
 
 /**

@@ -1,6 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import { PERMIT_ID_ALPHABET, type Credentials, type SignIn, type Tokens } from '@otn/domain';
 import { and, eq, isNull, like } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { failedAttempts, users } from '../db/schema/accounts';
@@ -14,8 +15,11 @@ import { endSessionsOf, startSession, userColumns, type Caller } from './session
 export const generatePassword = () =>
   Array.from({ length: 4 }, () => randomText(PERMIT_ID_ALPHABET.toLowerCase(), 4)).join('-');
 
+/** Hashing uses Node's four I/O threads. A rush of sign-ins must leave some to files and routes. */
+const inTurn = pLimit(2);
+
 /** Argon2id. Normalised, since keyboards differ in how they compose an "ü". */
-export const hashPassword = (password: string) => hash(password.normalize());
+export const hashPassword = (password: string) => inTurn(() => hash(password.normalize()));
 
 export const hasEmail = (email: string) => and(eq(users.email, email), isNull(users.removedAt));
 
@@ -41,7 +45,7 @@ async function withPassword<Result>(
   const [account] = await context.db.select().from(users).where(hasEmail(email));
   // An unknown e-mail address takes as long as a wrong password.
   const isRight = account
-    ? await verify(account.passwordHash, password.normalize())
+    ? await inTurn(() => verify(account.passwordHash, password.normalize()))
     : await hashPassword(password).then(() => false);
 
   return guess(context, lockout, async (tx) => {

@@ -14,4 +14,5 @@ export interface FileStore {
   /** Null if there is no such file. */
   size(key: string): Promise<number | null>;
   remove(key: string): Promise<void>;
+  list(folder: string): AsyncIterable<{ key: string; storedAt: Date }>;
 }

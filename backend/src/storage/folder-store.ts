@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, opendir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -36,5 +36,12 @@ export function folderStore(root: string): FileStore {
         (error: NodeJS.ErrnoException) => (error.code === 'ENOENT' ? null : Promise.reject(error)),
       ),
     remove: (key) => rm(join(root, key), { force: true }),
+    async *list(folder) {
+      await mkdir(join(root, folder), { recursive: true });
+      for await (const { name } of await opendir(join(root, folder))) {
+        const key = `${folder}/${name}`;
+        yield { key, storedAt: (await stat(join(root, key))).mtime };
+      }
+    },
   };
 }

@@ -6,6 +6,7 @@ import {
   HeadBucketCommand,
   HeadObjectCommand,
   NotFound,
+  paginateListObjectsV2,
   S3Client,
 } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
@@ -63,6 +64,16 @@ export async function openS3Store(settings: NonNullable<Config['s3']>): Promise<
     },
     async remove(Key) {
       await client.send(new DeleteObjectCommand({ Bucket, Key })).catch(fail);
+    },
+    async *list(folder) {
+      for await (const page of paginateListObjectsV2(
+        { client },
+        { Bucket, Prefix: `${folder}/` },
+      )) {
+        for (const { Key, LastModified } of page.Contents ?? []) {
+          yield { key: Key!, storedAt: LastModified! };
+        }
+      }
     },
   };
 }

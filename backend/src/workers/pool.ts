@@ -1,7 +1,7 @@
-import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
 import { ApiError } from '../errors';
 import { threadExecArgv, threadFile } from './launch';
+import { inCompanysTurn, THREADS } from './turns';
 
 const TIME_LIMIT_MS = 120_000;
 const HEAP_LIMIT_MB = 1024;
@@ -28,13 +28,15 @@ function watchMemory(threads: Piscina, onExcess: () => void) {
  * message only, so a task returns its refusals as values.
  * @param sourcePath below `backend/src`, without the extension
  */
-export async function runTask<Task extends (input: never) => unknown>(
+export const runTask = <Task extends (input: never) => unknown>(
   sourcePath: `${string}.task`,
   input: Parameters<Task>[0],
-): Promise<Awaited<ReturnType<Task>>> {
+): Promise<Awaited<ReturnType<Task>>> => inCompanysTurn(() => runLimited(sourcePath, input));
+
+async function runLimited(sourcePath: string, input: unknown) {
   pool ??= new Piscina({
     minThreads: 0,
-    maxThreads: Math.min(4, Math.max(2, availableParallelism() - 1)),
+    maxThreads: THREADS,
     idleTimeout: 300_000,
     execArgv: threadExecArgv,
     resourceLimits: { maxOldGenerationSizeMb: HEAP_LIMIT_MB },

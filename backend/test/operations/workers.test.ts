@@ -1,5 +1,6 @@
 import { afterAll, expect, test, vi } from 'vitest';
 import { runTask, stopTasks } from '../../src/workers/pool';
+import { inCompanysTurn, servedCompany } from '../../src/workers/turns';
 
 vi.setConfig({ testTimeout: 60_000 });
 afterAll(stopTasks);
@@ -14,6 +15,17 @@ test('a task that runs past two minutes is stopped, and the next one runs', asyn
   vi.useRealTimers();
   await expect(running).rejects.toMatchObject(REFUSED);
   expect(await run('nothing')).toBe('done');
+});
+
+test("a company's backlog neither holds up another company nor grows without end", async () => {
+  let finish;
+  const slow = new Promise((resolve) => (finish = resolve));
+  const asBusy = () => servedCompany.run('busy', () => inCompanysTurn(() => slow));
+  const backlog = Array.from({ length: 200 }, asBusy);
+  expect(await servedCompany.run('other', () => run('nothing'))).toBe('done');
+  await expect(asBusy()).rejects.toMatchObject({ status: 429, details: { retryAfterS: 10 } });
+  finish('late');
+  expect(new Set(await Promise.all(backlog))).toEqual(new Set(['late']));
 });
 
 test.each(['buffers', 'heap'])('a task that outgrows its %s is stopped', async (memory) => {

@@ -1,5 +1,6 @@
 import { guardRoutes } from '../access';
 import type { Endpoints } from '../endpoints';
+import { limitRate } from '../rate-limit';
 import { authEndpoints } from './endpoints/auth';
 import { companyEndpoints } from './endpoints/company';
 import { importsEndpoints } from './endpoints/imports';
@@ -36,6 +37,7 @@ const GROUPS = [
 
 export const apiV1: Endpoints = async (api, { context }) => {
   guardRoutes(api, context);
+  await limitRate(api, context.config.requestsPerMinute);
   // The next user of a shared browser must not find the last one's permits in its cache.
   api.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
