@@ -1,10 +1,11 @@
 import { distanceM, measureRoute } from '@otn/domain';
 import { expect, test } from 'vitest';
+import { describeRoute } from '../../src/geo/routing/describe';
 import { ROAD, routerOver } from './fixtures';
 
 const MOTORWAY = { highway: 'motorway', ref: 'A 99', oneway: 'yes', lanes: '3' };
 const RAMP = { highway: 'motorway_link', oneway: 'yes' };
-const TOWN_Y = 3000;
+const [TOWN_Y, REST_Y] = [3000, 6000];
 /** "0 0, 100 0" as spots, `north` metres up. */
 const spots = (text: string, north = 0) =>
   text.split(',').map((pair) => {
@@ -12,7 +13,7 @@ const spots = (text: string, north = 0) =>
     return [x, y + north] as const;
   });
 
-const { router, at } = await routerOver((sketch) => {
+const { router, valhalla, at } = await routerOver((sketch) => {
   sketch.way(spots('0 0, 1000 0'), { ...MOTORWAY, 'turn:lanes': 'through|through|slight_right' });
   sketch.way(spots('1000 0, 3000 0'), MOTORWAY);
   sketch.way(spots('3000 0, 3500 0'), MOTORWAY);
@@ -28,6 +29,12 @@ const { router, at } = await routerOver((sketch) => {
   sketch.way(spots('0 0, 300 0, 600 0, 900 0', TOWN_Y), { ...ROAD, name: 'High Street' });
   sketch.way(spots('300 0, 300 400', TOWN_Y), { ...ROAD, bridge: 'yes', maxweight: '9' });
   sketch.way(spots('600 400, 600 0', TOWN_Y), { ...ROAD, oneway: 'yes' });
+
+  // A rest area with a parking lane, and a back way out that never returns.
+  sketch.way(spots('0 0, 1000 0, 1600 0, 3000 0', REST_Y), MOTORWAY);
+  sketch.way(spots('1000 0, 1200 -40, 1400 -40, 1600 0', REST_Y), RAMP);
+  sketch.way(spots('1200 -40, 1300 -70, 1400 -40', REST_Y), { highway: 'service', oneway: 'yes' });
+  sketch.way(spots('1300 -70, 1300 -400', REST_Y), { highway: 'service', oneway: 'yes' });
 });
 
 const line = (text: string, north = 0) => spots(text, north).map(([x, y]) => at(x, y));
@@ -75,6 +82,22 @@ test('tunnels and kinds of road come at their chainage', async () => {
   expect((await guidance('0 0, 900 0', TOWN_Y)).roadClasses).toMatchObject([
     { motorway: false, speedKmh: 50 },
   ]);
+});
+
+test('a rest area has the lanes that lead back to the route, and lies on its side', async () => {
+  const route = measureRoute(line('0 0, 3000 0', REST_Y));
+  const found = async (north: number) => {
+    const places = () => [{ name: 'Lindenrast', ...at(1300, REST_Y + north) }];
+    return (await describeRoute(valhalla, route, places)).restAreas;
+  };
+  const [area, ...others] = await found(-55);
+  expect([area, others]).toMatchObject([
+    { name: 'Lindenrast', fromM: near(1000), toM: near(1600) },
+    [],
+  ]);
+  const southmost = Math.min(...area.lanes.flat().map(({ lat }) => lat));
+  expect(southmost).toBeCloseTo(at(0, REST_Y - 70).lat, 5);
+  expect(await found(35)).toEqual([]);
 });
 
 test.each([1, 3, 5, 8, 15])('a line that ends or starts %i m onto a bridge lists it', async (m) => {

@@ -3,6 +3,7 @@ import { findForks } from './forks';
 import { toManeuvers, WITH_TURNS } from './maneuvers';
 import { matchLine, type MatchedRoad, type Piece } from './match';
 import { chainagesAlong } from './project';
+import { findRestAreas, type RestPlaces } from './rest-areas';
 import type { RouteDescription } from './router.types';
 import { joinTouching, roadChain, roadClasses, structures, TOUCHING_M } from './sections';
 import { shapeTurns, turnThrough } from './shape-turns';
@@ -53,6 +54,7 @@ async function matchedTurns(valhalla: Valhalla, route: readonly RoutePoint[], pi
 export async function describeRoute(
   valhalla: Valhalla,
   route: readonly RoutePoint[],
+  restPlaces: RestPlaces = () => [],
 ): Promise<RouteDescription> {
   const roads: MatchedRoad[] = [];
   const matched: Maneuver[] = [];
@@ -86,6 +88,6 @@ export async function describeRoute(
     tunnels: structures(roads, 'tunnel'),
     roadClasses: roadClasses(roads),
     sideRoads: await findSideRoads(valhalla, route, forks, new Set(roads.map(({ id }) => id))),
-    restAreas: [],
+    restAreas: await findRestAreas(valhalla, restPlaces, { route, roads, forks }),
   };
 }
