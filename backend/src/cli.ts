@@ -9,7 +9,8 @@ const SETTINGS = `
 Settings, from the environment:
   PORT, HOST            where to listen (3000 on 127.0.0.1)
   DATA_DIR              the data folder (./data)
-  REGION                an .osm.pbf file or its URL (the loaded region, or a practice one)
+  REGION                .osm.pbf files or URLs with commas between, or a built region's folder
+                        (the loaded region, or a practice one)
   DATABASE_URL          PostgreSQL in place of the embedded database
   S3_ENDPOINT, S3_BUCKET, S3_ACCESS_KEY, S3_SECRET_KEY, S3_REGION
                         an S3-compatible store in place of the data folder
@@ -37,11 +38,13 @@ program
   .action(async () => (await import('./serve')).serveStandIn(config()));
 
 program
-  .command('load-region <file-or-url>')
-  .description('build routing, map and search from an .osm.pbf, for use from the next start')
-  .action(async (source: string) => {
-    const name = await (await import('./loaded-region')).loadRegion(config(), source, console.log);
-    console.log(`${name} is built, and is served from the next start.`);
+  .command('load-region <files-or-urls...>')
+  .description('build routing, map and search from .osm.pbf extracts, for use from the next start')
+  .action(async (sources: string[]) => {
+    const { name, folder } = await (
+      await import('./loaded-region')
+    ).loadRegion(config(), sources, console.log);
+    console.log(`${name} is built in ${folder}, and is served from the next start.`);
   });
 
 program

@@ -4,6 +4,7 @@ import { join, resolve } from 'node:path';
 import * as z from 'zod';
 import type { Config } from './config';
 import { openRegion } from './geo/region';
+import { isAddress, splitSources } from './geo/region/extract';
 import { folderStore } from './storage/folder-store';
 
 const CHOICE_FILE = 'region.json';
@@ -28,8 +29,15 @@ export const openLoadedRegion = async (
   });
 
 /** Builds a region, which a running server does not notice, and chooses it for the next start. */
-export async function loadRegion(config: Config, from: string, onProgress: (step: string) => void) {
-  const source = /^https?:\/\//.test(from) ? from : resolve(from);
+export async function loadRegion(
+  config: Config,
+  from: string[],
+  onProgress: (step: string) => void,
+) {
+  const source = from
+    .flatMap(splitSources)
+    .map((one) => (isAddress(one) ? one : resolve(one)))
+    .join();
   const region = await openLoadedRegion(
     { ...config, region: { ...config.region, source } },
     onProgress,
@@ -39,5 +47,5 @@ export async function loadRegion(config: Config, from: string, onProgress: (step
     CHOICE_FILE,
     Buffer.from(JSON.stringify({ format: 1, source })),
   );
-  return region.name;
+  return region;
 }

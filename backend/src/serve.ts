@@ -2,7 +2,6 @@ import { buildApp } from './app';
 import { MINUTE_MS, systemClock } from './clock';
 import type { Config } from './config';
 import type { Context } from './context';
-import { loadPlaces } from './geo/search';
 import { openLoadedRegion } from './loaded-region';
 import { createFirstAccounts, createRegionDemo } from './seed/first-start';
 import { STAND_IN_PASSWORD } from './seed/stand-in-accounts';
@@ -48,7 +47,6 @@ export async function serve(config: Config) {
   const region = await openLoadedRegion(config, console.log);
   const { db, files, close } = await openStores(config);
   await upgradeSchema(db, config, console.log);
-  await loadPlaces(db, region);
   const signingKey = await loadSigningKey(db);
   const context = { config, clock: systemClock, db, files, region, signingKey };
 

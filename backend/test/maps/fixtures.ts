@@ -5,15 +5,24 @@ import { gunzipSync } from 'node:zlib';
 import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import { afterAll } from 'vitest';
+import { openRegion } from '../../src/geo/region';
+import { PART_FOLDERS, TILES_FILE } from '../../src/geo/region/parts';
 import { writeOsm } from '../../src/geo/region/write-osm';
-import { buildMap, mapFiles } from '../../src/geo/tiles';
 import { tileIndex, toWorld } from '../../src/geo/tiles/tile-grid';
+
+/** Never called: naming a router only keeps a graph from being built. */
+export const UNUSED_ROUTER = 'http://router.invalid/';
 
 export async function scratchFolder() {
   const folder = await mkdtemp(join(tmpdir(), 'maps-test-'));
   afterAll(() => rm(folder, { recursive: true }));
   return folder;
 }
+
+export const inBlocks = (elements: any[]) =>
+  Array.from({ length: Math.ceil(elements.length / 500) }, (_, index) =>
+    elements.slice(500 * index, 500 * (index + 1)),
+  );
 
 /** An extract under construction. Places are longitude and latitude. */
 export function extract() {
@@ -37,16 +46,18 @@ export function extract() {
     const members = roles.map(([role, ref]) => ({ type: 'way', role, ref }));
     relations.push({ type: 'relation', id: ++id, members, tags });
   };
-  async function build(folder: string) {
-    const file = join(folder, 'extract.osm.pbf');
-    await writeOsm(
-      file,
-      [nodes, ways, relations].filter((block) => block.length > 0),
-    );
-    await buildMap(file, folder);
-    return mapFiles(folder);
+  async function write(file: string) {
+    await writeOsm(file, [nodes, ways, relations].flatMap(inBlocks));
+    return file;
   }
-  return { node, way, area, relation, build };
+  /** The map and the index, without a routing graph. */
+  async function build(folder: string) {
+    const source = await write(join(folder, 'extract.osm.pbf'));
+    const region = await openRegion({ source, cacheDir: folder, valhallaUrl: UNUSED_ROUTER });
+    await region.close();
+    return { ...region, tilesFile: join(region.folder, PART_FOLDERS.map, TILES_FILE) };
+  }
+  return { node, way, area, relation, write, build };
 }
 
 export function tileAt(at, zoom = 14): [number, number, number] {

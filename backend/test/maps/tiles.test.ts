@@ -2,7 +2,8 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Compression, tileIdToZxy } from 'pmtiles';
 import { afterAll, describe, expect, it } from 'vitest';
-import { buildMap, openTiles } from '../../src/geo/tiles';
+import { openRegion } from '../../src/geo/region';
+import { openTiles } from '../../src/geo/tiles';
 import { writePmtiles } from '../../src/geo/tiles/pmtiles-writer';
 import { decode, extract, scratchFolder, tileAt } from './fixtures';
 
@@ -87,7 +88,7 @@ describe('files that cannot be used', () => {
   it('refuses a damaged extract by name', async () => {
     const whole = await readFile(join(folder, 'extract.osm.pbf'));
     await writeFile(join(folder, 'cut.pbf'), whole.subarray(0, whole.length - 20));
-    await expect(buildMap(join(folder, 'cut.pbf'), join(folder, 'cut'))).rejects.toThrow(
+    await expect(openRegion({ source: join(folder, 'cut.pbf'), cacheDir: folder })).rejects.toThrow(
       'cut.pbf is not a readable .osm.pbf file',
     );
   });

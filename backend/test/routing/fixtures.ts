@@ -4,8 +4,9 @@ import { join } from 'node:path';
 import { routeOptionsSchema } from '@otn/domain';
 import { afterAll } from 'vitest';
 import { Sketch, toLatLon } from '../../src/geo/practice/sketch';
+import { buildRegion } from '../../src/geo/region/build-region';
+import { PART_FOLDERS } from '../../src/geo/region/parts';
 import { writeOsm } from '../../src/geo/region/write-osm';
-import { buildGraph } from '../../src/geo/routing/graph/build-graph';
 import { createRouter } from '../../src/geo/routing/router';
 import { localValhalla } from '../../src/geo/routing/valhalla/client';
 
@@ -33,10 +34,11 @@ export async function routerOver(draw: (sketch: Sketch) => void, origin?) {
   const dir = await scratchDir();
   const extract = join(dir, 'fixture.osm.pbf');
   await writeOsm(extract, [sketch.elements()]);
-  await buildGraph(extract, dir, () => {});
-  const valhalla = localValhalla(dir);
+  const plan = { id: 'fixture', name: 'fixture', files: [extract], cacheDir: dir, onProgress() {} };
+  const graphDir = join(await buildRegion({ ...plan, parts: ['graph'] }), PART_FOLDERS.graph);
+  const valhalla = localValhalla(graphDir);
   const at = (x: number, y: number) => toLatLon([x, y], origin);
-  return { router: createRouter(valhalla), valhalla, at, dir };
+  return { router: createRouter(valhalla), valhalla, at, dir, graphDir };
 }
 
 /** A straight kilometre whose middle, from 400 to 600 m, has `tags`, and a detour 1 km longer. */

@@ -5,7 +5,7 @@ import { text } from 'node:stream/consumers';
 import { draftRouteSchema, measureDraft, routeLengthM } from '@otn/domain';
 import { Actor } from '@valhallajs/valhallajs';
 import { afterAll, describe, expect, test } from 'vitest';
-import { readOsm } from '../../src/geo/osm';
+import { listBlocks, readBlock } from '../../src/geo/osm';
 import { Sketch, toLatLon } from '../../src/geo/practice/sketch';
 import { corner } from '../../src/geo/practice/town';
 import { openRegion } from '../../src/geo/region';
@@ -49,9 +49,7 @@ test('what is written as .osm.pbf reads back the same', async () => {
     },
   ];
   await writeOsm(join(dir, 'round.osm.pbf'), [elements]);
-  const read = [];
-  for await (const block of readOsm(join(dir, 'round.osm.pbf'))) read.push(...block);
-  expect(read).toEqual(elements);
+  expect(listBlocks(join(dir, 'round.osm.pbf')).flatMap(readBlock)).toEqual(elements);
 });
 
 test('a region is built once, also when two open it at the same time', async () => {
@@ -63,7 +61,7 @@ test('a region is built once, also when two open it at the same time', async () 
   const again = await open({ source, cacheDir });
   expect([...first.steps, ...rival.steps]).toContain('Building the routing graph');
   expect([again.id, again.name, again.steps]).toEqual([first.id, 'fixture', []]);
-  expect(await readdir(join(cacheDir, first.id))).toHaveLength(2);
+  expect(await readdir(join(cacheDir, first.id))).toHaveLength(3);
 });
 
 test('a missing, damaged or roadless extract is refused by name', async () => {
@@ -113,9 +111,9 @@ describe('from an address', async () => {
 
 describe("through Valhalla's HTTP service", async () => {
   // The package has no server of its own, so its library is put behind the service's protocol.
-  const lax = valhallaConfig(low.dir);
+  const lax = valhallaConfig(low.graphDir);
   lax.service_limits.allow_hard_exclusions = false;
-  const actors = { strict: new Actor(valhallaConfig(low.dir)), lax: new Actor(lax) };
+  const actors = { strict: new Actor(valhallaConfig(low.graphDir)), lax: new Actor(lax) };
   const url = await serve(async (request, response) => {
     const [, name, action] = request.url.split('/');
     if (!actors[name]) return response.writeHead(502).end('Bad gateway');

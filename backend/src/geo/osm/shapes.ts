@@ -1,5 +1,5 @@
-import { NodeIndex, type LonLat } from './node-index';
-import { readOsm, type OsmRelation, type Tags } from './read-osm';
+import type { LonLat, OsmRelation, OsmWay, Tags } from './elements.types';
+import { PER_DEGREE, type NodeReader } from './node-store';
 
 /** An outer ring, then its holes. */
 export type Rings = LonLat[][];
@@ -11,87 +11,82 @@ export type Shape = { id: number; tags: Tags } & (
   | { type: 'area'; rings: Rings }
 );
 
+/** A turn at the node `via` between two ways, which `tags` forbid or prescribe. */
+export interface Restriction {
+  type: 'restriction';
+  id: number;
+  tags: Tags;
+  from: number;
+  via: number;
+  to: number;
+}
+
 /**
- * Every tagged thing of an extract with its geometry. A closed way comes as a line and as an
- * area, since only its tags say which is meant. Where nodes are missing, a line is cut there
- * and not bridged.
+ * A closed way comes as a line and as an area, since only its tags say which is meant. Where
+ * nodes are missing, a line is cut there and not bridged.
  */
-export async function* readShapes(file: string): AsyncGenerator<Shape[]> {
-  const relations = await readAreaRelations(file);
-  const memberRefs = new Map<number, number[]>(
-    relations.flatMap(({ members }) => members.map(({ ref }) => [ref, []] as [number, number[]])),
-  );
-  const nodes = new NodeIndex();
-  for await (const block of readOsm(file)) {
-    const shapes: Shape[] = [];
-    for (const element of block) {
-      const { id, tags } = element;
-      if (element.type === 'node') {
-        nodes.add(element);
-        if (tags) shapes.push({ type: 'point', tags, at: [element.lon, element.lat], id });
-      } else if (element.type === 'way') {
-        const { refs } = element;
-        if (memberRefs.has(id)) memberRefs.set(id, refs);
-        if (!tags) continue;
-        for (const piece of unbrokenLines(refs, nodes))
-          shapes.push({ type: 'line', id, tags, ...piece });
-        const ring = ringOf(refs, nodes);
-        if (ring) shapes.push({ type: 'area', id, tags, rings: [ring] });
-      }
-    }
-    yield shapes;
+export function shapesOfWay({ id, tags, refs }: OsmWay, nodes: NodeReader): Shape[] {
+  if (!tags) return [];
+  const points = refs.map((ref) => nodes.get(ref));
+  const shapes: Shape[] = [];
+  for (let start = 0, end = 0; start < refs.length; start = ++end) {
+    while (points[end]) end++;
+    if (end - start < 2) continue;
+    const line = points.slice(start, end) as LonLat[];
+    shapes.push({ type: 'line', id, tags, line, refs: refs.slice(start, end) });
   }
-  yield relations.flatMap(({ id, members, tags = {} }) => {
-    const ringsOf = (isHole: boolean) =>
-      joinWays(
-        members
-          .filter(({ type, role }) => type === 'way' && (role === 'inner') === isHole)
-          .map(({ ref }) => memberRefs.get(ref)!),
+  const ring = ringOf(refs, points);
+  if (ring) shapes.push({ type: 'area', id, tags, rings: [ring] });
+  return shapes;
+}
+
+/** A German city that is its own district or state has a higher level, but a municipality's key. */
+export const isMunicipality = (tags: Tags) =>
+  tags.boundary === 'administrative' &&
+  (tags.admin_level === '8' || tags['de:amtlicher_gemeindeschluessel']?.length === 8);
+
+/** Other boundaries are of no use, and very large. */
+export const isArea = ({ tags = {} }: OsmRelation) =>
+  tags.type === 'multipolygon' || isMunicipality(tags);
+
+/** One area for each outer ring. */
+export function shapesOfRelation(
+  { id, members, tags = {} }: OsmRelation,
+  refsOf: (wayId: number) => number[],
+  nodes: NodeReader,
+): Shape[] {
+  const ringsOf = (isHole: boolean) =>
+    joinWays(
+      members
+        .filter(({ type, role }) => type === 'way' && (role === 'inner') === isHole)
+        .map(({ ref }) => refsOf(ref)),
+    )
+      .map((refs) =>
+        ringOf(
+          refs,
+          refs.map((ref) => nodes.get(ref)),
+        ),
       )
-        .map((refs) => ringOf(refs, nodes))
-        .filter((ring) => ring !== undefined);
-    const holes = ringsOf(true);
-    return ringsOf(false).map((outer): Shape => {
-      const rings = [outer, ...holes.filter((hole) => isInside(hole[0]!, outer))];
-      return { type: 'area', id, tags, rings };
-    });
+      .filter((ring) => ring !== undefined);
+  const holes = ringsOf(true);
+  return ringsOf(false).map((outer) => {
+    const rings = [outer, ...holes.filter((hole) => isInside(hole[0]!, outer))];
+    return { type: 'area', id, tags, rings };
   });
 }
 
-/** Relations come last in a file, so a first pass finds which ways they need. */
-async function readAreaRelations(file: string): Promise<OsmRelation[]> {
-  const relations: OsmRelation[] = [];
-  for await (const block of readOsm(file)) {
-    for (const element of block) {
-      if (element.type !== 'relation') continue;
-      const type = element.tags?.type;
-      if (type === 'multipolygon' || type === 'boundary') relations.push(element);
-    }
-  }
-  return relations;
-}
-
-function unbrokenLines(refs: number[], nodes: NodeIndex) {
-  const pieces = [{ line: [] as LonLat[], refs: [] as number[] }];
-  for (const ref of refs) {
-    const at = nodes.get(ref);
-    if (at) {
-      pieces.at(-1)!.line.push(at);
-      pieces.at(-1)!.refs.push(ref);
-    } else {
-      pieces.push({ line: [], refs: [] });
-    }
-  }
-  return pieces.filter(({ line }) => line.length > 1);
+export function restrictionOf({ id, members, tags }: OsmRelation): Restriction | undefined {
+  if (!tags?.type?.startsWith('restriction')) return undefined;
+  const [from, via, to] = ['from way', 'via node', 'to way'].map(
+    (wanted) => members.find(({ role, type }) => `${role} ${type}` === wanted)?.ref,
+  );
+  return from && via && to ? { type: 'restriction', id, tags, from, via, to } : undefined;
 }
 
 /** A ring that the extract's edge has cut is closed straight across the gap. */
-function ringOf(refs: number[], nodes: NodeIndex): LonLat[] | undefined {
+function ringOf(refs: number[], points: (LonLat | undefined)[]): LonLat[] | undefined {
   if (refs[0] !== refs.at(-1)) return undefined;
-  const corners = refs
-    .slice(1)
-    .map((ref) => nodes.get(ref))
-    .filter((at) => at !== undefined);
+  const corners = points.slice(1).filter((at) => at !== undefined);
   return corners.length < 3 ? undefined : [corners.at(-1)!, ...corners];
 }
 
@@ -143,6 +138,25 @@ export function middleOf(shape: Shape): LonLat {
 }
 
 export function meanOf(points: LonLat[]): LonLat {
-  const mean = (axis: 0 | 1) => points.reduce((sum, at) => sum + at[axis], 0) / points.length;
+  const mean = (axis: 0 | 1) =>
+    Math.round((points.reduce((sum, at) => sum + at[axis], 0) / points.length) * PER_DEGREE) /
+    PER_DEGREE;
   return [mean(0), mean(1)];
 }
+
+/** West, south, east, north. */
+export type Bounds = [number, number, number, number];
+
+/** Without points, west lies east of east. */
+export function boundsOf(points: LonLat[], bounds: Bounds = [180, 90, -180, -90]): Bounds {
+  for (const [lon, lat] of points) {
+    bounds[0] = Math.min(bounds[0], lon);
+    bounds[1] = Math.min(bounds[1], lat);
+    bounds[2] = Math.max(bounds[2], lon);
+    bounds[3] = Math.max(bounds[3], lat);
+  }
+  return bounds;
+}
+
+export const contains = ([west, south, east, north]: Bounds, [lon, lat]: LonLat) =>
+  lon >= west && lon <= east && lat >= south && lat <= north;

@@ -2,9 +2,9 @@ import { createHash } from 'node:crypto';
 import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { readOsm } from '../osm';
+import { listBlocks } from '../osm';
 import { drawPracticeRegion, PRACTICE_NAME } from '../practice';
-import { buildOnce } from './build-once';
+import { buildOnce } from './cache';
 import { writeOsm } from './write-osm';
 
 /** A map extract on disk. */
@@ -48,12 +48,25 @@ async function download(url: URL, file: string, onProgress: (step: string) => vo
   }
   await pipeline(reported(response.body), createWriteStream(file));
   // A portal's error page is refused here, before it is kept as this address's map.
-  await readOsm(file)
-    .next()
-    .catch((cause: unknown) => {
-      throw new Error(`${name} is not an .osm.pbf file.`, { cause });
-    });
+  try {
+    listBlocks(file);
+  } catch (cause) {
+    throw new Error(`${name} is not an .osm.pbf file.`, { cause });
+  }
 }
+
+/** Several extracts are listed with commas, which a name or an address may also have in it. */
+export const splitSources = (sources: string) =>
+  sources
+    .trim()
+    .split(/(?<=\.pbf)\s*,\s*|\s*,\s*(?=https?:\/\/)/i)
+    .filter(Boolean);
+
+export const isAddress = (source: string) => /^https?:\/\//i.test(source);
+
+/** The ID of one extract is also that of its region. */
+export const regionIdOf = async (extracts: Extract[]) =>
+  extracts.length === 1 ? extracts[0]!.id : digest(extracts.map(({ id }) => id));
 
 /** Finds the extract that `source` names: a file, an address, or else the practice region. */
 export async function obtainExtract(
@@ -62,9 +75,12 @@ export async function obtainExtract(
   onProgress: (step: string) => void,
 ): Promise<Extract> {
   const stored = async (key: string, write: (file: string) => Promise<void>) =>
-    join(await buildOnce(join(cacheDir, key), (dir) => write(join(dir, FILE_NAME))), FILE_NAME);
+    join(
+      await buildOnce(cacheDir, key, (dir) => write(join(dir, FILE_NAME)), onProgress),
+      FILE_NAME,
+    );
   const described = async (file: string, name: string) => ({
-    id: await digest(createReadStream(file)),
+    id: await digest(createReadStream(file, { highWaterMark: 1 << 20 })),
     name,
     file,
   });
@@ -74,7 +90,7 @@ export async function obtainExtract(
     const key = `practice-${await digest([JSON.stringify(elements)])}`;
     return described(await stored(key, (file) => writeOsm(file, [elements])), PRACTICE_NAME);
   }
-  if (/^https?:\/\//i.test(source)) {
+  if (isAddress(source)) {
     const url = new URL(source);
     const key = `download-${await digest([url.href])}`;
     const file = await stored(key, (target) => download(url, target, onProgress));

@@ -1,17 +1,21 @@
+import { existsSync, statSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import { join, resolve } from 'node:path';
-import { ROADS_FORMAT } from '../roads';
-import { buildGraph, GRAPH_FORMAT } from '../routing/graph/build-graph';
+import * as z from 'zod';
 import { createRouter } from '../routing/router';
 import type { Router } from '../routing/router.types';
 import { localValhalla, remoteValhalla, type Valhalla } from '../routing/valhalla/client';
-import { buildMap, MAP_FORMAT, mapFiles, openTiles, type TileArchive } from '../tiles';
-import { buildOnce } from './build-once';
-import { buildRoads, ROADS_FILE } from './build-roads';
-import { obtainExtract } from './extract';
+import { openTiles, type TileArchive } from '../tiles';
+import { buildRegion, missingParts } from './build-region';
+import { obtainExtract, regionIdOf, splitSources } from './extract';
+import { LABEL_FILE, PART_FOLDERS, PLACES_FILE, ROADS_FILE, TILES_FILE, type Part } from './parts';
 
 export interface RegionOptions {
-  /** An `.osm.pbf` file or its address. Without one, the practice region is opened. */
+  /**
+   * `.osm.pbf` files or their addresses with commas between, or the folder of a built region.
+   * Without it, the practice region is opened.
+   */
   source?: string;
   /** Where built regions are kept. The default is shared by the stand-in and the tests. */
   cacheDir?: string;
@@ -26,18 +30,53 @@ export interface Region {
   /** Changes with the extract's content. */
   id: string;
   name: string;
+  /** Holds all that was built. A copy of it can be served without the extract. */
+  folder: string;
   isPractice: boolean;
   router: Router;
   /** What the router calls. Its bare answers are not safe for a truck. */
   valhalla: Valhalla;
   tiles: TileArchive;
+  /** For `openPlaces`. */
   placesFile: string;
   /** For `openRoads`. */
   roadsFile: string;
   close(): Promise<void>;
 }
 
-/** Opens a region's routing graph, map and search entries, and first builds what is missing. */
+const labelSchema = z.object({ id: z.string(), name: z.string() });
+
+/** A region that was built elsewhere. */
+async function copiedRegion(source: string, parts: Part[]) {
+  const folder = resolve(source);
+  const missing = missingParts(folder, parts).map((part) => PART_FOLDERS[part]);
+  if (missing.length > 0) {
+    throw new Error(
+      `${source} is not a region of this release: it lacks ${missing.join(' and ')}. ` +
+        'Run "load-region" with this release, and copy the folder that it names.',
+    );
+  }
+  const label = await readFile(join(folder, PART_FOLDERS.index, LABEL_FILE), 'utf8');
+  return { folder, ...labelSchema.parse(JSON.parse(label)) };
+}
+
+async function builtRegion(
+  source: string | undefined,
+  parts: Part[],
+  cacheDir: string,
+  onProgress: (step: string) => void,
+) {
+  const extracts = [];
+  for (const one of source ? splitSources(source) : [undefined]) {
+    extracts.push(await obtainExtract(one, cacheDir, onProgress));
+  }
+  const id = await regionIdOf(extracts);
+  const name = extracts.map((extract) => extract.name).join(' + ');
+  const files = extracts.map(({ file }) => file);
+  return { id, name, folder: await buildRegion({ id, name, files, parts, cacheDir, onProgress }) };
+}
+
+/** Opens a region's routing graph, map and index, and first builds what is missing. */
 export async function openRegion({
   source,
   cacheDir = join(tmpdir(), `otn-regions-${userInfo().uid}`),
@@ -45,30 +84,29 @@ export async function openRegion({
   tilesFile,
   onProgress = () => {},
 }: RegionOptions = {}): Promise<Region> {
-  const { id, name, file } = await obtainExtract(source, cacheDir, onProgress);
-  const part = (folder: string, build: typeof buildGraph) =>
-    buildOnce(resolve(cacheDir, id, folder), (dir) => build(file, dir, onProgress));
+  const parts: Part[] = ['index'];
+  if (!tilesFile) parts.push('map');
+  if (!valhallaUrl) parts.push('graph');
+  // A wrong file is found before a build of hours, not after it.
+  if (tilesFile) await (await openTiles(tilesFile)).close();
 
-  const valhalla = valhallaUrl
-    ? remoteValhalla(valhallaUrl)
-    : localValhalla(await part(`graph-${GRAPH_FORMAT}`, buildGraph));
-  const withTiles = !tilesFile;
-  const map = mapFiles(
-    await part(`${withTiles ? 'map' : 'places'}-${MAP_FORMAT}`, (...task) =>
-      buildMap(...task, { withTiles }),
-    ),
-  );
-  const roadsFile = join(await part(`roads-${ROADS_FORMAT}`, buildRoads), ROADS_FILE);
-  const tiles = await openTiles(tilesFile ?? map.tilesFile);
+  const { id, name, folder } =
+    source && existsSync(source) && statSync(source).isDirectory()
+      ? await copiedRegion(source, parts)
+      : await builtRegion(source, parts, resolve(cacheDir), onProgress);
+  const pathIn = (part: Part, file = '') => join(folder, PART_FOLDERS[part], file);
+  const valhalla = valhallaUrl ? remoteValhalla(valhallaUrl) : localValhalla(pathIn('graph'));
+  const tiles = await openTiles(tilesFile ?? pathIn('map', TILES_FILE));
   return {
     id,
     name,
+    folder,
     isPractice: !source,
     router: createRouter(valhalla),
     valhalla,
     tiles,
-    placesFile: map.placesFile,
-    roadsFile,
+    placesFile: pathIn('index', PLACES_FILE),
+    roadsFile: pathIn('index', ROADS_FILE),
     close: () => tiles.close(),
   };
 }

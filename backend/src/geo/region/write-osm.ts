@@ -1,12 +1,11 @@
-import { createWriteStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
+import { writeFile } from 'node:fs/promises';
 import { deflateSync } from 'node:zlib';
 import { PbfWriter } from 'pbf';
-import type { OsmElement, OsmNode, OsmRelation, OsmWay } from '../osm';
+import { PER_DEGREE, type OsmElement, type OsmNode, type OsmRelation, type OsmWay } from '../osm';
 
 // Field numbers are those of OpenStreetMap's fileformat.proto and osmformat.proto.
 
-const PER_DEGREE = 1e7;
+const BLOCK_ELEMENTS = 8000;
 const MEMBER_TYPES = { node: 0, way: 1, relation: 2 };
 
 type StringId = (text: string) => number;
@@ -91,19 +90,25 @@ function primitiveBlock(elements: OsmElement[]): Uint8Array {
   });
 }
 
-/** Writes an `.osm.pbf`. Nodes come first, then ways, then relations, each in order of ID. */
-export async function writeOsm(
-  file: string,
-  blocks: Iterable<OsmElement[]> | AsyncIterable<OsmElement[]>,
-) {
-  await pipeline(async function* () {
-    const header = message((pbf) => {
+/** What an `.osm.pbf` begins with. */
+export const osmHeader = () =>
+  fileBlock(
+    'OSMHeader',
+    message((pbf) => {
       pbf.writeStringField(4, 'OsmSchema-V0.6');
       pbf.writeStringField(4, 'DenseNodes');
-    });
-    yield fileBlock('OSMHeader', header);
-    for await (const block of blocks) {
-      if (block.length > 0) yield fileBlock('OSMData', primitiveBlock(block));
-    }
-  }, createWriteStream(file));
-}
+    }),
+  );
+
+/** Elements as they follow that header. */
+export const osmBlocks = (elements: OsmElement[]) =>
+  Buffer.concat(
+    Array.from({ length: Math.ceil(elements.length / BLOCK_ELEMENTS) }, (_, index) => {
+      const block = elements.slice(index * BLOCK_ELEMENTS, (index + 1) * BLOCK_ELEMENTS);
+      return fileBlock('OSMData', primitiveBlock(block));
+    }),
+  );
+
+/** Writes an `.osm.pbf`. Nodes come first, then ways, then relations, each in order of ID. */
+export const writeOsm = (file: string, blocks: OsmElement[][]) =>
+  writeFile(file, [osmHeader(), ...blocks.map(osmBlocks)]);

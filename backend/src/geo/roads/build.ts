@@ -1,6 +1,6 @@
 import { parseDecimal } from '@otn/domain';
 import type { Database } from 'better-sqlite3';
-import { middleOf, type Shape, type Tags } from '../osm';
+import { middleOf, type Restriction, type Shape, type Tags } from '../osm';
 import { least } from '../search/nearby';
 import { Network } from './network';
 import { cellOf, cellsAlong } from './plane';
@@ -74,7 +74,7 @@ function flagsOf(tags: Tags): number {
 }
 
 /** Fills an empty database from a stream of shapes. Only kilometre posts are held in memory. */
-export function buildRoadIndex(shapes: Iterable<Shape>, db: Database): void {
+export function buildRoadIndex(shapes: Iterable<Shape | Restriction>, db: Database): void {
   db.exec(TABLES);
   const insertWay = db.prepare('INSERT INTO ways VALUES (NULL, ?, ?, ?, ?, ?, ?, ?, ?)');
   const insertCell = db.prepare('INSERT INTO new_way_cells VALUES (?, ?)');
@@ -108,7 +108,7 @@ export function buildRoadIndex(shapes: Iterable<Shape>, db: Database): void {
 
   db.transaction(() => {
     for (const shape of shapes) {
-      if (!isForRoadIndex(shape)) continue;
+      if (shape.type === 'restriction') continue;
       if (shape.type === 'line') {
         addWay(shape);
         continue;

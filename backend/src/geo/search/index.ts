@@ -1,2 +1,2 @@
-export { loadPlaces } from './load-places';
+export { centralPlaces, openPlaces, type Places } from './places-file';
 export { searchPlaces } from './search-places';

@@ -1,67 +1,74 @@
-import { isInside, type LonLat } from '../osm';
-import { Grid, least, roughDistanceM } from './nearby';
+import { boundsOf, contains, isInside, type Bounds, type LonLat } from '../osm';
+import { least, METRES_PER_DEGREE, roughDistanceM } from './nearby';
 import { foldWords } from './spelling';
 
-/** How far each kind of place typically reaches, and how much it counts in a search. */
-export const PLACE_KINDS = new Map([
-  ['city', { radiusM: 8000, importance: 1, isTown: true }],
-  ['town', { radiusM: 3000, importance: 0.9, isTown: true }],
-  ['village', { radiusM: 1000, importance: 0.7, isTown: true }],
-  ['suburb', { radiusM: 1000, importance: 0.6, isTown: false }],
-  ['quarter', { radiusM: 500, importance: 0.5, isTown: false }],
-  ['hamlet', { radiusM: 400, importance: 0.5, isTown: false }],
-  ['neighbourhood', { radiusM: 300, importance: 0.4, isTown: false }],
-]);
-
-interface Landmark {
+export interface Municipality {
   name: string;
-  at: LonLat;
-  radiusM: number;
-  isTown: boolean;
+  ring: LonLat[];
 }
 
-const CELL_DEG = 0.15;
+export interface Landmark {
+  name: string;
+  at: LonLat;
+  /** How far such a place typically reaches. */
+  radiusM: number;
+  kind: 'town' | 'district' | 'junction';
+}
+
 /** A landmark names what lies within so many of its radii. */
 const REACH = 3;
 
-/** Says in which town and district a place lies. */
+export function reachOf({ at: [lon, lat], radiusM }: Landmark): Bounds {
+  const high = (REACH * radiusM) / METRES_PER_DEGREE;
+  const wide = high / Math.max(0.1, Math.cos((lat * Math.PI) / 180));
+  return [lon - wide, lat - high, lon + wide, lat + high];
+}
+
+/** Says in which town and district a place lies, within one cell of the map. */
 export class Localities {
-  private readonly municipalities = new Grid<{ name: string; ring: LonLat[] }>(CELL_DEG);
-  private readonly landmarks = new Grid<Landmark>(CELL_DEG);
+  private readonly municipalities: (Municipality & { bounds: Bounds })[];
+  private readonly usualNames = new Map<string, string>();
 
-  addMunicipality(name: string, ring: LonLat[]) {
-    this.municipalities.add({ name, ring }, ring);
+  constructor(
+    municipalities: Municipality[],
+    private readonly landmarks: Landmark[],
+  ) {
+    this.municipalities = municipalities.map((one) => ({ ...one, bounds: boundsOf(one.ring) }));
+    // Junctions stand in only where there are no other names, as in an extract of roads alone.
+    const places = landmarks.filter(({ kind }) => kind !== 'junction');
+    if (places.length > 0) this.landmarks = places;
   }
 
-  addLandmark(landmark: Landmark) {
-    this.landmarks.add(landmark, [landmark.at]);
-  }
-
-  /** Certain, but only where the extract holds the boundary. */
-  municipalityAt(at: LonLat): string | undefined {
-    return [...this.municipalities.around([at])].find(({ ring }) => isInside(at, ring))?.name;
-  }
-
-  /** Addresses write one town in many ways: "Lauf a.d.Pegnitz", "Lauf an der Pegnitz". */
-  usualName(town: string, at: LonLat): string {
-    const endsOf = (name: string) => {
-      const words = foldWords(name);
-      return `${words[0]} ${words.at(-1)}`;
-    };
-    const ends = endsOf(town);
-    return this.nearest(at, ({ name }) => name[0] === town[0] && endsOf(name) === ends) ?? town;
+  /** Certain, but only where the extract holds the boundary or an address states it. */
+  townAt(at: LonLat, stated: string | undefined): string | undefined {
+    const town =
+      this.municipalities.find(({ bounds, ring }) => contains(bounds, at) && isInside(at, ring))
+        ?.name ?? stated;
+    if (town && !this.usualNames.has(town)) this.usualNames.set(town, this.usualName(town));
+    return town && this.usualNames.get(town);
   }
 
   nearestTown(at: LonLat): string | undefined {
-    return this.nearest(at, ({ isTown }) => isTown);
+    return this.nearest(at, ({ kind }) => kind !== 'district');
   }
 
   nearestDistrict(at: LonLat, town: string | undefined): string | undefined {
     return this.nearest(at, ({ name, radiusM }) => name !== town && radiusM < 3000);
   }
 
+  /** Addresses write one town in many ways: "Lauf a.d.Pegnitz", "Lauf an der Pegnitz". */
+  private usualName(town: string): string {
+    const endsOf = (name: string) => {
+      const words = foldWords(name);
+      return `${words[0]} ${words.at(-1)}`;
+    };
+    const ends = endsOf(town);
+    const isAlike = ({ name }: Landmark) => name[0] === town[0] && endsOf(name) === ends;
+    return this.landmarks.find(isAlike)?.name ?? town;
+  }
+
   private nearest(at: LonLat, accepts: (landmark: Landmark) => boolean) {
-    return least(this.landmarks.around([at]), (landmark) => {
+    return least(this.landmarks, (landmark) => {
       const radii = roughDistanceM(at, landmark.at) / landmark.radiusM;
       return accepts(landmark) && radii <= REACH ? radii : Infinity;
     })?.name;

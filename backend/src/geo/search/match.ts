@@ -1,52 +1,99 @@
 import type { Place } from '@otn/domain';
-import type { PlaceEntry } from './gazetteer';
-import { foldWords, isNumber, wordCost } from './spelling';
+import type { LonLat } from '../osm';
+import type { PlaceEntry } from './places-file';
+import { foldWords, isNumber, isTelling, withCompounds, wordCost } from './spelling';
 
-const UNKNOWN_NUMBER_COST = 0.8;
+const HINT_COST = 0.05;
 const UNTYPED_WORD_COST = 0.1;
+const UNKNOWN_NUMBER_COST = 0.8;
+/** More than any typo. */
+const UNKNOWN_WORD_COST = 1.6;
+/** More than a street with its number: the right town comes before that street elsewhere. */
+const OTHER_TOWN_COST = 4.5;
 
-/** Each word, and each two neighbours written as one: "Markt Platz" is also "Marktplatz". */
-const withCompounds = (words: string[]) => [
-  ...words,
-  ...words.slice(1).map((word, index) => words[index] + word),
-];
+interface Reading {
+  word: string;
+  role: 'name' | 'hint' | 'unknown';
+  cost: number;
+}
 
 const costIn = (known: string[], typed: string) =>
   Math.min(...known.map((word) => wordCost(typed, word)));
 
+/** The number after the street's name, or else one that belongs to no other word, as in "Tor 2". */
+function houseAmong(readings: Reading[], houses: Record<string, LonLat>, isTown: boolean) {
+  const numbers = readings.flatMap((reading, index) => {
+    const { word, role } = reading;
+    const isHouse =
+      role === 'unknown' && (/^\d{1,3}\D?$/.test(word) || (isNumber(word) && word in houses));
+    return isHouse ? [{ reading, after: readings[index - 1]?.role }] : [];
+  });
+  const chosen =
+    numbers.find(({ after }) => after === 'name') ??
+    numbers.find(({ after }) => isTown || after !== 'unknown');
+  return chosen?.reading;
+}
+
 /**
- * How well an entry answers the typed words, the lower the better. Every word must fit, and one
- * of them the name. A number that is no part of the name is a house; an unknown one gives the street.
+ * How well an entry answers the typed words, the lower the better. Words that fit nothing, such
+ * as a firm's name, are passed over, but only where the entry's name was typed in full.
+ * @param towns those of the words that name a town somewhere
  */
-export function match(entry: PlaceEntry, typed: string[]): (Place & { cost: number }) | undefined {
-  const [names = [], hints = []] = entry.terms.split('|').map((words) => words.trim().split(' '));
-  const knownNames = withCompounds(names);
-  let cost = 0;
-  let fitsName = false;
-  let house: string | undefined;
-  for (const word of typed) {
-    const asName = costIn(knownNames, word);
-    if (asName > 0 && !house && Object.hasOwn(entry.houses, word)) {
-      house = word;
-      continue;
-    }
-    const best = Math.min(asName, costIn(hints, word) + 0.05);
-    if (best === Infinity && !isNumber(word)) return undefined;
-    cost += best === Infinity ? UNKNOWN_NUMBER_COST : best;
-    fitsName ||= asName < Infinity && (word !== 'strasse' || typed.length === 1);
-  }
-  if (!fitsName) return undefined;
+export function match(
+  entry: PlaceEntry,
+  typed: string[],
+  towns: string[],
+): (Place & { cost: number }) | undefined {
+  const names = withCompounds(entry.names.split(' '));
+  const hints = entry.hints.split(' ');
+  const readings = typed.map((word): Reading => {
+    const [asName, asHint] = [costIn(names, word), costIn(hints, word) + HINT_COST];
+    if (asName < asHint) return { word, role: 'name', cost: asName };
+    if (asHint < Infinity) return { word, role: 'hint', cost: asHint };
+    const isSlight = isNumber(word) || !isTelling(word);
+    const cost = towns.includes(word)
+      ? OTHER_TOWN_COST
+      : isSlight
+        ? UNKNOWN_NUMBER_COST
+        : UNKNOWN_WORD_COST;
+    return { word, role: 'unknown', cost };
+  });
+  const naming = typed.some(isTelling) ? typed.filter(isTelling) : typed;
+  if (naming.every((word) => costIn(names, word) === Infinity)) return undefined;
 
   const spoken = withCompounds(typed);
-  const untyped = foldWords(entry.name).filter((word) =>
-    spoken.every((one) => wordCost(one, word) === Infinity && !one.includes(word)),
+  const nameWords = foldWords(entry.name);
+  const untyped = nameWords.filter((word) =>
+    spoken.every(
+      (one) => wordCost(one, word) === Infinity && !one.startsWith(word) && !one.endsWith(word),
+    ),
   );
-  const [lon, lat] = house ? entry.houses[house]! : [entry.lon, entry.lat];
-  const name = house ? `${entry.name} ${house}` : entry.name;
+  // Towns go by their first word: "Lauf" for "Lauf an der Pegnitz".
+  const isTown = entry.kind === 'settlement';
+  const needed = isTown ? nameWords.slice(0, 1) : nameWords.filter(isTelling);
+  const isNamed = needed.every((word) => spoken.some((one) => isSameWord(one, word)));
+  if (!isNamed && readings.some(({ word, role }) => role === 'unknown' && isTelling(word))) {
+    return undefined;
+  }
+
+  const houses: Record<string, LonLat> = typed.some(isNumber) ? JSON.parse(entry.houses) : {};
+  const house = entry.kind === 'junction' ? undefined : houseAmong(readings, houses, isTown);
+  const houseAt = house && houses[house.word];
+  if (houseAt) house.cost = 0;
+  const [lon, lat] = houseAt ?? [entry.lon, entry.lat];
+  const name = houseAt ? `${entry.name} ${house.word}` : entry.name;
   return {
     label: entry.area ? `${name}, ${entry.area}` : name,
     lat,
     lon,
-    cost: cost + UNTYPED_WORD_COST * Math.min(2, untyped.length) - entry.importance / 2,
+    ...(house && !houseAt && { missingHouseNumber: house.word }),
+    cost:
+      readings.reduce((sum, { cost }) => sum + cost, 0) +
+      UNTYPED_WORD_COST * Math.min(2, untyped.length) -
+      entry.importance / 2,
   };
 }
+
+/** Equal but for a typo, and not merely begun. */
+const isSameWord = (typed: string, known: string) =>
+  Math.abs(typed.length - known.length) <= 1 && wordCost(typed, known) <= 1;

@@ -1,6 +1,6 @@
-import type { LonLat } from '../osm';
+import type { Bounds, LonLat } from '../osm';
 
-const METRES_PER_DEGREE = 111_200;
+export const METRES_PER_DEGREE = 111_200;
 
 /** Good to a percent over the few kilometres that are compared here, and quick. */
 export const roughDistanceM = ([lonA, latA]: LonLat, [lonB, latB]: LonLat) =>
@@ -28,44 +28,39 @@ export function groupBy<Key, Item>(items: Iterable<Item>, keyOf: (item: Item) =>
   return groups;
 }
 
-/** Finds what lies within about one cell of a place. */
-export class Grid<Item> {
-  private readonly cells = new Map<number, Item[]>();
+const COLUMN = 1e6;
 
-  constructor(private readonly cellDeg: number) {}
+/** A number for the square of a grid in which a place lies. */
+export const cellOf = ([lon, lat]: LonLat, cellDeg: number) =>
+  Math.floor((lon + 180) / cellDeg) * COLUMN + Math.floor((lat + 90) / cellDeg);
 
-  add(item: Item, points: LonLat[]) {
-    for (const cell of new Set(points.map((at) => this.cellOf(at, 0, 0)))) {
-      pushTo(this.cells, cell, item);
-    }
-  }
+/** A cell and its eight neighbours. */
+export const cellsAround = (cell: number) =>
+  [-COLUMN, 0, COLUMN].flatMap((east) => [cell + east - 1, cell + east, cell + east + 1]);
 
-  around(points: LonLat[]): Set<Item> {
-    const cells = new Set<number>();
-    for (const at of points) {
-      for (const east of [-1, 0, 1]) {
-        for (const north of [-1, 0, 1]) cells.add(this.cellOf(at, east, north));
-      }
-    }
-    return new Set([...cells].flatMap((cell) => this.cells.get(cell) ?? []));
-  }
-
-  private cellOf([lon, lat]: LonLat, east: number, north: number) {
-    return (Math.floor(lon / this.cellDeg) + east) * 1e6 + Math.floor(lat / this.cellDeg) + north;
+export function* cellsWithin([west, south, east, north]: Bounds, cellDeg: number) {
+  const height = cellOf([west, north], cellDeg) - cellOf([west, south], cellDeg);
+  const last = cellOf([east, south], cellDeg);
+  for (let foot = cellOf([west, south], cellDeg); foot <= last; foot += COLUMN) {
+    for (let cell = foot; cell <= foot + height; cell++) yield cell;
   }
 }
 
 /** Splits items into groups that hang together, with gaps of no more than one or two cells. */
 export function clusters<Item extends { points: LonLat[] }>(items: Item[], cellDeg: number) {
-  const grid = new Grid<Item>(cellDeg);
-  for (const item of items) grid.add(item, item.points);
+  const cellsOf = ({ points }: Item) => new Set(points.map((at) => cellOf(at, cellDeg)));
+  const unvisited = new Map<number, Item[]>();
+  for (const item of items) for (const cell of cellsOf(item)) pushTo(unvisited, cell, item);
   const unplaced = new Set(items);
   const groups: Item[][] = [];
   for (const first of unplaced) {
     unplaced.delete(first);
     const group = [first];
     for (const member of group) {
-      for (const near of grid.around(member.points)) if (unplaced.delete(near)) group.push(near);
+      for (const cell of [...cellsOf(member)].flatMap(cellsAround)) {
+        for (const near of unvisited.get(cell) ?? []) if (unplaced.delete(near)) group.push(near);
+        unvisited.delete(cell);
+      }
     }
     groups.push(group);
   }

@@ -1,3 +1,5 @@
+const TITLES: Record<string, string> = { dr: 'doktor', prof: 'professor', bgm: 'burgermeister' };
+
 /**
  * The words of a text in one spelling, for entries and queries alike: "Nürnberger Str. 12 a",
  * "nuernbergerstrasse 12A" and "Nurnberger-Straße 12a" give the same three words.
@@ -14,6 +16,7 @@ export function foldWords(text: string): string[] {
     .replace(/str(asse)?(?= |\d|$)/g, ' strasse ')
     .replace(/pl(?= |$)/g, 'platz')
     .replace(/\bsankt\b/g, 'st')
+    .replace(/\b(dr|prof|bgm)\b/g, (short) => TITLES[short]!)
     .replace(/\bbab ?(?=\d)/g, 'a')
     .replace(/(?<=^| )([abekls]|st) (?=\d{1,4}\b)/g, '$1')
     .replace(/(?<=\d) (?=[a-z]( |$))/g, '')
@@ -22,6 +25,28 @@ export function foldWords(text: string): string[] {
 }
 
 export const isNumber = (word: string) => /^\d/.test(word);
+
+/** Whether a word says much on its own. Nearly every name has "Straße", "am" or "der" in it. */
+export const isTelling = (word: string) =>
+  !isNumber(word) && /...|\d/.test(word) && !/^(strasse|der|des|dem|den|von|zum|zur)$/.test(word);
+
+/** Each word, and each two neighbours written as one: "Markt Platz" is also "Marktplatz". */
+export const withCompounds = (words: string[]) => [
+  ...words,
+  ...words.slice(1).map((word, index) => words[index] + word),
+];
+
+/** Every word that is one typo away, were it known. */
+export function typosOf(word: string): string[] {
+  const letters = ['', ...new Set(`abcdefghijklmnopqrstuvwxyz${word}`)];
+  return Array.from({ length: word.length + 1 }, (_, at) => {
+    const [head, tail] = [word.slice(0, at), word.slice(at)];
+    return [
+      head + tail.charAt(1) + tail.charAt(0) + tail.slice(2),
+      ...letters.flatMap((letter) => [head + letter + tail, head + letter + tail.slice(1)]),
+    ];
+  }).flat();
+}
 
 /** How far a typed word is from a known one: 0 if equal, about 1 for a typo, else Infinity. */
 export function wordCost(typed: string, known: string): number {

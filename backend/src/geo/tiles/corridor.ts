@@ -2,10 +2,10 @@ import { gzipSync } from 'node:zlib';
 import { placeAt, routeLengthM, type CorridorInfo, type RoutePoint } from '@otn/domain';
 import { Compression, tileIdToZxy, zxyToTileId } from 'pmtiles';
 import vtPbf from 'vt-pbf';
-import type { LonLat } from '../osm';
+import { contains, type LonLat } from '../osm';
 import { writePmtiles } from './pmtiles-writer';
 import { MAX_ZOOM, type TileArchive } from './tile-archive';
-import { contains, tileIndex, toWorld, worldSizeM } from './tile-grid';
+import { tileIndex, toWorld, worldSizeM } from './tile-grid';
 
 const CORRIDOR_M = 2000;
 /** The route is looked at this often, however far apart its own points are. */

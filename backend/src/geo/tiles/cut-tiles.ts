@@ -1,31 +1,38 @@
 import { gzipSync } from 'node:zlib';
 import GeoJSONVT, { type LegacyFeature } from 'geojson-vt';
-import type { Feature } from 'geojson';
-import { zxyToTileId } from 'pmtiles';
+import { tileIdToZxy, zxyToTileId } from 'pmtiles';
 import vtPbf from 'vt-pbf';
 import { joinWays, type LonLat } from '../osm';
+import { BUFFER, CELL_ZOOMS, EXTENT } from './cells';
 import type { StoredTile } from './pmtiles-writer';
 import type { MapFeature } from './shortbread';
 import { MAX_ZOOM } from './tile-archive';
 
-/** Cuts features into gzipped vector tiles for every zoom, in rising order of tile ID. */
-export function* cutTiles(features: MapFeature[]): Generator<StoredTile> {
+/** Cuts a cell's features into gzipped vector tiles. */
+export function* cutTiles(cell: number, features: MapFeature[]): Generator<StoredTile> {
   const joined = joinLines(features);
-  for (let zoom = 0; zoom <= MAX_ZOOM; zoom++) {
-    const shown = joined.flatMap(({ minZoom, geometry }, id): Feature[] =>
-      minZoom <= zoom ? [{ type: 'Feature', id, geometry, properties: null }] : [],
-    );
-    const index = new GeoJSONVT(
-      { type: 'FeatureCollection', features: shown },
-      { maxZoom: MAX_ZOOM, indexMaxZoom: zoom, indexMaxPoints: 0, tolerance: 4 },
-    );
-    const tiles = index.tileCoords
-      .filter(({ z }) => z === zoom)
-      .map(({ x, y }) => ({ x, y, tileId: zxyToTileId(zoom, x, y) }))
-      .sort((a, b) => a.tileId - b.tileId);
-    for (const { x, y, tileId } of tiles) {
-      const pieces = index.getTile(zoom, x, y)?.features ?? [];
-      if (pieces.length > 0) yield { tileId, bytes: encode(pieces, joined) };
+  const index = new GeoJSONVT(
+    {
+      type: 'FeatureCollection',
+      features: joined.map(({ geometry }, id) => ({
+        type: 'Feature',
+        id,
+        geometry,
+        properties: null,
+      })),
+    },
+    { maxZoom: MAX_ZOOM, indexMaxZoom: 0, tolerance: 4, extent: EXTENT, buffer: BUFFER },
+  );
+  const [cellZoom, cellX, cellY] = tileIdToZxy(cell);
+  for (let zoom = cellZoom, side = 1; zoom <= CELL_ZOOMS.get(cellZoom)!; zoom++, side *= 2) {
+    for (let x = cellX * side; x < (cellX + 1) * side; x++) {
+      for (let y = cellY * side; y < (cellY + 1) * side; y++) {
+        const pieces = (index.getTile(zoom, x, y)?.features ?? []).filter(
+          ({ id }) => joined[id as number]!.minZoom <= zoom,
+        );
+        if (pieces.length === 0) continue;
+        yield { tileId: zxyToTileId(zoom, x, y), bytes: encode(pieces, joined) };
+      }
     }
   }
 }
@@ -51,7 +58,7 @@ function joinLines(features: MapFeature[]): MapFeature[] {
     }
     const key = layer + JSON.stringify(properties);
     if (!alike.has(key)) alike.set(key, { first: feature, lines: [] });
-    alike.get(key)!.lines.push(geometry.coordinates as LonLat[]);
+    alike.get(key)!.lines.push(geometry.coordinates);
   }
   const lines = [...alike.values()].flatMap(({ first, lines }) =>
     joinWays(lines, String).map((coordinates): MapFeature => ({

@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { open, rm, writeFile } from 'node:fs/promises';
 import { gzipSync } from 'node:zlib';
 import { Compression, tileIdToZxy, TileType, type Entry } from 'pmtiles';
-import type { Bounds } from './tile-grid';
+import type { Bounds } from '../osm';
 
 // The format: https://github.com/protomaps/PMTiles/blob/main/spec/v3/spec.md
 

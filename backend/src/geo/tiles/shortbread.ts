@@ -1,9 +1,13 @@
-import type { Geometry } from 'geojson';
 import { middleOf, type LonLat, type Shape, type Tags } from '../osm';
 import { MAX_ZOOM } from './tile-archive';
 import { toWorld } from './tile-grid';
 
 // The part of https://shortbread-tiles.org/schema/1.0/ that the app's style draws.
+
+type Geometry =
+  | { type: 'Point'; coordinates: LonLat }
+  | { type: 'LineString'; coordinates: LonLat[] }
+  | { type: 'Polygon'; coordinates: LonLat[][] };
 
 export interface MapFeature {
   layer: string;

@@ -1,7 +1,11 @@
 import * as z from 'zod';
 import { idSchema, latLonSchema } from './common';
 
-export const placeSchema = latLonSchema.extend({ label: z.string() });
+export const placeSchema = latLonSchema.extend({
+  label: z.string(),
+  /** A house that was asked for and is not on the map, so that this is only its street or town. */
+  missingHouseNumber: z.string().optional(),
+});
 export type Place = z.infer<typeof placeSchema>;
 
 export const mapInfoSchema = z.object({

@@ -1,6 +1,6 @@
 import { LIMITS, latSchema, lonSchema, placeSchema } from '@otn/domain';
 import * as z from 'zod';
-import { searchPlaces } from '../../../geo/search';
+import { search } from '../../../services/search.service';
 import type { Endpoints } from '../../endpoints';
 
 export const searchEndpoints: Endpoints = async (api, { context }) => {
@@ -19,10 +19,6 @@ export const searchEndpoints: Endpoints = async (api, { context }) => {
       },
     },
     ({ query: { q, lat, lon } }) =>
-      searchPlaces(
-        context.db,
-        q,
-        lat === undefined || lon === undefined ? undefined : { lat, lon },
-      ),
+      search(context.region, q, lat === undefined || lon === undefined ? undefined : { lat, lon }),
   );
 };

@@ -1,33 +1,32 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { rm, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { basename, dirname, join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
-import { writeOsm } from '../../region/write-osm';
 import { GRAPH_TILES, valhallaConfig } from '../valhalla/config';
-import { prepareRoads } from './prepare-roads';
 
 /** Raise it when the same extract would give another graph, so that stored ones are rebuilt. */
-export const GRAPH_FORMAT = 4;
+export const GRAPH_FORMAT = 5;
 
-/** Builds the routing graph into `dir`, beside a `valhalla.json` for a service that runs there. */
-export async function buildGraph(extract: string, dir: string, onProgress: (step: string) => void) {
-  const roads = join(dir, 'roads.osm.pbf');
-  onProgress('Reading roads and their limits');
-  await writeOsm(roads, prepareRoads(extract));
-
-  onProgress('Building the routing graph');
-  await writeFile(join(dir, 'valhalla.json'), JSON.stringify(valhallaConfig('.'), null, 2));
-  // The package's own launcher reports success when the builder is killed for want of memory.
+/** The package's own launcher reports success when the builder is killed for want of memory. */
+export const graphBuilder = () => {
   const packageDir = dirname(createRequire(import.meta.url).resolve('@valhallajs/valhallajs'));
-  const builder = join(packageDir, process.platform, process.arch, 'valhalla_build_tiles');
-  const failure = `No routing graph could be built from ${basename(extract)}. Does it hold roads?`;
-  await promisify(execFile)(builder, ['--config', 'valhalla.json', roads], { cwd: dir }).catch(
-    (cause: unknown) => {
-      throw new Error(failure, { cause });
+  return join(packageDir, process.platform, process.arch, 'valhalla_build_tiles');
+};
+
+/**
+ * Builds the routing graph into `dir`, beside a `valhalla.json` for a service that runs there.
+ * @param roads an `.osm.pbf` of prepared roads
+ */
+export async function buildGraph(roads: string, dir: string, threads: number) {
+  await writeFile(join(dir, 'valhalla.json'), JSON.stringify(valhallaConfig('.'), null, 2));
+  const options = ['--config', 'valhalla.json', '--concurrency', String(threads)];
+  await promisify(execFile)(graphBuilder(), [...options, roads], { cwd: dir }).catch(
+    (cause: Error & { signal?: string }) => {
+      const reason = cause.signal === 'SIGKILL' ? ' It was killed, as when memory runs out.' : '';
+      throw new Error(`The builder of the routing graph failed.${reason}`, { cause });
     },
   );
-  if (!existsSync(join(dir, GRAPH_TILES))) throw new Error(failure);
-  await rm(roads);
+  if (!existsSync(join(dir, GRAPH_TILES))) throw new Error('The routing graph has no roads.');
 }
