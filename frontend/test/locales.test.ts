@@ -5,7 +5,15 @@ import { LANGUAGE_NAMES } from '@/i18n/languages';
 
 const FOLDER = join(__dirname, '../src/locales');
 const PLURAL = /(_ordinal)?_(zero|one|two|few|many|other)$/;
-const namespaces = readdirSync(join(FOLDER, 'en')).filter((name) => name.endsWith('.json'));
+const SPEECH = 'speech.json';
+const namespaces = [
+  ...readdirSync(join(FOLDER, 'en')).filter((name) => name.endsWith('.json')),
+  SPEECH,
+];
+const pathOf = (language: string, file: string) =>
+  file === SPEECH
+    ? require.resolve(`@otn/voice/locales/${language}.json`)
+    : join(FOLDER, language, file);
 
 const flatten = (node: any, prefix = ''): [string, string][] =>
   Object.entries(node).flatMap(([key, value]): [string, string][] =>
@@ -13,7 +21,7 @@ const flatten = (node: any, prefix = ''): [string, string][] =>
   );
 
 const textsOf = (language: string, file: string) =>
-  new Map(flatten(JSON.parse(readFileSync(join(FOLDER, language, file), 'utf8'))));
+  new Map(flatten(JSON.parse(readFileSync(pathOf(language, file), 'utf8'))));
 
 /** A singular may spell its number out, so the count is not asked of it. */
 const placeholdersOf = (key: string, text: string) =>

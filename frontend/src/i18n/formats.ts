@@ -1,7 +1,5 @@
-export type Units = 'metric' | 'imperial';
+import { METRES_PER_MILE, METRES_PER_YARD, type Units } from '@otn/domain';
 
-export const METRES_PER_MILE = 1609.344;
-export const METRES_PER_YARD = 0.9144;
 const BYTES_PER_MB = 1_000_000;
 
 function createFormats(language: string, units: Units) {

@@ -1,7 +1,8 @@
+import type { Units } from '@otn/domain';
 import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { failureOf } from '@/lib/failure';
-import { formatsFor, type Formats, type Units } from './formats';
+import { formatsFor, type Formats } from './formats';
 
 export * from './formats';
 export { i18n } from './instance';

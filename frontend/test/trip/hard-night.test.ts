@@ -6,7 +6,7 @@ beforeEach(() => (phone = androidPhone()));
 afterEach(() => jest.useRealTimers());
 
 const timesHeard = (words: RegExp) => phone.texts().filter((text) => words.test(text)).length;
-const spoken = (key: string) => require('@/locales/en/speech.json')[key];
+const spoken = (key: string) => require('@otn/voice/locales/en.json')[key];
 
 test('driving back along the route is warned of once, and is no deviation', async () => {
   await phone.depart(planOf());

@@ -5,10 +5,12 @@ export { firstFrom, prepareRoute, REMINDER_M, type GuidedRoute } from './route/p
 export { KMH } from './rules';
 export { rehearse, type RehearsalFinding } from './simulation/rehearse';
 export {
-  advanceSimulation,
+  nextStepAt,
   seekSimulation,
   showIncident,
+  simulationSteps,
   startSimulation,
+  stepSimulation,
   type Incident,
   type Simulation,
 } from './simulation/simulation';

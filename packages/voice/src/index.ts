@@ -1,1 +1,6 @@
-export {};
+export type { Hearing, NarratorOptions } from './narrator/context';
+export { Narrator } from './narrator/narrator';
+export { inTurn, type Delivery, type Phrase } from './queue/message';
+export { VoiceQueue, type Speaker } from './queue/voice-queue';
+export { baseLanguage } from './wording/abbreviations';
+export { wordingFor, type Wording } from './wording/wording';

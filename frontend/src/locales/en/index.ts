@@ -1,3 +1,4 @@
+import speech from '@otn/voice/locales/en.json';
 import auth from './auth.json';
 import common from './common.json';
 import conditions from './conditions.json';
@@ -12,7 +13,6 @@ import offline from './offline.json';
 import permit from './permit.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
-import speech from './speech.json';
 import validation from './validation.json';
 import vehicle from './vehicle.json';
 

@@ -138,7 +138,7 @@ export class Navigation {
 
   private say(remark: 'newRoute' | 'noNewRoute' | 'tripNotStarted') {
     const text = i18n.t(`navigation:spoken.${remark}`);
-    voice.say({ rank: 'first', compose: () => [currentWording().phrase(text)] });
+    voice.say({ rank: 'first', next: () => currentWording().phrase(text) });
   }
 }
 

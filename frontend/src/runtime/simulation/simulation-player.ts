@@ -1,20 +1,23 @@
 import {
-  advanceSimulation,
+  nextStepAt,
   prepareRoute,
   seekSimulation,
   showIncident,
   startSimulation,
+  stepSimulation,
   viewOf,
   type GuidanceOptions,
 } from '@otn/guidance';
+import { Narrator, type NarratorOptions } from '@otn/voice';
 import { observable } from '@/lib/observable';
-import { Narrator, type NarratorOptions } from '@/runtime/trip/narrator';
-import { conditionsById, type Plan } from '@/runtime/trip/scene';
+import type { Plan } from '@/runtime/trip/scene';
 
 export const RATES = [1, 4, 16] as const;
 export type Rate = (typeof RATES)[number];
 
 const FRAME_MS = 200;
+/** A page that was asleep goes on where it was. */
+const LONGEST_FRAME_MS = 2_000;
 const SHOWN_ANNOUNCEMENTS = 4;
 
 interface Controls {
@@ -30,35 +33,40 @@ export function simulationPlayer(
   { voice, wording, ...options }: GuidanceOptions & Pick<NarratorOptions, 'voice' | 'wording'>,
 ) {
   const route = prepareRoute(plan);
-  const conditions = conditionsById(plan);
   let simulation = startSimulation(route, options);
   const view = () => viewOf(route, simulation.guidance, simulation.now);
-  const narrator = new Narrator({ voice, wording, view, condition: (id) => conditions.get(id) });
+  const newNarrator = () => new Narrator({ route, voice, wording, view, mode: options.mode });
+  let narrator = newNarrator();
   const scene = observable({ plan, view: view() });
   const controls = observable<Controls>({ playing: false, rate: 1, announcedAtM: [] });
   const control = (change: Partial<Controls>) => controls.set({ ...controls.get(), ...change });
   const isOver = () => simulation.guidance.status === 'finished';
   let frames: ReturnType<typeof setInterval> | undefined;
-  let waitsForVoice = false;
+  let framedAtMs = 0;
 
-  /** While the voice talks the vehicle keeps real time, and it halts where more is to be said. */
+  function step() {
+    const { events, ...stepped } = stepSimulation(route, simulation);
+    simulation = stepped.simulation;
+    narrator.narrate(events);
+    const announced = events.find(({ type }) => type === 'condition');
+    if (!announced) return;
+    const announcedAtM = [...controls.get().announcedAtM, announced.chainageM];
+    control({ announcedAtM: announcedAtM.slice(-SHOWN_ANNOUNCEMENTS) });
+  }
+
+  /** The vehicle never waits for the voice. Only the silences are driven faster than real time. */
   function frame() {
-    waitsForVoice &&= voice.isBusy;
-    if (waitsForVoice) return;
-    const wasBusy = voice.isBusy;
-    const untilMs = simulation.now + FRAME_MS * (wasBusy ? 1 : controls.get().rate);
-    while (simulation.now < untilMs && !isOver()) {
-      const advanced = advanceSimulation(route, simulation, untilMs - simulation.now);
-      simulation = advanced.simulation;
-      const announced = advanced.events.find(({ type }) => type === 'condition');
-      if (announced) {
-        const announcedAtM = [...controls.get().announcedAtM, announced.chainageM];
-        control({ announcedAtM: announcedAtM.slice(-SHOWN_ANNOUNCEMENTS) });
-      }
-      if (narrator.narrate(advanced.events)) {
-        waitsForVoice = wasBusy || advanced.events.length > 1;
+    let leftMs = Math.min(LONGEST_FRAME_MS, Math.max(0, Date.now() - framedAtMs));
+    framedAtMs = Date.now();
+    while (!isOver()) {
+      const rate = voice.isBusy ? 1 : controls.get().rate;
+      const untilStepMs = (nextStepAt(simulation) - simulation.now) / rate;
+      if (untilStepMs > leftMs) {
+        simulation = { ...simulation, now: simulation.now + leftMs * rate };
         break;
       }
+      leftMs -= untilStepMs;
+      step();
     }
     scene.set({ plan, view: view() });
     if (isOver()) halt();
@@ -72,6 +80,7 @@ export function simulationPlayer(
   function seek(chainageM: number) {
     narrator.hush();
     simulation = seekSimulation(route, simulation, chainageM);
+    narrator = newNarrator();
     control({ announcedAtM: controls.get().announcedAtM.filter((atM) => atM < chainageM) });
     scene.set({ plan, view: view() });
   }
@@ -79,6 +88,7 @@ export function simulationPlayer(
   function play() {
     if (isOver()) seek(0);
     clearInterval(frames);
+    framedAtMs = Date.now();
     frames = setInterval(frame, FRAME_MS);
     control({ playing: true });
   }

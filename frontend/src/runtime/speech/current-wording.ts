@@ -1,6 +1,13 @@
+import { wordingFor, type Wording } from '@otn/voice';
 import { i18n } from '@/i18n/instance';
 import { store } from '@/store';
-import { wordingFor } from './wording';
+
+const made: Record<string, Wording> = {};
 
 /** In the user's language and units as they are now. */
-export const currentWording = () => wordingFor(i18n.language, store.getState().settings.units);
+export function currentWording() {
+  const { language } = i18n;
+  const { units } = store.getState().settings;
+  const texts = () => i18n.getResourceBundle(language, 'speech');
+  return (made[`${language} ${units}`] ??= wordingFor(language, texts(), units));
+}

@@ -1,6 +1,6 @@
+import { baseLanguage } from '@otn/voice';
 import * as Speech from 'expo-speech';
 import { setAlarm } from '@/lib/scheduler';
-import { baseLanguage } from './official-text';
 
 /** A device without any voice never answers. */
 const ANSWER_MS = 3_000;

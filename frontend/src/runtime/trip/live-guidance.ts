@@ -1,4 +1,3 @@
-import type { Condition } from '@otn/domain';
 import {
   prepareRoute,
   startGuidance,
@@ -10,6 +9,7 @@ import {
   type GuidanceState,
   type GuidedRoute,
 } from '@otn/guidance';
+import { Narrator, type NarratorOptions } from '@otn/voice';
 import { observable, type Observable } from '@/lib/observable';
 import { ringDueAlarms, setAlarm } from '@/lib/scheduler';
 import { followPositions } from '@/runtime/positions/positions';
@@ -17,13 +17,12 @@ import { checkTimersFrozen } from '@/runtime/speech/audio-session';
 import { currentWording } from '@/runtime/speech/current-wording';
 import { findVoices } from '@/runtime/speech/installed-voices';
 import { voice } from '@/runtime/speech/voice';
-import { Narrator, type NarratorOptions } from './narrator';
-import { conditionsById, type Plan, type Scene } from './scene';
+import type { Plan, Scene } from './scene';
 
 /** Without fixes the countdown on screen still moves this often. */
 const LONGEST_WAIT_MS = 1_200;
 
-export interface LiveOptions extends GuidanceOptions, Pick<NarratorOptions, 'onDelivered'> {
+export interface LiveOptions extends GuidanceOptions, Pick<NarratorOptions, 'onHeard'> {
   /** Goes on from a stored state instead of starting afresh. */
   state?: GuidanceState;
   /** After every step, with or without events, and whether or not a screen is mounted. */
@@ -35,8 +34,7 @@ export class LiveGuidance {
   route: GuidedRoute;
   state: GuidanceState;
   readonly scene: Observable<Scene>;
-  readonly narrator: Narrator;
-  private conditions: Map<string, Condition>;
+  narrator: Narrator;
   private unfollow?: () => void;
   private cancelTick?: () => void;
 
@@ -44,19 +42,11 @@ export class LiveGuidance {
     private plan: Plan,
     private readonly options: LiveOptions,
   ) {
-    const { state, onStep, onDelivered, ...guidanceOptions } = options;
+    const { state, onStep, onHeard, ...guidanceOptions } = options;
     this.route = prepareRoute(plan);
-    this.conditions = conditionsById(plan);
     this.state = state ?? startGuidance(this.route, Date.now(), guidanceOptions);
     this.scene = observable({ plan, view: this.view() });
-    this.narrator = new Narrator({
-      voice,
-      wording: currentWording,
-      view: () => this.view(),
-      condition: (id) => this.conditions.get(id),
-      free: options.kind === 'free',
-      onDelivered,
-    });
+    this.narrator = this.newNarrator();
   }
 
   view() {
@@ -91,10 +81,22 @@ export class LiveGuidance {
     this.narrator.hush();
     this.plan = plan;
     this.route = prepareRoute(plan);
-    this.conditions = conditionsById(plan);
+    this.narrator = this.newNarrator();
     this.run({ type: 'changeRoute', previous, vehicleLengthM, now: Date.now() });
     // The engine counts these as spoken, but the voice had not finished with them.
     this.narrator.catchUp(owedIds);
+  }
+
+  private newNarrator() {
+    return new Narrator({
+      route: this.route,
+      voice,
+      wording: currentWording,
+      view: () => this.view(),
+      mode: this.state.mode,
+      free: this.state.kind === 'free',
+      onHeard: this.options.onHeard,
+    });
   }
 
   private run(input: GuidanceInput) {

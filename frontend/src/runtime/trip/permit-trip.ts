@@ -1,5 +1,6 @@
 import type { ApprovedRoute, Condition } from '@otn/domain';
 import type { GuidanceEvent } from '@otn/guidance';
+import type { Hearing } from '@otn/voice';
 import { refreshPermits, selectPermit, selectVehicleLengthM } from '@/data/permits';
 import { vibrateAlarm } from '@/lib/haptics';
 import { logged } from '@/lib/log';
@@ -32,7 +33,7 @@ export class PermitTrip {
     this.guidance = new LiveGuidance(route, {
       state: trip.guidance,
       onStep: (events) => this.stepped(events),
-      onDelivered: (...delivered) => this.delivered(...delivered),
+      onHeard: (hearing) => this.heard(hearing),
     });
     this.journal = new TripJournal(trip, () => ({
       guidance: this.guidance.state,
@@ -73,8 +74,15 @@ export class PermitTrip {
     return { ...entry, at: new Date().toISOString(), chainageM: this.guidance.view().chainageM };
   }
 
-  private delivered(conditionId: string, stage: Entry['stage'], delivery: Entry['delivery']) {
-    const delivered = this.entry({ type: 'delivered', conditionId, stage, delivery });
+  private heard({ conditionId, stage, delivery, began, held }: Hearing) {
+    const delivered = this.entry({
+      type: 'delivered',
+      conditionId,
+      stage,
+      delivery,
+      ...(began && { fromM: began.chainageM, since: new Date(began.atMs).toISOString() }),
+      ...(held && { held }),
+    });
     // The engine announces what has a place. The briefing is the trip's own.
     const announced = this.entry({ type: 'announced', conditionId, stage });
     this.journal.write(stage === 'briefing' ? [announced, delivered] : [delivered]);

@@ -10,6 +10,3 @@ export interface Scene {
   plan: Plan;
   view: GuidanceView;
 }
-
-export const conditionsById = ({ conditions = [] }: Plan) =>
-  new Map(conditions.map((condition) => [condition.id, condition]));

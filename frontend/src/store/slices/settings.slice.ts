@@ -1,6 +1,6 @@
+import type { Units } from '@otn/domain';
 import type { RouteOptions } from '@otn/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Units } from '@/i18n/formats';
 import type { Language } from '@/i18n/languages';
 
 export interface Settings {

@@ -1,2 +1,3 @@
 export * from './revised-conditions';
 export * from './summarise-trip';
+export * from './units';

@@ -3,6 +3,9 @@ import type { Condition } from '../schemas/route';
 import type { TripEvent } from '../schemas/trip';
 import { asksTheSame, type RevisedCondition } from './revised-conditions';
 
+/** Words that end further past their place than this were late. A place is no more exact. */
+export const LATE_AFTER_M = 5;
+
 type Delivery = NonNullable<TripEvent['delivery']>;
 
 export interface ConditionOutcome {

@@ -5,7 +5,7 @@ import { clamp, metresPerDegree, RAD } from '../route/plane';
 import type { GuidedRoute } from '../route/prepare';
 import type { Run } from '../run';
 import { isOver, startGuidance, type GuidanceState } from '../state';
-import { step, type StepResult } from '../step';
+import { step } from '../step';
 import { startMotion } from '../tracking/motion';
 import { Mark } from '../trip/marks';
 import { standAt } from '../trip/progress';
@@ -39,33 +39,33 @@ export const showIncident = (simulation: Simulation, kind: Incident): Simulation
   incident: simulation.incident ?? { kind, since: simulation.vehicle.t },
 });
 
-/**
- * Lets up to `byMs` of simulated time pass, and stops early at the first moment with events.
- * Fixes and ticks come at the same simulated moments however the time is cut up, so every rate
- * fires at the same chainages.
- */
-export function advanceSimulation(
+/** The moment of the simulation's next fix or tick. */
+export const nextStepAt = ({ vehicle, nextDueAt }: Simulation) =>
+  Math.min(vehicle.t, nextDueAt ?? Infinity);
+
+/** Goes on to that moment. It is the same at every rate, so all fire at the same chainages. */
+export function stepSimulation(
   route: GuidedRoute,
   from: Simulation,
-  byMs: number,
 ): { simulation: Simulation; events: GuidanceEvent[] } {
-  const until = from.now + byMs;
-  let simulation = from;
-  while (!isOver(simulation.guidance)) {
-    const { guidance, vehicle, nextDueAt } = simulation;
-    const now = Math.min(vehicle.t, nextDueAt ?? Infinity);
-    if (now > until) return { simulation: { ...simulation, now: until }, events: [] };
+  const now = nextStepAt(from);
+  const isFix = now === from.vehicle.t;
+  const { state, events, nextDueAt } = step(
+    route,
+    from.guidance,
+    isFix ? { type: 'fixes', fixes: fixesOf(route, from), now } : { type: 'tick', now },
+  );
+  const driven = isFix ? driveOn(route, from, state) : from;
+  return { simulation: { ...driven, now, guidance: state, nextDueAt }, events };
+}
 
-    let result: StepResult;
-    if (now < vehicle.t) result = step(route, guidance, { type: 'tick', now });
-    else {
-      result = step(route, guidance, { type: 'fixes', fixes: fixesOf(route, simulation), now });
-      simulation = driveOn(route, simulation, result.state);
-    }
-    simulation = { ...simulation, now, guidance: result.state, nextDueAt: result.nextDueAt };
-    if (result.events.length > 0) return { simulation, events: result.events };
+/** The whole trip, from start to arrival. */
+export function* simulationSteps(route: GuidedRoute, options?: GuidanceOptions) {
+  for (let simulation = startSimulation(route, options); !isOver(simulation.guidance);) {
+    const stepped = stepSimulation(route, simulation);
+    simulation = stepped.simulation;
+    yield { state: simulation.guidance, events: stepped.events };
   }
-  return { simulation, events: [] };
 }
 
 const secondOf = ({ incident, vehicle }: Simulation) =>

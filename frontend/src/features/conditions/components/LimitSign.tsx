@@ -1,8 +1,8 @@
+import { limitIn } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
-import { limitIn } from '@/runtime/speech/wording';
 import { useTheme } from '@/theme';
 
 /** A speed limit as the road sign shows it. */

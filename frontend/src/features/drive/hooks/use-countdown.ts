@@ -1,5 +1,5 @@
+import { METRES_PER_YARD } from '@otn/domain';
 import { useFormat } from '@/i18n';
-import { METRES_PER_YARD } from '@/i18n/formats';
 
 /** Words a distance in steps of ten until it is close, since a racing last digit draws the eye. */
 export function useCountdown() {

@@ -1,3 +1,4 @@
+import { baseLanguage, type Delivery } from '@otn/voice';
 import { BatteryState } from 'expo-battery';
 import { openSettings } from 'expo-linking';
 import { requestBackgroundPermissionsAsync } from 'expo-location';
@@ -8,8 +9,6 @@ import { useReadAloud } from '@/features/voice/hooks/use-read-aloud';
 import { isLanguage, LANGUAGE_NAMES } from '@/i18n';
 import { CAN_GUIDE_LOCKED, type LocationAccess } from '@/runtime/positions/location-access';
 import { currentWording } from '@/runtime/speech/current-wording';
-import { baseLanguage } from '@/runtime/speech/official-text';
-import type { Delivery } from '@/runtime/speech/voice-queue';
 import { useAppSelector } from '@/store';
 import { useInstalledVoices, usePowerState } from '../hooks/use-device';
 import { Check } from './Check';

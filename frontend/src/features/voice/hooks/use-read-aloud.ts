@@ -1,6 +1,6 @@
+import { inTurn, type Delivery, type Phrase } from '@otn/voice';
 import { useEffect, useState } from 'react';
 import { voice } from '@/runtime/speech/voice';
-import type { Delivery, Phrase } from '@/runtime/speech/voice-queue';
 
 export interface Reading {
   id: string;
@@ -27,10 +27,10 @@ export function useReadAloud(onDelivered?: (id: string, delivery: Delivery) => v
       ...readings.map(({ id, phrases }) => ({
         rank: 'requested' as const,
         owner,
-        compose() {
+        ...inTurn(() => {
           setPlayingId(id);
           return phrases;
-        },
+        }),
         onDelivered(delivery: Delivery) {
           setPlayingId(null);
           onDelivered?.(id, delivery);
