@@ -25,5 +25,6 @@ export * from './schemas/rule';
 export * from './schemas/share';
 export * from './schemas/trip';
 export * from './schemas/vehicle';
+export * from './timing';
 export * from './trips';
 export * from './schemas/words';

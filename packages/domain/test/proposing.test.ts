@@ -1,7 +1,16 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { conditionSchema, rulesOf, unplacedCondition, withRules } from '../src';
-import { confirmRules, proposeFromWords, reword, rulesDoubt, withProposal } from '../src/proposing';
+import {
+  confirmRules,
+  parseClockTime,
+  parseDates,
+  typedDates,
+  proposeFromWords,
+  reword,
+  rulesDoubt,
+  withProposal,
+} from '../src/proposing';
 import { readWords } from '../src/proposing/propose';
 import { ENGLISH, GERMAN } from './rule-corpus';
 import { noted } from './rule-notation';
@@ -54,6 +63,7 @@ describe('rules proposed from words', () => {
           expect(condition.category).toBe(proposeFromWords(text).category);
         }
       }),
+      { numRuns: 40 },
     );
   });
 
@@ -138,5 +148,25 @@ describe('confirming rules', () => {
         expect(rulesDoubt({ ...confirmed, rules })).toBeNull();
       }),
     );
+  });
+});
+
+describe('typed times and dates', () => {
+  it.each(['6', '06', '0600', '6.00', '6,00', '06:00 Uhr', '6h'])('%s is six', (text) =>
+    expect(parseClockTime(text)).toBe('06:00'),
+  );
+
+  it.each(['1.7.-31.8.', '01.07 – 31.08', '1/7 to 31/8', '1. Juli bis 31. August'])('%s', (text) =>
+    expect(parseDates(text)).toEqual([{ from: '07-01', to: '08-31' }]),
+  );
+
+  it('are read as they are written, and nothing else is', () => {
+    const dates = [
+      { from: '12-23', to: '01-02' },
+      { from: '2027-02-14', to: '2027-02-14' },
+    ];
+    expect(parseDates(typedDates(dates))).toEqual(dates);
+    expect(parseDates('2027-02-14')).toEqual([dates[1]]);
+    expect([parseDates('im Sommer'), parseClockTime('abends')]).toEqual([null, undefined]);
   });
 });

@@ -15,7 +15,7 @@ const AFTER_A_DATE = anyOf(
   timeWord((words) => anyOf(...words.months, words.to)),
   AND,
 );
-const SENTENCE_END = pattern`(?<!\b${ABBREVIATION})(?<!\d\.\d\d?(?=\. (?:-|\d|nicht|kein)))[.!?] (?!(?<=\d\. )${AFTER_A_DATE}\b)|[•|]`;
+const SENTENCE_END = pattern`(?<!\b${ABBREVIATION})(?<!\d\.(?:0?[1-9]|1[0-2]))[.!?] (?!(?<=\d\. )${AFTER_A_DATE}\b)|[•|]`;
 
 export const sentencesOf = (plain: string): string[] => plain.split(SENTENCE_END);
 

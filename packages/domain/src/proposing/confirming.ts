@@ -3,10 +3,12 @@ import type { DraftCondition } from '../schemas/draft';
 import type { Rule, RuleKind } from '../schemas/rule';
 import { plainText } from './clauses';
 import { proposeFromWords, readWords, REPEATABLE } from './propose';
+import { speedsIn } from './read-figures';
 
-type Worded = Pick<DraftCondition, 'text' | 'category' | 'rules' | 'speedLimitKmh'> & {
-  rulesConfirmed?: string;
-};
+type Worded = Pick<
+  DraftCondition,
+  'text' | 'category' | 'rules' | 'speedLimitKmh' | 'rulesConfirmed'
+>;
 
 /** FNV-1a of the words and rules. Whatever changes either, by whichever way, undoes a confirmation. */
 function fingerprint(condition: Worded): string {
@@ -47,26 +49,30 @@ export function ruleDifferences(condition: Worded): RuleDifferences {
   return { missing: except(said, rules), unfounded: except(rules, said), unclear };
 }
 
+/**
+ * Whether a person has to confirm a condition before it is released. One from before there were
+ * rules had its limit set by a person, which only another speed in the words puts in doubt.
+ */
+export function needsConfirming(condition: Worded): boolean {
+  const { rules, speedLimitKmh, text } = condition;
+  if (rules) return !rulesAreConfirmed(condition);
+  if (speedLimitKmh === undefined) return false;
+  const said = speedsIn(plainText(text));
+  return said.length > 0 && !said.includes(speedLimitKmh);
+}
+
 /** `rulesDiffer` needs a look at that one condition; `rulesUnconfirmed` are just as proposed. */
 export type RulesDoubt = 'rulesUnconfirmed' | 'rulesDiffer';
 
 function doubtOf(condition: Worded): RulesDoubt | null {
-  if (rulesAreConfirmed(condition)) return null;
-  const { missing, unfounded, unclear } = ruleDifferences(condition);
-  // From before there were rules: a person set its limit, which only another in the words puts in doubt.
-  if (!condition.rules) {
-    const limits = [missing, unfounded].map((rules) =>
-      rules.some(({ kind }) => kind === 'speedLimit'),
-    );
-    return limits.every(Boolean) ? 'rulesDiffer' : null;
-  }
-  if (missing.length + unfounded.length + unclear.length > 0) return 'rulesDiffer';
-  return rulesOf(condition).length > 0 ? 'rulesUnconfirmed' : null;
+  if (!needsConfirming(condition)) return null;
+  const differs = Object.values(ruleDifferences(condition)).some(({ length }) => length > 0);
+  return differs ? 'rulesDiffer' : 'rulesUnconfirmed';
 }
 
 const doubts = new WeakMap<Worded, RulesDoubt | null>();
 
-/** Why a condition's rules cannot be released yet. The editor asks for all at each key press. */
+/** What kind of look a condition's rules need. The editor asks for all at each key press. */
 export function rulesDoubt(condition: Worded): RulesDoubt | null {
   if (!doubts.has(condition)) doubts.set(condition, doubtOf(condition));
   return doubts.get(condition)!;

@@ -1,2 +1,3 @@
 export * from './confirming';
 export { type Proposal, proposeFromWords, REPEATABLE } from './propose';
+export * from './typed-times';

@@ -2,7 +2,7 @@ import { ruleKey, withRules } from '../conditions/rule-list';
 import { LIMITS } from '../limits';
 import type { Condition, ConditionCategory } from '../schemas/route';
 import { listedRuleSchema, type Rule, type RuleKind, speedLimitSchema } from '../schemas/rule';
-import { clausesOf, plainText, sentencesOf } from './clauses';
+import { ACT, clausesOf, plainText, sentencesOf } from './clauses';
 import { LANGUAGES, ruleWord } from './languages';
 import { rulesInClause } from './read-clause';
 import { timesIn } from './read-times';
@@ -29,6 +29,21 @@ const isValid = (rule: Rule) =>
 /** "Lower the load" adds nothing to "lower the load to 4.20 m". */
 const isBare = (rule: Rule) => Object.keys(rule).length === 1;
 
+/** An event, such as "in fog", belongs to the next clause that asks something, or else to a stop before it. */
+function rulesInSentence(sentence: string, text: string) {
+  const always: Rule[][] = [];
+  const inTheEvent: Rule[][] = [];
+  let hasEvent = false;
+  for (const clause of clausesOf(sentence)) {
+    hasEvent ||= IN_THE_EVENT.test(clause);
+    const rules = rulesInClause(clause, text);
+    if (rules.length > 0) (hasEvent ? inTheEvent : always).push(rules);
+    if (rules.length > 0 || ACT.test(clause)) hasEvent = false;
+  }
+  if (hasEvent && always.at(-1)?.some(({ kind }) => kind === 'stopAndWait')) always.pop();
+  return { always: always.flat(), inTheEvent: inTheEvent.flat() };
+}
+
 export function readWords(words: string): Reading {
   const text = plainText(words);
   const cited = LANGUAGES.flatMap((language) => language.cited?.(text) ?? []);
@@ -39,13 +54,9 @@ export function readWords(words: string): Reading {
     if (times === 'unclear') unclear.add('drivingTime');
     else found.push(...times);
 
-    let conditional = false;
-    for (const clause of clausesOf(sentence)) {
-      conditional ||= IN_THE_EVENT.test(clause);
-      const rules = rulesInClause(clause, text);
-      if (!conditional) found.push(...rules);
-      else if (rules.some(({ kind }) => kind === 'speedLimit')) unclear.add('speedLimit');
-    }
+    const { always, inTheEvent } = rulesInSentence(sentence, text);
+    found.push(...always);
+    if (inTheEvent.some(({ kind }) => kind === 'speedLimit')) unclear.add('speedLimit');
   }
 
   const distinct = [...new Map(found.map((rule) => [ruleKey(rule), rule])).values()];

@@ -27,6 +27,7 @@ const ACTS = (Object.keys(BANS) as Act[]).map((act) => ({
   banned: ruleWord((words) => words.bans[act]),
 }));
 const STOP = ruleWord((words) => anyOf(words.acts.stop, words.wait));
+const STOP_SPOKEN_OF = ruleWord((words) => words.stopSpokenOf);
 const SHOW = ruleWord((words) => words.show);
 const LORRY = ruleWord((words) => words.lorry);
 const SIGNS = RULE_SIGNS.map((sign) => ({ sign, words: ruleWord((words) => words.signs[sign]) }));
@@ -44,7 +45,7 @@ export const PHONE = ruleWord((words) => words.phone);
 const PHONE_NUMBER = /(?<![\w.,])(?:\+|\(?0)\d(?:[ ()/-]{0,3}\d){5,14}(?![.:,]?\d)/;
 
 function phoneIn(text: string): string | undefined {
-  const home = LANGUAGES.find(({ rules }) => anyOf(rules.phone).test(text))?.callingCode;
+  const home = LANGUAGES.find(({ rules }) => rules.phone.test(text))?.callingCode;
   const number = normalisePhone(PHONE_NUMBER.exec(text)?.[0] ?? '').replace(/^0/, home ?? '0');
   return PHONE_PATTERN.test(number) ? number : undefined;
 }
@@ -68,14 +69,16 @@ const negatedAt = (clause: string, words: RegExp) =>
 /** @param wholeText where a figure may stand that belongs to this clause's words */
 export function rulesInClause(words: string, wholeText: string): Rule[] {
   if (WAIVED.test(words)) return [];
-  const rules = [...speedsIn(words, wholeText), ...lengthsIn(words)];
+  const limits = speedsIn(words, wholeText).map((kmh): Rule => ({ kind: 'speedLimit', kmh }));
+  const rules = [...limits, ...lengthsIn(words)];
   const rest = words.replace(NO_OTHER_TRAFFIC, '');
   if (rest !== words) rules.push({ kind: 'alone' });
 
   const clause = rest.replace(IDIOM, '');
   const forbids = NOT.test(clause) || WITHOUT_ACT.test(clause);
   rules.push(...bansIn(clause, forbids));
-  if (!forbids && STOP.test(clause)) rules.push({ kind: 'stopAndWait' });
+  if (!forbids && STOP.test(clause) && !STOP_SPOKEN_OF.test(clause))
+    rules.push({ kind: 'stopAndWait' });
 
   // Two negations cancel out, as in "not without the police". One belongs to an act, if there is one.
   const negations = clause.match(NEGATION)?.length ?? 0;

@@ -18,7 +18,8 @@ const SPEED = everywhere(
 const OTHER_SPEED = ruleWord((words) => words.otherSpeed);
 const WALKING_PACE = ruleWord((words) => words.walkingPace);
 
-export function speedsIn(clause: string, wholeText: string): Rule[] {
+/** The limits that some words name, in km/h. */
+export function speedsIn(clause: string, wholeText = clause): number[] {
   const limitsIn = (text: string) =>
     [...text.matchAll(SPEED)].map(([, figure, miles, bare]) =>
       miles ? Math.floor(toNumber(figure!) * KM_PER_MILE) : toNumber(figure ?? bare!),
@@ -27,7 +28,7 @@ export function speedsIn(clause: string, wholeText: string): Rule[] {
   if (WALKING_PACE.test(clause) && limitsIn(wholeText).every((kmh) => kmh > BRISK_WALK_KMH)) {
     speeds.push(WALKING_PACE_KMH);
   }
-  return speeds.map((kmh) => ({ kind: 'speedLimit', kmh }));
+  return speeds;
 }
 
 const LENGTH = pattern`(${NUMBER}) ?(cm|m|met(?:er|re)[ns]?)\b`;

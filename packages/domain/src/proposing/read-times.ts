@@ -1,4 +1,4 @@
-import type { DrivingTime, Season } from '../schemas/driving-time';
+import { type DrivingTime, type Season, TIMED_ROADS } from '../schemas/driving-time';
 import { ruleWord, timeWord } from './languages';
 import { anyOf, everywhere, pattern } from './patterns';
 import { PHONE, rulesInClause } from './read-clause';
@@ -22,6 +22,8 @@ interface Piece {
   roads?: DrivingTime['roads'];
   seasons?: Season[];
   mode?: DrivingTime['mode'];
+  /** "Only on 3 March" bars all other dates, which a season cannot say. */
+  onlyOnDates?: boolean;
   /** Its other words. */
   rest: string;
 }
@@ -32,8 +34,10 @@ const WHOLE_DAY: Span = { from: '00:00', to: '00:00' };
 const word = (words: RegExp) => pattern`\b${words}\b`;
 const EXCEPT = word(timeWord((words) => words.except));
 const FILLER = timeWord((words) => words.filler);
+const MOTORWAY = word(timeWord((words) => words.motorway));
+const OTHER_ROADS = word(timeWord((words) => words.otherRoads));
 const TOKEN = everywhere(
-  pattern`(?<spans>${SPANS})|(?<seasons>${SEASONS})|(?<except>${EXCEPT} (?:${FILLER} )*)?(?<days>${DAYS})|(?<other>${word(timeWord((words) => words.otherRoads))})|(?<motorway>${word(timeWord((words) => words.motorway))})|(?<end>[,;](?!\d)| ${AND} )|\w+|.`,
+  pattern`(?<spans>${SPANS})|(?<seasons>${SEASONS})|(?<except>${EXCEPT} (?:${FILLER} )*)?(?<days>${DAYS})|(?<all>${MOTORWAY} ${AND} (?:\w+ )?${OTHER_ROADS})|(?<other>${OTHER_ROADS})|(?<motorway>${MOTORWAY})|(?<end>[,;](?!\d)| ${AND} )|\w+|.`,
 );
 const NEGATION = everywhere(
   anyOf(
@@ -48,20 +52,23 @@ const OFFICE_HOURS = anyOf(
   timeWord((words) => words.officeHours),
 );
 const DRIVING_TIME = timeWord((words) => words.drivingTime);
+const STRAY_HOUR = pattern`\d ?${timeWord((words) => words.oClock)}\b`;
 
 function piecesOf(sentence: string): Piece[] {
   const pieces: Piece[] = [{ rest: '' }];
   for (const token of sentence.matchAll(TOKEN)) {
-    const { spans, seasons, except, days, other, motorway, end } = token.groups!;
+    const { spans, seasons, except, days, end } = token.groups!;
     const last = pieces.at(-1)!;
     // Lines of a table come with no comma between them.
     const repeats = (spans && last.spans) || (days && !except && last.days && last.spans);
     if (end || repeats) pieces.push({ rest: '' });
     const piece = pieces.at(-1)!;
+    const roads = TIMED_ROADS.find((kind) => token.groups![kind]);
+    if (seasons) piece.onlyOnDates ||= ONLY.test(piece.rest);
     if (spans) piece.spans = readSpans(spans);
     else if (seasons) piece.seasons = [...(piece.seasons ?? []), ...readSeasons(seasons)];
     else if (days) piece[except ? 'exceptDays' : 'days'] = readDays(days);
-    else if (other || motorway) piece.roads = other ? 'other' : 'motorway';
+    else if (roads) piece.roads = roads;
     else if (!end) piece.rest += token[0];
   }
   for (const piece of pieces) {
@@ -118,7 +125,10 @@ export function timesIn(sentence: string): DrivingTime[] | 'unclear' {
     ...rulesOfPieces(pieces.filter((piece) => !wholeDays.includes(piece))),
     ...wholeDays.flatMap((piece) => rulesOfPieces([{ ...piece, spans: [WHOLE_DAY] }])),
   ];
-  // "Only on 3 March" bars all other dates, which a season cannot say.
-  const onlyOnDates = wholeDays.some(({ mode, days }) => mode === 'allowed' && !days);
-  return onlyOnDates ? 'unclear' : rules;
+  const isPartlyRead = pieces.some(
+    ({ rest, onlyOnDates }) => onlyOnDates || (hasHours && STRAY_HOUR.test(rest)),
+  );
+  // Allowed spans add up, but nightly hours beside a span of several days narrow it down.
+  const kinds = new Set(rules.filter(({ mode }) => mode === 'allowed').map(({ toDay }) => !toDay));
+  return isPartlyRead || kinds.size > 1 ? 'unclear' : rules;
 }

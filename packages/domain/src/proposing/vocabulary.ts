@@ -36,6 +36,8 @@ export interface RuleWords {
   otherAct: RegExp;
   /** Bans in one word. */
   bans: Partial<Record<Act, RegExp>>;
+  /** Speaks of stopping without ordering it. The verb may be a ban that `not` does not know. */
+  stopSpokenOf: RegExp;
   wait: RegExp;
 
   speedUnit: RegExp;

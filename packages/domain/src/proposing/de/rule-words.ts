@@ -10,7 +10,8 @@ export const ruleWords: RuleWords = {
     /max|min|mind|höchst|ca|bzw|ggf|nr|tel|std|str|abs|gem|zul|einschl|inkl|zw|li|re|v|z|b|u|mo|di|mi|do|fr|sa|so|pol|ziff/,
   and: /und|oder|sowie|bzw\.?|noch|u\./,
   article: /das|ein|kein|nicht|zu|jegliches|starkes|scharfes|abruptes/,
-  newClause: /aber|sondern|jedoch|danach|dann|wenn|falls|sofern|solange|damit|bis(?= kein| nicht)/,
+  newClause:
+    /aber|wobei|sondern|jedoch|danach|dann|wenn|falls|sofern|solange|damit|bis(?= kein| nicht)/,
   continuation: /ist|sind|auch|im|in|am|an|auf|unter/,
   bansWhatFollows:
     /(?:es ist|ist es)(?: \w+)? (?:verboten|untersagt|nicht (?:gestattet|erlaubt|zulässig))|(?:verboten|untersagt) (?:ist|sind)/,
@@ -20,18 +21,18 @@ export const ruleWords: RuleWords = {
   ),
   waived: anyOf(
     /\b(?:nicht|kein\w*(?: [\w-]+){1,2}) (?:mehr )?(?:erforderlich|notwendig|nötig|vorgeschrieben|vorgesehen)/,
-    /\b(?:entfällt|entfallen|aufgehoben|verzichtet|entbehrlich|endet|gilt nicht)\b|^ende de[rs]\b/,
+    /\b(?:entfällt|entfallen|aufgehoben|verzichtet|entbehrlich|endet|gilt nicht)\b|^ende de[rs]\b|verkehr (?:darf |ist )?nicht an(?:ge|zu)?halten/,
     /\b(?:muss|braucht)\b.{0,40} nicht\b(?! mehr als| über| unter)/,
     /\b(?:anhalten|halten|überholen) (?:ist )?(?:erlaubt|gestattet|zulässig|möglich)/,
   ),
-  not: /\b(?:nicht|kein\w*|weder|nie|niemals|verboten|untersagt|unzulässig|gesperrt|zu (?:ver)?meiden|(?:ver)?meiden|(?:zu )?unterlassen|freizuhalten|freihalten|nur im notfall)\b/,
+  not: /\b(?:nicht|kein\w*|weder|nie|niemals|verboten|untersagt|unzulässig|gesperrt|zu (?:ver)?meiden|(?:ver)?meiden|(?:zu )?unterlassen|(?:zu )?unterbleiben|auszuschließen|ausgeschlossen|freizuhalten|freihalten|nur im notfall)\b/,
   without: /ohne/,
   idiom:
-    /\bnicht (?:mehr|schneller|höher|weniger|langsamer) als|\bnicht (?:zu )?(?:über|unter)schr\w+|\bnicht (?:über|unter)(?= \d)/,
+    /\bnicht (?:mehr|schneller|höher|weniger|langsamer) als|\bnicht (?:zu )?(?:über|unter)schr\w+|\bnicht (?:zu )?verlassen|\bnicht (?:über|unter)(?= \d)/,
 
   acts: {
     stop: anyOf(
-      /\b(?:anhalten|anzuhalten|angehalten|stoppen|gestoppt|stopp|halt|zwischenhalt|stehen ?(?:zu )?bleiben)\b/,
+      /\b(?:anhalten|anzuhalten|angehalten|stoppen|gestoppt|stopp(?!-)|halt|zwischenhalt|stehen ?(?:zu )?bleiben|zum (?:stehen|stillstand))\b/,
       /(?<!(?:abstand|rechts|links|mittig|mitte|frei|spur|streifen|geschwindigkeit|km\/h|bereit|kontakt|verbindung|sich)\b.{0,60})\b(?:halten|gehalten)\b/,
     ),
     brake: /\b(?:(?:ab|abzu)?bremsen|(?:ab)?gebremst|brems(?:ung|vorg|manöver)\w*)\b/,
@@ -46,6 +47,7 @@ export const ruleWords: RuleWords = {
     changeGear: /\bschaltverbot/,
     overtake: /überholverbot/,
   },
+  stopSpokenOf: /\b(?:das|ein|jedes|zum|beim) (?:an)?halten\b|halten\b.{0,60}\b(?:ist|sind|wird)\b/,
   wait: /\b(?:ab|abzu)?warten\b/,
 
   speedUnit: /km ?\/ ?(?:h|std|stunde)|kmh|stundenkilometer\w*|(?:km|kilometer) pro stunde/,
@@ -83,7 +85,7 @@ export const ruleWords: RuleWords = {
   ),
   escort: anyOf(
     /\bbf[ -]?[234]\b|\bprivat\w* ?begleit|(?<!polizei-|polizeiliche |polizeilicher |pol\. )\bbegleitung\b(?! (?:\w+ ){0,2}polizei)/,
-    /\bbegleitfahrzeug\w* .{0,80}(?:erforderlich|abzusichern|absichern|einzusetzen|vorgeschrieben)|\b(?:mit|ohne) (?:einem )?begleitfahrzeug/,
+    /\bbegleitfahrzeug\w* .{0,80}(?:erforderlich|sichern|einzusetzen|vorgeschrieben)|\b(?:mit|ohne) (?:einem )?begleitfahrzeug/,
   ),
   phone:
     /\b(?:anruf\w*|anzurufen|telefonisch|fernmündlich|tel\b|telefon(?:nummer)?\b|rufnummer|verständigen|benachrichtigen|kontaktieren)/,

@@ -28,6 +28,7 @@ export const ruleWords: RuleWords = {
   },
   otherAct: /\b(?:park(?:ing)?|accelerat\w+|revers(?:e|ing)|proceed|continue)\b/,
   bans: { stop: /\bnon-?stop\b/, overtake: /\bovertaking ban|\bno-overtaking/ },
+  stopSpokenOf: /\b(?:stopping|halting|stops)\b/,
   wait: /\ba?wait\b/,
 
   speedUnit: /km ?\/ ?h|kmh|kph|kilomet(?:re|er)s (?:per|an) hour/,
