@@ -1,5 +1,4 @@
-import type { Units } from '@otn/domain';
-import type { RouteOptions } from '@otn/domain';
+import type { Units, RouteOptions } from '@otn/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '@/i18n/languages';
 
