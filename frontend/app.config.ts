@@ -1,9 +1,18 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest, withGradleProperties } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withGradleProperties,
+} from 'expo/config-plugins';
 import prompts from './ios-prompts.json';
 
 const APP_ID = 'eu.oversizenavigation.app';
 const ACCENT = '#4A6FE3';
+
+const SERVER = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+/** A release build refuses plain HTTP. It is allowed only where the server's address asks for it. */
+const plainHost = /^http:\/\/./.test(SERVER) ? new URL(SERVER).hostname : undefined;
 
 const config: ExpoConfig = {
   name: 'Oversize Navigation',
@@ -19,7 +28,17 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: prompts.en,
+    infoPlist: {
+      ...prompts.en,
+      NSAppTransportSecurity: {
+        NSAllowsLocalNetworking: true,
+        NSExceptionDomains: plainHost
+          ? { [plainHost]: { NSExceptionAllowsInsecureHTTPLoads: true } }
+          : {},
+      },
+    },
+    // The notice that guidance has stopped has to get past the Driving focus.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: APP_ID,
@@ -31,6 +50,8 @@ const config: ExpoConfig = {
       'android.permission.RECEIVE_BOOT_COMPLETED',
       // Undeclared, the notification of a running trip cannot be switched on from Android 13.
       'android.permission.POST_NOTIFICATIONS',
+      // Without it, Android may put off the notice that guidance has stopped.
+      'android.permission.SCHEDULE_EXACT_ALARM',
     ],
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
@@ -80,6 +101,7 @@ const config: ExpoConfig = {
     '@maplibre/maplibre-react-native',
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
+    './patches.config.js',
   ],
 };
 
@@ -91,10 +113,14 @@ withGradleProperties(config, (android) => {
   return android;
 });
 
-// A release build refuses plain HTTP. It is allowed only where the server's address asks for it.
+// expo-notifications asks for Apple's push service, which the app does not use.
+withEntitlementsPlist(config, (ios) => {
+  delete ios.modResults['aps-environment'];
+  return ios;
+});
+
 export default withAndroidManifest(config, (android) => {
-  const isPlain = /^http:/.test(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.modResults);
-  application.$['android:usesCleartextTraffic'] = `${isPlain}`;
+  application.$['android:usesCleartextTraffic'] = `${!!plainHost}`;
   return android;
 });

@@ -5,6 +5,8 @@ import { TripResumer } from '@/features/trip/components/TripResumer';
 import { AppProviders } from '@/providers/AppProviders';
 import { Startup } from '@/providers/Startup';
 
+export { RootBoundary as ErrorBoundary } from '@/providers/ErrorBoundary';
+
 export default function RootLayout() {
   return (
     <AppProviders>

@@ -1,5 +1,8 @@
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
+import { whileInView } from './in-view';
 import type { Observable } from './observable';
 
-export const useObservable = <Value>({ subscribe, get }: Observable<Value>): Value =>
-  useSyncExternalStore(subscribe, get);
+export function useObservable<Value>({ subscribe, get }: Observable<Value>): Value {
+  const subscribeInView = useMemo(() => whileInView(subscribe), [subscribe]);
+  return useSyncExternalStore(subscribeInView, get);
+}

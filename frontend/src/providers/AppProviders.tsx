@@ -6,8 +6,11 @@ import { useColorScheme } from 'react-native';
 import { Provider } from 'react-redux';
 import { queryClient } from '@/api/query-client';
 import { UnitsContext } from '@/i18n';
+import { whileInView } from '@/lib/in-view';
 import { store, useAppSelector } from '@/store';
 import { SchemeContext, themes } from '@/theme';
+
+const shownStore = { ...store, subscribe: whileInView(store.subscribe) };
 
 function Appearance({ children }: PropsWithChildren) {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -36,7 +39,7 @@ function Appearance({ children }: PropsWithChildren) {
 
 export function AppProviders({ children }: PropsWithChildren) {
   return (
-    <Provider store={store}>
+    <Provider store={shownStore}>
       <QueryClientProvider client={queryClient}>
         <Appearance>{children}</Appearance>
       </QueryClientProvider>

@@ -22,11 +22,25 @@ beforeAll(() => {
   native = nativeFilesFor('https://permits.example');
 });
 
-test('Android allows plain HTTP only in a build for an http:// server', () => {
+test('both systems allow plain HTTP only in a build for an http:// server', () => {
   const allowed = ({ android }) =>
     android.manifest.manifest.application[0].$['android:usesCleartextTraffic'];
   expect(allowed(native)).toBe('false');
-  expect(allowed(nativeFilesFor('http://127.0.0.1:3000'))).toBe('true');
+  const plain = nativeFilesFor('http://Permits.example:3000');
+  expect(allowed(plain)).toBe('true');
+  expect([native, plain].map(({ ios }) => ios.infoPlist.NSAppTransportSecurity)).toEqual([
+    { NSAllowsLocalNetworking: true, NSExceptionDomains: {} },
+    {
+      NSAllowsLocalNetworking: true,
+      NSExceptionDomains: { 'permits.example': { NSExceptionAllowsInsecureHTTPLoads: true } },
+    },
+  ]);
+});
+
+test('an iPhone may show urgent notices, and asks for no push service', () => {
+  expect(native.ios.entitlements).toEqual({
+    'com.apple.developer.usernotifications.time-sensitive': true,
+  });
 });
 
 test('AsyncStorage has room for days of unsent records on Android', () => {
