@@ -161,7 +161,7 @@ test('several threads build the same map and index as one', async () => {
   // Names that do not compress, so that the extract is large enough for slices and threads.
   for (let index = 0; index < 4000; index++) {
     const [lon, lat] = [10 + (index % 60) / 200, 50 + Math.floor(index / 60) / 400];
-    const note = randomBytes(600).toString('base64');
+    const note = randomBytes(2400).toString('base64');
     osm.way(
       [
         [lon, lat],

@@ -26,7 +26,10 @@ const THREAD_MEMORY = 350 * MB;
 /** Bytes of memory in Valhalla's builder, for each byte of the extract. */
 const GRAPH_MEMORY = 2;
 /** Less work than this is not worth starting a thread for. */
-const BYTES_PER_THREAD = 2 * MB;
+const BYTES_PER_THREAD = 8 * MB;
+
+/** A town is built in the time that a thread takes to start. */
+const TINY_BYTES = 2 * MB;
 
 export async function thisMachine(folder: string): Promise<Machine> {
   const { bavail, bsize } = await statfs(folder);
@@ -59,5 +62,6 @@ export function planBuild({ name, bytes, parts, isRead }: Build, machine: Machin
     );
   }
   const fitting = Math.floor((machine.memoryBytes - BASE_MEMORY) / THREAD_MEMORY);
-  return { threads: Math.min(machine.cores, fitting, Math.ceil(bytes / BYTES_PER_THREAD)) };
+  const threads = Math.min(machine.cores, fitting, Math.ceil(bytes / BYTES_PER_THREAD));
+  return { threads, isTiny: bytes < TINY_BYTES };
 }

@@ -69,9 +69,9 @@ async function buildParts(plan: RegionPlan, workDir: string, regionDir: string) 
   const sizes = await Promise.all(files.map(async (file) => (await stat(file)).size));
   const bytes = sizes.reduce((sum, size) => sum + size);
   const machine = plan.machine ?? (await thisMachine(workDir));
-  const { threads } = planBuild({ name, bytes, parts, isRead: !!resumed }, machine);
+  const { threads, isTiny } = planBuild({ name, bytes, parts, isRead: !!resumed }, machine);
 
-  const crew = new Crew(threads);
+  const crew = new Crew(threads, isTiny);
   const stages = resumed ? parts : (['read', ...parts] as const);
   const progress = new Progress(
     stages.flatMap((stage) => STEPS[stage]),

@@ -10,9 +10,12 @@ type Output<Name extends keyof Jobs> = Awaited<ReturnType<Jobs[Name]>>;
 export class Crew {
   private readonly pool?: Piscina;
 
-  /** A crew of one is this thread: a town is built in the time that another takes to start. */
-  constructor(private readonly threads: number) {
-    if (threads === 1) return;
+  /** A tiny build's jobs run in this thread. */
+  constructor(
+    private readonly threads: number,
+    isTiny: boolean,
+  ) {
+    if (isTiny) return;
     this.pool = new Piscina({
       filename: threadFile('geo/region/build.task'),
       execArgv: threadExecArgv,

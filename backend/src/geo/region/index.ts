@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import { join, resolve } from 'node:path';
 import * as z from 'zod';
+import { openRoads, restAreasNear } from '../roads';
 import { createRouter } from '../routing/router';
 import type { Router } from '../routing/router.types';
 import { localValhalla, remoteValhalla, type Valhalla } from '../routing/valhalla/client';
@@ -96,17 +97,20 @@ export async function openRegion({
       : await builtRegion(source, parts, resolve(cacheDir), onProgress);
   const pathIn = (part: Part, file = '') => join(folder, PART_FOLDERS[part], file);
   const valhalla = valhallaUrl ? remoteValhalla(valhallaUrl) : localValhalla(pathIn('graph'));
+  const roadsFile = pathIn('index', ROADS_FILE);
   const tiles = await openTiles(tilesFile ?? pathIn('map', TILES_FILE));
   return {
     id,
     name,
     folder,
     isPractice: !source,
-    router: createRouter(valhalla),
+    router: createRouter(valhalla, (line, withinM) =>
+      restAreasNear(openRoads(roadsFile), line, withinM),
+    ),
     valhalla,
     tiles,
     placesFile: pathIn('index', PLACES_FILE),
-    roadsFile: pathIn('index', ROADS_FILE),
+    roadsFile,
     close: () => tiles.close(),
   };
 }

@@ -48,6 +48,7 @@ export function* cellsWithin([west, south, east, north]: Bounds, cellDeg: number
 
 /** Splits items into groups that hang together, with gaps of no more than one or two cells. */
 export function clusters<Item extends { points: LonLat[] }>(items: Item[], cellDeg: number) {
+  if (items.length === 1) return [items];
   const cellsOf = ({ points }: Item) => new Set(points.map((at) => cellOf(at, cellDeg)));
   const unvisited = new Map<number, Item[]>();
   for (const item of items) for (const cell of cellsOf(item)) pushTo(unvisited, cell, item);
