@@ -8,7 +8,7 @@ const REASONS = {
   noKml: 'There is no KML inside this archive',
   tooManyLines: 'The file holds a network of lines, not a route. Export the one line to drive',
   badCoordinates: 'The coordinates are not WGS84 latitudes and longitudes',
-  notUtf8: 'The table is not in UTF-8. Name its encoding, or save it as xlsx',
+  saveAsXlsx: 'Tables in xls or ods, or with a password, cannot be read. Save it as plain xlsx',
   noTextColumn: 'No column is headed "Text", "Condition" or "Auflage"',
   noRows: 'The table has headings but no rows',
   brokenPdf: 'The PDF is incomplete or damaged',

@@ -1,9 +1,11 @@
 import { LIMITS } from '@otn/domain';
+import { unzipSync, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
 import { readConditionTable } from '../../src/importers/table/read-condition-table';
 import { workbook } from './workbook';
 
-const read = (content, encoding = 'utf-8') => readConditionTable(Buffer.from(content), encoding);
+const read = (content, encoding = 'windows-1252') =>
+  readConditionTable(Buffer.from(content), encoding);
 const firstRow = async (content) => (await read(content)).rows[0];
 
 const TEXT = 'Brücke mittig, im Alleingang';
@@ -13,7 +15,8 @@ it.each([
   ['English CSV', `text,Chainage (m),category,speedLimitKmh\n"${TEXT}",1250.5,bridge,5`],
   ['German Excel in UTF-8', `\uFEFF${GERMAN}`],
   ['a table with a sum under it', `${GERMAN};Summe;;5`],
-  ['German Excel in its code page', Buffer.from(GERMAN, 'latin1'), 'windows-1252'],
+  ['German Excel in its code page', Buffer.from(GERMAN, 'latin1')],
+  ['a row of units', `Text;Von;Art;Tempo\n;[m];;km/h\n${TEXT};1.250,5;BW;5`],
   ['Unicode text', Buffer.from(`\uFEFF${GERMAN.replace(/;/g, '\t')}`, 'utf16le')],
   ['pasted cells', ` TEXT \tMeter\tKategorie\tkm/h\n${TEXT} \t1 250,5 m\tBRUECKE\t5\n`],
   ['xlsx', workbook([['Tour 7'], [], ['Text', 'Meter', 'Art', 'Tempo'], [TEXT, 1250.5, 'BW', 5]])],
@@ -46,7 +49,7 @@ it.each(['km', 'Betriebs-km', 'Chainage (km)', 'Station'])(
 
 it.each([
   ['Meter', 'km 43,2', 'chainageM', 'roadMarker'],
-  ['Meter', '1.250', 'chainageM', 'ambiguousNumber'],
+  ['Chainage', '1.250', 'chainageM', 'ambiguousNumber'],
   ['Meter;Bis (m)', '900;800', 'endChainageM', 'endBeforeStart'],
   ['Tempo', 'Schritt', 'speedLimitKmh', 'unreadable'],
   ['Tempo', '500', 'speedLimitKmh', 'outOfRange'],
@@ -110,6 +113,68 @@ it('takes the most conditions allowed, and a sheet that is formatted to its last
   expect((await read(workbook([['Text'], ['Halt']], formatted))).rows).toHaveLength(1);
 });
 
+it('reads "1.000" as a thousand where the unit is metres', async () => {
+  expect(await firstRow('Text;Von (m);Bis (m);Vorlauf\nHalt;1.000;1,080;1.500')).toMatchObject({
+    chainageM: 1000,
+    endChainageM: 1080,
+    triggerBeforeM: 1500,
+    problems: [],
+  });
+});
+
+it.each(['\t', ';'])('a quotation mark that closes no cell swallows no row (%j)', async (tab) => {
+  const lines = [
+    'Text|Meter',
+    '"Alte Brücke mittig|100',
+    'Halt|200',
+    '"Zwei\nZeilen"|300',
+    '"Tor" 2|400',
+  ];
+  const { rows } = await read(lines.join('\n').replaceAll('|', tab));
+  expect(rows.map(({ text, chainageM }) => [text, chainageM])).toEqual([
+    ['"Alte Brücke mittig', 100],
+    ['Halt', 200],
+    ['Zwei\nZeilen', 300],
+    ['"Tor" 2', 400],
+  ]);
+});
+
+/** A workbook with a replacement made in each of its parts that has the text. */
+function edited(book: Uint8Array, ...changes: [string | RegExp, string][]) {
+  const parts = Object.entries(unzipSync(book)).map(([name, bytes]) => {
+    const xml = changes.reduce((text, change) => text.replace(...change), `${Buffer.from(bytes)}`);
+    return [name, Buffer.from(xml)];
+  });
+  return zipSync(Object.fromEntries(parts));
+}
+const TWO_ROWS = [
+  ['Text', 'Meter', 'Tempo'],
+  ['Halt', 100, 5],
+  ['Mittig', 200],
+];
+
+it('gives a merged cell to each of its rows', async () => {
+  const merges = '</sheetData><mergeCells><mergeCell ref="C2:C3"/></mergeCells>';
+  const { rows } = await read(edited(workbook(TWO_ROWS), ['</sheetData>', merges]));
+  expect(rows.map((row) => row.speedLimitKmh)).toEqual([5, 5]);
+});
+
+it.each([
+  ['hidden', ['name="Old"', 'name="Old" state="hidden"']],
+  ['a chart', ['worksheet" Target="worksheets/0.xml', 'chartsheet" Target="chartsheets/0.xml']],
+])('passes over a sheet that is %s', async (_, change: any) => {
+  const table = await read(edited(workbook(TWO_ROWS, '', ['Old', 'New &amp; good']), change));
+  expect(table).toMatchObject({ rows: [{}, {}], ignoredSheets: [] });
+});
+
+it("names a formula's error", async () => {
+  const broken = edited(workbook(TWO_ROWS), ['r="C2"><v>5', 'r="C2" t="e"><v>#REF!']);
+  expect((await firstRow(broken)).problems).toEqual([
+    { column: 'speedLimitKmh', code: 'unreadable', value: '#REF!' },
+  ]);
+  expect(await firstRow('Text;Meter\n#NV;100')).toMatchObject({ text: '', problems: [{}] });
+});
+
 it('never cuts a text at an unquoted separator', async () => {
   expect(await firstRow(`Auflage\n${TEXT}`)).toMatchObject({ text: TEXT, problems: [] });
   expect(await firstRow(`Meter,Text\n900,${TEXT}`)).toMatchObject({
@@ -119,7 +184,8 @@ it('never cuts a text at an unquoted separator', async () => {
 });
 
 it.each([
-  ['notUtf8', Buffer.from(GERMAN, 'latin1')],
+  ['saveAsXlsx', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
+  ['saveAsXlsx', zipSync({ 'content.xml': Buffer.from('<table/>') })],
   ['noTextColumn', '900;Halt'],
   ['noRows', 'Text;Meter\n;\n'],
   ['incompleteFile', 'Text;Meter\nHalt;1\n"Cut o'],

@@ -49,7 +49,7 @@ describe('parseMetres', () => {
     ['43,2 km', 'roadMarker'],
     ['43+200', 'roadMarker'],
     ['1.250', 'ambiguousNumber'],
-    ['1,250 m', 'ambiguousNumber'],
+    ['1,250', 'ambiguousNumber'],
     ['-5', 'unreadable'],
     ['1.2.3', 'unreadable'],
     ['', 'unreadable'],

@@ -1,5 +1,5 @@
 import { isBareMarker, type ConditionColumn } from '@otn/domain';
-import type { Cell } from './sheets';
+import type { Cell } from './sheet';
 
 /** Lower-case letters and digits only, with each umlaut spelled one way. */
 export const fold = (text: string) =>
@@ -34,6 +34,7 @@ const HEADINGS: Record<ConditionColumn, string> = {
 /** What may follow a heading. With any other unit the column is not understood, and says so. */
 const UNITS = ['', 'm', 'inm', 'meter', 'metres', 'kmh', 'inkmh', 'wgs84'];
 const METRES = /met(er|re)|^mab|m$/;
+const UNIT = /^(in)?(m|meter|metres|km|kmh|kmstd|grad|wgs84)$/;
 const KILOMETRES = /km(?!h)|kilomet/;
 
 const KNOWN = new Map(
@@ -61,9 +62,20 @@ export function columnsOf(cells: readonly unknown[]): Map<ConditionColumn, numbe
   return new Map(matches.map(({ column, index }) => [column, index]));
 }
 
+/** The headings with the units of the row under them, if that row holds nothing else. */
+export function withUnits(headings: Cell[], below: Cell[] = []): Cell[] | undefined {
+  // A heading that is merged over both rows stands in both.
+  const units = below.map((cell, index) => (cell === headings[index] ? '' : String(cell)));
+  const stated = units.map(fold).filter(Boolean);
+  if (stated.length === 0 || !stated.every((unit) => UNIT.test(unit))) return undefined;
+  return headings.map((heading, index) => `${heading} ${units[index] ?? ''}`.trim());
+}
+
+export const saysMetres = (heading: Cell = '') => METRES.test(fold(String(heading)));
+
 /** Under a heading that names no unit, one "43,2" shows that the whole column is in kilometres. */
 export function holdsKilometres(heading: Cell, cells: readonly (Cell | undefined)[]): boolean {
   const isMarker = (cell?: Cell) =>
     typeof cell === 'number' ? cell < 1000 && !Number.isInteger(cell) : isBareMarker(cell ?? '');
-  return !METRES.test(fold(String(heading))) && cells.some(isMarker);
+  return !saysMetres(heading) && cells.some(isMarker);
 }

@@ -1,8 +1,9 @@
-import { LIMITS, type ConditionRow, type ConditionTable } from '@otn/domain';
+import { LIMITS, type ConditionColumn, type ConditionRow, type ConditionTable } from '@otn/domain';
 import { Refusal } from '../refusal';
-import { columnsOf, holdsKilometres } from './headings';
+import { columnsOf, holdsKilometres, saysMetres, withUnits } from './headings';
 import { readRow } from './row';
-import { sheetsOf, type Cell } from './sheets';
+import type { Cell } from './sheet';
+import { sheetsOf } from './sheets';
 
 const isFilled = (cell: Cell) => String(cell).trim() !== '';
 
@@ -26,22 +27,27 @@ const shiftedRow = (row: number, cells: Cell[]): ConditionRow => ({
 });
 
 /** Reads xlsx, CSV or cells pasted from a spreadsheet, from the row with the most known headings. */
-export async function readConditionTable(bytes: Buffer, encoding: string): Promise<ConditionTable> {
-  const sheets = await sheetsOf(bytes, encoding);
+export async function readConditionTable(bytes: Buffer, codePage: string): Promise<ConditionTable> {
+  const sheets = await sheetsOf(bytes, codePage);
   const [best] = sheets
-    .flatMap((sheet) => sheet.top.map((cells, at) => ({ sheet, at, columns: columnsOf(cells) })))
+    .flatMap((sheet) =>
+      sheet.top.map((cells, at) => {
+        const united = withUnits(cells, sheet.top[at + 1]);
+        const headings = united ?? cells;
+        return { sheet, at, headings, first: at + (united ? 2 : 1), columns: columnsOf(headings) };
+      }),
+    )
     .filter(({ columns }) => columns.has('text'))
     .sort((a, b) => b.columns.size - a.columns.size);
   if (!best) throw new Refusal('noTextColumn');
 
-  const { sheet, at, columns } = best;
-  const headings = sheet.top[at]!;
-  const headingLine = headings.join();
+  const { sheet, at, first, headings, columns } = best;
+  const headingLines = sheet.top.slice(at, first).map(String);
   const filled = sheet
     .rows()
     .map((cells, index) => ({ cells, row: index + 1 }))
-    .slice(at + 1)
-    .filter(({ cells }) => cells.some(isFilled) && cells.join() !== headingLine)
+    .slice(first)
+    .filter(({ cells }) => cells.some(isFilled) && !headingLines.includes(String(cells)))
     .filter(({ cells }) => !isFoot(cells, cells[columns.get('text')!]));
   if (filled.length === 0) throw new Refusal('noRows');
   if (filled.length > LIMITS.conditions) {
@@ -61,12 +67,14 @@ export async function readConditionTable(bytes: Buffer, encoding: string): Promi
     if (!columns.has('roadMarker')) columns.set('roadMarker', distance);
   }
 
+  const isMetres = (column: ConditionColumn) =>
+    column === 'triggerBeforeM' || saysMetres(headings[columns.get(column) ?? -1]);
   const used = new Set(columns.values());
   return {
     rows: filled.map(({ cells, row }) =>
       cells.slice(headings.length).some(isFilled)
         ? shiftedRow(row, cells)
-        : readRow(row, (column) => cells[columns.get(column) ?? -1] ?? ''),
+        : readRow(row, (column) => cells[columns.get(column) ?? -1] ?? '', isMetres),
     ),
     ignoredColumns: headings
       .filter((heading, index) => !used.has(index) && isFilled(heading))

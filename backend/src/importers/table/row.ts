@@ -14,7 +14,7 @@ import {
 } from '@otn/domain';
 import type { ZodType } from 'zod';
 import { fold } from './headings';
-import type { Cell } from './sheets';
+import type { Cell } from './sheet';
 
 /** Folded words for each meaning. */
 const CATEGORIES: Record<ConditionCategory | 'general', string> = {
@@ -30,12 +30,18 @@ const ANSWERS = { yes: 'yes y ja j x 1 true wahr', no: 'no n nein 0 false falsch
 const LANGUAGES = { de: 'german deutsch', en: 'english englisch' };
 /** What people write in a cell that they mean to leave empty. */
 const NOTHING = /^(\p{Pd}*|n\/?a|null|k\. ?a\.)$/iu;
+/** What a spreadsheet shows for a formula that failed: `#REF!`, `#N/A`, `#NV`, `#NAME?`. */
+const FORMULA_ERROR = /^#[A-Z][A-Z/\d]+[!?]?$/;
 
 const meaningOf = <Meaning extends string>(words: Record<Meaning, string>, text: string) =>
   (Object.keys(words) as Meaning[]).find((key) => words[key].split(' ').includes(fold(text)));
 
 /** Reads one row. A cell that cannot be taken for certain is left out and named in `problems`. */
-export function readRow(row: number, cellOf: (column: ConditionColumn) => Cell): ConditionRow {
+export function readRow(
+  row: number,
+  cellOf: (column: ConditionColumn) => Cell,
+  isMetres: (column: ConditionColumn) => boolean,
+): ConditionRow {
   const problems: CellProblem[] = [];
   const textOf = (column: ConditionColumn) => String(cellOf(column)).trim();
   const isEmpty = (column: ConditionColumn) => NOTHING.test(textOf(column));
@@ -44,7 +50,8 @@ export function readRow(row: number, cellOf: (column: ConditionColumn) => Cell):
 
   function read<Value>(column: ConditionColumn, parse: (text: string) => Value | null | undefined) {
     if (isEmpty(column)) return undefined;
-    return parse(textOf(column)) ?? refuse(column, 'unreadable');
+    const text = textOf(column);
+    return (FORMULA_ERROR.test(text) ? undefined : parse(text)) ?? refuse(column, 'unreadable');
   }
   function checked(column: ConditionColumn, schema: ZodType, value: number | undefined) {
     if (Number.isNaN(value)) return refuse(column, 'unreadable');
@@ -54,7 +61,10 @@ export function readRow(row: number, cellOf: (column: ConditionColumn) => Cell):
   }
   function metres(column: 'chainageM' | 'endChainageM' | 'triggerBeforeM') {
     const cell = cellOf(column);
-    const typed = typeof cell === 'number' ? { metres: cell } : read(column, parseMetres);
+    const typed =
+      typeof cell === 'number'
+        ? { metres: cell }
+        : read(column, (text) => parseMetres(text, isMetres(column)));
     if (typed && 'problem' in typed) return refuse(column, typed.problem);
     return checked(column, conditionSchema.shape[column], typed?.metres);
   }
@@ -72,6 +82,7 @@ export function readRow(row: number, cellOf: (column: ConditionColumn) => Cell):
 
   let text = textOf('text').replace(/\r\n?/g, '\n').normalize();
   if (!text) refuse('text', 'missing');
+  if (FORMULA_ERROR.test(text)) text = refuse('text', 'unreadable') ?? '';
   if (text.length > LIMITS.conditionChars) text = refuse('text', 'tooLong') ?? '';
 
   const chainageM = metres('chainageM');

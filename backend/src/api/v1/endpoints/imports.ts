@@ -7,8 +7,10 @@ import { ApiError, tooLarge } from '../../../errors';
 import { importConditionTable, importRouteFile } from '../../../importers';
 import type { Endpoints } from '../../endpoints';
 
-/** For a CSV file without a byte-order mark. Excel saves in its region's code page. */
-const encodingSchema = z.enum(['utf-8', 'windows-1252', 'windows-1250']).default('utf-8');
+/** For a CSV file that is not Unicode. Excel saves in its region's code page. */
+const encodingSchema = z
+  .enum(['utf-8', 'windows-1250', 'windows-1251', 'windows-1252', 'windows-1257'])
+  .default('windows-1252');
 
 async function uploadedFile(request: FastifyRequest): Promise<Buffer> {
   try {

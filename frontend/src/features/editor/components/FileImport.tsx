@@ -11,9 +11,6 @@ import { kindOfFile } from '../hooks/use-file-import';
 import { LinesDialog } from './LinesDialog';
 import { TableDialog } from './TableDialog';
 
-/** What Excel writes as plain CSV in western and in central Europe. */
-const ENCODINGS = { western: 'windows-1252', central: 'windows-1250' } as const;
-
 function Banner(notice: ComponentProps<typeof Notice>) {
   const { space } = useTheme();
   return (
@@ -53,15 +50,6 @@ export function FileImport() {
       title={variables.file.name}
       text={isUnfitTable ? t('files.unfitTable') : errorText(error)}
     >
-      {code === 'notUtf8' &&
-        (['western', 'central'] as const).map((region) => (
-          <Button
-            key={region}
-            compact
-            label={t(`files.${region}`)}
-            onPress={() => files.mutate({ ...variables, encoding: ENCODINGS[region] })}
-          />
-        ))}
       {close}
     </Banner>
   );

@@ -1,6 +1,7 @@
 import { type ConditionTable, type ImportedLine, LIMITS } from '@otn/domain';
 import { useMutation } from '@tanstack/react-query';
 import { refreshPermit } from '@/data/permits';
+import { i18n } from '@/i18n';
 import { AppError } from '@/lib/failure';
 import { readConditionTable, readRouteFile, uploadPermitDocument } from '../api/editor.api';
 import type { DraftSession } from '../services/draft-session';
@@ -18,10 +19,16 @@ export const kindOfFile = ({ name }: File): FileKind =>
     FILE_ENDINGS[kind].some((ending) => name.toLowerCase().endsWith(ending)),
   ) ?? 'route';
 
+/** In which Excel saves plain CSV for these languages. The server's default is the western one. */
+const CODE_PAGES: Record<string, string> = {
+  ...Object.fromEntries(['cs', 'hu', 'pl', 'ro'].map((language) => [language, 'windows-1250'])),
+  lt: 'windows-1257',
+  uk: 'windows-1251',
+};
+
 interface Upload {
   kind: FileKind;
   file: File;
-  encoding?: string;
 }
 
 /** Sends a chosen, dropped or pasted file. A route or table comes back for a preview. */
@@ -30,13 +37,13 @@ export function useFileImport(session: DraftSession, permitId: string) {
     async mutationFn({
       kind,
       file,
-      encoding,
     }: Upload): Promise<{ lines?: ImportedLine[]; table?: ConditionTable; replacedPdf?: boolean }> {
       if (file.size === 0) throw new AppError('emptyFile');
       if (file.size > (kind === 'pdf' ? LIMITS.documentBytes : LIMITS.routeFileBytes))
         throw new AppError('tooLarge');
       if (kind === 'route') return readRouteFile(file);
-      if (kind === 'table') return { table: await readConditionTable(file, encoding) };
+      if (kind === 'table')
+        return { table: await readConditionTable(file, CODE_PAGES[i18n.language]) };
       const { id } = await uploadPermitDocument(permitId, file);
       await refreshPermit(permitId);
       const replacedPdf = session.getState().draft.permitDocumentId !== null;
