@@ -37,13 +37,18 @@ const CSV_COLUMNS = [
   'driver',
   'timeZone',
   'part',
+  'heardAt',
+  'heardFromM',
+  'heardToM',
 ] as const;
 
 const remarksOn = (
-  { overspeed, estimated, revision }: Omit<ConditionOutcome, 'condition'>,
+  { overspeed, estimated, revision, heard }: Omit<ConditionOutcome, 'condition'>,
   labels: Labels,
 ) => [
   ...(revision ? [`${labels.revision} ${revision}`] : []),
+  ...(heard?.late ? [labels.heardLate] : []),
+  ...(heard?.held ? [labels.heardHeld] : []),
   ...(overspeed ? [labels.overspeed] : []),
   ...(estimated ? [labels.estimated] : []),
 ];
@@ -55,6 +60,8 @@ export function tripReportPdf({ trip, events, conditions, timeZone, language }: 
   const labels = labelsFor(language);
   const format = formatsFor(labels, timeZone);
   const summary = summariseTrip(events, conditions);
+  const heardAt = (beforeM: number) =>
+    `${format.metres(Math.abs(beforeM))} ${beforeM < 0 ? labels.after : labels.before}`;
   const name = trip.permitTitle || trip.permitNumber;
   const paper = new Paper(
     `${labels.report}: ${name}`,
@@ -74,6 +81,7 @@ export function tripReportPdf({ trip, events, conditions, timeZone, language }: 
     [labels.timeZone, timeZone],
     [labels.progress, `${format.metres(trip.progressM)} / ${format.metres(trip.lengthM)}`],
     [labels.spokenCount, labels.outOf(summary.counts.spoken, summary.conditions.length)],
+    [labels.lateCount, String(summary.counts.late)],
     [labels.missedCount, String(summary.counts.missed)],
   ]);
 
@@ -101,16 +109,21 @@ export function tripReportPdf({ trip, events, conditions, timeZone, language }: 
     [
       { heading: labels.fromStart, width: 76 },
       { heading: labels.text },
-      { heading: labels.announced, width: 112 },
-      { heading: labels.aheadM, width: 60 },
+      { heading: labels.heardAt, width: 112 },
+      { heading: labels.heardM, width: 96 },
       { heading: labels.passed, width: 112 },
       { heading: labels.outcome, width: 86 },
     ],
     summary.conditions.map((entry) => [
       format.place(entry.condition),
       entry.condition.text,
-      lines(format.time(entry.announcedAt), entry.delivery && labels.deliveries[entry.delivery]),
-      format.metres(entry.announcedBeforeM),
+      lines(
+        format.time(entry.heard?.at ?? entry.announcedAt),
+        entry.delivery && labels.deliveries[entry.delivery],
+      ),
+      [entry.heard?.fromBeforeM, entry.heard?.toBeforeM]
+        .flatMap((beforeM) => (beforeM == null ? [] : heardAt(beforeM)))
+        .join(' –\n'),
       lines(
         format.time(entry.passedAt),
         entry.passedSpeedKmh === null ? null : `${whole(entry.passedSpeedKmh)} km/h`,
@@ -143,6 +156,9 @@ export function tripReportCsv({ trip, events, conditions, timeZone, language }: 
       passed: format.time(entry.passedAt),
       speedKmh: whole(entry.passedSpeedKmh),
       limitKmh: whole(condition.speedLimitKmh),
+      heardAt: format.time(entry.heard?.at ?? null),
+      heardFromM: whole(entry.heard?.fromBeforeM),
+      heardToM: whole(entry.heard?.toBeforeM),
       remarks: remarksOn(entry, labels).join(', '),
     })),
     ...summary.deviations.map((deviation) => ({

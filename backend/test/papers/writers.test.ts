@@ -33,7 +33,7 @@ const report = {
   conditions: [condition('a', '=1+1;=2+2,"x"')],
   events: [
     { type: 'announced', conditionId: 'a', chainageM: 700 },
-    { type: 'delivered', conditionId: 'a', delivery: 'spoken' },
+    { type: 'delivered', conditionId: 'a', delivery: 'spoken', fromM: 800, chainageM: 1040 },
     { type: 'passed', conditionId: 'a', speedKmh: 4.6 },
     { type: 'deviated', chainageM: 1500 },
   ].map((event, seq) => ({ ...event, seq, at: `2027-07-01T22:3${seq}:00Z` })),
@@ -47,6 +47,10 @@ it("writes a CSV report in the permit's zone, with no cell that runs as a formul
       Text: `'=1+1;=2+2,"x"`,
       Zeit: '02.07.2027 00:30:00',
       'Meter vorher': '300',
+      'Wortlaut gehört': '02.07.2027 00:31:00',
+      'Beginn, Meter vorher': '200',
+      'Ende, Meter vorher': '-40',
+      Hinweise: 'Wortlaut endete nach der Stelle',
       Stimme: 'Gesprochen',
       'Tempo (km/h)': '5',
       Fahrer: "'@driver",
@@ -58,7 +62,14 @@ it("writes a CSV report in the permit's zone, with no cell that runs as a formul
 
 it('labels a report in English for a language that papers lack', async () => {
   const text = await textOf(tripReportPdf({ ...report, language: 'hu' }));
-  for (const words of ['TRIP REPORT', '02/07/2027 00:30:00', '5 km/h', 'Left the route']) {
+  for (const words of [
+    'TRIP REPORT',
+    '02/07/2027 00:31:00',
+    '200 m before',
+    '40 m after',
+    '5 km/h',
+    'Left the route',
+  ]) {
     expect(text).toContain(words);
   }
 });

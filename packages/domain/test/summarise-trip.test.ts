@@ -34,7 +34,34 @@ it('says what became of each condition', () => {
     { outcome: 'announced', delivery: 'voiceOff', estimated: true },
     { outcome: 'notReached' },
   ]);
-  expect(summary.counts).toEqual({ announced: 2, spoken: 1, missed: 1, overspeed: 1, offRoute: 2 });
+  expect(summary.counts).toEqual({
+    announced: 2,
+    spoken: 1,
+    late: 0,
+    missed: 1,
+    overspeed: 1,
+    offRoute: 2,
+  });
+});
+
+it('says where the words were heard, and flags those that ended after their place', () => {
+  const spoken = { type: 'delivered', delivery: 'spoken' };
+  const driven = [
+    { ...spoken, conditionId: 'bridge', fromM: 300, chainageM: 800, since: at(-20) },
+    { ...spoken, conditionId: 'bridge', fromM: 990, chainageM: 1100 },
+    { ...spoken, conditionId: 'lane', delivery: 'failed', fromM: 1700, chainageM: 1710 },
+    { ...spoken, conditionId: 'lane', fromM: 1960, chainageM: 2040, held: true },
+    // As 0.1 recorded it.
+    { ...spoken, conditionId: 'stop', chainageM: 2900 },
+  ].map((event, seq) => ({ ...event, seq, at: at(seq) }));
+  const summary = summariseTrip(driven, conditions);
+  expect(summary.conditions.map(({ heard }) => heard)).toEqual([
+    { at: at(-20), fromBeforeM: 700, toBeforeM: 200, late: false, held: false },
+    { at: at(3), fromBeforeM: 40, toBeforeM: -40, late: true, held: true },
+    { at: at(4), fromBeforeM: null, toBeforeM: 100, late: false, held: false },
+    null,
+  ]);
+  expect(summary.counts.late).toBe(1);
 });
 
 it('pairs each deviation with its return', () => {

@@ -3,7 +3,6 @@ export type { Fix, GuidanceInput, GuidanceOptions } from './inputs';
 export { replaySteps, replayTrack } from './replay';
 export { firstFrom, prepareRoute, REMINDER_M, type GuidedRoute } from './route/prepare';
 export { KMH } from './rules';
-export { rehearse, type RehearsalFinding } from './simulation/rehearse';
 export {
   nextStepAt,
   seekSimulation,

@@ -8,17 +8,31 @@ export const LATE_AFTER_M = 5;
 
 type Delivery = NonNullable<TripEvent['delivery']>;
 
+/** When and where a condition's official words were first heard to their end. */
+export interface Heard {
+  /** When they began, or on a trip of 0.1 when they ended. */
+  at: string;
+  /** How far before the place they began and ended. Negative is past it, null is not known. */
+  fromBeforeM: number | null;
+  toBeforeM: number | null;
+  /** They ended after the place. */
+  late: boolean;
+  /** A phone call kept them waiting. */
+  held: boolean;
+}
+
 export interface ConditionOutcome {
   condition: Condition;
   /** The revision that states it so, if another of the trip's revisions states it otherwise. */
   revision?: number;
   /** `announced` was called out but not passed, which is as far as a general condition gets. */
   outcome: 'passed' | 'missed' | 'announced' | 'notReached';
-  /** The first announcement, and how far before its place that was. */
+  /** When it first fell due, and how far before its place that was. */
   announcedAt: string | null;
   announcedBeforeM: number | null;
   /** `spoken` if any announcement was, otherwise what became of the last one. */
   delivery: Delivery | null;
+  heard: Heard | null;
   passedAt: string | null;
   passedSpeedKmh: number | null;
   /** The driver was warned of exceeding its speed limit. */
@@ -41,7 +55,7 @@ export interface TripSummary {
   /** In the order of the conditions given. */
   conditions: ConditionOutcome[];
   deviations: Deviation[];
-  counts: Record<'announced' | 'spoken' | 'missed' | 'overspeed' | 'offRoute', number>;
+  counts: Record<'announced' | 'spoken' | 'late' | 'missed' | 'overspeed' | 'offRoute', number>;
 }
 
 const notReached = (condition: Condition): ConditionOutcome => ({
@@ -50,11 +64,24 @@ const notReached = (condition: Condition): ConditionOutcome => ({
   announcedAt: null,
   announcedBeforeM: null,
   delivery: null,
+  heard: null,
   passedAt: null,
   passedSpeedKmh: null,
   overspeed: false,
   estimated: false,
 });
+
+function heardOf({ general, chainageM }: Condition, event: TripEvent): Heard {
+  const beforeM = (atM?: number) => (general || atM === undefined ? null : chainageM - atM);
+  const toBeforeM = beforeM(event.chainageM);
+  return {
+    at: event.since ?? event.at,
+    fromBeforeM: beforeM(event.fromM),
+    toBeforeM,
+    late: toBeforeM !== null && toBeforeM < -LATE_AFTER_M,
+    held: event.held ?? false,
+  };
+}
 
 function record(entry: ConditionOutcome, event: TripEvent) {
   const { condition } = entry;
@@ -70,6 +97,10 @@ function record(entry: ConditionOutcome, event: TripEvent) {
       break;
     case 'delivered':
       if (entry.delivery !== 'spoken') entry.delivery = event.delivery ?? entry.delivery;
+      if (event.delivery !== 'spoken') break;
+      entry.heard ??= heardOf(condition, event);
+      // A long text is heard before it falls due.
+      if (entry.outcome === 'notReached') entry.outcome = 'announced';
       break;
     case 'passed':
       entry.outcome = 'passed';
@@ -144,6 +175,7 @@ export function summariseTrip(
     counts: {
       announced: outcomes.filter(({ announcedAt }) => announcedAt !== null).length,
       spoken: outcomes.filter(({ delivery }) => delivery === 'spoken').length,
+      late: outcomes.filter(({ heard }) => heard?.late).length,
       missed: outcomes.filter(({ outcome }) => outcome === 'missed').length,
       overspeed: outcomes.filter(({ overspeed }) => overspeed).length,
       offRoute: deviations.filter(({ kind }) => kind === 'offRoute').length,

@@ -79,7 +79,7 @@ function fixesOf(route: GuidedRoute, simulation: Simulation): Fix[] {
 }
 
 /** An exact fix, `asideM` to the right of the route. */
-export function fixAt(route: GuidedRoute, { t, m, v }: Simulation['vehicle'], asideM = 0): Fix {
+function fixAt(route: GuidedRoute, { t, m, v }: Simulation['vehicle'], asideM = 0): Fix {
   const { lat, lon, headingDeg } = placeAt(route.points, m);
   const { north, east } = metresPerDegree(lat);
   return {

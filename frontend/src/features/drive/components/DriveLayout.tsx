@@ -15,6 +15,7 @@ import { Dashboard } from './Dashboard';
 import { GuidanceAlarms, GuidanceNotes } from './GuidanceBanners';
 import { NightButton } from './NightButton';
 import { TurnPanel } from './TurnPanel';
+import { WholeText } from './WholeText';
 
 interface DriveLayoutProps {
   scene: Observable<Scene>;
@@ -119,7 +120,10 @@ export function DriveLayout(props: DriveLayoutProps) {
                   {banners}
                   <GuidanceNotes view={view} approved={approved} />
                   {hasConditions && status === 'onRoute' && (
-                    <ConditionPanels view={view} guiding={guiding} />
+                    <>
+                      <ConditionPanels view={view} guiding={guiding} />
+                      <WholeText view={view} />
+                    </>
                   )}
                 </DensityContext>
               </View>

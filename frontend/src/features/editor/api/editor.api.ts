@@ -7,6 +7,7 @@ import type {
   Permit,
   PermitDocument,
   RouteFile,
+  RouteGuidance,
   VersionedDraft,
 } from '@otn/domain';
 import { DRAFT_FORMAT, isNewerFormat, versionedDraftSchema } from '@otn/domain';
@@ -60,3 +61,6 @@ export const readRouteFile = (file: Blob) => post<RouteFile>('/route-files', for
 
 export const readConditionTable = (file: Blob, encoding?: string) =>
   post<ConditionTable>('/condition-tables', formOf(file), { encoding });
+
+export const fetchGuidance = (points: LatLon[]) =>
+  post<RouteGuidance>('/route/guidance', { points });

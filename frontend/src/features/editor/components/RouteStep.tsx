@@ -25,6 +25,7 @@ import { PlaceSearch } from '@/features/search/components/PlaceSearch';
 import { useErrorText, useFormat } from '@/i18n';
 import { useEditor } from '../hooks/use-editor';
 import { FileButton } from './FileButton';
+import { RouteQuirks } from './RouteQuirks';
 import { ShortList } from './ShortList';
 
 const PENS = ['routed', 'freehand'] as const;
@@ -173,6 +174,7 @@ export function RouteStep() {
       {doubts.length > 0 && (
         <ShortList items={doubts}>{(each) => <Doubt key={each.leg} {...each} />}</ShortList>
       )}
+      <RouteQuirks partId={part.id} points={points} />
       <Findings />
     </>
   );

@@ -8,7 +8,7 @@ const SETTLE_MS = 400;
 // A route is too large to be a query's key, and is never changed in place.
 const routeKeys = new WeakMap<DraftRoute, number>();
 let routeCount = 0;
-function keyOf(route: DraftRoute) {
+export function keyOf(route: DraftRoute) {
   if (!routeKeys.has(route)) routeKeys.set(route, ++routeCount);
   return routeKeys.get(route);
 }

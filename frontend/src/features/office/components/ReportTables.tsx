@@ -3,6 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Section, Text } from '@/components/ui';
+import { useWhereHeard } from '@/features/trip/hooks/use-where-heard';
 import { useFormat } from '@/i18n';
 import type { Tone } from '@/theme';
 import { ShowMore } from './ShowMore';
@@ -64,8 +65,9 @@ export function OutcomeTable({
   outcomes: ConditionOutcome[];
   startedAt: string;
 }) {
-  const { t } = useTranslation('office');
+  const { t } = useTranslation(['office', 'drive']);
   const format = useFormat();
+  const whereHeard = useWhereHeard();
   const [shown, setShown] = useState(ROWS_AT_ONCE);
   // A trip can last for days.
   const when = (at: string) => (isSameDay(at, startedAt) ? format.time(at) : format.dateTime(at));
@@ -84,17 +86,10 @@ export function OutcomeTable({
           },
           { heading: t('report.text'), cell: ({ condition }) => condition.text },
           {
-            heading: t('report.outcomes.announced'),
-            width: 150,
-            cell: ({ announcedAt, announcedBeforeM: aheadM }) =>
-              announcedAt ? (
-                <TwoLines
-                  main={when(announcedAt)}
-                  detail={aheadM !== null && t('report.ahead', { distance: format.metres(aheadM) })}
-                />
-              ) : (
-                '–'
-              ),
+            heading: t('report.heard'),
+            width: 170,
+            cell: ({ heard }) =>
+              heard ? <TwoLines main={when(heard.at)} detail={whereHeard(heard)} /> : '–',
           },
           {
             heading: t('report.outcomes.passed'),
@@ -109,7 +104,7 @@ export function OutcomeTable({
           {
             heading: t('report.outcome'),
             width: 170,
-            cell: ({ outcome, delivery, overspeed, estimated, revision }) => (
+            cell: ({ outcome, delivery, heard, overspeed, estimated, revision }) => (
               <>
                 <Badge label={t(`report.outcomes.${outcome}`)} tone={TONES[outcome]} />
                 {delivery && (
@@ -118,6 +113,8 @@ export function OutcomeTable({
                     tone={delivery === 'spoken' ? 'neutral' : 'warning'}
                   />
                 )}
+                {heard?.late && <Badge label={t('drive:heard.late')} tone="danger" />}
+                {heard?.held && <Badge label={t('drive:heard.held')} tone="warning" />}
                 {revision && <Badge label={`${t('permit.revision')} ${revision}`} />}
                 {overspeed && <Badge label={t('report.overspeed')} tone="danger" />}
                 {estimated && <Badge label={t('report.estimated')} tone="warning" />}
