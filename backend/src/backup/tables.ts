@@ -3,7 +3,7 @@ import type { Readable } from 'node:stream';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 
-/** Rebuilt from the region, or of no use after a restore. */
+/** Of no use after a restore. Schemas before 0.2 had the region's search entries in `places`. */
 const NOT_KEPT = ['places', 'changes', 'schema_versions'];
 /** Those that others refer to are loaded first. */
 const REFERENCED = ['companies', 'users', 'permits', 'trips'];

@@ -47,6 +47,16 @@ it('never takes a match of an earlier text on Enter', async () => {
   expect(onSelect.mock.calls).toEqual([[placesFor('Laufen')[0]]]);
 });
 
+it('says that a house is not on the map, in the list and after Enter', async () => {
+  get.mockResolvedValue({ data: [{ ...placesFor('Kranweg')[0], missingHouseNumber: '99' }] });
+  fireEvent.changeText(field(), 'Kranweg 99');
+  await pause();
+  expect(screen.getByLabelText(/Kranweg, East. House number 99 is not/)).toBeTruthy();
+  await act(async () => fireEvent(field(), 'submitEditing'));
+  expect(screen.queryByRole('button')).toBeNull();
+  expect(screen.getByText(/House number 99 is not/)).toBeTruthy();
+});
+
 it.each([
   [/Nothing found/, async () => ({ data: [] })],
   [/needs a connection/, () => Promise.reject(new AxiosError('Network Error'))],

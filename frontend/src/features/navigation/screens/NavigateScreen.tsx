@@ -12,6 +12,7 @@ import {
   Section,
 } from '@/components/ui';
 import { PlaceSearch } from '@/features/search/components/PlaceSearch';
+import { useMissingHouse } from '@/features/search/hooks/use-missing-house';
 import { BackToTripButton } from '@/features/trip/components/BackToTripButton';
 import { LocationDialog } from '@/features/trip/components/LocationDialog';
 import { useErrorText } from '@/i18n';
@@ -30,6 +31,7 @@ export function NavigateScreen() {
   const [{ truck }, change] = useSettings();
   const isOnTrip = useAppSelector((state) => selectRunningTrip(state) !== null);
   const [destination, setDestination] = useState<Place>();
+  const missingHouse = useMissingHouse();
   const [edited, setEdited] = useState<OptionsDraft>();
   const draft = edited ?? draftOf(truck);
   const options = optionsOf(draft);
@@ -79,6 +81,7 @@ export function NavigateScreen() {
             <ListRow
               icon="location"
               title={destination.label}
+              subtitle={missingHouse(destination)}
               trailing={
                 <IconButton
                   icon="close"

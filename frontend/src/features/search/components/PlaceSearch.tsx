@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useErrorText } from '@/i18n';
 import { failureOf } from '@/lib/failure';
 import { makeStyles, useTheme } from '@/theme';
+import { useMissingHouse } from '../hooks/use-missing-house';
 import { usePlaceSearch } from '../hooks/use-place-search';
 
 interface PlaceSearchProps {
@@ -28,15 +29,21 @@ export function PlaceSearch({ onSelect, near, ...field }: PlaceSearchProps) {
   const errorText = useErrorText();
   const [text, setText] = useState('');
   const [marked, setMarked] = useState(0);
+  const missingHouse = useMissingHouse();
+  // Enter takes a match unseen, so its warning stays until the next search.
+  const [chosen, setChosen] = useState<Place>();
+  const warning = missingHouse(chosen);
   const { places, isBusy, isEmpty, error, findBest } = usePlaceSearch(text, near);
 
   const type = (typed: string) => {
     setText(typed);
     setMarked(0);
+    setChosen(undefined);
   };
   const choose = (place: Place | undefined) => {
     if (!place) return;
     type('');
+    setChosen(place);
     onSelect(place);
   };
 
@@ -69,23 +76,26 @@ export function PlaceSearch({ onSelect, near, ...field }: PlaceSearchProps) {
         <ScrollView style={styles.list} keyboardShouldPersistTaps="handled" nestedScrollEnabled>
           {places.map((place, index) => {
             const [name, ...area] = place.label.split(/, (?!-?\d+\.\d+$)/);
+            const missing = missingHouse(place);
             return (
               <Touchable
                 key={`${place.label}${place.lat}`}
-                aria-label={place.label}
+                aria-label={missing ? `${place.label}. ${missing}` : place.label}
                 onPress={() => choose(place)}
                 style={[styles.row, index === marked && styles.marked]}
               >
                 <Icon name="location-outline" size={20} tone="accent" />
-                <Text numberOfLines={2}>
+                <Text numberOfLines={missing ? undefined : 2}>
                   <Text variant="strong">{name}</Text>
                   {area.length > 0 && <Text variant="small">{`, ${area.join(', ')}`}</Text>}
+                  {missing ? <Text variant="small" tone="warning">{`\n${missing}`}</Text> : null}
                 </Text>
               </Touchable>
             );
           })}
         </ScrollView>
       )}
+      {warning ? <Notice tone="warning" title={chosen?.label} text={warning} /> : null}
       {isEmpty && <Notice tone="neutral" text={t('nothing')} />}
       {error && (
         <Notice
