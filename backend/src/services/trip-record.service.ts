@@ -30,7 +30,7 @@ export async function progressFromTrips({ db }: Context, permitId: string, known
   const arrivals = runs.filter(({ state, endedEarly }) => state === 'finished' && !endedEarly);
   const parts = known.map((part) => ({
     ...part,
-    driven: arrivals.some(({ partId }) => partId === part.id),
+    driven: part.driven || arrivals.some(({ partId }) => partId === part.id),
   }));
   const atRest = isCompleted(parts) ? 'completed' : 'ready';
   return { parts, status: runs.every(({ state }) => hasEnded(state)) ? atRest : 'inTrip' } as const;

@@ -1,4 +1,5 @@
 import {
+  hasChangedSince,
   normalisePermitId,
   partHeadSchema,
   revisedConditions,
@@ -26,6 +27,7 @@ const selectTrips = ({ db }: Context) =>
       driverName: displayName,
       cover: revisions.cover,
       latestRevision: permits.revision,
+      changedIn: permits.changedIn,
       parts: revisions.parts,
     })
     .from(trips)
@@ -40,6 +42,7 @@ function toOverview({
   trip,
   cover,
   parts,
+  changedIn,
   ...named
 }: Awaited<ReturnType<typeof selectTrips>>[0]): TripOverview {
   const { companyId, firstRevision, announcedConditionIds, ...shown } = trip;
@@ -48,6 +51,11 @@ function toOverview({
     ...shown,
     ...named,
     part: part && parts.length > 1 ? partHeadSchema.parse(part) : null,
+    outdated: hasChangedSince(
+      { revision: named.latestRevision, changedIn },
+      trip.partId,
+      trip.revision,
+    ),
     lengthM: part?.lengthM ?? 0,
     permitTitle: cover.title,
     permitNumber: cover.number,

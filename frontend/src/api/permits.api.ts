@@ -1,6 +1,14 @@
-import type { Bundle, Permit, PermitDetails } from '@otn/domain';
+import {
+  bundleSchema,
+  isNewerFormat,
+  REVISION_FORMAT,
+  type Bundle,
+  type Permit,
+  type PermitDetails,
+} from '@otn/domain';
 import { api, getAllPages } from './client';
 import { transfer } from './transfer';
+import { AppError } from '@/lib/failure';
 
 /** How many permits a device lists by itself. Older ones are found by searching. */
 export const LISTED_PERMITS = 500;
@@ -14,4 +22,11 @@ export const searchPermits = async (q: string) =>
 
 export const getDetails = async (id: string) => (await api.get<PermitDetails>(permitPath(id))).data;
 
-export const getBundle = (id: string) => transfer<Bundle>({ url: `${permitPath(id)}/bundle` });
+/** An app that guided on a newer format would silently leave out what it does not know. */
+export async function getBundle(id: string, part?: string): Promise<Bundle> {
+  const answer = await transfer({ url: `${permitPath(id)}/bundle`, params: { part } });
+  if (isNewerFormat(answer, REVISION_FORMAT)) throw new AppError('newerFormat');
+  const { data } = bundleSchema.safeParse(answer);
+  if (!data) throw new AppError('damagedDownload');
+  return data;
+}

@@ -1,14 +1,15 @@
 import { AppError } from '@/lib/failure';
-import { logged } from '@/lib/log';
+import { logFailure, logged } from '@/lib/log';
 import { restored } from './actions';
 import { readEntry, writeEntries } from './entries';
 import { onWriteByOtherWindow } from './other-windows';
 import type { AccountState } from './slices/account.slice';
 import { writeEnded } from './slices/storage.slice';
 import { store, type RootState } from './store';
+import { STORED_SLICES } from './stored-slices';
 
-/** Raise it with any change to a stored slice or file, and migrate in `open`. */
-const FORMAT_VERSION = 1;
+/** Raise it with any change to a stored slice or file, and migrate in `STORED_SLICES`. */
+const FORMAT_VERSION = 2;
 const FORMAT_KEY = 'format';
 const ACCOUNT_KEY = 'account';
 
@@ -60,10 +61,22 @@ export function saved(): Promise<void> {
   return writing;
 }
 
+/** A damaged slice starts empty, so that the app still opens, and is set aside, not written over. */
+async function readSlice(name: StoredSlice, key: string) {
+  const stored = await readEntry(key);
+  if (stored === undefined) return undefined;
+  const { data, error } = STORED_SLICES[name].safeParse(stored);
+  if (error) {
+    logFailure(`read the stored ${name}`, error);
+    await writeEntries([[`${key}.damaged`, stored]]);
+  }
+  return data;
+}
+
 async function readSlices(keys: [StoredSlice, string][]): Promise<Partial<RootState>> {
   const entries = await Promise.all(
     keys.map(async ([name, key]) => {
-      const value = await readEntry(key);
+      const value = await readSlice(name, key);
       written.set(key, value);
       return [name, value] as const;
     }),
@@ -92,9 +105,9 @@ async function takeUpWrite(key: string) {
 
 async function open() {
   const format = await readEntry(FORMAT_KEY);
-  if (format === undefined) await writeEntries([[FORMAT_KEY, FORMAT_VERSION]]);
   // An older app must not write over what a newer one stored.
-  else if (format !== FORMAT_VERSION) throw new AppError('newerStore');
+  if (Number(format) > FORMAT_VERSION) throw new AppError('newerStore');
+  if (format !== FORMAT_VERSION) await writeEntries([[FORMAT_KEY, FORMAT_VERSION]]);
   const { account } = await readSlices(keysOf(undefined));
   await restore(account);
   // A failure shows as `storage.isFailing`, and the next change tries again.

@@ -65,7 +65,10 @@ export const tripRecord = (permitId: string, id: string, version: number, seqs: 
 });
 
 export function startTrip(app: any, permitId: string, revision = 1) {
-  const trip = { id: 'running', permitId, revision, endedAt: null };
+  const trip = {
+    ...{ id: 'running', permitId, revision, partId: 'main', mode: 'transport', endedAt: null },
+    ...{ guidance: { status: 'onRoute' }, events: [], announcedIds: [], conditions: [] },
+  };
   app.store.dispatch({ type: 'trip/tripStored', payload: trip });
   return () =>
     app.store.dispatch({ type: 'trip/tripStored', payload: { ...trip, endedAt: 'now' } });

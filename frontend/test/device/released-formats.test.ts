@@ -24,18 +24,23 @@ test.each(readdirSync(FIXTURES))('a device store of %s opens whole', async (name
   app.life.cutAt = 0;
   await app.verifyCopies();
   const { account, trip, outbox } = app.state();
-  const { permitId, revision, guidance } = trip.latest;
+  const { permitId, revision, partId, guidance } = trip.latest;
   expect(account.user.email).toBe('driver@demo.example');
   expect(app.selectIsOfflineReady(app.state(), permitId)).toBe(true);
 
-  const { permit, documents } = app.selectPermitDetails(app.state(), permitId);
+  const { permit, parts, vehicleProfile, documents } = app.selectPermitDetails(
+    app.state(),
+    permitId,
+  );
+  expect(vehicleProfile.totalWeightT).toBe(68);
+  expect(parts).toContainEqual(expect.objectContaining({ id: partId, lengthM: permit.lengthM }));
   expect(permit.notes).toBe('Tor 3, Pförtner anrufen');
   const uri = await app.openDocument(documents[0]);
   expect(md5(device.files.get(uri.replace(`${device.home}/`, ''))!)).toBe(documents[0].md5);
   expect(outbox.records[0].record.events).toEqual(trip.latest.events);
 
   // The trip goes on with the reminder at 950 m, and does not repeat what it said at 700 m.
-  const route = prepareRoute(await app.loadApprovedRoute(permitId, revision));
+  const route = prepareRoute(await app.loadApprovedRoute(permitId, revision, partId));
   const startMs = Date.parse(trip.latest.events.at(-1).at) + 20_000;
   const stages: string[] = [];
   for (let second = 0, state = guidance; second < 20; second++) {

@@ -60,14 +60,14 @@ test('a revoked share keeps a trip its files and its record, and leaves nothing 
 
 test('an unreadable route file loses its tick, is stood in for by the server and replaced', async () => {
   const { device, app } = await downloadedPhone();
-  const [path, bytes] = [...device.files].find(([name]) => name.endsWith('.json'));
+  const [path, bytes] = [...device.files].find(([name]) => name.endsWith('route-1.json'));
   device.files.set(path, Buffer.alloc(bytes.length));
   app.life.cutAt = 0;
-  await expect(app.loadApprovedRoute(fleet.permitId, 1)).rejects.toThrow();
+  await expect(app.loadApprovedRoute(fleet.permitId, 1, 'main')).rejects.toThrow();
   expect([isReady(app), blockerOf(app)]).toEqual([false, 'notOffline']);
 
   app.life.cutAt = Infinity;
-  expect(await app.loadApprovedRoute(fleet.permitId, 1)).toHaveProperty('routePoints.10');
+  expect(await app.loadApprovedRoute(fleet.permitId, 1, 'main')).toHaveProperty('routePoints.10');
   await app.updateOfflineCopies();
   expect([isReady(app), device.files.get(path).equals(bytes)]).toEqual([true, true]);
 });

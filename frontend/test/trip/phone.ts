@@ -1,3 +1,4 @@
+import { emptyDraft, FIRST_PART } from '@otn/domain';
 import '../support/like-hermes';
 import { fixAt } from './road';
 
@@ -163,6 +164,9 @@ export function androidPhone() {
   /** What the device holds once it has downloaded a revision. */
   function hold(plan, change = {}, vehicles = {}) {
     const permit = {
+      ...emptyDraft().cover,
+      ...{ companyId: '', notes: '', shared: false, lengthM: 0, conditionCount: 0 },
+      ...{ changedIn: {}, partCount: 1, updatedAt: '2027-03-01T00:00:00.000Z' },
       id: PERMIT_ID,
       status: 'ready',
       revision: 1,
@@ -172,10 +176,27 @@ export function androidPhone() {
       ...change,
     };
     files.set(permit.revision, JSON.stringify(plan));
-    const details = { vehicleProfile: { lengthM: 30 }, contacts: [], documents: [], ...vehicles };
+    const vehicleOf = ({ lengthM }) => ({
+      ...{ lengthM, widthM: 3, heightM: 4, totalWeightT: 60 },
+      axles: [{ index: 0, loadT: 60, spacingToNextM: null }],
+    });
+    const { vehicleProfile = { lengthM: 30 }, vehicleEdit } = vehicles;
+    const part = {
+      ...{ ...FIRST_PART, lengthM: 0, driven: false },
+      vehicleProfile: vehicleOf(vehicleProfile),
+      vehicleEdit: vehicleEdit ? vehicleOf(vehicleEdit) : null,
+    };
+    const details = { parts: [part], contacts: [], documents: [], updatedAt: permit.updatedAt };
+    const copy = {
+      parts: [FIRST_PART],
+      corridorPath: '',
+      uncovered: [],
+      documentIds: [],
+      files: {},
+    };
     const slices = {
       permits: { byId: { [PERMIT_ID]: permit }, details: { [PERMIT_ID]: details } },
-      offline: { copies: { [PERMIT_ID]: [{ revision: permit.revision }] } },
+      offline: { copies: { [PERMIT_ID]: [{ ...copy, revision: permit.revision }] } },
     };
     phone.app.store.dispatch(require('@/store/actions').restored({ slices, replacesAll: false }));
   }
@@ -184,7 +205,14 @@ export function androidPhone() {
     launch();
     await phone.app.openStore();
     const { account } = phone.app.store.getState();
-    const user = { id: 'driver', language: 'en' };
+    const user = {
+      id: 'driver',
+      language: 'en',
+      email: '',
+      name: '',
+      companyId: '',
+      role: 'driver',
+    };
     await require('@/store/persistence').switchAccount({ ...account, user });
     await require('@/runtime/startup/start-app.service').startApp();
   }

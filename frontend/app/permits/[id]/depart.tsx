@@ -2,5 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { DepartScreen } from '@/features/trip/screens/DepartScreen';
 
 export default function DepartRoute() {
-  return <DepartScreen permitId={useLocalSearchParams<{ id: string }>().id} />;
+  const { id, part } = useLocalSearchParams<{ id: string; part?: string }>();
+  return <DepartScreen permitId={id} part={part} />;
 }

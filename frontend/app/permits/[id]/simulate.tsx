@@ -2,5 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { SimulationScreen } from '@/features/simulation/screens/SimulationScreen';
 
 export default function SimulationRoute() {
-  return <SimulationScreen permitId={useLocalSearchParams<{ id: string }>().id} />;
+  const { id, part } = useLocalSearchParams<{ id: string; part?: string }>();
+  return <SimulationScreen permitId={id} part={part} />;
 }

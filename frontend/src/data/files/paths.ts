@@ -1,4 +1,4 @@
-import type { CorridorInfo, PermitDocument } from '@otn/domain';
+import { FIRST_PART, type CorridorInfo, type PermitDocument } from '@otn/domain';
 import { apiPathOf } from '@/api/client';
 import { permitPath } from '@/api/permits.api';
 import { store } from '@/store/store';
@@ -23,8 +23,9 @@ const ENDINGS: Record<string, string> = {
 export const userFolder = () => `users/${store.getState().account.user?.id}`;
 export const permitFolder = (permitId: string) => `${userFolder()}/${permitId}`;
 
-export const routePath = (permitId: string, revision: number) =>
-  `${permitFolder(permitId)}/route-${revision}.json`;
+/** The first part keeps the name under which a route was stored before there were parts. */
+export const routePath = (permitId: string, revision: number, partId: string) =>
+  `${permitFolder(permitId)}/route-${revision}${partId === FIRST_PART.id ? '' : `-${partId}`}.json`;
 
 /** Named by its content, so that a newer map never overwrites the one in use. */
 export const corridorFile = (

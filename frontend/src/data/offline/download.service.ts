@@ -1,40 +1,59 @@
-import { bundleSchema, type CorridorInfo } from '@otn/domain';
+import { numberedRouteSchema, partHeadSchema, type Bundle, type CorridorInfo } from '@otn/domain';
 import { getBundle, permitPath } from '@/api/permits.api';
 import { transfer } from '@/api/transfer';
 import { tidyPermit } from '@/data/files/cleanup.service';
 import { fetchFile } from '@/data/files/fetch-file.service';
 import { corridorFile, documentFile, routePath, userFolder } from '@/data/files/paths';
-import { routeOf } from '@/data/permits/route.service';
 import { AppError, failureOf } from '@/lib/failure';
 import { readText, sizeOf, writeText } from '@/lib/files';
 import { saved, store } from '@/store';
 import { copyCompleted, copyWanted } from '@/store/slices/offline.slice';
 import { detailsReceived } from '@/store/slices/permits.slice';
+import { selectRunningTrip } from '@/store/slices/trip.slice';
 import { transferChanged, type Transfer } from '@/store/slices/transfers.slice';
-import { selectIsOfflineReady, selectOfflineCopy } from './selectors';
+import { holdsParts, selectIsOfflineReady, selectOfflineCopy } from './selectors';
 
 /** The server cuts a revision's map when it is first asked for. */
 const CORRIDOR_BUILD_MS = 5 * 60_000;
 
-async function storeRoute(permitId: string) {
-  const parsed = bundleSchema.safeParse(await getBundle(permitId));
-  if (!parsed.success) throw new AppError('damagedDownload');
-  const bundle = parsed.data;
-  store.dispatch(detailsReceived(bundle));
-  const { revision } = bundle.permit;
-  const path = routePath(permitId, revision);
-  if (!selectOfflineCopy(store.getState(), permitId, revision)) {
-    const json = JSON.stringify(routeOf(bundle));
-    await writeText(path, json);
-    if ((await readText(path)) !== json) throw new AppError('damagedDownload');
-  }
-  return { revision, documents: bundle.documents, path, sizeBytes: (await sizeOf(path)) ?? 0 };
+async function storeRoute(bundle: Bundle) {
+  const path = routePath(bundle.permit.id, bundle.permit.revision, bundle.partId);
+  const json = JSON.stringify(numberedRouteSchema.parse(bundle));
+  await writeText(path, json);
+  if ((await readText(path)) !== json) throw new AppError('damagedDownload');
 }
+
+/** Stores the route of every part, all of one revision, unless the device has them already. */
+async function storeRoutes(permitId: string) {
+  const first = await getBundle(permitId);
+  store.dispatch(detailsReceived(first));
+  const { permit, parts, documents } = first;
+  const { revision } = permit;
+  const copy = selectOfflineCopy(store.getState(), permitId, revision);
+  if (!holdsParts(copy, parts)) {
+    // The files of a copy must not change under the trip that runs on them.
+    const isDriven = selectRunningTrip(store.getState())?.permitId === permitId;
+    if (copy && isDriven) throw new AppError('tripRunning');
+    for (const { id } of parts) {
+      const bundle = id === first.partId ? first : await getBundle(permitId, id);
+      if (bundle.permit.revision !== revision) throw new AppError('revisionReplaced');
+      await storeRoute(bundle);
+    }
+  }
+  const paths = parts.map(({ id }) => routePath(permitId, revision, id));
+  const routes = await Promise.all(
+    paths.map(async (path) => ({ path, sizeBytes: (await sizeOf(path)) ?? 0 })),
+  );
+  return { revision, parts: partHeadSchema.array().parse(parts), documents, routes };
+}
+
+const sizeOfAll = (files: { sizeBytes: number }[]) =>
+  files.reduce((sum, file) => sum + file.sizeBytes, 0);
 
 /** New files go beside the old copy, which stays in force until all of them are checked. */
 async function download(permitId: string, report: (transfer: Transfer) => void) {
   report({ phase: 'preparing' });
-  const { revision, documents, ...route } = await storeRoute(permitId);
+  const { revision, parts, documents, routes } = await storeRoutes(permitId);
   const info = await transfer<CorridorInfo>({
     url: `${permitPath(permitId)}/corridor/info`,
     params: { revision },
@@ -42,9 +61,9 @@ async function download(permitId: string, report: (transfer: Transfer) => void) 
   });
   const corridor = corridorFile(permitId, revision, info);
   const remoteFiles = [...documents.map(documentFile), corridor];
-  const totalBytes = remoteFiles.reduce((sum, file) => sum + file.sizeBytes, route.sizeBytes);
+  const totalBytes = sizeOfAll([...routes, ...remoteFiles]);
 
-  let finishedBytes = route.sizeBytes;
+  let finishedBytes = sizeOfAll(routes);
   for (const file of remoteFiles) {
     const show = (bytes: number) =>
       report({ phase: 'loading', doneBytes: finishedBytes + bytes, totalBytes });
@@ -54,10 +73,13 @@ async function download(permitId: string, report: (transfer: Transfer) => void) 
   }
   return {
     revision,
+    parts,
     corridorPath: corridor.path,
     uncovered: info.uncovered,
     documentIds: documents.map(({ id }) => id),
-    files: Object.fromEntries([route, ...remoteFiles].map((file) => [file.path, file.sizeBytes])),
+    files: Object.fromEntries(
+      [...routes, ...remoteFiles].map((file) => [file.path, file.sizeBytes]),
+    ),
   };
 }
 

@@ -1,4 +1,4 @@
-import { tripBlocker, type TripBlocker } from '@otn/domain';
+import { tripBlocker, type PartHead, type TripBlocker } from '@otn/domain';
 import type { RootState } from '@/store';
 import type { OfflineCopy } from '@/store/slices/offline.slice';
 
@@ -10,13 +10,19 @@ export const selectOfflineCopy = (
 ): OfflineCopy | undefined =>
   state.offline.copies[permitId]?.find((copy) => copy.revision === (revision ?? copy.revision));
 
-/** The tick: the newest known revision is on the device, with every document. */
+/** An app that knew no parts stored only one of them. */
+export const holdsParts = (copy: OfflineCopy | undefined, parts: readonly PartHead[]) =>
+  parts.every((part) => copy?.parts.some(({ id }) => id === part.id));
+
+/** The tick: the newest known revision is on the device, with every part and document. */
 export function selectIsOfflineReady(state: RootState, permitId: string): boolean {
   const copy = selectOfflineCopy(state, permitId);
-  const documents = state.permits.details[permitId]?.documents;
-  if (!copy || !documents || copy.revision !== state.permits.byId?.[permitId]?.revision)
-    return false;
-  return documents.every(({ id }) => copy.documentIds.includes(id));
+  const details = state.permits.details[permitId];
+  if (!copy || !details || copy.revision !== state.permits.byId?.[permitId]?.revision) return false;
+  return (
+    holdsParts(copy, details.parts) &&
+    details.documents.every(({ id }) => copy.documentIds.includes(id))
+  );
 }
 
 export function selectTripBlocker(

@@ -16,7 +16,7 @@ export function targetOf(item: OutboxItem): string {
     case 'notes':
       return `${permit}/notes`;
     case 'vehicleEdit':
-      return `${permit}/vehicle-edit`;
+      return `${permit}/vehicle-edit?part=${item.partId}`;
     case 'contact':
       return `${permit}/contacts/${item.contactId}`;
     case 'addDocument':

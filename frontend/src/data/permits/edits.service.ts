@@ -21,9 +21,9 @@ export const saveNotes = (
 
 export const saveVehicleEdit = (
   permitId: string,
-  value: VehicleProfile | null,
-  base = requireDetails(permitId).vehicleEdit,
-) => queueEdit({ kind: 'vehicleEdit', permitId, value, base });
+  partId: string,
+  change: Record<'value' | 'base', VehicleProfile | null>,
+) => queueEdit({ kind: 'vehicleEdit', permitId, partId, ...change });
 
 const storedContact = (permitId: string, contactId: string) =>
   requireDetails(permitId).contacts.find(({ id }) => id === contactId) ?? null;

@@ -1,4 +1,9 @@
-import { approvedRouteSchema, type ApprovedRoute, type Bundle } from '@otn/domain';
+import {
+  isNewerFormat,
+  numberedRouteSchema,
+  REVISION_FORMAT,
+  type ApprovedRoute,
+} from '@otn/domain';
 import { getBundle } from '@/api/permits.api';
 import { routePath } from '@/data/files/paths';
 import { AppError } from '@/lib/failure';
@@ -7,26 +12,37 @@ import { store } from '@/store';
 import { copyDropped } from '@/store/slices/offline.slice';
 import { detailsReceived } from '@/store/slices/permits.slice';
 
-export const routeOf = (bundle: Bundle): ApprovedRoute => approvedRouteSchema.parse(bundle);
-
-async function readStoredRoute(permitId: string, revision: number) {
-  const path = routePath(permitId, revision);
-  const json = (await sizeOf(path)) ? await readText(path) : '';
+function parseStored(json: string): unknown {
   try {
-    return JSON.parse(json) as ApprovedRoute;
+    return JSON.parse(json);
   } catch {
-    // Without its tick the copy is downloaded again.
-    store.dispatch(copyDropped({ permitId, revision }));
     return undefined;
   }
 }
 
-/** A revision's route: from the device if it is whole there, or else from the server. */
-export async function loadApprovedRoute(id: string, revision: number): Promise<ApprovedRoute> {
-  const stored = await readStoredRoute(id, revision);
+async function readStoredRoute(permitId: string, revision: number, partId: string) {
+  const path = routePath(permitId, revision, partId);
+  const stored = (await sizeOf(path)) ? parseStored(await readText(path)) : undefined;
+  if (isNewerFormat(stored, REVISION_FORMAT)) throw new AppError('newerFormat');
+  const { data } = numberedRouteSchema.safeParse(stored);
+  const copy = store
+    .getState()
+    .offline.copies[permitId]?.find((each) => each.revision === revision);
+  // Without its tick the copy is downloaded again.
+  if (!data && copy && path in copy.files) store.dispatch(copyDropped({ permitId, revision }));
+  return data;
+}
+
+/** A part's route in a revision: from the device if it is whole there, or else from the server. */
+export async function loadApprovedRoute(
+  id: string,
+  revision: number,
+  partId: string,
+): Promise<ApprovedRoute> {
+  const stored = await readStoredRoute(id, revision, partId);
   if (stored) return stored;
-  const bundle = await getBundle(id);
+  const bundle = await getBundle(id, partId);
   store.dispatch(detailsReceived(bundle));
   if (bundle.permit.revision !== revision) throw new AppError('revisionReplaced');
-  return routeOf(bundle);
+  return numberedRouteSchema.parse(bundle);
 }

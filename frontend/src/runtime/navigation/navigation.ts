@@ -22,7 +22,7 @@ import { selectRunningTrip } from '@/store/slices/trip.slice';
 export interface Goal extends Omit<RouteRequest, 'from'> {
   label: string;
   /** The trip that takes over at the destination. */
-  trip?: { permitId: string; mode: TripMode };
+  trip?: { permitId: string; partId: string; mode: TripMode };
 }
 
 export interface NavigationStatus {
@@ -118,11 +118,11 @@ export class Navigation {
     }
   }
 
-  private async handOver({ permitId, mode }: NonNullable<Goal['trip']>) {
+  private async handOver({ permitId, partId, mode }: NonNullable<Goal['trip']>) {
     this.hasTriedHandover = true;
     // Android lets no background service start while the screen is locked, so it must not stop.
     const release = followPositions(() => {});
-    const blocker = await startTrip(permitId, mode).catch(() => 'failed' as const);
+    const blocker = await startTrip(permitId, mode, { partId }).catch(() => 'failed' as const);
     if (blocker) {
       this.say('tripNotStarted');
       this.report({ blocker });

@@ -1,4 +1,4 @@
-import type { ApprovedRoute, Condition } from '@otn/domain';
+import { isShortOfEnd, routeLengthM, type ApprovedRoute, type Condition } from '@otn/domain';
 import type { GuidanceEvent } from '@otn/guidance';
 import type { Hearing } from '@otn/voice';
 import { refreshPermits, selectPermit, selectVehicleLengthM } from '@/data/permits';
@@ -17,6 +17,8 @@ const LONG_REST_MS = 3 * 3_600_000;
 const BRIEFING_OFFERED_FOR_M = 1_000;
 
 const isDeviation = (event: GuidanceEvent) => event.type === 'state' && event.state === 'deviated';
+const isFinishByHand = (event: GuidanceEvent) =>
+  event.type === 'state' && event.state === 'finished' && event.byHand;
 const endsLongRest = (event: GuidanceEvent) =>
   event.type === 'resumed' && event.restMs >= LONG_REST_MS;
 
@@ -64,8 +66,8 @@ export class PermitTrip {
     this.route = route;
     // Before what the new route announces, and stored only with the state that it gives.
     this.journal.note([this.entry({ type: 'revisionTaken', revision })], { revision });
-    const { permitId, announcedIds } = this.journal.trip;
-    this.guidance.changePlan(route, selectVehicleLengthM(store.getState(), permitId));
+    const { permitId, partId, announcedIds } = this.journal.trip;
+    this.guidance.changePlan(route, selectVehicleLengthM(store.getState(), permitId, partId));
     this.guidance.narrator.tell('revisionTaken', 'first');
     this.brief(({ id }) => changed.includes(id) || !announcedIds.includes(id));
   }
@@ -109,7 +111,11 @@ export class PermitTrip {
     const entries = events.flatMap((event) => entriesOf(event, place));
     if (status === 'finished' || status === 'aborted') {
       const endedAt = new Date().toISOString();
-      this.journal.write(entries, { endedAt, conditions: this.route.conditions });
+      const endedEarly =
+        this.journal.trip.endedEarly ||
+        (events.some(isFinishByHand) &&
+          isShortOfEnd(this.guidance.state.progressM, routeLengthM(this.route.routePoints)));
+      this.journal.write(entries, { endedAt, endedEarly, conditions: this.route.conditions });
     } else if (events.length > 0) {
       // Turns and warnings leave no entry, but must not be said again after a restart either.
       this.journal.write(entries);
@@ -127,9 +133,9 @@ export class PermitTrip {
 
   /** Says each change to the permit once. */
   private watchPermit() {
-    const { permitId, revision, toldOf } = this.journal.trip;
+    const { permitId, toldOf } = this.journal.trip;
     const permit = selectPermit(store.getState(), permitId);
-    const trouble = permit && permitTrouble(permit, revision, Date.now());
+    const trouble = permit && permitTrouble(permit, this.journal.trip, Date.now());
     if (!trouble) return;
     const news = `${trouble} ${permit.revision}`;
     if (news === toldOf) return;

@@ -78,6 +78,8 @@ export class TripJournal {
       id,
       permitId,
       revision,
+      partId: this.trip.partId,
+      endedEarly: this.trip.endedEarly,
       mode,
       startedAt,
       endedAt,

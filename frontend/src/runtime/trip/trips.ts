@@ -2,7 +2,7 @@ import type { ApprovedRoute, TripBlocker, TripEvent, TripMode } from '@otn/domai
 import { prepareRoute, startGuidance } from '@otn/guidance';
 import { randomUUID } from 'expo-crypto';
 import { selectOfflineCopy, selectTripBlocker } from '@/data/offline';
-import { loadApprovedRoute, selectVehicleLengthM } from '@/data/permits';
+import { loadApprovedRoute, selectPermitDetails, selectVehicleLengthM } from '@/data/permits';
 import { observable } from '@/lib/observable';
 import { store, type RootState } from '@/store';
 import { selectRunningTrip, tripStored, type StoredTrip } from '@/store/slices/trip.slice';
@@ -37,31 +37,47 @@ const briefingEvents = (briefed: Record<string, string>) =>
     },
   ]);
 
+interface Departure {
+  /** By default the next part that has not been driven. */
+  partId?: string;
+  /** When each general condition was heard, by its ID. */
+  briefed?: Record<string, string>;
+}
+
 /**
  * Starts a trip, or goes on with the one that runs on this permit. Location access is the caller's
  * to ask for. General conditions that `briefed` does not name are read out first.
- * @param briefed when each general condition was heard, by its ID
  * @returns why it cannot start, or null once it runs
  */
 export async function startTrip(
   permitId: string,
   mode: TripMode,
-  briefed: Record<string, string> = {},
+  departure: Departure = {},
 ): Promise<StartBlocker | null> {
   const blocker = selectStartBlocker(store.getState(), permitId, Date.now());
   if (blocker) return blocker;
   if (!selectRunningTrip(store.getState())) {
     const { revision } = selectOfflineCopy(store.getState(), permitId)!;
-    const route = await loadApprovedRoute(permitId, revision);
+    const {
+      partId = selectPermitDetails(store.getState(), permitId)!.partId,
+      briefed: heard = {},
+    } = departure;
+    const route = await loadApprovedRoute(permitId, revision, partId);
+    // The driver may have listened to another part's briefing before choosing this one.
+    const briefed = Object.fromEntries(
+      Object.entries(heard).filter(([id]) => route.conditions.some((each) => each.id === id)),
+    );
     if (selectRunningTrip(store.getState())) return startTrip(permitId, mode);
-    const vehicleLengthM = selectVehicleLengthM(store.getState(), permitId);
+    const vehicleLengthM = selectVehicleLengthM(store.getState(), permitId, partId);
     const trip = {
       id: randomUUID(),
       permitId,
       revision,
+      partId,
       mode,
       startedAt: new Date().toISOString(),
       endedAt: null,
+      endedEarly: false,
       guidance: startGuidance(prepareRoute(route), Date.now(), { mode, vehicleLengthM }),
       events: briefingEvents(briefed),
       announcedIds: Object.keys(briefed),
@@ -98,7 +114,7 @@ const unguidedTrip = () => {
 export async function resumeTrip() {
   const stored = unguidedTrip();
   if (!stored) return;
-  const route = await loadApprovedRoute(stored.permitId, stored.revision);
+  const route = await loadApprovedRoute(stored.permitId, stored.revision, stored.partId);
   const latest = unguidedTrip();
   if (latest?.id === stored.id && latest.revision === stored.revision) guide(latest, route);
 }

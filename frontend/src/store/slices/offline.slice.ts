@@ -1,9 +1,11 @@
-import type { CorridorInfo } from '@otn/domain';
+import type { CorridorInfo, PartHead } from '@otn/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** A revision that the device holds whole. It is recorded only after every file was checked. */
 export interface OfflineCopy {
   revision: number;
+  /** Each has its route in a file. */
+  parts: PartHead[];
   corridorPath: string;
   uncovered: CorridorInfo['uncovered'];
   documentIds: string[];

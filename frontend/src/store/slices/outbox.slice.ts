@@ -14,7 +14,7 @@ interface Change<Value> {
 
 export type Edit = { permitId: string } & (
   | ({ kind: 'notes' } & Change<string>)
-  | ({ kind: 'vehicleEdit' } & Change<VehicleProfile | null>)
+  | ({ kind: 'vehicleEdit'; partId: string } & Change<VehicleProfile | null>)
   | ({ kind: 'contact'; contactId: string } & Change<Contact | null>)
   | { kind: 'addDocument'; document: PermitDocument }
   | { kind: 'removeDocument'; documentId: string; fileName: string; confirmName: string }

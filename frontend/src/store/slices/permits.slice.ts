@@ -5,7 +5,10 @@ interface PermitsState {
   /** The newest word on each permit. Null until the list has been loaded once. */
   byId: Record<string, Permit> | null;
   /** The rest of each permit that was opened or downloaded, as of `updatedAt`. */
-  details: Record<string, Omit<PermitDetails, 'permit'> & Pick<Permit, 'updatedAt'>>;
+  details: Record<
+    string,
+    Pick<PermitDetails, 'parts' | 'contacts' | 'documents'> & Pick<Permit, 'updatedAt'>
+  >;
 }
 
 const initialState: PermitsState = { byId: null, details: {} };
@@ -27,18 +30,10 @@ export const permitsSlice = createSlice({
       for (const permit of payload) keepNewer(state, permit);
     },
     detailsReceived(state, { payload }: PayloadAction<PermitDetails>) {
-      const { permit, parts, partId, vehicleProfile, vehicleEdit, contacts, documents } = payload;
+      const { permit, parts, contacts, documents } = payload;
       if (!keepNewer(state, permit) && state.details[permit.id]) return;
       const { updatedAt } = permit;
-      state.details[permit.id] = {
-        parts,
-        partId,
-        vehicleProfile,
-        vehicleEdit,
-        contacts,
-        documents,
-        updatedAt,
-      };
+      state.details[permit.id] = { parts, contacts, documents, updatedAt };
     },
     permitsRemoved(state, { payload: ids }: PayloadAction<string[]>) {
       for (const id of ids) {

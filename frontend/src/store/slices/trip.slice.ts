@@ -7,9 +7,12 @@ export interface StoredTrip {
   id: string;
   permitId: string;
   revision: number;
+  partId: string;
   mode: TripMode;
   startedAt: string;
   endedAt: string | null;
+  /** Finished by hand, short of the end. */
+  endedEarly: boolean;
   guidance: GuidanceState;
   events: TripEvent[];
   announcedIds: string[];
@@ -29,15 +32,22 @@ export interface StoredTrip {
 interface TripState {
   /** The running trip, or else the last one. */
   latest: StoredTrip | null;
+  /** By permit, the parts driven to their end with this device, the latest last. */
+  arrivals: Record<string, string[]>;
 }
 
-const initialState: TripState = { latest: null };
+const initialState: TripState = { latest: null, arrivals: {} };
 
 export const tripSlice = createSlice({
   name: 'trip',
   initialState,
   reducers: {
-    tripStored: (_, { payload }: PayloadAction<StoredTrip>) => ({ latest: payload }),
+    tripStored({ arrivals }, { payload: latest }: PayloadAction<StoredTrip>) {
+      const { permitId, partId, endedAt, endedEarly, guidance } = latest;
+      if (!endedAt || guidance.status !== 'finished' || endedEarly) return { latest, arrivals };
+      const earlier = arrivals[permitId]?.filter((id) => id !== partId) ?? [];
+      return { latest, arrivals: { ...arrivals, [permitId]: [...earlier, partId] } };
+    },
   },
 });
 
@@ -48,5 +58,11 @@ export const selectLatestTrip = (state: { trip: TripState }) => state.trip.lates
 export const selectRunningTrip = ({ trip: { latest } }: { trip: TripState }) =>
   latest?.endedAt === null ? latest : null;
 
-export const selectAnnouncedIds = ({ trip: { latest } }: { trip: TripState }, permitId?: string) =>
-  latest && latest.permitId === permitId ? latest.announcedIds : undefined;
+export const selectAnnouncedIds = (
+  { trip: { latest } }: { trip: TripState },
+  permitId?: string,
+  partId?: string,
+) =>
+  latest && latest.permitId === permitId && latest.partId === partId
+    ? latest.announcedIds
+    : undefined;

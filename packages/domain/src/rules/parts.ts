@@ -20,10 +20,19 @@ export const findPart = <Part extends PartHead>(parts: readonly Part[], wanted?:
 export const isCompleted = (parts: readonly PermitPart[]): boolean =>
   mainParts(parts).every((part) => part.driven);
 
-/** The part to drive next. One that was skipped comes last, and a finished round begins anew. */
-export function nextPart(parts: readonly PermitPart[]): PermitPart {
-  const lastDriven = parts.findLastIndex((part) => part.driven);
-  return parts[lastDriven + 1] ?? parts.find((part) => !part.driven) ?? parts[0]!;
+/**
+ * The part to drive next. One that was skipped comes last.
+ * @param latestId the part that was driven last, from which a further round goes on
+ */
+export function nextPart(parts: readonly PermitPart[], latestId?: string): PermitPart {
+  const after = (isPassed: (part: PermitPart) => boolean) =>
+    parts[parts.findLastIndex(isPassed) + 1];
+  return (
+    after((part) => part.driven) ??
+    parts.find((part) => !part.driven) ??
+    after((part) => part.id === latestId) ??
+    parts[0]!
+  );
 }
 
 /** Whether a part or the cover has changed since a revision. A part that is gone has. */
@@ -36,9 +45,12 @@ export const hasChangedSince = (
 /** Guidance finishes a trip up to 50 m before the end, and a record may be a fix behind. */
 const AT_THE_END_M = 100;
 
+export const isShortOfEnd = (progressM: number, lengthM: number): boolean =>
+  progressM < lengthM - AT_THE_END_M;
+
 /** A record that states neither this nor any progress is taken at its word that it finished. */
 export const hasEndedEarly = (
   { state, endedEarly, progressM }: Pick<TripRecord, 'state' | 'endedEarly' | 'progressM'>,
   lengthM: number,
 ): boolean =>
-  state === 'finished' && (endedEarly ?? (progressM > 0 && progressM < lengthM - AT_THE_END_M));
+  state === 'finished' && (endedEarly ?? (progressM > 0 && isShortOfEnd(progressM, lengthM)));

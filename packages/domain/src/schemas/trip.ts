@@ -89,6 +89,8 @@ export const tripOverviewSchema = tripSchema.omit({ announcedConditionIds: true 
   permitTitle: z.string(),
   permitNumber: z.string(),
   latestRevision: z.int(),
+  /** A later revision has changed its part or the cover. */
+  outdated: z.boolean(),
   lengthM: z.number(),
   lastContactAt: instantSchema,
 });

@@ -12,16 +12,17 @@ import { ConditionCard } from './ConditionCard';
 
 interface ConditionListProps {
   conditions: readonly Condition[];
-  /** Flags what the current trip on this permit has announced. */
+  /** Flags what the current trip on this permit and part has announced. */
   permitId?: string;
+  partId?: string;
   header?: ReactElement;
 }
 
 /** A list that scrolls by itself. A tap reads a condition aloud, and another stops it. */
-export function ConditionList({ conditions, permitId, header }: ConditionListProps) {
+export function ConditionList({ conditions, permitId, partId, header }: ConditionListProps) {
   const { t } = useTranslation('conditions');
   const styles = useStyles();
-  const announcedIds = useAppSelector((state) => selectAnnouncedIds(state, permitId));
+  const announcedIds = useAppSelector((state) => selectAnnouncedIds(state, permitId, partId));
   const { playingId, play, stop } = useReadAloud();
 
   function renderItem({ item }: { item: Condition }) {

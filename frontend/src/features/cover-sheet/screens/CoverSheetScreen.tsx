@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Stack } from '@/components/ui';
 import { OfflineCard } from '@/features/offline/components/OfflineCard';
 import { OutboxNotice } from '@/features/outbox/components/OutboxNotice';
+import { PartList } from '@/features/permit-detail/components/PartList';
 import { PermitNotices } from '@/features/permit-detail/components/PermitNotices';
 import { PermitTab } from '@/features/permit-detail/components/PermitTab';
 import { RevisionNotice } from '@/features/permit-detail/components/RevisionNotice';
@@ -28,6 +29,7 @@ export function CoverSheetScreen() {
           <Stack grow={hasColumns}>
             <OfflineCard permitId={permit.id} />
             <TripActions permit={permit} />
+            <PartList />
           </Stack>
         )}
         <Stack gap="lg" grow={hasColumns}>

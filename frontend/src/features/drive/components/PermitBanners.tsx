@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmDialog, ErrorState, Fact, Loading } from '@/components/ui';
+import { Button, ConfirmDialog, ErrorState, Fact, Loading, Notice } from '@/components/ui';
 import { selectOfflineCopy } from '@/data/offline';
 import { selectPermit } from '@/data/permits';
 import { OfflineCard } from '@/features/offline/components/OfflineCard';
@@ -22,14 +22,21 @@ interface Props {
 }
 
 function RevisionDialog({ trip, stored, onClose }: Props & { onClose: () => void }) {
-  const { t } = useTranslation('drive');
+  const { t } = useTranslation(['drive', 'permit']);
   const { validity } = useFormat();
   const permit = useAppSelector((s) => selectPermit(s, stored.permitId))!;
   const { revision } = permit;
   const isStored = useAppSelector(
     (s) => selectOfflineCopy(s, stored.permitId)?.revision === revision,
   );
-  const { data: route, error, refetch } = useApprovedRoute(stored.permitId, revision);
+  const isGone = useAppSelector(
+    (s) => !s.permits.details[stored.permitId]?.parts.some(({ id }) => id === stored.partId),
+  );
+  const {
+    data: route,
+    error,
+    refetch,
+  } = useApprovedRoute(stored.permitId, isGone ? undefined : stored.partId, revision);
   return (
     <ConfirmDialog
       title={t('changes.title', { revision })}
@@ -43,7 +50,8 @@ function RevisionDialog({ trip, stored, onClose }: Props & { onClose: () => void
     >
       {!isStored && <OfflineCard permitId={stored.permitId} />}
       {route && <RevisionChanges before={trip.route} after={route} />}
-      {!route && (error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />)}
+      {isGone && <Notice tone="danger" text={t('permit:parts.gone')} />}
+      {!route && !isGone && (error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />)}
       <Fact label={t('depart.validity')} value={validity(permit)} />
     </ConfirmDialog>
   );
@@ -56,7 +64,7 @@ export function PermitBanners({ trip, stored }: Props) {
   const { speedKmh, joinAtM, paused, chainageM } = useObservable(trip.guidance.scene).view;
   const trouble = useAppSelector((state) => {
     const permit = selectPermit(state, stored.permitId);
-    return permit && permitTrouble(permit, stored.revision, Date.now());
+    return permit && permitTrouble(permit, stored, Date.now());
   });
   const [showsChanges, setShowsChanges] = useState(false);
   const isStanding = speedKmh < STANDSTILL_KMH;

@@ -1,6 +1,12 @@
-import type { Draft, VersionedDraft } from '@otn/domain';
+import {
+  storedDraftSchema,
+  versionedDraftSchema,
+  type Draft,
+  type VersionedDraft,
+} from '@otn/domain';
 import { randomUUID } from 'expo-crypto';
 import { createStore, getMany, keys, promisifyRequest } from 'idb-keyval';
+import * as z from 'zod';
 import { logFailure } from '@/lib/log';
 
 /** Edits that the server does not have yet, and the version that they were made on. */
@@ -15,16 +21,23 @@ export interface Backup {
   keep(unsaved: Unsaved | null): Promise<void>;
 }
 
-const FORMAT = 1;
+/** An editor takes over only the formats that it knows, and leaves the others where they are. */
+const FORMAT = 2;
+const backupSchema = z.object({
+  format: z.int().max(FORMAT),
+  base: versionedDraftSchema,
+  draft: storedDraftSchema,
+});
 const backups = createStore('draft-backups', 'backups');
 
 async function storedFor(userId: string, permitId: string) {
   const all = await keys<string[]>(backups);
   const wanted = all.filter(([user, permit]) => user === userId && permit === permitId);
-  const values = await getMany<(Unsaved & { format: number }) | undefined>(wanted, backups);
-  return values.flatMap((value, at) =>
-    value?.format === FORMAT ? { ...value, key: wanted[at]! } : [],
-  );
+  const values = await getMany<unknown>(wanted, backups);
+  return values.flatMap((value, at) => {
+    const { data } = backupSchema.safeParse(value);
+    return data ? { ...data, key: wanted[at]! } : [];
+  });
 }
 
 /**

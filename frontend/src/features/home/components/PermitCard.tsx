@@ -11,7 +11,7 @@ export function PermitCard({ permit }: { permit: Permit }) {
   const { t } = useTranslation(['home', 'common', 'offline']);
   const format = useFormat();
   const isReady = useAppSelector((state) => selectIsOfflineReady(state, permit.id));
-  const { id, title, number, shared } = permit;
+  const { id, title, number, shared, partCount } = permit;
   return (
     <Card onPress={() => router.push(`/permits/${id}`)}>
       <Row>
@@ -32,6 +32,9 @@ export function PermitCard({ permit }: { permit: Permit }) {
         <StatusBadge permit={permit} />
         {isReady && (
           <Badge tone="success" icon="checkmark-circle" label={t('offline:ready.title')} />
+        )}
+        {partCount > 1 && (
+          <Badge icon="git-commit" label={t('common:part.count', { count: partCount })} />
         )}
         {shared && <Badge icon="people" label={t('shared')} />}
       </Row>

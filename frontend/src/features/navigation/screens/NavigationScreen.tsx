@@ -24,7 +24,7 @@ function Guiding({ navigation }: { navigation: Navigation }) {
   };
   const depart = () => {
     navigation.end();
-    router.replace(`/permits/${goal.trip?.permitId}/depart`);
+    router.replace(`/permits/${goal.trip?.permitId}/depart?part=${goal.trip?.partId}`);
   };
 
   const banners = (

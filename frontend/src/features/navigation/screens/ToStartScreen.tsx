@@ -1,4 +1,4 @@
-import { MAX_ROUTED_WEIGHT_T, placeAt, type TripMode } from '@otn/domain';
+import { defaultPart, MAX_ROUTED_WEIGHT_T, placeAt, type TripMode } from '@otn/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +15,12 @@ import {
   Section,
 } from '@/components/ui';
 import { OfflineCard } from '@/features/offline/components/OfflineCard';
-import { useApprovedRoute, usePermitDetails } from '@/features/permits';
+import { useApprovedRoute } from '@/features/permits';
 import { LocationDialog } from '@/features/trip/components/LocationDialog';
 import { ModeChoice } from '@/features/trip/components/ModeChoice';
+import { PartToDrive } from '@/features/trip/components/PartToDrive';
 import { useLocationAccess } from '@/features/trip/hooks/use-location-access';
+import { usePartToDrive } from '@/features/trip/hooks/use-part-to-drive';
 import { useStartTrip } from '@/features/trip/hooks/use-start-trip';
 import { useErrorText } from '@/i18n';
 import { useNow } from '@/lib/use-now';
@@ -40,8 +42,8 @@ export function ToStartScreen() {
   const { id: permitId } = useLocalSearchParams<{ id: string }>();
   const { t } = useTranslation(['navigation', 'drive', 'permit']);
   const errorText = useErrorText();
-  const { details, error, retry } = usePermitDetails(permitId);
-  const approved = useApprovedRoute(permitId);
+  const { details, error, retry, choosePart } = usePartToDrive(permitId);
+  const approved = useApprovedRoute(permitId, details?.partId);
   const [{ truck, escortVehicle, escortByDefault }, change] = useSettings();
   const [mode, setMode] = useState<TripMode>(escortByDefault ? 'escort' : 'transport');
   const nowMs = useNow();
@@ -49,7 +51,7 @@ export function ToStartScreen() {
   const isRunning = useAppSelector((state) => selectRunningTrip(state)?.permitId === permitId);
   const { access, askAgain } = useLocationAccess();
   const navigate = useNavigateToStart();
-  const point = useStartTrip(permitId, mode);
+  const point = useStartTrip(permitId, mode, { partId: details?.partId });
 
   const frame = { narrow: true, title: t('permit:actions.toStart'), onBack: goBack };
   if (isRunning) return <Redirect href="/drive" />;
@@ -71,14 +73,15 @@ export function ToStartScreen() {
     );
   }
 
-  const { permit, vehicleProfile, vehicleEdit } = details;
+  const { permit, parts, partId, vehicleProfile, vehicleEdit } = details;
   const to = placeAt(approved.data.routePoints, 0);
   const transport = transportOptions([vehicleProfile, vehicleEdit ?? vehicleProfile], truck);
   const options = mode === 'escort' ? escortVehicle : transport;
   const isRouted = options.totalWeightT <= MAX_ROUTED_WEIGHT_T;
   const isLocated = access !== null && allowsGuidance(access);
   const failure = point.error ?? navigate.error;
-  const label = permit.startAddress || t('startOfRoute');
+  // The cover's start is where the load is taken up.
+  const label = (partId === defaultPart(parts).id && permit.startAddress) || t('startOfRoute');
 
   const footer = (
     <>
@@ -91,7 +94,7 @@ export function ToStartScreen() {
           label={t('start')}
           disabled={!isLocated || blocker === 'otherTrip'}
           busy={navigate.isPending}
-          onPress={() => navigate.mutate({ label, to, options, trip: { permitId, mode } })}
+          onPress={() => navigate.mutate({ label, to, options, trip: { permitId, partId, mode } })}
         />
       )}
       {(!isRouted || navigate.error) && (
@@ -109,6 +112,13 @@ export function ToStartScreen() {
 
   return (
     <Screen {...frame} eyebrow={permit.title} footer={footer}>
+      <PartToDrive
+        details={details}
+        onChange={(chosen) => {
+          navigate.reset();
+          choosePart(chosen);
+        }}
+      />
       <ListCard>
         <ListRow icon="flag" title={label} subtitle={t('handover')} />
         {isLocated && <StartPointer start={to} />}

@@ -24,8 +24,8 @@ export const duplicatePermit = (id: string) => post<Permit>(`/permits/${id}/dupl
 export const withdrawPermit = (id: string) => post<Permit>(`/permits/${id}/withdraw`);
 export const deletePermit = (id: string) => api.delete(`/permits/${id}`);
 
-export const fetchRevision = (id: string, revision: number) =>
-  transfer<ApprovedRoute>({ url: `/permits/${id}/revisions/${revision}` });
+export const fetchRevision = (id: string, revision: number, part: string) =>
+  transfer<ApprovedRoute>({ url: `/permits/${id}/revisions/${revision}`, params: { part } });
 
 export async function createPermitFrom(file: File, onProgress: (share: number) => void) {
   const uri = URL.createObjectURL(file);

@@ -8,19 +8,27 @@ import { Loaded } from './Loaded';
 interface RoutePreviewProps {
   permitId: string;
   revision: number;
+  partId: string;
   isSuperseded?: boolean;
   vehicleAt?: LatLon | null;
 }
 
-export function RoutePreview({ permitId, revision, isSuperseded, vehicleAt }: RoutePreviewProps) {
+export function RoutePreview({
+  permitId,
+  revision,
+  partId,
+  isSuperseded,
+  vehicleAt,
+}: RoutePreviewProps) {
   const styles = useStyles();
   // Whoever holds a permit gets its newest revision. The earlier ones are only the owner's.
-  const route = useRevisionRoute(permitId, revision, isSuperseded);
+  const route = useRevisionRoute(permitId, revision, partId, isSuperseded);
   return (
     <View style={styles.frame}>
       <Loaded query={route}>
         {({ routePoints, conditions }) => (
           <RouteMap
+            key={partId}
             route={routePoints}
             conditions={conditions}
             vehicle={vehicleAt && { ...vehicleAt, headingDeg: 0 }}

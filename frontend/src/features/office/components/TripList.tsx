@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ProgressBar, Text, type IconName } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { usePartTitle } from '@/i18n/part-title';
 import { useNow } from '@/lib/use-now';
 import type { Tone } from '@/theme';
 import { LIVE, usePagedList } from '../hooks/use-office-data';
@@ -24,8 +25,9 @@ const LOOKS: Record<TripState, { tone: Tone; icon: IconName }> = {
 
 export const isRunning = ({ state }: TripOverview) => state !== 'finished' && state !== 'aborted';
 
-export function TripStateBadge({ state }: { state: TripState }) {
-  const { t } = useTranslation('office');
+export function TripStateBadge({ trip: { state, endedEarly } }: { trip: TripOverview }) {
+  const { t } = useTranslation(['office', 'common']);
+  if (endedEarly) return <Badge tone="warning" icon="stop-circle" label={t('common:endedEarly')} />;
   return <Badge label={t(`trips.states.${state}`)} {...LOOKS[state]} />;
 }
 
@@ -33,6 +35,7 @@ export function TripList({ filters, empty }: { filters: object; empty: ReactNode
   const { t } = useTranslation('office');
   const format = useFormat();
   const { nameOf } = usePermitWords();
+  const titleOf = usePartTitle();
   const nowMs = useNow();
   const list = usePagedList<TripOverview>('/trips', filters, LIVE);
 
@@ -53,17 +56,24 @@ export function TripList({ filters, empty }: { filters: object; empty: ReactNode
           cell: (trip) => (
             <TwoLines
               main={nameOf({ title: trip.permitTitle, number: trip.permitNumber })}
-              detail={`${trip.driverName} · ${t(`trips.modes.${trip.mode}`)}`}
+              detail={[
+                trip.part && titleOf(trip.part),
+                trip.driverName,
+                t(`trips.modes.${trip.mode}`),
+              ]
+                .filter(Boolean)
+                .join(' · ')}
             />
           ),
         },
         {
           heading: t('permits.status'),
           width: 170,
-          cell: ({ state, deviationCount }) => (
+          cell: (trip) => (
             <>
-              <TripStateBadge state={state} />
-              {deviationCount > 0 && warning(t('trips.deviationCount', { count: deviationCount }))}
+              <TripStateBadge trip={trip} />
+              {trip.deviationCount > 0 &&
+                warning(t('trips.deviationCount', { count: trip.deviationCount }))}
             </>
           ),
         },
@@ -95,7 +105,7 @@ export function TripList({ filters, empty }: { filters: object; empty: ReactNode
           heading: t('permit.revision'),
           width: 130,
           cell: (trip) =>
-            isRunning(trip) && trip.revision < trip.latestRevision
+            isRunning(trip) && trip.outdated
               ? warning(
                   t('trips.outdated', { revision: trip.revision, latest: trip.latestRevision }),
                 )

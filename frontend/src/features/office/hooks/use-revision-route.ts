@@ -2,11 +2,18 @@ import { useQuery } from '@tanstack/react-query';
 import { loadApprovedRoute } from '@/data/permits';
 import { fetchRevision } from '../api/office.api';
 
-export const useRevisionRoute = (permitId: string, revision: number, isSuperseded?: boolean) =>
+export const useRevisionRoute = (
+  permitId: string,
+  revision: number,
+  partId: string,
+  isSuperseded?: boolean,
+) =>
   useQuery({
-    queryKey: ['office-route', permitId, revision, isSuperseded],
+    queryKey: ['office-route', permitId, revision, partId, isSuperseded],
     queryFn: () =>
-      isSuperseded ? fetchRevision(permitId, revision) : loadApprovedRoute(permitId, revision),
+      isSuperseded
+        ? fetchRevision(permitId, revision, partId)
+        : loadApprovedRoute(permitId, revision, partId),
     staleTime: Infinity,
     structuralSharing: false,
   });

@@ -9,8 +9,8 @@ import { BackLink } from '../components/BackLink';
 import { Facts } from '../components/Facts';
 import { Loaded } from '../components/Loaded';
 import { Page } from '../components/Page';
+import { PartOverview, useVehicleWords } from '../components/PartOverview';
 import { PermitActions } from '../components/PermitActions';
-import { RoutePreview } from '../components/RoutePreview';
 import { ShareDialog } from '../components/ShareDialog';
 import { Table } from '../components/Table';
 import { TripList } from '../components/TripList';
@@ -50,13 +50,13 @@ function Revisions({ permitId }: { permitId: string }) {
   );
 }
 
-function Overview({ permit, vehicleProfile: vehicle }: PermitDetails) {
+function Overview(details: PermitDetails) {
+  const { permit, vehicleProfile } = details;
   const { t } = useTranslation('office');
   const format = useFormat();
   const { validityOf } = usePermitWords();
   const isReleased = permit.revision > 0;
-  const size =
-    vehicle && [vehicle.lengthM, vehicle.widthM, vehicle.heightM].map((m) => format.number(m, 2));
+  const vehicleWords = useVehicleWords();
   return (
     <>
       <PermitActions permit={permit} />
@@ -77,13 +77,10 @@ function Overview({ permit, vehicleProfile: vehicle }: PermitDetails) {
               ? `${format.distance(permit.lengthM)} · ${t('permit.conditionCount', { count: permit.conditionCount })}`
               : null,
           ],
-          [
-            t('permit.vehicle'),
-            size && `${size.join(' × ')} m · ${format.tonnes(vehicle.totalWeightT)}`,
-          ],
+          [t('permit.vehicle'), vehicleWords(vehicleProfile)],
         ]}
       />
-      {isReleased && <RoutePreview permitId={permit.id} revision={permit.revision} />}
+      {isReleased && <PartOverview {...details} />}
       {isReleased && (
         <Section title={t('trips.title')}>
           <TripList

@@ -6,8 +6,9 @@ import {
 } from '@otn/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Notice, Row } from '@/components/ui';
+import { Notice, Row, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { usePartTitle } from '@/i18n/part-title';
 import { BackLink } from '../components/BackLink';
 import { DownloadButton } from '../components/DownloadButton';
 import { Facts } from '../components/Facts';
@@ -28,10 +29,12 @@ interface TripDetails {
 function Report({ trip, events, conditions }: TripDetails) {
   const { t } = useTranslation('office');
   const format = useFormat();
+  const titleOf = usePartTitle();
   const summary = summariseTrip(events, conditions);
   return (
     <>
-      {isRunning(trip) && trip.revision < trip.latestRevision && (
+      {trip.part && <Text variant="strong">{titleOf(trip.part)}</Text>}
+      {isRunning(trip) && trip.outdated && (
         <Notice
           tone="warning"
           text={t('report.outdated', { revision: trip.revision, latest: trip.latestRevision })}
@@ -58,6 +61,7 @@ function Report({ trip, events, conditions }: TripDetails) {
         <RoutePreview
           permitId={trip.permitId}
           revision={trip.revision}
+          partId={trip.partId}
           isSuperseded={trip.revision < trip.latestRevision}
           vehicleAt={trip.position}
         />
@@ -78,7 +82,7 @@ export function TripScreen() {
   const actions = trip && (
     <>
       <Row>
-        <TripStateBadge state={trip.state} />
+        <TripStateBadge trip={trip} />
       </Row>
       {(['pdf', 'csv'] as const).map((type) => (
         <DownloadButton

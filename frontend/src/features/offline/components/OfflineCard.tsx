@@ -24,9 +24,11 @@ export function OfflineCard({ permitId }: { permitId: string }) {
         total: format.bytes(progress.totalBytes),
       })
     : t(`${state}.text`, { size: format.bytes(bytesOf(copy ? [copy] : [])) });
-  const uncovered = copy?.uncovered.map(
-    ({ fromM, toM }) => `${format.distance(fromM)} – ${format.distance(toM)}`,
-  );
+  const uncovered = copy?.uncovered.map(({ partId, fromM, toM }) => {
+    const stretch = `${format.distance(fromM)} – ${format.distance(toM)}`;
+    const label = copy.parts.find(({ id }) => id === partId)?.label;
+    return copy.parts.length > 1 ? `${stretch} (${label})` : stretch;
+  });
 
   return (
     <Card>

@@ -1,12 +1,13 @@
-import type { Permit } from '@otn/domain';
+import type { PartHead, Permit } from '@otn/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmDialog, ErrorState, Loading, Notice } from '@/components/ui';
+import { Button, ConfirmDialog, ErrorState, Loading, Notice, Section } from '@/components/ui';
 import { dropOlderRevisions, selectOfflineCopy } from '@/data/offline';
-import { useApprovedRoute } from '@/features/permits';
+import { useApprovedRoute, usePartWords } from '@/features/permits';
 import { RevisionChanges } from '@/features/trip/components/RevisionChanges';
 import { useAppSelector } from '@/store';
 import { selectRunningTrip } from '@/store/slices/trip.slice';
+import { useShownPermit } from '../hooks/use-shown-permit';
 
 /** Stays until the driver has seen how the permit differs from the revision that they knew. */
 export function RevisionNotice({ permit }: { permit: Permit }) {
@@ -34,6 +35,34 @@ export function RevisionNotice({ permit }: { permit: Permit }) {
   );
 }
 
+function RouteChanges({ part, known }: { part: PartHead; known: number }) {
+  const { permit } = useShownPermit();
+  const before = useApprovedRoute(permit.id, part.id, known);
+  const after = useApprovedRoute(permit.id, part.id, permit.revision);
+  const error = before.error ?? after.error;
+  if (before.data && after.data) return <RevisionChanges before={before.data} after={after.data} />;
+  return error ? <ErrorState error={error} onRetry={after.refetch} /> : <Loading />;
+}
+
+function PartChanges({ known }: { known: number }) {
+  const { t } = useTranslation('permit');
+  const { titleOf } = usePartWords();
+  const { permit, parts } = useShownPermit();
+  const former = useAppSelector((state) => selectOfflineCopy(state, permit.id, known)?.parts) ?? [];
+  const isIn = (list: PartHead[], part: PartHead) => list.some(({ id }) => id === part.id);
+  const all = [...parts, ...former.filter((part) => !isIn(parts, part))];
+  if (all.length === 1) return <RouteChanges part={all[0]!} known={known} />;
+  return all.map((part) => (
+    <Section key={part.id} title={titleOf(part)}>
+      {isIn(parts, part) && isIn(former, part) ? (
+        <RouteChanges part={part} known={known} />
+      ) : (
+        <Notice tone="warning" text={t(isIn(parts, part) ? 'parts.added' : 'parts.removed')} />
+      )}
+    </Section>
+  ));
+}
+
 function Changes({
   permit,
   known,
@@ -44,9 +73,6 @@ function Changes({
   onClose: () => void;
 }) {
   const { t } = useTranslation(['permit', 'common']);
-  const before = useApprovedRoute(permit.id, known);
-  const after = useApprovedRoute(permit.id, permit.revision);
-  const error = before.error ?? after.error;
   const hasNewest = useAppSelector(
     (state) => !!selectOfflineCopy(state, permit.id, permit.revision),
   );
@@ -65,13 +91,7 @@ function Changes({
       onConfirm={acknowledge}
       onClose={onClose}
     >
-      {before.data && after.data ? (
-        <RevisionChanges before={before.data} after={after.data} />
-      ) : error ? (
-        <ErrorState error={error} onRetry={after.refetch} />
-      ) : (
-        <Loading />
-      )}
+      <PartChanges known={known} />
     </ConfirmDialog>
   );
 }

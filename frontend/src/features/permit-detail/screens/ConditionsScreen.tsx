@@ -3,10 +3,12 @@ import { RouteTab } from '../components/RouteTab';
 import { useShownPermit } from '../hooks/use-shown-permit';
 
 export function ConditionsScreen() {
-  const { permit } = useShownPermit();
+  const { permit, partId } = useShownPermit();
   return (
     <RouteTab>
-      {({ conditions }) => <ConditionList conditions={conditions} permitId={permit.id} />}
+      {({ conditions }) => (
+        <ConditionList conditions={conditions} permitId={permit.id} partId={partId} />
+      )}
     </RouteTab>
   );
 }

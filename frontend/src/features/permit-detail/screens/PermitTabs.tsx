@@ -1,5 +1,5 @@
 import { Tabs, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { UnsavedGuard } from '@/components/forms/UnsavedGuard';
@@ -21,7 +21,8 @@ const TABS = [
 
 export function PermitTabs() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { details, error, retry } = usePermitDetails(id);
+  const [partId, showPart] = useState<string>();
+  const { details, error, retry } = usePermitDetails(id, partId);
 
   // The tabs stay mounted meanwhile, or the router would drop the open one from the address.
   const placeholder = (
@@ -30,7 +31,7 @@ export function PermitTabs() {
     </Screen>
   );
   return (
-    <ShownPermit key={id} value={details}>
+    <ShownPermit key={id} value={details && { ...details, showPart }}>
       <UnsavedGuard>
         <SixTabs id={id} placeholder={details ? undefined : placeholder} />
       </UnsavedGuard>

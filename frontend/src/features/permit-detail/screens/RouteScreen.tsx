@@ -1,4 +1,4 @@
-import type { ApprovedRoute, RouteSection } from '@otn/domain';
+import { routeLengthM, type ApprovedRoute, type RouteSection } from '@otn/domain';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -47,7 +47,7 @@ function MapAndSections({ route }: { route: ApprovedRoute }) {
       <Stack gap="sm" style={styles.sections}>
         <Row style={styles.spread}>
           <Text variant="label">{t('route.sections')}</Text>
-          <Text variant="smallStrong">{format.distance(permit.lengthM)}</Text>
+          <Text variant="smallStrong">{format.distance(routeLengthM(route.routePoints))}</Text>
         </Row>
         <FlatList
           ref={list}

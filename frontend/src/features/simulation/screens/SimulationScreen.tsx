@@ -7,12 +7,12 @@ import { useAppSelector } from '@/store';
 import { selectRunningTrip } from '@/store/slices/trip.slice';
 import { Simulation } from '../components/Simulation';
 
-export function SimulationScreen({ permitId }: { permitId: string }) {
+export function SimulationScreen({ permitId, part }: { permitId: string; part?: string }) {
   const { t } = useTranslation('drive');
-  const { details, error: detailsError, retry } = usePermitDetails(permitId);
-  const { data: route, error, refetch } = useApprovedRoute(permitId);
+  const { details, error: detailsError, retry } = usePermitDetails(permitId, part);
+  const { data: route, error, refetch } = useApprovedRoute(permitId, details?.partId);
   const corridorPath = useAppSelector((state) => selectOfflineCopy(state, permitId)?.corridorPath);
-  const vehicleLengthM = useAppSelector((state) => selectVehicleLengthM(state, permitId));
+  const vehicleLengthM = useAppSelector((state) => selectVehicleLengthM(state, permitId, part));
   // A simulated announcement could be taken for a real one.
   const isDriving = useAppSelector((state) => selectRunningTrip(state) !== null);
 

@@ -14,7 +14,7 @@ import {
   Text,
 } from '@/components/ui';
 import { OfflineCard } from '@/features/offline/components/OfflineCard';
-import { useApprovedRoute, usePermitDetails } from '@/features/permits';
+import { useApprovedRoute } from '@/features/permits';
 import { useErrorText, useFormat } from '@/i18n';
 import { useNow } from '@/lib/use-now';
 import { allowsGuidance } from '@/runtime/positions/location-access';
@@ -27,15 +27,17 @@ import { Check } from '../components/Check';
 import { BatteryCheck, LocationCheck, SoundCheck, VoicesCheck } from '../components/DeviceChecks';
 import { LocationDialog } from '../components/LocationDialog';
 import { ModeChoice } from '../components/ModeChoice';
+import { PartToDrive } from '../components/PartToDrive';
 import { useLocationAccess } from '../hooks/use-location-access';
+import { usePartToDrive } from '../hooks/use-part-to-drive';
 import { useStartTrip } from '../hooks/use-start-trip';
 
-export function DepartScreen({ permitId }: { permitId: string }) {
+export function DepartScreen({ permitId, part }: { permitId: string; part?: string }) {
   const { t } = useTranslation('drive');
   const { validity } = useFormat();
   const errorText = useErrorText();
-  const { details, error, retry } = usePermitDetails(permitId);
-  const conditions = useApprovedRoute(permitId).data?.conditions ?? [];
+  const { details, error, retry, choosePart } = usePartToDrive(permitId, part);
+  const conditions = useApprovedRoute(permitId, details?.partId).data?.conditions ?? [];
   const nowMs = useNow();
   const blocker = useAppSelector((state) => selectStartBlocker(state, permitId, nowMs));
   const isRunning = useAppSelector((state) => selectRunningTrip(state)?.permitId === permitId);
@@ -43,7 +45,7 @@ export function DepartScreen({ permitId }: { permitId: string }) {
   const [mode, setMode] = useState<TripMode>(escortByDefault ? 'escort' : 'transport');
   const [briefed, setBriefed] = useState<Record<string, string>>({});
   const { access, askAgain } = useLocationAccess();
-  const start = useStartTrip(permitId, mode, briefed);
+  const start = useStartTrip(permitId, mode, { partId: details?.partId, briefed });
 
   if (isRunning) return <Redirect href="/drive" />;
 
@@ -81,6 +83,7 @@ export function DepartScreen({ permitId }: { permitId: string }) {
   return (
     <Screen {...frame} eyebrow={permit.title} footer={footer}>
       {needsDownload && <OfflineCard permitId={permitId} />}
+      <PartToDrive details={details} onChange={choosePart} />
       <Section title={t('depart.mode')}>
         <ModeChoice value={mode} onChange={setMode} />
         {mode === 'escort' && (
@@ -113,6 +116,7 @@ export function DepartScreen({ permitId }: { permitId: string }) {
       </Section>
       {general.length > 0 && (
         <Briefing
+          key={details.partId}
           conditions={general}
           heardIds={Object.keys(briefed)}
           onHeard={(id) => setBriefed((heard) => ({ ...heard, [id]: new Date().toISOString() }))}

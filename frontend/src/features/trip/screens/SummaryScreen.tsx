@@ -20,6 +20,7 @@ import { useFormat } from '@/i18n';
 import { useAppSelector } from '@/store';
 import { selectLatestTrip } from '@/store/slices/trip.slice';
 import { useTheme } from '@/theme';
+import { useDrivenPart } from '../hooks/use-driven-part';
 
 function Outcome({ condition, outcome, announcedAt, delivery, ...passing }: ConditionOutcome) {
   const { t } = useTranslation('drive');
@@ -72,10 +73,11 @@ function DeviationRow({ kind, at, chainageM, returnedAt }: Deviation) {
 }
 
 export function SummaryScreen() {
-  const { t } = useTranslation('drive');
+  const { t } = useTranslation(['drive', 'common']);
   const { distance, dateTime, time, number } = useFormat();
   const { space, type } = useTheme();
   const trip = useAppSelector(selectLatestTrip);
+  const part = useDrivenPart(trip);
   if (!trip?.endedAt) return <Redirect href="/" />;
 
   const { conditions, deviations, counts } = summariseTrip(trip.events, trip.conditions);
@@ -84,6 +86,7 @@ export function SummaryScreen() {
     spoken: `${number(counts.spoken)} / ${number(conditions.length)}`,
     deviations: number(deviations.length),
   };
+  const ending = trip.guidance.status === 'aborted' ? 'summary.aborted' : 'summary.title';
   const endedThatDay =
     new Date(trip.startedAt).toDateString() === new Date(trip.endedAt).toDateString();
   const header = (
@@ -117,8 +120,8 @@ export function SummaryScreen() {
   return (
     <Screen
       scroll={false}
-      eyebrow={t(`mode.${trip.mode}`)}
-      title={t(trip.guidance.status === 'aborted' ? 'summary.aborted' : 'summary.title')}
+      eyebrow={[t(`mode.${trip.mode}`), part].filter(Boolean).join(' · ')}
+      title={t(trip.endedEarly ? 'common:endedEarly' : ending)}
       footer={<Button label={t('summary.done')} onPress={() => router.dismissTo('/')} />}
     >
       <FlatList

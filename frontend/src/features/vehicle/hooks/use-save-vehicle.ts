@@ -5,8 +5,8 @@ import { saveVehicleEdit } from '@/data/permits';
 /** Null stands for the approved vehicle. */
 type Edit = Record<'value' | 'base', VehicleProfile | null>;
 
-export const useSaveVehicle = (permitId: string, onSuccess: () => void) =>
+export const useSaveVehicle = (permitId: string, partId: string, onSuccess: () => void) =>
   useMutation({
-    mutationFn: ({ value, base }: Edit) => saveVehicleEdit(permitId, value, base),
+    mutationFn: (edit: Edit) => saveVehicleEdit(permitId, partId, edit),
     onSuccess,
   });

@@ -5,16 +5,40 @@ import { useUnsaved } from '@/components/forms/UnsavedGuard';
 import { Button, EmptyState, Notice, Stack } from '@/components/ui';
 import { OutboxNotice } from '@/features/outbox/components/OutboxNotice';
 import { PermitTab } from '@/features/permit-detail/components/PermitTab';
+import { ShownPart } from '@/features/permit-detail/components/ShownPart';
 import { useShownPermit } from '@/features/permit-detail/hooks/use-shown-permit';
 import { useErrorText } from '@/i18n';
 import { VehicleForm } from '../components/VehicleForm';
 import { useSaveVehicle } from '../hooks/use-save-vehicle';
 import { faultsOf, isSameVehicle } from '../services/vehicle-check';
 
+/** `base` is the edit that was stored when typing began, so that a colleague's is not overwritten. */
+interface Typed {
+  value: DraftVehicle;
+  base: VehicleProfile | null;
+}
+
 export function VehicleScreen() {
   const { t } = useTranslation(['vehicle', 'permit']);
-  const { vehicleProfile } = useShownPermit();
-  if (vehicleProfile) return <ApprovedVehicle approved={vehicleProfile} />;
+  const { parts, partId, vehicleProfile } = useShownPermit();
+  // By part, so that a look at another part loses nothing.
+  const [typed, setTyped] = useState<Record<string, Typed | undefined>>({});
+  useUnsaved(
+    parts.some((part) => {
+      const [edit, stored] = [typed[part.id], part.vehicleEdit ?? part.vehicleProfile];
+      return edit && stored && !isSameVehicle(edit.value, stored);
+    }),
+  );
+  if (vehicleProfile) {
+    return (
+      <ApprovedVehicle
+        key={partId}
+        approved={vehicleProfile}
+        edit={typed[partId]}
+        setEdit={(edit) => setTyped((all) => ({ ...all, [partId]: edit }))}
+      />
+    );
+  }
   return (
     <PermitTab>
       <EmptyState icon="bus" title={t('none')} text={t('permit:state.draft.text')} />
@@ -22,19 +46,22 @@ export function VehicleScreen() {
   );
 }
 
-function ApprovedVehicle({ approved }: { approved: VehicleProfile }) {
+interface ApprovedVehicleProps {
+  approved: VehicleProfile;
+  edit: Typed | undefined;
+  setEdit: (edit: Typed | undefined) => void;
+}
+
+function ApprovedVehicle({ approved, edit, setEdit }: ApprovedVehicleProps) {
   const { t } = useTranslation('vehicle');
   const errorText = useErrorText();
-  const { permit, vehicleEdit } = useShownPermit();
+  const { permit, partId, vehicleEdit } = useShownPermit();
   const stored = vehicleEdit ?? approved;
-  // `base` is the edit that was stored when typing began, so that a colleague's is not overwritten.
-  const [edit, setEdit] = useState<{ value: DraftVehicle; base: VehicleProfile | null }>();
   const [wasRefused, setRefused] = useState(false);
   const shown = edit?.value ?? stored;
   const isUnsaved = !isSameVehicle(shown, stored);
-  useUnsaved(isUnsaved);
 
-  const save = useSaveVehicle(permit.id, () => setEdit(undefined));
+  const save = useSaveVehicle(permit.id, partId, () => setEdit(undefined));
 
   function change(value: DraftVehicle) {
     save.reset();
@@ -62,6 +89,7 @@ function ApprovedVehicle({ approved }: { approved: VehicleProfile }) {
 
   return (
     <PermitTab footer={footer}>
+      <ShownPart />
       <OutboxNotice permitId={permit.id} />
       {permit.shared && <Notice tone="neutral" text={t('readOnly')} />}
       {!isSameVehicle(stored, approved) && (
