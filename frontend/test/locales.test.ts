@@ -73,7 +73,7 @@ describe.each(Object.keys(LANGUAGE_NAMES))('%s', (language) => {
     const absent = namespaces.filter(
       (file) => !i18n.hasResourceBundle(language, file.replace('.json', '')),
     );
-    expect(absent).toEqual(['editor.json', 'office.json']);
+    expect(absent).toEqual(['editor.json', 'office.json', 'ruleEditor.json']);
     expect(i18n.t('errors:locked', { count: 15 })).toContain('15');
   });
 });

@@ -31,6 +31,7 @@ function createFormats(language: string, units: Units) {
 
   return {
     language,
+    locale,
     units,
     number,
     /** A way to drive, in the user's units. */

@@ -11,8 +11,10 @@ import map from './map.json';
 import navigation from './navigation.json';
 import offline from './offline.json';
 import permit from './permit.json';
+import rules from './rules.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
+import times from './times.json';
 import validation from './validation.json';
 import vehicle from './vehicle.json';
 
@@ -29,9 +31,11 @@ export default {
   navigation,
   offline,
   permit,
+  rules,
   settings,
   sharing,
   speech,
+  times,
   validation,
   vehicle,
 };

@@ -1,1 +1,3 @@
+export * from './pictograms';
 export * from './rule-list';
+export * from './rule-text';

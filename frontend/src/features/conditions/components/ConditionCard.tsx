@@ -1,10 +1,10 @@
-import type { Condition } from '@otn/domain';
+import { rulesOf, type Condition } from '@otn/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Stack, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { CategoryIcon } from './CategoryIcon';
-import { LimitSign } from './LimitSign';
+import { RuleList } from './RuleList';
 
 interface ConditionCardProps {
   condition: Condition;
@@ -14,11 +14,11 @@ interface ConditionCardProps {
   children?: ReactNode;
 }
 
-/** A condition's place, category, limit and the authority's own words. */
+/** A condition's place, category, rules and the authority's own words. */
 export function ConditionCard({ condition, onPress, trailing, children }: ConditionCardProps) {
   const { t } = useTranslation('conditions');
   const { metres } = useFormat();
-  const { general, chainageM, endChainageM, category, speedLimitKmh, text } = condition;
+  const { general, chainageM, endChainageM, category, text } = condition;
   const stretch = endChainageM === undefined ? [chainageM] : [chainageM, endChainageM];
   return (
     <Card onPress={onPress} testID="condition">
@@ -30,9 +30,9 @@ export function ConditionCard({ condition, onPress, trailing, children }: Condit
             {general ? t('general') : stretch.map((atM) => metres(atM)).join(' – ')}
           </Text>
         </Stack>
-        {speedLimitKmh !== undefined && <LimitSign limitKmh={speedLimitKmh} />}
         {trailing}
       </Row>
+      <RuleList rules={rulesOf(condition)} />
       <Text lang={condition.language}>{text}</Text>
       {children}
     </Card>

@@ -1,7 +1,5 @@
-import { openURL } from 'expo-linking';
-import { Button } from '@/components/ui';
 import { selectPermitDetails } from '@/data/permits';
-import { logged } from '@/lib/log';
+import { CallButton } from '@/features/conditions/components/CallButton';
 import { useAppSelector } from '@/store';
 
 /** A role is free text. This is how "dispatcher" begins in the app's languages. */
@@ -15,13 +13,5 @@ export function CallDispatcher({ permitId }: { permitId: string }) {
   });
   if (!contact) return null;
   const { role, label, phone } = contact;
-  return (
-    <Button
-      variant="secondary"
-      icon="call"
-      label={[role || label, phone].filter(Boolean).join(' ')}
-      // A tablet without a dialer still shows the number.
-      onPress={() => openURL(`tel:${phone}`).catch(logged('dial'))}
-    />
-  );
+  return <CallButton name={role || label} phone={phone} />;
 }

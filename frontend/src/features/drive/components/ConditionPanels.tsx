@@ -1,16 +1,17 @@
-import type { Condition } from '@otn/domain';
+import { rulesOf, type Condition, type Rule } from '@otn/domain';
 import type { GuidanceView } from '@otn/guidance';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { Row, Stack } from '@/components/ui';
 import { CategoryIcon } from '@/features/conditions/components/CategoryIcon';
-import { LimitSign } from '@/features/conditions/components/LimitSign';
+import { RuleSign } from '@/features/conditions/components/RuleSign';
 import { makeStyles, type Tone } from '@/theme';
 import { useCountdown } from '../hooks/use-countdown';
 import { useDensity } from '../hooks/use-density';
 import { useScale } from '../hooks/use-scale';
 import { Figure, GlanceText, Panel } from './Glance';
+import { GlanceRules } from './GlanceRules';
 
 interface HeadProps {
   condition: Condition;
@@ -19,15 +20,24 @@ interface HeadProps {
   tone: Tone;
 }
 
-function RowHead({ condition: { category, speedLimitKmh }, caption, figure, tone }: HeadProps) {
+const isLimit = (rule: Rule) => rule.kind === 'speedLimit';
+
+/** The first rule takes the place of the category's icon. */
+function RowHead({ condition, caption, figure, tone }: HeadProps) {
   const scale = useScale();
+  const rules = rulesOf(condition);
+  const [first, limit] = [rules.find((rule) => !isLimit(rule)), rules.find(isLimit)];
   return (
     <Row gap="sm">
-      <CategoryIcon category={category} tone={tone} size={32 * scale} />
+      {first ? (
+        <RuleSign rule={first} size={36 * scale} />
+      ) : (
+        <CategoryIcon category={condition.category} tone={tone} size={32 * scale} />
+      )}
       <GlanceText size={17} tone={tone} numberOfLines={1} style={{ flex: 1 }}>
         {caption}
       </GlanceText>
-      {speedLimitKmh !== undefined && <LimitSign limitKmh={speedLimitKmh} size={36 * scale} />}
+      {limit && <RuleSign rule={limit} size={36 * scale} />}
       <Figure value={figure} size={26} />
     </Row>
   );
@@ -37,6 +47,7 @@ function RowHead({ condition: { category, speedLimitKmh }, caption, figure, tone
 function Head({ condition, caption, figure, tone, large }: HeadProps & { large: boolean }) {
   const scale = useScale();
   const size = large ? 56 : 34;
+  const limit = rulesOf(condition).find(isLimit);
   const heading = (
     <GlanceText heavy size={large ? 19 : 17} tone={tone}>
       {caption}
@@ -51,9 +62,7 @@ function Head({ condition, caption, figure, tone, large }: HeadProps & { large: 
           {!large && heading}
           <Figure value={figure} size={size} />
         </Stack>
-        {condition.speedLimitKmh !== undefined && (
-          <LimitSign limitKmh={condition.speedLimitKmh} size={(size + 12) * scale} />
-        )}
+        {limit && <RuleSign rule={limit} size={(size + 12) * scale} />}
       </Row>
     </View>
   );
@@ -70,9 +79,16 @@ function ConditionPanel({ leads, testID, style, children, ...head }: ConditionPa
   const density = useDensity();
   const lines = leads ? density.lines : density.otherLines;
   const large = leads && lines > 0;
+  const isOneRow = density.tight && !large;
+  const all = rulesOf(head.condition);
+  // The limit stands in the head.
+  const rules = all.length > 0 ? all.filter((rule) => !isLimit(rule)) : [null];
   return (
     <Panel testID={testID} style={style}>
-      {density.tight && !large ? <RowHead {...head} /> : <Head {...head} large={large} />}
+      {isOneRow ? <RowHead {...head} /> : <Head {...head} large={large} />}
+      {!isOneRow && rules.length > 0 && (
+        <GlanceRules rules={rules} worded={large && !density.tight} />
+      )}
       {lines > 0 && (
         <GlanceText size={large ? 19 : 17} numberOfLines={lines} lang={head.condition.language}>
           {head.condition.text}

@@ -2,7 +2,7 @@ import type { GuidanceView } from '@otn/guidance';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Row } from '@/components/ui';
-import { LimitSign } from '@/features/conditions/components/LimitSign';
+import { RuleSign } from '@/features/conditions/components/RuleSign';
 import { useFormat } from '@/i18n';
 import { makeStyles, useTheme } from '@/theme';
 import { useCountdown } from '../hooks/use-countdown';
@@ -68,7 +68,9 @@ export function Dashboard({ view, label, children }: DashboardProps) {
             size={46}
             color={view.overspeed ? colors.onDanger : undefined}
           />
-          {view.limitKmh !== null && <LimitSign limitKmh={view.limitKmh} size={48 * scale} />}
+          {view.limitKmh !== null && (
+            <RuleSign rule={{ kind: 'speedLimit', kmh: view.limitKmh }} size={48 * scale} />
+          )}
         </Row>
         <Row gap="xs">
           <Icon name="flag-outline" label={t('distanceLeft')} size={18 * scale} />

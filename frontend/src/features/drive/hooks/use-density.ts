@@ -6,7 +6,7 @@ interface Density {
   lines: number;
   /** Of the official text on the other cards. */
   otherLines: number;
-  /** Banners are smaller, and small cards are one row. */
+  /** Banners are smaller, pictograms lose their wording, and small cards are one row. */
   tight?: boolean;
   /** The cards may take the map's room too. */
   coversMap?: boolean;
@@ -21,6 +21,7 @@ const DENSITIES: Density[] = [
   { lines: 6, otherLines: 0 },
   { lines: 4, otherLines: 0 },
   { lines: 3, otherLines: 0 },
+  { lines: 2, otherLines: 0 },
   { lines: 3, otherLines: 0, tight: true },
   { lines: 2, otherLines: 0, tight: true, coversMap: true },
   { lines: 2, otherLines: 0, tight: true, coversMap: true, onlyNext: true },

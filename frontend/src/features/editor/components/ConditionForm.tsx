@@ -5,9 +5,9 @@ import {
   hasPlace,
   LIMITS,
   parseMetres,
-  parseSpeed,
   type DraftCondition,
 } from '@otn/domain';
+import { reword } from '@otn/domain/proposing';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Choice, IconButton, Row, TextField, Toggle } from '@/components/ui';
 import { useReadAloud } from '@/features/voice/hooks/use-read-aloud';
@@ -17,17 +17,7 @@ import { ConditionParts } from './ConditionParts';
 import { EntryField } from './EntryField';
 import { LanguageSelect } from './LanguageSelect';
 import { PlaceField } from './PlaceField';
-
-const NUMBERS = {
-  speedLimitKmh: { unit: 'km/h', read: parseSpeed },
-  triggerBeforeM: {
-    unit: 'm',
-    read(text: string) {
-      const typed = parseMetres(text);
-      return 'metres' in typed ? typed.metres : NaN;
-    },
-  },
-};
+import { RuleFields } from './RuleFields';
 
 export function ConditionForm({ condition }: { condition: DraftCondition }) {
   const { t } = useTranslation(['editor', 'conditions', 'common']);
@@ -40,20 +30,15 @@ export function ConditionForm({ condition }: { condition: DraftCondition }) {
     (value: DraftCondition[Field]) =>
       conditions.update(id, (last) => ({ ...last, [field]: value }), field);
 
-  const numberField = (field: keyof typeof NUMBERS) => (
-    <EntryField
-      label={t(`condition.${field}`)}
-      unit={NUMBERS[field].unit}
-      inputMode="decimal"
-      style={{ flex: 1 }}
-      value={String(condition[field] ?? '')}
-      take={(text) => {
-        const number = text ? NUMBERS[field].read(text) : undefined;
-        const { success, data } = conditionSchema.shape[field].safeParse(number);
-        return success ? void set(field)(data) : t(`condition.${field}Error`);
-      }}
-    />
-  );
+  function takeLead(text: string) {
+    const typed = text ? parseMetres(text) : { metres: undefined };
+    const lead = conditionSchema.shape.triggerBeforeM.safeParse(
+      'metres' in typed ? typed.metres : NaN,
+    );
+    return lead.success
+      ? void set('triggerBeforeM')(lead.data)
+      : t('condition.triggerBeforeMError');
+  }
 
   /** An entry that was refused must not vanish with the form, as if it had been taken. */
   function close() {
@@ -69,7 +54,7 @@ export function ConditionForm({ condition }: { condition: DraftCondition }) {
         label={t('condition.text')}
         value={condition.text}
         maxLength={LIMITS.conditionChars}
-        onChangeText={set('text')}
+        onChangeText={(text) => conditions.update(id, (last) => reword(last, text), 'text')}
         autoFocus={!condition.text}
       />
       <Row wrap gap="sm">
@@ -91,6 +76,7 @@ export function ConditionForm({ condition }: { condition: DraftCondition }) {
           />
         )}
       </Row>
+      <RuleFields condition={condition} onChange={(recipe) => conditions.update(id, recipe)} />
       <Choice
         label={t('condition.category')}
         options={CONDITION_CATEGORIES.map((value) => ({
@@ -125,10 +111,15 @@ export function ConditionForm({ condition }: { condition: DraftCondition }) {
           onClear={() => conditions.update(id, (last) => endStretch(last, points, undefined))}
         />
       )}
-      <Row style={{ alignItems: 'flex-start' }}>
-        {numberField('speedLimitKmh')}
-        {!general && numberField('triggerBeforeM')}
-      </Row>
+      {!general && (
+        <EntryField
+          label={t('condition.triggerBeforeM')}
+          unit="m"
+          inputMode="decimal"
+          value={String(condition.triggerBeforeM)}
+          take={takeLead}
+        />
+      )}
       <Row gap="sm">
         <Button
           compact

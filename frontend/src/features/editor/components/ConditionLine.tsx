@@ -1,25 +1,30 @@
-import type { DraftCondition } from '@otn/domain';
+import { rulesOf, type DraftCondition } from '@otn/domain';
+import { rulesDoubt } from '@otn/domain/proposing';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Icon, Row, Stack, Text } from '@/components/ui';
 import { CategoryIcon } from '@/features/conditions/components/CategoryIcon';
-import { LimitSign } from '@/features/conditions/components/LimitSign';
+import { RuleList } from '@/features/conditions/components/RuleList';
 import { useFormat } from '@/i18n';
 import { PartsBadge } from './ConditionParts';
 
 export function ConditionLine({
   condition,
   ticked,
+  whole,
   onPress,
 }: {
   condition: DraftCondition;
   /** Makes the line a tick box. */
   ticked?: boolean;
+  /** Shows all of a long text. */
+  whole?: boolean;
   onPress?: () => void;
 }) {
-  const { t } = useTranslation(['editor', 'conditions']);
+  const { t } = useTranslation(['editor', 'conditions', 'ruleEditor']);
   const format = useFormat();
   const { general, placement, chainageM, endChainageM } = condition;
-  const { speedLimitKmh, sourcePage, roadMarker } = condition;
+  const { sourcePage, roadMarker } = condition;
+  const doubt = rulesDoubt(condition);
   const extent = [chainageM, endChainageM].flatMap((m) =>
     m === undefined ? [] : format.metres(m),
   );
@@ -43,16 +48,22 @@ export function ConditionLine({
             ) : (
               <Badge tone="danger" icon="warning" label={t(`placement.${placement}`)} />
             )}
+            {doubt && (
+              <Badge
+                tone={doubt === 'rulesDiffer' ? 'danger' : 'warning'}
+                label={t(`ruleEditor:${doubt}`)}
+              />
+            )}
             <PartsBadge condition={condition} />
             {roadMarker && <Badge label={t('condition.roadMarker', { marker: roadMarker })} />}
             {sourcePage && <Badge label={t('condition.page', { page: sourcePage })} />}
           </Row>
-          <Text variant="small" numberOfLines={3}>
+          <Text variant="small" numberOfLines={whole ? undefined : 3}>
             {condition.text}
           </Text>
         </Stack>
-        {speedLimitKmh !== undefined && <LimitSign limitKmh={speedLimitKmh} size={36} />}
       </Row>
+      <RuleList rules={rulesOf(condition)} size={36} />
     </Card>
   );
 }

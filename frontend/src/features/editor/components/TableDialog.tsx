@@ -1,4 +1,5 @@
 import { conditionFromRow, LIMITS, problemsOnRoute, type ConditionTable } from '@otn/domain';
+import { withProposal } from '@otn/domain/proposing';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,7 @@ export function TableDialog({ table, onClose }: { table: ConditionTable; onClose
       row: row.row,
       problems: problemsOnRoute(row, points),
       condition: row.text
-        ? conditionFromRow(row, points, { id: randomUUID(), language })
+        ? withProposal(conditionFromRow(row, points, { id: randomUUID(), language }))
         : undefined,
     }));
   });

@@ -3,9 +3,9 @@ import {
   endStretch,
   measureDraft,
   placeCondition,
-  suggestFromText,
   unplacedCondition,
 } from '@otn/domain';
+import { proposeFromWords } from '@otn/domain/proposing';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { DraftSession } from '../services/draft-session';
@@ -49,7 +49,7 @@ export function useConditionEditing(
   function add(quote: Quote, finish = (condition: DraftCondition) => condition) {
     const condition = unplacedCondition({
       id: randomUUID(),
-      ...suggestFromText(quote.text),
+      ...proposeFromWords(quote.text),
       ...quote,
     });
     editAll((all) => [...all, finish(condition)]);
