@@ -34,11 +34,17 @@ function explain(error: FastifyError, request: FastifyRequest): ApiError {
   return new ApiError(500, 'internal', 'The server failed. Its log has the details.');
 }
 
-export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const { status, code, message, details } = explain(error, request);
+/** What the caller is told of an error. The server's own failures are logged. */
+export function refusalOf(error: FastifyError, request: FastifyRequest): ApiError {
+  const refusal = explain(error, request);
   // Drizzle's wrapper quotes the query's values, which do not belong in a log.
-  if (status >= 500)
+  if (refusal.status >= 500)
     request.log.error({ err: error.cause ?? error, url: request.routeOptions.url });
+  return refusal;
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { status, code, message, details } = refusalOf(error, request);
   // Fastify would hang up on a client that is still sending, which then never sees this answer.
   if (status === 413) reply.removeHeader('connection');
   if (details.retryAfterS) reply.header('retry-after', details.retryAfterS);

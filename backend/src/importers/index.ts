@@ -1,9 +1,11 @@
+import type { ReadingProgress } from '@otn/domain';
 import { ApiError } from '../errors';
 import { runTask } from '../workers/pool';
 import type conditionTable from './condition-table.task';
 import type permitPdf from './permit-pdf.task';
 import type { Outcome } from './refusal';
 import type routeFile from './route-file.task';
+import type wholePdf from './whole-pdf.task';
 
 function valueOf<Value>(outcome: Outcome<Value>): Value {
   if ('value' in outcome) return outcome.value;
@@ -20,5 +22,11 @@ export const importConditionTable = (bytes: Uint8Array, encoding: string) =>
     valueOf,
   );
 
-export const importPermitPdf = (bytes: Uint8Array) =>
-  runTask<typeof permitPdf>('importers/permit-pdf.task', bytes).then(valueOf);
+export const importPermitPdf = (
+  input: Parameters<typeof permitPdf>[0],
+  report: (progress: ReadingProgress) => void,
+) => runTask<typeof permitPdf>('importers/permit-pdf.task', input, report).then(valueOf);
+
+/** Refuses a PDF that is damaged or locked. */
+export const openWholePdf = (bytes: Uint8Array) =>
+  runTask<typeof wholePdf>('importers/whole-pdf.task', bytes).then(valueOf);

@@ -9,6 +9,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { documents } from '../db/schema/permits';
 import { ApiError, forbidden, notFound, tooMany } from '../errors';
+import { openWholePdf } from '../importers';
 import { audit } from './audit.service';
 import { toDocument, type HeldPermit } from './permit-mapper';
 import { storePermitPdf } from './permit-pdf';
@@ -64,7 +65,7 @@ export async function addDocument(
     throw forbidden("Only the owner's dispatcher may add a permit PDF.");
   }
   const upload = isPermitPdf
-    ? (await storePermitPdf(context.files, content)).upload
+    ? (await storePermitPdf(context.files, content, openWholePdf)).upload
     : await storeUpload(context.files, content, { pdfOnly: false });
 
   return withPermit(context, caller, id, async (tx, permit) => {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   emptyDraft,
   LIMITS,
@@ -12,6 +11,7 @@ import {
   type PermitPart,
   type VersionedDraft,
 } from '@otn/domain';
+import { confirmationsAfter } from '@otn/domain/checking';
 import { and, eq, isNull, ne, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import { documents, drafts, permits } from '../db/schema/permits';
@@ -20,12 +20,10 @@ import { audit } from './audit.service';
 import { announceChange } from './change.service';
 import { removeFileIfUnused } from './document.service';
 import { coverColumns, succeedParts, toPermit } from './permit-mapper';
-import { storePermitPdf } from './permit-pdf';
 import { findOwnPermit, requireOwner, updatePermit, withPermit } from './permit.service';
 import { randomText } from './random-text';
 import type { Caller } from './session.service';
 import { inTransaction } from './transaction';
-import type { Content } from './upload';
 
 type Attachment = Omit<typeof documents.$inferInsert, 'permitId'>;
 
@@ -67,29 +65,6 @@ export const createDraft = (
     return toPermit({ ...row!, shared: false }, updatedAt);
   });
 
-export async function createDraftFromPdf(
-  context: Context,
-  caller: Caller,
-  fileName: string,
-  content: Content,
-) {
-  const { upload, read } = await storePermitPdf(context.files, content);
-  const id = randomUUID();
-  const blank = emptyDraft();
-  const draft: Draft = {
-    ...blank,
-    cover: { ...blank.cover, title: fileName.replace(/\.pdf$/i, ''), ...read.cover },
-    parts: blank.parts.map((part) => ({ ...part, vehicle: { ...part.vehicle, ...read.vehicle } })),
-    permitDocumentId: id,
-    unchecked: read.unchecked,
-  };
-  const pdf = { ...upload, id, kind: 'permit', fileName, addedAt: context.clock.now() } as const;
-  return {
-    ...(await createDraft(context, caller, draft, { files: [pdf] })),
-    hasText: read.hasText,
-  };
-}
-
 export async function storedDraft({ db }: Context, permitId: string): Promise<VersionedDraft> {
   const [row] = await db.select().from(drafts).where(eq(drafts.permitId, permitId));
   return { version: row!.version, draft: storedDraftSchema.parse(JSON.parse(row!.body)) };
@@ -111,9 +86,19 @@ export function saveDraft(
 
   return withPermit(context, caller, id, async (tx, permit) => {
     requireOwner(permit);
+    const saver = {
+      userId: caller.id,
+      name: caller.name || caller.email,
+      at: tx.clock.now().toISOString(),
+    };
+    const confirmations = confirmationsAfter(
+      (await storedDraft(tx, permit.id)).draft,
+      draft,
+      saver,
+    );
     const [saved] = await tx.db
       .update(drafts)
-      .set({ version: version + 1, body: JSON.stringify(draft) })
+      .set({ version: version + 1, body: JSON.stringify({ ...draft, confirmations }) })
       .where(and(eq(drafts.permitId, permit.id), eq(drafts.version, version)))
       .returning({ version: drafts.version });
     if (!saved) throw staleDraft();

@@ -7,7 +7,7 @@ import {
   releaseBlockers,
   releasedConditions,
   REVISION_FORMAT,
-  vehicleProfileSchema,
+  approvedVehicleSchema,
   type CoverSheet,
   type PartDraft,
   type ReleaseBlocker,
@@ -54,7 +54,7 @@ async function approve({ region }: Context, part: PartDraft): Promise<ApprovedPa
   const guidance = await region.router.describe(routePoints);
   return {
     ...partSummary(part),
-    vehicleProfile: vehicleProfileSchema.parse(part.vehicle),
+    vehicleProfile: approvedVehicleSchema.parse(part.vehicle),
     route: { routePoints, conditions: releasedConditions(part), ...guidance },
   };
 }

@@ -30,8 +30,12 @@ test.each(releases)('the data folder in %s opens with all that it held', async (
   const office = await server.signIn('dispatcher@demo.example', password);
   for (const { draft: stored } of Object.values<any>(seen)) {
     if (!stored || stored.draft.format) continue;
-    const { vehicle, route, ...rest } = stored.draft;
-    stored.draft = { ...rest, parts: [{ label: '1', loaded: true, vehicle, route }] };
+    const { vehicle, route, unchecked, ...rest } = stored.draft;
+    stored.draft = {
+      ...rest,
+      checks: unchecked,
+      parts: [{ label: '1', loaded: true, vehicle, route }],
+    };
   }
   expect(await everythingSeenBy(office)).toMatchObject(seen);
 });

@@ -11,6 +11,7 @@ export * from './rules/phone';
 export * from './rules/share';
 export * from './rules/validity';
 export * from './schemas/account';
+export * from './schemas/checks';
 export * from './schemas/common';
 export * from './schemas/draft';
 export * from './schemas/driving-time';

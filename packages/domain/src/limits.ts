@@ -16,6 +16,8 @@ export const LIMITS = {
   rules: 40,
   notesChars: 10_000,
   lineChars: 300,
+  /** The marks on the PDF for one thing that was read from it. */
+  sourceBoxes: 50,
   axles: 100,
   contacts: 100,
   documents: 200,

@@ -3,6 +3,7 @@ import type { CellProblem, ConditionRow } from '../importing/condition-table';
 import type { ImportedLine } from '../importing/route-file';
 import { isGap } from '../importing/straight-legs';
 import { LIMITS } from '../limits';
+import type { LatLon } from '../schemas/common';
 import type { DraftCondition, DraftRoute, Leg } from '../schemas/draft';
 import type { RoutePoint } from '../schemas/route';
 import { joinLegs, legOf } from './legs';
@@ -44,6 +45,10 @@ export function importedRoute(lines: readonly Line[]): DraftRoute | null {
   );
   return route.vias.length > LIMITS.viaPoints ? null : route;
 }
+
+/** A line that was found from a route's words. As with a file's, moving a point redraws only the piece beside it. */
+export const routeAlong = (points: LatLon[]): DraftRoute =>
+  joinLegs(points.length > 1 ? [{ ...legOf('imported', points), confirmed: true }] : []);
 
 /** A table's row as a condition. It is placed only where the row leaves no doubt about the place. */
 export function conditionFromRow(

@@ -1,4 +1,5 @@
 export * from './carry';
+export { checksOf } from './checks';
 export * from './doubts';
 export * from './dragging';
 export * from './imports';

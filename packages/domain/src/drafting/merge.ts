@@ -1,6 +1,7 @@
 import { type Draft, type DraftCondition, type DraftPart, draftSchema } from '../schemas/draft';
 import { type CoverSheet, coverSheetSchema } from '../schemas/permit';
 import { withRoute } from './carry';
+import { mergeChecks } from './checks';
 import { partDraft, withoutPlace, withPartDraft } from './parts';
 
 /** A piece of a draft that is taken whole from one of two dispatchers. */
@@ -18,8 +19,11 @@ export interface Merge {
   clashes: DraftPiece[];
 }
 
-/** As the server would store it: trimmed, and with its keys in one order. */
-const canonical = (draft: Draft): Draft => draftSchema.safeParse(draft).data ?? draft;
+/** As the server would store it: trimmed, and with its keys in one order. Its own record is no edit. */
+const canonical = (draft: Draft): Draft => ({
+  ...(draftSchema.safeParse(draft).data ?? draft),
+  confirmations: {},
+});
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
 
 export const isSameDraft = (a: Draft, b: Draft): boolean => isSame(canonical(a), canonical(b));
@@ -140,13 +144,9 @@ export function mergeDrafts(
     return chosen ? withinParts(parts, chosen) : [];
   });
 
-  // A field is checked once either of them has checked it.
-  const [was, my, their] = sides.map((side) => side.unchecked) as [string[], string[], string[]];
-  const unchecked = [...new Set([...my, ...their])].filter(
-    (field) => !was.includes(field) || (my.includes(field) && their.includes(field)),
-  );
+  const checks = mergeChecks(sides[0]!.checks, sides[1]!.checks, sides[2]!.checks);
   return {
-    draft: { ...sides[1]!, cover, permitDocumentId, parts, conditions, unchecked },
+    draft: { ...sides[1]!, cover, permitDocumentId, parts, conditions, checks },
     theirs,
     clashes,
   };

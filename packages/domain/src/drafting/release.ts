@@ -2,7 +2,8 @@ import { distanceM, placeAt, routeLengthM } from '../geometry/chainage';
 import { LIMITS } from '../limits';
 import type { Draft, DraftCondition, DraftRoute } from '../schemas/draft';
 import { type Condition, conditionSchema } from '../schemas/route';
-import { vehicleProfileSchema } from '../schemas/vehicle';
+import { approvedVehicleSchema } from '../schemas/vehicle';
+import { checksOf } from './checks';
 import { legDoubt, type LegDoubt } from './doubts';
 import { measureDraft } from './line';
 import { locateCondition, ON_ROUTE_M } from './locate';
@@ -19,13 +20,14 @@ type PartBlocker =
 /** One reason why a draft cannot be released, with what finds its place in the editor. */
 export type ReleaseBlocker = { partId?: string } & (
   | { code: 'coverMissing'; field: (typeof REQUIRED_COVER_FIELDS)[number] }
-  | { code: 'unchecked'; field: string }
+  | { code: 'unchecked'; count: number }
   | { code: 'validityOrder' | 'noPermitDocument' }
   | { code: 'noText' | 'unplaced' | 'noPart' | 'duplicateCondition'; conditionId: string }
   | PartBlocker
 );
 
-function sheetBlockers({ cover, unchecked, permitDocumentId }: Draft): ReleaseBlocker[] {
+function sheetBlockers(draft: Draft): ReleaseBlocker[] {
+  const { cover, permitDocumentId } = draft;
   const blockers: ReleaseBlocker[] = [];
   if (permitDocumentId === null) blockers.push({ code: 'noPermitDocument' });
   for (const field of REQUIRED_COVER_FIELDS) {
@@ -34,7 +36,8 @@ function sheetBlockers({ cover, unchecked, permitDocumentId }: Draft): ReleaseBl
   if (cover.validFrom && cover.validTo && cover.validFrom > cover.validTo) {
     blockers.push({ code: 'validityOrder' });
   }
-  for (const field of unchecked) blockers.push({ code: 'unchecked', field });
+  const count = checksOf(draft).filter(({ done }) => !done).length;
+  if (count > 0) blockers.push({ code: 'unchecked', count });
   return blockers;
 }
 
@@ -57,7 +60,7 @@ function partBlockers(part: PartDraft, { parts }: Draft): ReleaseBlocker[] {
   const label = part.label.trim();
   const isTaken = parts.some((other) => other.id !== part.id && other.label.trim() === label);
   if (!label || isTaken) blockers.push({ code: 'partLabel' });
-  if (!vehicleProfileSchema.safeParse(part.vehicle).success) blockers.push({ code: 'vehicle' });
+  if (!approvedVehicleSchema.safeParse(part.vehicle).success) blockers.push({ code: 'vehicle' });
   blockers.push(...routeBlockers(part.route));
   const points = measureDraft(part.route);
   for (const condition of part.conditions) {

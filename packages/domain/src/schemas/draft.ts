@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
+import { checkSchema, confirmationSchema, routeTextSchema, type Check } from './checks';
 import { idSchema, latLonSchema } from './common';
 import { FIRST_PART, partHeadSchema, type PartHead } from './part';
 import { coverSheetSchema } from './permit';
@@ -42,12 +43,14 @@ export const draftConditionSchema = conditionSchema.omit({ order: true }).extend
   sourceOffset: z.int().min(0).optional(),
   /** A fingerprint of the words and rules that a person confirmed. */
   rulesConfirmed: z.string().max(40).optional(),
+  /** The permit's words for its place, such as "A6, km 568,4 - 568,6". */
+  placeWords: z.string().max(LIMITS.conditionChars).optional(),
   /** From an imported table, such as "km 43,2". It helps a person find the place. */
   roadMarker: z.string().max(LIMITS.lineChars).optional(),
 });
 export type DraftCondition = z.infer<typeof draftConditionSchema>;
 
-/** A vehicle as far as it is known. Release holds it to `vehicleProfileSchema`. */
+/** A vehicle as far as it is known. Release holds it to `approvedVehicleSchema`. */
 export const draftVehicleSchema = dimensionsSchema
   .partial()
   .extend({ axles: z.array(axleSchema.partial({ loadT: true })).max(LIMITS.axles) });
@@ -56,6 +59,8 @@ export type DraftVehicle = z.infer<typeof draftVehicleSchema>;
 export const draftPartSchema = partHeadSchema.extend({
   vehicle: draftVehicleSchema,
   route: draftRouteSchema,
+  /** The permit's words for the route, which any line is checked against. */
+  routeText: routeTextSchema.optional(),
 });
 export type DraftPart = z.infer<typeof draftPartSchema>;
 
@@ -73,23 +78,45 @@ export const draftSchema = z.strictObject({
   /** In the order of driving. */
   parts: z.array(draftPartSchema).min(1).max(LIMITS.parts).refine(hasUniqueIds, 'duplicateId'),
   conditions: z.array(draftConditionSchema).max(LIMITS.conditions),
-  /** Fields read from the PDF by machine that no person has confirmed, such as `cover.number`. */
-  unchecked: z.array(z.string().max(40)).max(40),
+  /** What was read from the PDF by machine. A new version brings a check for each removed condition too. */
+  checks: z.array(checkSchema).max(3 * LIMITS.conditions),
+  /** By condition ID. The server keeps it, and ignores what is sent. */
+  confirmations: z.record(idSchema, confirmationSchema),
 });
 export type Draft = z.infer<typeof draftSchema>;
 
 /** Format 1 had no number, and the vehicle and route of its only part in place of `parts`. */
 const firstFormatSchema = z.object({
-  ...draftSchema.omit({ format: true, parts: true }).shape,
+  ...draftSchema.omit({ format: true, parts: true, checks: true, confirmations: true }).shape,
   ...draftPartSchema.pick({ vehicle: true, route: true }).shape,
+  /** Fields read by machine that no person had confirmed, such as `cover.number`. */
+  unchecked: z.array(z.string()),
   format: z.undefined().optional(),
 });
 
-function fromFirstFormat({ vehicle, route, ...rest }: z.infer<typeof firstFormatSchema>): Draft {
+function fromFirstFormat(stored: z.infer<typeof firstFormatSchema>): Draft {
+  const { vehicle, route, unchecked, ...rest } = stored;
+  const checks = (['cover', 'vehicle'] as const)
+    .filter((kind) => unchecked.some((field) => field.startsWith(kind)))
+    .map((kind): Check => ({
+      id: kind,
+      kind,
+      source: [],
+      doubts: [],
+      done: false,
+      ...(kind === 'vehicle' && { partIds: [FIRST_PART.id] }),
+    }));
   const conditions = rest.conditions.map((condition) =>
     condition.general ? condition : { ...condition, partIds: [FIRST_PART.id] },
   );
-  return { ...rest, format: DRAFT_FORMAT, parts: [{ ...FIRST_PART, vehicle, route }], conditions };
+  return {
+    ...rest,
+    format: DRAFT_FORMAT,
+    parts: [{ ...FIRST_PART, vehicle, route }],
+    conditions,
+    checks,
+    confirmations: {},
+  };
 }
 
 /** Reads a draft of any released format. */
@@ -130,6 +157,7 @@ export function emptyDraft(): Draft {
     permitDocumentId: null,
     parts: [emptyPart(FIRST_PART)],
     conditions: [],
-    unchecked: [],
+    checks: [],
+    confirmations: {},
   };
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { idSchema, lineSchema } from './common';
-import { vehicleProfileSchema } from './vehicle';
+import { approvedVehicleSchema, vehicleProfileSchema } from './vehicle';
 
 /** The part that a permit begins with, and the only one of whatever 0.1 stored. */
 export const FIRST_PART = { id: 'main', label: '1', name: '', loaded: true } as const;
@@ -21,7 +21,7 @@ export type PartHead = z.infer<typeof partHeadSchema>;
 export const partSummarySchema = partHeadSchema.extend({
   lengthM: z.number(),
   /** As approved. Null only in a draft. */
-  vehicleProfile: vehicleProfileSchema.nullable(),
+  vehicleProfile: approvedVehicleSchema.nullable(),
 });
 export type PartSummary = z.infer<typeof partSummarySchema>;
 

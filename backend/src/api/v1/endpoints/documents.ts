@@ -1,10 +1,11 @@
 import { DOCUMENT_KINDS, documentSchema, idSchema, permitSchema } from '@otn/domain';
 import * as z from 'zod';
 import { addDocument, deleteDocument, findDocument } from '../../../services/document.service';
-import { createDraftFromPdf } from '../../../services/draft.service';
+import { createDraftFromPdf, readStoredPermit } from '../../../services/permit-reading.service';
 import { idParams, type Endpoints } from '../../endpoints';
 import { acceptRawBodies, documentBody, fileNameSchema } from '../../raw-body';
 import { sendStoredFile } from '../../send-file';
+import { withProgress } from '../../with-progress';
 
 export const documentEndpoints: Endpoints = async (api, { context }) => {
   const config = { access: 'member' } as const;
@@ -21,8 +22,25 @@ export const documentEndpoints: Endpoints = async (api, { context }) => {
         response: { 200: permitSchema.extend({ hasText: z.boolean() }) },
       },
     },
-    (request) =>
-      createDraftFromPdf(context, request.caller, request.query.fileName, documentBody(request)),
+    (request, reply) =>
+      withProgress(request, reply, (report) =>
+        createDraftFromPdf(
+          context,
+          request.caller,
+          request.query.fileName,
+          documentBody(request),
+          report,
+        ),
+      ),
+  );
+
+  api.post(
+    `${path}/reading`,
+    { config: { access: 'dispatcher' }, schema: { params } },
+    (request, reply) =>
+      withProgress(request, reply, (report) =>
+        readStoredPermit(context, request.caller, request.params, report),
+      ),
   );
 
   api.put(

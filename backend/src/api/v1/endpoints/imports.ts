@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import multipart from '@fastify/multipart';
-import { conditionTableSchema, LIMITS, routeFileSchema } from '@otn/domain';
+import { conditionTableSchema, LIMITS, permitProposalSchema, routeFileSchema } from '@otn/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { ApiError, tooLarge } from '../../../errors';
 import { importConditionTable, importRouteFile } from '../../../importers';
+import { proposalAnswer } from '../../../importers/permit/proposal-answer';
+import { readPermit } from '../../../services/permit-reading.service';
 import type { Endpoints } from '../../endpoints';
 
 /** For a CSV file that is not Unicode. Excel saves in its region's code page. */
@@ -29,7 +31,7 @@ async function uploadedFile(request: FastifyRequest): Promise<Buffer> {
   throw new ApiError(400, 'invalid', 'Send the whole file as the multipart field "file".');
 }
 
-export const importsEndpoints: Endpoints = async (api) => {
+export const importsEndpoints: Endpoints = async (api, { context }) => {
   await api.register(multipart, { limits: { fileSize: LIMITS.routeFileBytes, fields: 10 } });
   const config = { access: 'dispatcher' } as const;
   const consumes = ['multipart/form-data'];
@@ -40,6 +42,15 @@ export const importsEndpoints: Endpoints = async (api) => {
     async (request, reply) => {
       const json = await importRouteFile(await uploadedFile(request));
       return (reply as FastifyReply).type('application/json').send(json);
+    },
+  );
+
+  api.post(
+    '/permit-files',
+    { config, schema: { consumes, response: { 200: permitProposalSchema } } },
+    async (request) => {
+      const { draft } = await readPermit(context, request.caller, await uploadedFile(request));
+      return proposalAnswer(draft);
     },
   );
 

@@ -1,7 +1,6 @@
 import { coverSheetSchema, LIMITS, type CoverSheet } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useUncheckedMark } from '@/components/forms/use-unchecked-mark';
 import { Row, Stack, TextField } from '@/components/ui';
 import { ParsedField } from '@/components/ui/ParsedField';
 import { DayField } from './DayField';
@@ -9,20 +8,16 @@ import { DayField } from './DayField';
 interface CoverSheetFormProps {
   value: CoverSheet;
   onChange: (value: CoverSheet, field: keyof CoverSheet) => void;
-  /** Fields read by machine, such as `cover.number`. */
-  unchecked?: readonly string[];
 }
 
 /** The whole cover sheet, as the office edits it. */
-export function CoverSheetForm({ value, onChange, unchecked }: CoverSheetFormProps) {
+export function CoverSheetForm({ value, onChange }: CoverSheetFormProps) {
   const { t } = useTranslation(['permit', 'validation']);
-  const markOf = useUncheckedMark(unchecked);
 
   const field = <Name extends keyof CoverSheet>(name: Name) => ({
     label: t(`cover.${name as keyof CoverSheet}`),
     value: value[name],
     onChange: (changed: CoverSheet[Name]) => onChange({ ...value, [name]: changed }, name),
-    ...markOf(`cover.${name}`),
   });
   const text = (name: Exclude<keyof CoverSheet, 'validFrom' | 'validTo'>) => {
     const { onChange: onChangeText, ...props } = field(name);

@@ -11,8 +11,7 @@ import { ShortList } from './ShortList';
 
 function stepOf(blocker: ReleaseBlocker): Step {
   if ('conditionId' in blocker) return 'conditions';
-  if (blocker.code === 'vehicle' || ('field' in blocker && blocker.field.startsWith('vehicle.')))
-    return 'vehicle';
+  if (blocker.code === 'vehicle') return 'vehicle';
   return blocker.partId ? 'route' : 'cover';
 }
 
@@ -54,19 +53,12 @@ export function ReleaseStep() {
   const [confirmed, setConfirmed] = useState<Draft>();
   const isConfirmed = confirmed === draft;
   const release = useRelease(id, session);
-  // One line for all the unchecked fields of a sheet.
-  const listed = blockers.filter(
-    (each) =>
-      each.code !== 'unchecked' ||
-      each ===
-        blockers.find((first) => first.code === 'unchecked' && stepOf(first) === stepOf(each)),
-  );
 
   return (
     <>
-      {listed.length > 0 && (
+      {blockers.length > 0 && (
         <Section title={t('release.blocked')}>
-          <ShortList items={listed}>
+          <ShortList items={blockers}>
             {(blocker, index) => <Blocker key={index} blocker={blocker} />}
           </ShortList>
         </Section>

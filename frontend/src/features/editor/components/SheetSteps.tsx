@@ -1,4 +1,3 @@
-import { withPartDraft, partDraft, type Draft } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Row, Section } from '@/components/ui';
 import { ContactList } from '@/features/contacts/components/ContactList';
@@ -7,46 +6,13 @@ import { DocumentList } from '@/features/documents/components/DocumentList';
 import { VehicleForm } from '@/features/vehicle/components/VehicleForm';
 import { useEditor } from '../hooks/use-editor';
 
-type Sheet = 'cover' | 'vehicle';
-
-/** Typing in a field that a machine filled counts as having checked it. */
-function useSheet<Value>(name: Sheet, value: Value, put: (draft: Draft, value: Value) => Draft) {
-  const { draft, part, session } = useEditor();
-  function onChange(next: Value, field: string) {
-    const path = `${name}.${field}`;
-    session.edit(
-      (last) => ({ ...put(last, next), unchecked: last.unchecked.filter((each) => each !== path) }),
-      `${part.id} ${path}`,
-    );
-  }
-  return { value, unchecked: draft.unchecked, onChange };
-}
-
-function ConfirmReading({ sheet }: { sheet: Sheet }) {
-  const { t } = useTranslation('editor');
-  const { draft, session } = useEditor();
-  const others = draft.unchecked.filter((path) => !path.startsWith(`${sheet}.`));
-  if (others.length === draft.unchecked.length) return null;
-  return (
-    <Notice tone="warning" text={t('reading.text')}>
-      <Button
-        compact
-        variant="secondary"
-        icon="checkmark"
-        label={t('reading.confirm')}
-        onPress={() => session.edit((last) => ({ ...last, unchecked: others }))}
-      />
-    </Notice>
-  );
-}
-
 export function CoverStep() {
-  const sheet = useSheet('cover', useEditor().draft.cover, (draft, cover) => ({ ...draft, cover }));
+  const { draft, session } = useEditor();
   return (
-    <>
-      <ConfirmReading sheet="cover" />
-      <CoverSheetForm {...sheet} />
-    </>
+    <CoverSheetForm
+      value={draft.cover}
+      onChange={(cover, field) => session.edit((last) => ({ ...last, cover }), `cover.${field}`)}
+    />
   );
 }
 
@@ -75,15 +41,18 @@ function CopyVehicle() {
 }
 
 export function VehicleStep() {
-  const { part } = useEditor();
-  const sheet = useSheet('vehicle', part.vehicle, (draft, vehicle) =>
-    withPartDraft(draft, { ...partDraft(draft, part.id), vehicle }),
-  );
+  const { part, editPart } = useEditor();
   return (
     <>
-      <ConfirmReading sheet="vehicle" />
       <CopyVehicle />
-      <VehicleForm {...sheet} strict={sheet.value.axles.length > 0} />
+      <VehicleForm
+        asApproved
+        value={part.vehicle}
+        onChange={(vehicle, field) =>
+          editPart((last) => ({ ...last, vehicle }), `${part.id} vehicle.${field}`)
+        }
+        strict={part.vehicle.axles.length > 0}
+      />
     </>
   );
 }

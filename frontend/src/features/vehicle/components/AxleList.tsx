@@ -1,7 +1,7 @@
 import { axleSchema, LIMITS, type Axle, type DraftVehicle } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton, Notice, Row, Stack, Text } from '@/components/ui';
+import { Button, IconButton, Row, Stack, Text } from '@/components/ui';
 import { makeStyles } from '@/theme';
 import { withAxleAdded, withAxleChanged, withAxleRemoved } from '../services/axles';
 import { MeasureField } from './MeasureField';
@@ -10,18 +10,16 @@ interface AxleListProps {
   axles: DraftVehicle['axles'];
   onChange: (axles: DraftVehicle['axles']) => void;
   approved?: Axle[];
-  hint?: string;
   errorAt: (path: string) => string | undefined;
   readOnly?: boolean;
 }
 
-export function AxleList({ axles, onChange, approved, hint, errorAt, readOnly }: AxleListProps) {
+export function AxleList({ axles, onChange, approved, errorAt, readOnly }: AxleListProps) {
   const { t } = useTranslation('vehicle');
   const styles = useStyles();
 
   return (
     <Stack gap="sm">
-      {hint && <Notice tone="warning" icon="scan" text={hint} />}
       {axles.length > 0 && (
         <Row gap="sm" aria-hidden style={[styles.head, !readOnly && styles.headOverButtons]}>
           <Text variant="caption" style={styles.cell}>

@@ -1,7 +1,6 @@
 import { dimensionsSchema, type DraftVehicle, type VehicleProfile } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useUncheckedMark } from '@/components/forms/use-unchecked-mark';
 import { Card, Row, Section, Stack } from '@/components/ui';
 import { useValidationText } from '@/i18n';
 import { faultsOf } from '../services/vehicle-check';
@@ -15,19 +14,18 @@ interface VehicleFormProps {
   onChange: (value: DraftVehicle, field: keyof DraftVehicle) => void;
   /** Its values are shown beside those that differ. */
   approved?: VehicleProfile;
-  /** Fields read by machine, such as `vehicle.lengthM` or `vehicle.axles`. */
-  unchecked?: readonly string[];
+  /** The vehicle as a permit states it, which may be without axles or spacings. */
+  asApproved?: boolean;
   /** Also marks what is missing, once somebody has tried to save or release. */
   strict?: boolean;
   readOnly?: boolean;
 }
 
 export function VehicleForm(props: VehicleFormProps) {
-  const { value, onChange, approved, unchecked, strict, readOnly } = props;
+  const { value, onChange, approved, asApproved, strict, readOnly } = props;
   const { t } = useTranslation('vehicle');
   const validationText = useValidationText();
-  const markOf = useUncheckedMark(unchecked);
-  const faults = faultsOf(value);
+  const faults = faultsOf(value, asApproved);
   const errorAt = (path: string) => (strict ? validationText(faults[path]) : undefined);
 
   return (
@@ -48,7 +46,6 @@ export function VehicleForm(props: VehicleFormProps) {
                 error={errorAt(name)}
                 readOnly={readOnly}
                 style={styles.dimension}
-                {...markOf(`vehicle.${name}`)}
               />
             ))}
           </Row>
@@ -60,7 +57,6 @@ export function VehicleForm(props: VehicleFormProps) {
             axles={value.axles}
             onChange={(axles) => onChange({ ...value, axles }, 'axles')}
             approved={approved?.axles}
-            hint={markOf('vehicle.axles').hint}
             errorAt={errorAt}
             readOnly={readOnly}
           />

@@ -1,10 +1,11 @@
-import { vehicleProfileSchema, type DraftVehicle } from '@otn/domain';
+import { approvedVehicleSchema, vehicleProfileSchema, type DraftVehicle } from '@otn/domain';
 
 /** Keys of the `validation` namespace by field, such as `widthM` or `axles.2.loadT`. */
 export type VehicleFaults = Partial<Record<string, string>>;
 
-export function faultsOf(vehicle: DraftVehicle): VehicleFaults {
-  const issues = vehicleProfileSchema.safeParse(vehicle).error?.issues ?? [];
+export function faultsOf(vehicle: DraftVehicle, asApproved = false): VehicleFaults {
+  const schema = asApproved ? approvedVehicleSchema : vehicleProfileSchema;
+  const issues = schema.safeParse(vehicle).error?.issues ?? [];
   return Object.fromEntries(
     // A draft holds only numbers, so whatever is not one has been left empty.
     issues.map(({ path, code, message }) => [

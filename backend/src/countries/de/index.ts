@@ -1,0 +1,12 @@
+import type { Country } from '../stated-permit.types';
+import { readGermanPermit } from './permit';
+import { readPlaceWords } from './place-words';
+import { readRouteWords } from './route-words';
+
+export const germany: Country = {
+  language: 'de',
+  ocrModel: 'deu',
+  readPermit: readGermanPermit,
+  readRouteWords,
+  readPlaceWords,
+};

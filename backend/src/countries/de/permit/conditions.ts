@@ -1,0 +1,203 @@
+import type { ReadingDoubt } from '@otn/domain';
+import { unwrapText, type Line } from '@otn/domain/pages';
+import type { StatedCondition, StatedPart, StatedPermit } from '../../stated-permit.types';
+import { outlineOf, type Heading } from './outline';
+import { CITATION } from './paragraphs';
+import { joinPlace, type Piece } from './pieces';
+import {
+  dangles,
+  hasTwoRoads,
+  hasLocator,
+  hasMeasure,
+  hasRoad,
+  hasRoadNumber,
+  type Section,
+} from './vocabulary';
+
+type Parts = readonly Pick<StatedPart, 'label' | 'loaded'>[];
+
+/** A piece that has only a place or only an order, and waits for the pieces after it. */
+interface Lead {
+  piece: Piece;
+  isUsed: boolean;
+}
+
+const wordsOf = (lines: Line[]) => unwrapText(lines.map(({ text }) => text).join('\n'));
+const roadOf = (place: string) => place.split(/, | (?=km|von|zwischen)/)[0]!;
+
+/** Gives each order its place and parts, from its own words or from what stands above it. */
+class Collector {
+  readonly conditions: StatedCondition[] = [];
+  readonly leftovers: StatedPermit['leftovers'] = [];
+  private section: Section = 'other';
+  private parts?: string[];
+  private road = '';
+  private place?: Lead;
+  private order?: Lead;
+  /** A place got no order, so the next order may have been its own. */
+  private isPlaceLeft = false;
+  /** The condition that the piece before became. */
+  private last?: StatedCondition;
+
+  constructor(private readonly known: Parts) {}
+
+  heading({ section, parts, loaded }: Heading) {
+    this.endLeads();
+    this.road = '';
+    this.last = undefined;
+    if (section) this.section = section;
+    const byLoad = this.known.filter((part) => part.loaded === loaded).map(({ label }) => label);
+    if (parts) this.parts = parts;
+    else if (byLoad.length > 0) this.parts = byLoad;
+    else if (section) this.parts = undefined;
+  }
+
+  piece(piece: Piece) {
+    const { last } = this;
+    this.last = undefined;
+    const isAttached = last && (piece.opening === 'tight' || last.text.endsWith(':'));
+    if (isAttached && !piece.place && last.placeWords) {
+      this.extend(last, piece, { text: `${last.text} ${piece.text}` });
+    } else if (
+      isAttached &&
+      !piece.text &&
+      !this.place?.isUsed &&
+      !this.order &&
+      !last.placeWords
+    ) {
+      this.extend(last, piece, { placeWords: piece.place });
+    } else if (!piece.text) this.placeAlone(piece);
+    else if (piece.text.endsWith(':') && !piece.place && hasMeasure(piece.text)) {
+      this.endLeads();
+      this.order = { piece, isUsed: false };
+    } else this.ordered(piece);
+  }
+
+  endLeads() {
+    const { place, order } = this;
+    this.place = this.order = undefined;
+    if (order && !order.isUsed) this.add(order.piece);
+    if (!place || place.isUsed) return;
+    this.leave(place.piece);
+    this.isPlaceLeft = hasLocator(place.piece.place) && this.section !== 'other';
+  }
+
+  private extend(condition: StatedCondition, { lines }: Piece, words: Partial<StatedCondition>) {
+    this.last = Object.assign(condition, words, { lines: [...condition.lines, ...lines] });
+  }
+
+  /** A heading for the orders under it, or one of the places that an order above it lists. */
+  private placeAlone(piece: Piece) {
+    const { order, place } = this;
+    if (!piece.place) return this.leave(piece);
+    if (order) {
+      order.isUsed = true;
+      return this.add({
+        ...piece,
+        text: order.piece.text,
+        parts: piece.parts ?? order.piece.parts,
+      });
+    }
+    const goesOn = place && !place.isUsed && !hasRoadNumber(piece.place);
+    if (goesOn) {
+      const above = place.piece;
+      place.piece = {
+        ...above,
+        place: joinPlace(above.place, piece.place),
+        lines: [...above.lines, ...piece.lines],
+      };
+      return;
+    }
+    this.endLeads();
+    this.place = { piece, isUsed: false };
+  }
+
+  private ordered(piece: Piece) {
+    const { place } = this;
+    const hasOwnPlace =
+      place &&
+      piece.place &&
+      (hasRoadNumber(piece.place) || (hasLocator(piece.place) && hasLocator(place.piece.place)));
+    const isNextEntry =
+      place?.isUsed && piece.opening === 'number' && place.piece.opening === 'number';
+    if (!place || hasOwnPlace || isNextEntry || CITATION.test(piece.text)) {
+      this.endLeads();
+      return this.add(piece);
+    }
+    const isGuess = place.isUsed && !piece.place && piece.opening === 'spaced';
+    this.add(
+      {
+        ...piece,
+        place: joinPlace(place.piece.place, hasLocator(piece.place) ? piece.place : ''),
+        parts: piece.parts ?? place.piece.parts,
+        number: place.piece.number,
+        lines: place.isUsed ? piece.lines : [...place.piece.lines, ...piece.lines],
+      },
+      isGuess ? ['placeAbove'] : [],
+    );
+    place.isUsed = true;
+  }
+
+  private add(piece: Piece, doubts: ReadingDoubt[] = []) {
+    const { section } = this;
+    const { text, lines, number } = piece;
+    const isCited = CITATION.test(text);
+    const isLocated = hasLocator(piece.place) || hasRoadNumber(piece.place);
+    const isListed = piece.opening === 'number' || piece.opening === 'bullet';
+    const isOrder = isCited || hasMeasure(text);
+    const isOutside = section === 'other';
+    const isCondition = isOutside
+      ? isCited || (isLocated && isOrder)
+      : isOrder || isListed || (!!piece.place && (section === 'route' || isLocated));
+    if (!isCondition) return this.leave(piece);
+
+    // Among the route's conditions, words without a known place may still name one.
+    const isBound = section === 'route' && !isCited;
+    let placeWords = isBound || isLocated ? piece.place : '';
+    if (
+      placeWords &&
+      /^(?:von |ab )?(?:km|BW|NK|zwischen)/.test(placeWords) &&
+      !hasRoad(placeWords)
+    ) {
+      placeWords = joinPlace(this.road, placeWords);
+    } else if (hasRoad(roadOf(placeWords))) this.road = roadOf(placeWords);
+    const numbered =
+      !this.parts && this.known.some(({ label }) => label === number) ? [number!] : undefined;
+    this.last = {
+      text,
+      placeWords,
+      parts: piece.parts ?? numbered ?? this.parts,
+      lines,
+      doubts: [
+        ...doubts,
+        ...(isOutside && !isCited ? (['outside'] as const) : []),
+        ...(isBound && !placeWords ? (['noPlace'] as const) : []),
+      ],
+    };
+    if (this.isPlaceLeft) this.last.doubts.push('twoPlaces');
+    this.isPlaceLeft = false;
+    this.conditions.push(this.last);
+  }
+
+  private leave({ lines, text, place }: Piece) {
+    if (this.section === 'other' && !hasMeasure(text)) return;
+    this.leftovers.push({ lines, text: place || !text ? wordsOf(lines) : text });
+  }
+}
+
+/** The conditions as printed, and all text among them that became none. */
+export function printedConditions(lines: readonly Line[], parts: Parts) {
+  const collector = new Collector(parts);
+  for (const entry of outlineOf(lines)) {
+    if ('heading' in entry) collector.heading(entry.heading);
+    else collector.piece(entry.piece);
+  }
+  collector.endLeads();
+  // A slip in telling one condition from the next shows in words that break off, or in two places.
+  for (const { text, placeWords, doubts } of collector.conditions) {
+    const isBalanced = text.split('(').length === text.split(')').length;
+    if (dangles(text) || !isBalanced) doubts.push('fragment');
+    if (hasTwoRoads(placeWords)) doubts.push('twoPlaces');
+  }
+  return { conditions: collector.conditions, leftovers: collector.leftovers };
+}

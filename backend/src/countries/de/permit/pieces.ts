@@ -1,0 +1,158 @@
+import type { Line } from '@otn/domain/pages';
+import { meaningOf, type Field } from './labels';
+import {
+  couldBePlace,
+  endsSentence,
+  hasLocator,
+  hasMeasure,
+  hasPlace,
+  hasPlaceSign,
+  hasRoad,
+  partsIn,
+} from './vocabulary';
+
+/** Words sorted into where and what. Either may be empty, and is then taken from the neighbours. */
+export interface Statement {
+  parts?: string[];
+  place: string;
+  text: string;
+}
+
+/** A row, a filled-in block or a paragraph of the permit. */
+export interface Piece extends Statement {
+  lines: Line[];
+  /** How it is set off from the piece before: not at all, by space, or by a bullet or number. */
+  opening: 'tight' | 'spaced' | 'bullet' | 'number';
+  /** The number before it, which may be a route part's label. */
+  number?: string;
+}
+
+export const joinPlace = (...words: string[]) => words.filter(Boolean).join(', ');
+
+const DELIMITER = /\s*(?::\s|[|;]\s|\s[–-]\s|,\s)\s*/g;
+export const OPENS_SENTENCE = /^(?:Auf|An|Ab|Bei|In|Im|Vor|Von|Zwischen|Die|Das|Der) /;
+const NO_PLACE =
+  /^(?:achtung|hinweis|auflage|wichtig|anmerkung|bemerkung|ausnahme|ansprech|kontakt|tel)/i;
+const tidy = (place: string) =>
+  place
+    .replace(/\s*\|(?:\s*[–-]?\s*\|)*\s*/g, ', ')
+    .replace(/\(\s*\)/, '')
+    .replace(/^[\s,:;–-]+|[\s,:;–-]+$/g, '');
+
+/** Where the words that only locate end, and where the rest begins. */
+function endOfPlace(words: string): [end: number, rest: number] | undefined {
+  let from = 0;
+  let isPlain = true;
+  let atComma: [number, number] | undefined;
+  let atOther: typeof atComma;
+  for (const { 0: delimiter, index } of [
+    ...words.matchAll(DELIMITER),
+    { 0: '', index: words.length },
+  ]) {
+    const segment = words.slice(from, index);
+    // A lone noun after the place, such as "Warnblinklicht.", is what the driver has to do.
+    const isOrder = from > 0 && /\p{L}{3}/u.test(segment) && !hasPlaceSign(segment);
+    const follows = words.slice(0, from).includes(':') || (!delimiter && endsSentence(segment));
+    if (!couldBePlace(segment) || (isOrder && follows)) break;
+    from = index + delimiter.length;
+    isPlain &&= hasPlaceSign(segment) || !/\p{L}{3}/u.test(segment);
+    const isInBrackets = words.lastIndexOf('(', index) > words.lastIndexOf(')', index - 1);
+    if (isInBrackets) continue;
+    if (!delimiter.includes(',')) atOther = [index, from];
+    else if (isPlain && !OPENS_SENTENCE.test(words)) atComma = [index, from];
+  }
+  // The dash of "km 5 - 6, slowly" does not end the place.
+  const isRange = atOther && /^(?:km )?\d/.test(words.slice(atOther[1]));
+  return isRange && atComma && atComma[0] > atOther![0] ? atComma : (atOther ?? atComma);
+}
+
+/** "A6, km 5: Alleinfahrt" in two. A sentence that has its place in it stays whole, and is both. */
+export function statementOf(words: string): Statement {
+  const named = partsIn(words);
+  const opensWithPart = named && /^(?:\(|zu[mr]? |für |im )?$/i.test(named.before);
+  const rest = opensWithPart
+    ? named.after.replace(/^(?:\W*(?:Last|Leer)fahrt)?[\s),:;|–-]*/, '')
+    : words;
+  const [end, start] = endOfPlace(rest) ?? [0, 0];
+  const prefix = rest.slice(0, end);
+  const isName = rest.slice(end, start).includes(':') && /^\p{Lu}\D+$/u.test(prefix);
+  const isPlace = hasPlace(prefix) || (isName && !NO_PLACE.test(prefix));
+  const text = isPlace ? rest.slice(start) : rest;
+  const isInText = isPlace ? hasLocator(text) && !hasLocator(prefix) : hasPlace(text);
+  const place = isInText ? rest : isPlace ? prefix : '';
+  const inPlace = partsIn(place);
+  return {
+    parts: named?.labels,
+    place: tidy(inPlace ? inPlace.before + inPlace.after : place),
+    text,
+  };
+}
+
+/** A paragraph's statements. A sentence begins a new one if it and the one before each have a place and an order. */
+export function statementsOf(paragraph: string): Statement[] {
+  const groups: string[] = [];
+  let sentence = '';
+  const pieces = paragraph.split(/(?<=[.!;]) (?=\p{Lu}|\d+\.\d+ )/u);
+  pieces.forEach((piece, index) => {
+    sentence = sentence ? `${sentence} ${piece}` : piece;
+    const isEnd = endsSentence(piece) || (piece.endsWith(';') && hasMeasure(sentence));
+    if (!isEnd && index < pieces.length - 1) return;
+    const last = groups.at(-1) ?? '';
+    const isOwn = hasPlace(sentence) && !couldBePlace(sentence);
+    const isIntroduction = last.endsWith(':') || couldBePlace(last);
+    if (!last || (isOwn && !isIntroduction)) groups.push(sentence);
+    else groups[groups.length - 1] = `${last} ${sentence}`;
+    sentence = '';
+  });
+  return groups.map(statementOf);
+}
+
+const NOTHING = /^(?:[–—./-]*|k\. ?A\.|entfällt)$/;
+const PART_LABELS = /^\d{1,2}\.\d{1,2}(?:(?:, ?| und |\/)\d+\.\d+)*(?:\W+(?:Last|Leer)\w*\)?)?$/;
+
+/** What a value is under a heading that says nothing, or under none. */
+function guessRole(value: string, hasText: boolean) {
+  if (PART_LABELS.test(value) || partsIn(value)?.before === '') return 'part';
+  if (/^\d{1,4}[.)]?$/.test(value) && !hasText) return 'number';
+  return couldBePlace(value) && (hasPlaceSign(value) || !endsSentence(value)) ? 'place' : 'text';
+}
+
+function placeValue(value: string, prefix = /^\d+,\d{3}\b/.test(value) ? 'km' : '') {
+  if (prefix === 'von' || prefix === 'bis') {
+    return /^\d+[.,]\d+$/.test(value) ? `${prefix} km ${value}` : `${prefix} ${value}`;
+  }
+  const isBare = prefix === 'FR' ? !/^(?:FR|Ri)/.test(value) : /^\d/.test(value);
+  return prefix && isBare ? `${prefix} ${value}` : value;
+}
+
+/** A row of a table, or a block of labelled fields. */
+export function statementOfFields(fields: Field[]): Statement {
+  const hasText = fields.some(({ label }) => meaningOf(label)?.role === 'text');
+  const found = { number: [], aside: [], part: [], road: [], place: [], text: [] } as Record<
+    string,
+    string[]
+  >;
+  for (const { label, value } of fields) {
+    if (NOTHING.test(value)) continue;
+    const meaning = meaningOf(label);
+    // "Geschwindigkeit [km/h]" over a bare "5".
+    const [, name, unit = ''] = /^(.*?)(?: ?[[(](.+)[\])])?$/.exec(label)!;
+    const isOrder = !meaning && hasMeasure(label);
+    const role = isOrder ? 'text' : (meaning?.role ?? guessRole(value, hasText));
+    if (isOrder) found.text!.push(`${name}: ${value} ${unit}`.trim());
+    else if (role === 'part' && !/\d/.test(value)) continue;
+    else if (role === 'part' && hasPlace(value)) found.place!.push(value);
+    else found[role]!.push(role === 'place' ? placeValue(value, meaning?.prefix) : value);
+  }
+  const stated = joinPlace(...found.road!, ...found.place!).replace(/, (?=bis |nach )/g, ' ');
+  const words = found.text!.join(' ');
+  const inText = statementOf(words);
+  const addsPlace = hasLocator(stated)
+    ? inText.text !== words && hasPlace(inText.place)
+    : hasLocator(inText.place) || (!stated && hasRoad(inText.place));
+  return {
+    parts: found.part!.join(' ').match(/\d+(?:\.\d+)?/g) ?? partsIn(stated)?.labels ?? inText.parts,
+    place: addsPlace ? joinPlace(stated, inText.place) : stated,
+    text: addsPlace || !stated ? inText.text : words,
+  };
+}

@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
+import { validityAt, type Draft, type ReadingDoubt, type ReadingProgress } from '@otn/domain';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { permits } from '../db/schema/permits';
+import { notFound } from '../errors';
+import { importPermitPdf } from '../importers';
+import { findDocument } from './document.service';
+import { createDraft } from './draft.service';
+import { storePermitPdf } from './permit-pdf';
+import { findOwnPermit } from './permit.service';
+import type { Caller } from './session.service';
+import type { Content } from './upload';
+
+type Report = (progress: ReadingProgress) => void;
+
+/** Another version of a permit differs only in what follows the first underscore. */
+async function isNumberTaken({ db }: Context, caller: Caller, number: string, exceptId: string) {
+  const isSame = sql`split_part(${permits.cover}->>'number', '_', 1) = ${number.split('_')[0]}`;
+  const others = and(eq(permits.companyId, caller.companyId!), ne(permits.id, exceptId), isSame);
+  return number !== '' && (await db.$count(permits, others)) > 0;
+}
+
+/**
+ * All that a permit's PDF states, as a draft in which nothing is confirmed. It stores nothing.
+ * @param permitId the permit that this is a new version of
+ */
+export async function readPermit(
+  context: Context,
+  caller: Caller,
+  bytes: Uint8Array,
+  report: Report = () => undefined,
+  permitId = '',
+) {
+  const { roadsFile } = context.region;
+  const structures: never[] = [];
+  const read = await importPermitPdf({ bytes, roadsFile, structures }, report);
+  const { cover, checks } = read.draft;
+  const doubts: ReadingDoubt[] = checks.find(({ kind }) => kind === 'cover')!.doubts;
+  if (validityAt(cover, context.clock.now().getTime()) === 'expired') doubts.push('expired');
+  if (await isNumberTaken(context, caller, cover.number, permitId)) doubts.push('numberExists');
+  return read;
+}
+
+const withPdf = (draft: Draft, permitDocumentId: string, fileName: string): Draft => ({
+  ...draft,
+  cover: { ...draft.cover, title: fileName.replace(/\.pdf$/i, '') },
+  permitDocumentId,
+});
+
+export async function createDraftFromPdf(
+  context: Context,
+  caller: Caller,
+  fileName: string,
+  content: Content,
+  report: Report,
+) {
+  const { upload, read } = await storePermitPdf(context.files, content, (bytes) =>
+    readPermit(context, caller, bytes, report),
+  );
+  const pdf = {
+    ...upload,
+    id: randomUUID(),
+    kind: 'permit',
+    fileName,
+    addedAt: context.clock.now(),
+  } as const;
+  const permit = await createDraft(context, caller, withPdf(read.draft, pdf.id, fileName), {
+    files: [pdf],
+  });
+  return { ...permit, hasText: read.hasText };
+}
+
+/** Reads a PDF that was added to a permit, for the editor to compare with its draft. */
+export async function readStoredPermit(
+  context: Context,
+  caller: Caller,
+  address: { id: string; documentId: string },
+  report: Report,
+) {
+  const permit = await findOwnPermit(context, caller, address.id);
+  const { id, kind, fileKey, fileName } = await findDocument(context, caller, address);
+  if (kind !== 'permit') throw notFound('permit PDF');
+  const bytes = await buffer(await context.files.read(fileKey));
+  return withPdf((await readPermit(context, caller, bytes, report, permit.id)).draft, id, fileName);
+}

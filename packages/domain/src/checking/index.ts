@@ -1,0 +1,3 @@
+export * from './confirmations';
+export * from './confirming';
+export * from './new-version';

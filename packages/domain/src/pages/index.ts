@@ -1,0 +1,3 @@
+export * from './lines';
+export type { Cell, Line, PageText } from './page.types';
+export * from './unwrap';
