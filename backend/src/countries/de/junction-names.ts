@@ -58,7 +58,8 @@ const isAdjectiveOf = (adjective: string, town: string) =>
 function wordMisfit(typed: string, mapped: string): number {
   if (typed === mapped || isAdjectiveOf(typed, mapped) || isAdjectiveOf(mapped, typed)) return 0;
   if (isShortFor(typed, mapped) || isShortFor(mapped, typed)) return MISFIT.short;
-  return typed.length > 4 && wordCost(typed, mapped) === 1 ? MISFIT.slip : Infinity;
+  const isSlip = [mapped, mapped.replace(/er$/, '')].some((each) => wordCost(typed, each) === 1);
+  return isSlip && typed.length > 4 ? MISFIT.slip : Infinity;
 }
 
 function namesMisfit(typed: string[], mapped: string[]): number {

@@ -8,10 +8,10 @@ import { readRoads, type Mark, type MarkKind } from './roads';
 import { FLAGS, labelKey, onGrid, packPoints, rankOf, ROAD_CLASSES } from './way';
 
 /** Raise it when the tables or `labelKey` change. */
-export const ROADS_FORMAT = 1;
+export const ROADS_FORMAT = 2;
 
 const TABLES = `
-  CREATE TABLE ways (id INTEGER PRIMARY KEY, osm_id, rank, flags, numbers, name, structure, keys, line);
+  CREATE TABLE ways (id INTEGER PRIMARY KEY, osm_id, rank, speed, flags, numbers, name, structure, keys, line);
   CREATE TABLE way_cells (cell INTEGER, way INTEGER, PRIMARY KEY (cell, way)) WITHOUT ROWID;
   CREATE TABLE labels (key TEXT, cell INTEGER, PRIMARY KEY (key, cell)) WITHOUT ROWID;
   CREATE TABLE marks (kind TEXT, cell INTEGER, key TEXT, name TEXT, number TEXT, lat, lon);
@@ -76,7 +76,7 @@ function flagsOf(tags: Tags): number {
 /** Fills an empty database from a stream of shapes. Only kilometre posts are held in memory. */
 export function buildRoadIndex(shapes: Iterable<Shape | Restriction>, db: Database): void {
   db.exec(TABLES);
-  const insertWay = db.prepare('INSERT INTO ways VALUES (NULL, ?, ?, ?, ?, ?, ?, ?, ?)');
+  const insertWay = db.prepare('INSERT INTO ways VALUES (NULL, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
   const insertCell = db.prepare('INSERT INTO new_way_cells VALUES (?, ?)');
   const insertLabel = db.prepare('INSERT INTO new_labels VALUES (?, ?)');
   const insertMark = db.prepare('INSERT INTO marks VALUES (?, ?, ?, ?, ?, ?, ?)');
@@ -93,6 +93,7 @@ export function buildRoadIndex(shapes: Iterable<Shape | Restriction>, db: Databa
     const { lastInsertRowid } = insertWay.run(
       id,
       rankOfRoad(tags),
+      Number(tags.maxspeed) || 0,
       flagsOf(tags),
       numbers.join(';'),
       tags.name ?? '',

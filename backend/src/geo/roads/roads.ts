@@ -13,14 +13,15 @@ export interface Mark extends LatLon {
   number: string;
 }
 
-type WayRow = [number, number, number, string, string, string, string, Buffer];
+type WayRow = [number, number, number, number, string, string, string, string, Buffer];
 
 const listOf = (joined: string) => (joined ? joined.split(';') : []);
 
-function toWay([osmId, rank, flags, numbers, name, structure, keys, line]: WayRow): Way {
+function toWay([osmId, rank, speedKmh, flags, numbers, name, structure, keys, line]: WayRow): Way {
   return {
     osmId,
     rank,
+    speedKmh,
     numbers: listOf(numbers),
     name,
     structure,
@@ -41,7 +42,7 @@ const MARKS = 'SELECT name, number, lat, lon FROM marks WHERE kind = ?';
 export function readRoads(db: Database) {
   const way = db
     .prepare<[number], WayRow>(
-      'SELECT osm_id, rank, flags, numbers, name, structure, keys, line FROM ways WHERE id = ?',
+      'SELECT osm_id, rank, speed, flags, numbers, name, structure, keys, line FROM ways WHERE id = ?',
     )
     .raw();
   const waysIn = db.prepare<[number], number>('SELECT way FROM way_cells WHERE cell = ?').pluck();

@@ -1,4 +1,10 @@
-import { measureRoute, type LatLon, type RoutePoint, type RouteSection } from '@otn/domain';
+import {
+  measureRoute,
+  type LatLon,
+  type RouteDoubt,
+  type RoutePoint,
+  type RouteSection,
+} from '@otn/domain';
 import { least } from '../search/nearby';
 import { groupExits, type Junction } from './junctions';
 import { Network } from './network';
@@ -56,7 +62,7 @@ function wayAt(network: Network, place: LatLon, lineDeg: number, last?: Way): Wa
 export function surveyLine(
   roads: Roads,
   points: readonly LatLon[],
-  unsure: readonly Span[] = [],
+  doubts: readonly RouteDoubt[] = [],
 ): Survey {
   const network = new Network(roads);
   const route = measureRoute(points);
@@ -79,6 +85,8 @@ export function surveyLine(
     ({ chainageM }, index) =>
       Math.floor(chainageM / 500) !== Math.floor((route[index + 1]?.chainageM ?? -1) / 500),
   );
+  // Moving an end along its street, or mending a spelling, moves nothing else.
+  const unsure = doubts.filter(({ code }) => !['start', 'end', 'spelling'].includes(code));
   const cells = cellsAlong([...route.slice(0, 1), ...waymarks], JUNCTION_REACH_M);
   return {
     network,
@@ -110,8 +118,14 @@ const SAME_ROAD_GAP_M = 300;
 /** Where the line keeps to a road, by any of its numbers and names. */
 export function stretchesOn({ runs }: Survey, keys: Iterable<string>): Span[] {
   const wanted = new Set(keys);
-  const own = runs.filter(({ way }) => way.keys.some((key) => wanted.has(key)));
-  return joinSpans(own, SAME_ROAD_GAP_M).map(({ fromM, toM }) => ({ fromM, toM }));
+  const isOwn = ({ way }: Run) => way.keys.some((key) => wanted.has(key));
+  const own = runs.filter((run) => isOwn(run) || run.way.ramp || run.way.keys.length === 0);
+  // A ramp has the number of the road that it leads to. Like a nameless way, it only joins pieces.
+  const main = own.filter((run) => isOwn(run) && !run.way.ramp);
+  return joinSpans(own, SAME_ROAD_GAP_M).flatMap((span) => {
+    const pieces = (main.length > 0 ? main : own.filter(isOwn)).filter((run) => overlap(run, span));
+    return pieces[0] ? { fromM: pieces[0].fromM, toM: pieces.at(-1)!.toM } : [];
+  });
 }
 
 /** The bridges and tunnels of the line, under their own name or else their road's. */

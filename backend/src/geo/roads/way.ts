@@ -22,6 +22,8 @@ export const FLAGS = { oneWay: 1, ramp: 2, roundabout: 4, bridge: 8, tunnel: 16,
 export interface Way extends Record<keyof typeof FLAGS, boolean> {
   osmId: number;
   rank: number;
+  /** The speed limit, or 0 where the map has none. */
+  speedKmh: number;
   numbers: string[];
   name: string;
   /** The name of the bridge or tunnel that it lies on, where that is not the road's. */

@@ -10,6 +10,7 @@ export const ROUTE_DOUBTS = [
   'unnamedRoad',
   'twoWays',
   'turn',
+  'turningBack',
   'junction',
   'manoeuvre',
   'start',
@@ -39,6 +40,8 @@ export const PLACE_DOUBTS = [
   'section',
   'passedTwice',
   'kilometre',
+  /** The road shares a piece with another, which may or may not be meant. */
+  'shared',
   'spelling',
   /** A part of the words was not found on the line. */
   'partly',

@@ -1,28 +1,55 @@
 import type { RouteDoubt } from '@otn/domain';
-import { footOn } from '../plane';
+import { groupBy } from '../../search/nearby';
+import type { Edge } from '../network';
+import { apartM, footOn, turnDeg } from '../plane';
 import { labelOf } from '../way';
-import type { Visit } from './moves';
+import { UNREMARKED_STRAY_M, type Driven, type Visit } from './moves';
+import { rivalries } from './rivals';
 import type { Aside, Step } from './steps';
 
-/** A visit of the line that was chosen, with its chainage. */
-export interface Driven {
-  visit: Visit;
-  fromM: number;
-  toM: number;
-}
-
-/** Texts leave out a few metres of a square or a crossing. */
-const UNREMARKED_STRAY_M = 250;
 /** A doubt about one spot covers this much to each side. */
 const SPOT_M = 60;
-/** Ways that stay this close are lanes of one road. */
-const SAME_ROAD_M = 22;
-/** Another way fits too if it costs at most this much more than the piece that it replaces. */
-const RIVAL = { more: 60, share: 0.2 };
-/** With no position for an end, nothing but length speaks for one way onto its street. */
-const OPEN_END_RIVAL = 1_500;
+/** Out and back on one road: its two passes lie this near, for at least this long. */
+const DOUBLING = { apartM: 45, lengthM: 250 };
 
-function strays(line: Driven[]): RouteDoubt[] {
+/**
+ * All that a gap in the text after a step leaves open. A missing road may leave that step's road
+ * anywhere, in either direction, and join the next one anywhere.
+ */
+function aroundGap(line: Driven[], steps: Step[], step: number) {
+  const isRoad = ({ visit }: Driven) => visit.standing === 'named' && !visit.edge.way.ramp;
+  const isJunction = (index: number) => (steps[index]?.junctions.length ?? 0) > 0;
+  const before = line.findLast((each) => each.visit.step < step && isRoad(each));
+  const after = line.find(
+    (each) => each.visit.step > step + (isJunction(step + 1) ? 0 : 1) && isRoad(each),
+  );
+  return { fromM: before?.toM ?? 0, toM: after?.fromM ?? line.at(-1)!.toM };
+}
+
+/** The steps on which the line turns back, though the text does not say so. */
+function doublings(line: Driven[], steps: Step[]): RouteDoubt[] {
+  return [...groupBy(line, ({ visit }) => visit.step)].flatMap(([step, own]): RouteDoubt[] => {
+    const edges = own.map(({ visit }) => visit.edge).filter(({ way }) => !way.ramp);
+    const lengthM = (some: Edge[]) => some.reduce((sum, edge) => sum + edge.lengthM, 0);
+    const crowM = edges[0] ? apartM(edges[0].points[0]!, edges.at(-1)!.points.at(-1)!) : 0;
+    if (lengthM(edges) < 1.3 * crowM + 2 * DOUBLING.lengthM) return [];
+    const isOpposite = (edge: Edge, other: Edge) =>
+      edge.way !== other.way &&
+      Math.abs(turnDeg(edge.startDeg, other.endDeg)) > 150 &&
+      [edge.points[0]!, edge.points.at(-1)!].some(
+        (end) => footOn(other.points, end).offsetM < DOUBLING.apartM,
+      );
+    const back = edges.filter(
+      (edge) => edge.way.oneWay && edges.some((other) => isOpposite(edge, other)),
+    );
+    if (lengthM(back) < 2 * DOUBLING.lengthM) return [];
+    return [
+      { code: 'turningBack', words: steps[step]!.item.words, ...aroundGap(line, steps, step) },
+    ];
+  });
+}
+
+function strays(line: Driven[], steps: Step[]): RouteDoubt[] {
   const doubts: RouteDoubt[] = [];
   let run: Driven[] = [];
   for (const driven of [...line, undefined]) {
@@ -31,63 +58,23 @@ function strays(line: Driven[]): RouteDoubt[] {
     if (run.reduce((sum, { fromM, toM }) => sum + toM - fromM, 0) > UNREMARKED_STRAY_M) {
       const labels = new Set(run.map(({ visit }) => labelOf(visit.edge.way)).filter(Boolean));
       const words = [...labels].join(', ');
-      doubts.push({ code: 'unnamedRoad', fromM: run[0]!.fromM, toM: run.at(-1)!.toM, words });
+      doubts.push({ code: 'unnamedRoad', words, ...aroundGap(line, steps, run[0]!.visit.step) });
     }
     run = [];
   }
   return doubts;
 }
 
-/** The pieces of the line for which another way fits the text about as well. */
-function rivalries(line: Driven[], steps: Step[], otherEnds: Visit[], hasStart: boolean) {
-  const indexOf = new Map(line.map(({ visit }, index) => [visit, index]));
-  const contests = line.flatMap(({ visit }, index) =>
-    (visit.rivals ?? []).map((rival) => ({ rival, index, isEnd: false })),
-  );
-  contests.push(...otherEnds.map((rival) => ({ rival, index: line.length - 1, isEnd: true })));
-
-  return contests.flatMap(({ rival, index, isEnd }): RouteDoubt[] => {
-    const own: Visit[] = [];
-    let fork: Visit | undefined = rival;
-    for (; fork && !indexOf.has(fork); fork = fork.previous) own.push(fork);
-    const piece = line.slice(fork ? indexOf.get(fork)! + 1 : 0, index + 1);
-    if (piece.length === 0) return [];
-    const { cost, step } = line[index]!.visit;
-    const isOpen = isEnd || (!fork && !hasStart);
-    const margin = RIVAL.more + RIVAL.share * (cost - (fork?.cost ?? 0));
-    if (rival.cost - cost > Math.max(margin, isOpen ? OPEN_END_RIVAL : 0)) return [];
-    if (own.some(({ fault, standing }) => fault || (isOpen && standing === 'stray'))) return [];
-
-    // Where on an end's street the route stops is a doubt of its own.
-    const other = own.filter((visit) => fork || visit.step > 0).reverse();
-    const points = [...(fork ? [fork] : own.slice(-1)), ...other].flatMap(
-      ({ edge }) => edge.points,
-    );
-    const apart = piece.filter(
-      ({ visit }) =>
-        (fork || visit.step > 0) &&
-        !(isEnd && visit === line.at(-1)!.visit) &&
-        visit.edge.points.some((point) => footOn(points, point).offsetM > SAME_ROAD_M),
-    );
-    if (apart.length === 0) return [];
-    const { words } = steps[step]!.item;
-    return [{ code: 'twoWays', fromM: apart[0]!.fromM, toM: apart.at(-1)!.toM, words }];
-  });
-}
-
 function asideDoubts(line: Driven[], steps: Step[], index: number, asides: Aside[]): RouteDoubt[] {
   const own = line.filter(({ visit }) => visit.step === index);
-  const next = line.filter(({ visit }) => visit.step === index + 1);
-  const lastNamed = own.findLast(({ visit }) => visit.standing === 'named') ?? own[0];
-  const [leftM, joinedM] = [lastNamed?.toM ?? 0, own.at(-1)?.toM ?? 0];
+  const joinedM = line.findLast(({ visit }) => visit.step <= index)?.toM ?? 0;
+  const leftM =
+    own.findLast(({ visit }) => visit.standing === 'named')?.toM ?? own[0]?.fromM ?? joinedM;
   return asides.map(({ code, words, allows }) => {
     if (allows !== 'anyRoad' || code !== 'unknownRoad') {
       return { code, words, fromM: leftM - SPOT_M, toM: joinedM + SPOT_M };
     }
-    // A missing road may leave the one before it anywhere, and join the next one anywhere.
-    const isJunction = (steps[index + 1]?.junctions.length ?? 0) > 0;
-    const toM = (isJunction ? next[0] : next.at(-1))?.toM ?? joinedM;
-    return { code, words, fromM: own[0]?.fromM ?? 0, toM };
+    return { code, words, ...aroundGap(line, steps, index) };
   });
 }
 
@@ -130,6 +117,10 @@ export function doubtsOf(
   );
   const isExplained = ({ fromM, toM }: RouteDoubt) =>
     asides.some((aside) => aside.fromM <= fromM && aside.toM >= toM);
-  const guesses = [...strays(line), ...rivalries(line, steps, otherEnds, hasStart)];
+  const guesses = [
+    ...strays(line, steps),
+    ...doublings(line, steps),
+    ...rivalries(line, steps, otherEnds, hasStart),
+  ];
   return [...faults, ...respelt, ...asides, ...guesses.filter((doubt) => !isExplained(doubt))];
 }

@@ -11,8 +11,8 @@ import { apartM, footOn } from '../plane';
 import type { Roads } from '../roads';
 import { labelKey } from '../way';
 import type { RouteEnd, RouteWords } from '../words.types';
-import { doubtsOf, tidyDoubts, type Driven } from './doubts';
-import type { Visit } from './moves';
+import { doubtsOf, tidyDoubts } from './doubts';
+import type { Driven, Visit } from './moves';
 import { searchSteps, type EndHint } from './search';
 import { findSteps } from './steps';
 

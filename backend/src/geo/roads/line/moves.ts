@@ -22,12 +22,22 @@ export interface Visit {
   rivals?: Visit[];
 }
 
+/** A visit of the line that was chosen, with its chainage. */
+export interface Driven {
+  visit: Visit;
+  fromM: number;
+  toM: number;
+}
+
+/** Texts leave out a few metres of a square or a crossing. */
+export const UNREMARKED_STRAY_M = 250;
 /** A `link` is what no text names: a ramp, a roundabout, or the motorway between two junctions. */
 type Standing = 'named' | 'link' | 'stray';
 
 /** What holds while driving from one step to the next. */
 export interface Stage {
   index: number;
+  previous?: Step;
   step: Step;
   next?: Step;
   allows: Set<Manoeuvre['allows']>;
@@ -38,16 +48,19 @@ export interface Stage {
 /** By road class. Large roads are preferred, as an applicant would. */
 const COST_PER_M = [1, 1.1, 1.25, 1.35, 1.5, 1.8, 2, 3, 3, 4];
 const RAMP_COST_PER_M = 1.4;
-const STRAY = { factor: 5, namelessFactor: 2, freeFactor: 1.15, first: 80, longestM: 1_500 };
+const STRAY = { factor: 7, namelessFactor: 4, freeFactor: 1.15, first: 40, longestM: 1_500 };
 const CLOSED_FACTOR = 2;
+const FULL_SPEED_KMH = 80;
+/** A crossing of the central reservation is at most this long. */
+const CROSSOVER_M = 35;
 const AGAINST = { allowedFactor: 3, lastResortFactor: 25 };
 const TURN = { corner: 20, hairpin: 250, fastHairpin: 3_000, banned: 800, round: 3_000 };
-const STATED_TURN = { withinM: 150, leastDeg: 20, missing: 60, opposite: 500 };
+const STATED_TURN = { withinM: 150, leastDeg: 20, missing: 60, opposite: 2_000 };
 /** The road that leads to a junction still counts as named this far beyond its circle. */
 const PAST_JUNCTION_M = 600;
 
 const isFast = ({ way }: Edge) => way.rank <= rankOf('trunk');
-const carries = (step: Step, { way }: Edge) => way.keys.some((key) => step.keys.has(key));
+export const carries = (step: Step, { way }: Edge) => way.keys.some((key) => step.keys.has(key));
 
 const isWithin = ({ junctions }: Step, { points }: Edge, marginM: number) =>
   junctions.some((junction) => footOn(points, junction).offsetM <= junction.radiusM + marginM);
@@ -63,18 +76,24 @@ function standingOf({ step, next }: Stage, edge: Edge): Standing {
   const betweenJunctions = isJunction && (next?.junctions.length ?? 0) > 0;
   const holds = !isJunction || betweenJunctions || isWithin(step, edge, PAST_JUNCTION_M);
   if (holds && carries(step, edge)) return 'named';
-  if (edge.way.ramp || edge.way.roundabout) return 'link';
+  const { ramp, roundabout, keys, rank } = edge.way;
+  // A large road with no name is most often a numbered one whose number the map left out.
+  if (ramp || roundabout || (keys.length === 0 && rank <= rankOf('tertiary'))) return 'link';
   const besideJunction = [step, next].some((each) => each && isWithin(each, edge, 0));
   return isFast(edge) && (betweenJunctions || besideJunction) ? 'link' : 'stray';
 }
 
 export const plainCostPerM = ({ way }: Edge): number =>
-  Math.max(COST_PER_M[way.rank]!, way.ramp ? RAMP_COST_PER_M : 0) *
-  (way.closed ? CLOSED_FACTOR : 1);
+  Math.max(
+    COST_PER_M[way.rank]!,
+    way.ramp ? RAMP_COST_PER_M : 0,
+    FULL_SPEED_KMH / (way.speedKmh || Infinity),
+  ) * (way.closed ? CLOSED_FACTOR : 1);
 
 export const isFree = ({ allows, isLastResort }: Stage) => isLastResort || allows.has('anyRoad');
 
-function turnCost(network: Network, stage: Stage, from: Edge, to: Edge, angleDeg: number) {
+function turnCost(network: Network, stage: Stage, visit: Visit, to: Edge, angleDeg: number) {
+  const from = visit.edge;
   if (isReverse(from, to)) {
     if (stage.allows.has('turningRound')) return { cost: TURN.hairpin };
     return { cost: stage.isLastResort ? TURN.round : Infinity, isFault: true };
@@ -82,6 +101,15 @@ function turnCost(network: Network, stage: Stage, from: Edge, to: Edge, angleDeg
   const isLifted = stage.allows.has('contraflow') || stage.allows.has('turningRound');
   if (!isLifted && network.isBanned(from, to)) return { cost: TURN.banned, isFault: true };
   if (angleDeg > 110 && !isLifted && isFast(from) && isFast(to)) return { cost: TURN.fastHairpin };
+  const before = from.lengthM < CROSSOVER_M ? visit.previous?.edge : undefined;
+  if (
+    !isLifted &&
+    before &&
+    !from.way.roundabout &&
+    Math.abs(turnDeg(before.endDeg, to.startDeg)) > 150
+  ) {
+    return { cost: TURN.banned };
+  }
   return { cost: angleDeg > 140 ? TURN.hairpin : angleDeg > 45 ? TURN.corner : 0 };
 }
 
@@ -101,7 +129,7 @@ export function move(
   let standing = isNewRoad ? 'named' : standingOf(stage, edge);
   if (advances && standing === 'stray') standing = 'link';
   const angleDeg = turnDeg(from.edge.endDeg, edge.startDeg);
-  const turn = turnCost(network, stage, from.edge, edge, Math.abs(angleDeg));
+  const turn = turnCost(network, stage, from, edge, Math.abs(angleDeg));
   let cost = from.cost + turn.cost;
   let fault: Visit['fault'] = turn.isFault ? 'manoeuvre' : undefined;
   let perM = plainCostPerM(edge);

@@ -4,7 +4,16 @@ import { least } from '../../search/nearby';
 import type { Edge, Network } from '../network';
 import { apartM, footOn, middleOfCell } from '../plane';
 import { guidesOf, restFrom, type Guide, type Target } from './guide';
-import { begins, isFree, isTooSmall, move, plainCostPerM, type Stage, type Visit } from './moves';
+import {
+  begins,
+  carries,
+  isFree,
+  isTooSmall,
+  move,
+  plainCostPerM,
+  type Stage,
+  type Visit,
+} from './moves';
 import type { Step } from './steps';
 
 /** What is known of where the route begins or ends. */
@@ -20,6 +29,12 @@ const FREE_BEAM = 2_000;
 /** A stage that needs more has lost its way. */
 const MOST_VISITS = 200_000;
 const MOST_TARGETS = 48;
+/** With no position for the start, streets of its name are tried this much further away… */
+const NAMESAKE_M = 20_000;
+/** …and this share of the longer way is forgiven, since the text is as true of them. */
+const NAMESAKE_SHARE = 0.7;
+/** A text that names an end's street apart from the next road hardly means a part of that road. */
+const SAME_ROAD_COST = 6_000;
 const TOWN_RADIUS_M = 8_000;
 /** For each metre between a line's end and the stated one. Less than straying there would cost. */
 const MISS_COST_PER_M = 4;
@@ -39,19 +54,30 @@ function lowest<Item>(items: Iterable<Item>, cost: (item: Item) => number, withi
   return ranked.filter(({ cost }) => cost <= ranked[0]!.cost + within).map(({ item }) => item);
 }
 
-function firstVisits(network: Network, step: Step, { targets }: Guide, start: EndHint): Visit[] {
+function firstVisits(
+  network: Network,
+  { step, next }: Stage,
+  { targets }: Guide,
+  start: EndHint,
+): Visit[] {
   const promise = (cell: number) => {
     const middle = middleOfCell(cell);
     return restFrom(middle, targets) + missCost(start, [middle, middle]);
   };
-  const ways = new Set(lowest(step.cells, promise, BEAM).flatMap((cell) => network.waysIn(cell)));
+  const cells = lowest(step.cells, promise, start.at ? BEAM : NAMESAKE_M);
+  const ways = new Set(cells.flatMap((cell) => network.waysIn(cell)));
   return [...ways]
     .filter((way) => step.junctions.length > 0 || way.keys.some((key) => step.keys.has(key)))
     .flatMap((way) => network.edgesOf(way))
     .filter((edge) => !edge.against && begins(step, edge))
     .map((edge) => {
-      const drivenM = start.at ? apartM(footOn(edge.points, start.at), edge.points.at(-1)!) : 0;
-      const cost = missCost(start, edge.points) + drivenM * plainCostPerM(edge);
+      const end = edge.points.at(-1)!;
+      const isNext = next?.junctions.length === 0 && carries(next, edge);
+      const cost =
+        missCost(start, edge.points) +
+        (start.at
+          ? apartM(footOn(edge.points, start.at), end) * plainCostPerM(edge)
+          : (isNext ? SAME_ROAD_COST : 0) - NAMESAKE_SHARE * restFrom(end, targets));
       return { edge, step: 0, cost, standing: 'named', strayM: 0, sinceM: 0, turnedDeg: 0 };
     });
 }
@@ -106,12 +132,24 @@ function stageOf(steps: Step[], index: number, { meetsNext }: Guide): Stage {
     allows.add('contraflow');
   }
   if (!meetsNext || (step.junctions.length > 0 && next?.junctions.length)) allows.add('anyRoad');
-  return { index, step, next, allows, isLastResort: false };
+  return { index, previous: steps[index - 1], step, next, allows, isLastResort: false };
 }
 
 /** The ways onto the next step. */
 function advance(network: Network, stage: Stage, entries: Visit[], [own, next]: Guide[]) {
   const exits = new Map<Edge, Visit>();
+  // One edge can pass a junction and be all that is driven of the road after it.
+  if (stage.step.junctions.length > 0 && stage.next!.junctions.length === 0) {
+    for (const visit of entries.filter(({ edge }) => begins(stage.next!, edge))) {
+      exits.set(visit.edge, {
+        ...visit,
+        step: visit.step + 1,
+        standing: 'named',
+        strayM: 0,
+        rivals: visit.rivals?.slice(),
+      });
+    }
+  }
   explore(network, stage, entries, own!.targets, (visit) => {
     let promise = Infinity;
     for (const edge of network.edgesFrom(visit.edge.to)) {
@@ -131,7 +169,13 @@ function finish(network: Network, stage: Stage, entries: Visit[], end: EndHint):
   const note = (visit: Visit) => {
     const { points } = visit.edge;
     const spareM = end.at ? apartM(footOn(points, end.at), endOf(visit)) : visit.edge.lengthM;
-    const cost = visit.cost - spareM * plainCostPerM(visit.edge) + missCost(end, points);
+    const isLast =
+      !end.at && stage.previous?.junctions.length === 0 && carries(stage.previous, visit.edge);
+    const cost =
+      visit.cost -
+      spareM * plainCostPerM(visit.edge) +
+      missCost(end, points) +
+      (isLast ? SAME_ROAD_COST : 0);
     ends.push({
       ...visit,
       cost,
@@ -150,7 +194,7 @@ function finish(network: Network, stage: Stage, entries: Visit[], end: EndHint):
  */
 export function searchSteps(network: Network, steps: Step[], start: EndHint, end: EndHint) {
   const guides = guidesOf(steps, end.at);
-  let visits = firstVisits(network, steps[0]!, guides[0]!, start);
+  let visits = firstVisits(network, stageOf(steps, 0, guides[0]!), guides[0]!, start);
   for (let index = 0; visits.length > 0; index++) {
     const stage = stageOf(steps, index, guides[index]!);
     if (!stage.next) return finish(network, stage, visits, end);

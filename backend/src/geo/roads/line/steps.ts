@@ -123,7 +123,12 @@ function fittingReading(roads: Roads, step: Step, sides: (Step | undefined)[]): 
     const hasNoRoad = neighbours.length < 2 || neighbours.some((each) => each.junctions.length > 0);
     // In a list of junctions, nothing says which road each lies on.
     const found = junctionStep(item, hasNoRoad ? all : near);
-    if (found.cells.size > 0 && (hasNoRoad ? !found.isRespelt || isOnRoad : isOnRoad)) return found;
+    // Between two roads, a guess at the junction would only bend the line towards it.
+    if (
+      found.cells.size > 0 &&
+      (hasNoRoad ? !found.isRespelt || isOnRoad : isOnRoad && !found.isRespelt)
+    )
+      return found;
   }
   const respelt = roadStep(roads, item, item.labels.flatMap(misspeltKeys));
   if (touches(respelt.cells) > 0) return { ...respelt, isRespelt: true };

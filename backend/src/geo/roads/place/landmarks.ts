@@ -16,6 +16,9 @@ const CORNER_M = 200;
 /** A side road joins the other carriageway of a wide street this far from the line. */
 const SIDE_ROAD_M = 20;
 const ONE_CROSSING_M = 80;
+/** A junction begins where its first exit leaves the carriageway, and is taken to be this long. */
+const EXIT_LANE_M = 500;
+const ON_CARRIAGEWAY_M = 8;
 
 export const pointAt = (atM: number): Span => ({ fromM: atM, toM: atM });
 
@@ -36,8 +39,8 @@ export function bySpelling(labels: string[], find: (keys: string[]) => Span[]): 
 function corners(survey: Survey, road: Span[], keys: string[]): Span[] {
   const turns = stretchesOn(survey, keys).flatMap((side) =>
     road.flatMap(({ fromM, toM }) => [
-      ...(Math.abs(side.fromM - toM) <= CORNER_M ? [side.fromM] : []),
-      ...(Math.abs(fromM - side.toM) <= CORNER_M ? [fromM] : []),
+      ...(side.fromM <= toM + CORNER_M && side.toM > toM ? [Math.max(toM, side.fromM)] : []),
+      ...(side.toM >= fromM - CORNER_M && side.fromM < fromM ? [fromM] : []),
     ]),
   );
   if (turns.length > 0) return turns.map(pointAt);
@@ -53,7 +56,10 @@ function corners(survey: Survey, road: Span[], keys: string[]): Span[] {
     .sort((a, b) => a - b)
     .map(pointAt)
     .filter((touch) => road.some((span) => overlap(span, touch, SIDE_ROAD_M)));
-  return joinSpans(touches, ONE_CROSSING_M);
+  // Two roads that run together for a while meet at both ends of that.
+  return joinSpans(touches, ONE_CROSSING_M).flatMap((span) =>
+    span.toM - span.fromM > ONE_CROSSING_M ? [pointAt(span.fromM), pointAt(span.toM)] : span,
+  );
 }
 
 /** Each time that the line passes a junction or side road while it is on, or at an end of, `road`. */
@@ -64,18 +70,31 @@ export function landmark(survey: Survey, road: Span[], { labels, junction }: Nam
     const misfit = misfitOf(junction, each);
     if (misfit === Infinity) return [];
     const passes = passesOf(survey, each, each.radiusM);
+    const exits = each.exits
+      .flatMap((exit) => passesOf(survey, exit, ON_CARRIAGEWAY_M))
+      .sort((a, b) => a - b);
     // A loop comes past a junction's middle more than once, and that is one passage.
     return road.flatMap((span) => {
       const own = passes.filter((atM) => overlap(span, pointAt(atM), 2 * each.radiusM));
+      const onRoad = (atM: number) => Math.min(span.toM, Math.max(span.fromM, atM));
       return joinSpans(own.map(pointAt), 2 * each.radiusM).map((passage) => {
-        const atM = Math.min(span.toM, Math.max(span.fromM, (passage.fromM + passage.toM) / 2));
-        return { atM, misfit };
+        const middleM = (passage.fromM + passage.toM) / 2;
+        const exitM = exits.find(
+          (atM) =>
+            overlap(span, pointAt(atM), CORNER_M) && Math.abs(atM - middleM) <= 2 * each.radiusM,
+        );
+        const fromM = onRoad(exitM ?? middleM - EXIT_LANE_M);
+        return {
+          fromM,
+          toM: Math.max(fromM, onRoad(Math.min(middleM, fromM + EXIT_LANE_M))),
+          misfit,
+        };
       });
     });
   });
   const best = bestFitting(passed, ({ misfit }) => misfit);
   return {
-    spans: best.map(({ atM }) => pointAt(atM)),
+    spans: best.map(({ fromM, toM }) => ({ fromM, toM })),
     isRespelt: best.some(({ misfit }) => misfit > PLAIN_MISFIT),
   };
 }
@@ -86,7 +105,7 @@ export function betweenLandmarks(road: Span[], first: Span[], second: Span[]): S
     road.flatMap((span) => {
       const isOn = (each: Span) => overlap(span, each, CORNER_M);
       return ends.filter(isOn).flatMap(({ toM }) => {
-        const start = starts.filter(isOn).findLast(({ fromM }) => fromM < toM);
+        const start = starts.filter(isOn).findLast((each) => each.toM < toM);
         return start ? { fromM: start.fromM, toM } : [];
       });
     });

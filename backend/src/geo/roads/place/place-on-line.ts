@@ -21,6 +21,7 @@ const SHEET_MARGIN_DEG = 0.003;
 const TOWN_RADIUS_M = 1_500;
 const BRIDGE_REACH_M = 40;
 const LINE_DOUBT_M = 50;
+const SHARED_M = 200;
 
 const clipped = (spans: Span[], to: Span[]): Span[] =>
   spans.flatMap((span) =>
@@ -107,6 +108,15 @@ function byStructureName(survey: Survey, name: string): Clue {
   return { ...found, spans: joinSpans(found.spans, AGREEMENT_M), exact: true };
 }
 
+/** A road's stretch without the ends at which it shares a road that the map names first. */
+function unshared({ runs }: Survey, span: Span, labels: string[]): Span | undefined {
+  const keys = labels.map(labelKey);
+  const own = runs.filter((run) => overlap(run, span, -1) && keys.includes(run.way.keys[0] ?? ''));
+  if (own.length === 0) return undefined;
+  const [fromM, toM] = [own[0]!.fromM, own.at(-1)!.toM];
+  return Math.max(fromM - span.fromM, span.toM - toM) > SHARED_M ? { fromM, toM } : undefined;
+}
+
 /** From the most exact to the least. */
 function cluesOf(survey: Survey, road: Span[], words: PlaceWords, known?: KnownStructure): Clue[] {
   const { position, at, structure, town, sheets } = words;
@@ -172,14 +182,17 @@ export function placeOnLine(
   const isSection = !narrowed.exact && !isWholeRoad;
   const spans = clipped(narrowed.spans, all);
   if (spans.length === 0) return null;
+  const own = isWholeRoad && spans.length === 1 && unshared(survey, spans[0]!, words.road!.labels);
+  if (own) spans.unshift(own);
   // A section holds the true place whichever piece that is on.
-  const { fromM, toM } = narrowed.exact ? spans[0]! : joinSpans(spans, Infinity)[0]!;
+  const { fromM, toM } = narrowed.exact || own ? spans[0]! : joinSpans(spans, Infinity)[0]!;
   const isUnsure = (atM: number) =>
     survey.unsure.some((piece) => overlap(piece, pointAt(atM), LINE_DOUBT_M));
   const doubts: [boolean | undefined, Doubt][] = [
     [road && onRoad === all, 'partly'],
     [narrowed.doubt === 'partly', 'partly'],
     [isSection, 'section'],
+    [Boolean(own), 'shared'],
     [spans.length > 1, 'passedTwice'],
     [road?.isRespelt, 'spelling'],
     [words.isVague && !known && !words.position, 'partly'],
