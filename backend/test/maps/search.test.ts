@@ -96,6 +96,7 @@ it.each([
       'Tor 2, Kranweg Nr. 14',
       '97001 Grossbach, Kranweg 14 {Lagerplatz}',
       'Baufirma Müller, Kranwge 14',
+      'Haupt und Sohn, Kranweg 14, Ecke Poststraße, Großbach',
     ],
   ],
   ['Dr.-Eisele-Straße, Mühl an der Aue', ['Doktor-Eisele-Straße', 'Dr Eisele Str', 'Dokt']],

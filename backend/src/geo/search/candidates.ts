@@ -11,11 +11,15 @@ const HITS_OF_A_TOWN = 5;
 const MOST_ENDINGS = 50;
 const MOST_PROBES = 150;
 const MOST_SETS = 6;
+/** In a longer text, a word that the region knows is taken to be spelt right. */
+const FEW_WORDS = 5;
 
 /** A typed word, as a query for all that it may stand for. */
 interface Term {
   query: string;
   isTelling: boolean;
+  /** Longer words are rarer, and say more. */
+  letters: number;
 }
 
 const anyOf = (queries: string[]) => `(${queries.join(' OR ')})`;
@@ -52,18 +56,24 @@ function termsOf(db: Places, words: string[], { withTypos }: { withTypos: boolea
     if (isNumber(word) && word.length < 4) return [];
     const hasDigit = /\d/.test(word);
     const compounds = [(words[index - 1] ?? '') + word, word + (words[index + 1] ?? '')];
-    const typos = withTypos && !hasDigit && word.length > 3 ? typosOf(word) : [];
-    const known = knownAmong(db, [word, ...compounds, ...typos]);
-    const mayGoOn = !hasDigit && (index === words.length - 1 || !known.includes(word));
+    const known = knownAmong(db, [word, ...compounds]);
+    const isKnown = known.includes(word);
+    const mayBeTypo = !hasDigit && word.length > 3 && (!isKnown || words.length <= FEW_WORDS);
+    if (withTypos && mayBeTypo) known.push(...knownAmong(db, typosOf(word)));
+    const mayGoOn = !hasDigit && (!isKnown || index === words.length - 1);
     const queries = [...known.map(quoted), ...(mayGoOn ? endingsOf(db, word) : [])];
-    return { query: queries.length > 0 ? anyOf(queries) : '', isTelling: isTelling(word) };
+    return {
+      query: queries.length > 0 ? anyOf(queries) : '',
+      isTelling: isTelling(word),
+      letters: word.length,
+    };
   });
 }
 
 /** The largest sets of terms that some entry has all of. Each has a telling one. */
 function largestSets(db: Places, terms: Term[]): Term[][] {
   const probe = db.prepare('select 1 from terms where terms match ? limit 1');
-  const ordered = terms.toSorted((a, b) => +b.isTelling - +a.isTelling);
+  const ordered = terms.toSorted((a, b) => +b.isTelling - +a.isTelling || b.letters - a.letters);
   const sets: Term[][] = [];
   let probes = 0;
   function extend(chosen: Term[], [next, ...rest]: Term[]) {
@@ -76,7 +86,8 @@ function largestSets(db: Places, terms: Term[]): Term[][] {
     extend(chosen, rest);
   }
   extend([], ordered);
-  return sets.sort((a, b) => b.length - a.length).slice(0, MOST_SETS);
+  const lettersOf = (set: Term[]) => set.reduce((sum, { letters }) => sum + letters, 0);
+  return sets.sort((a, b) => lettersOf(b) - lettersOf(a)).slice(0, MOST_SETS);
 }
 
 export function candidates(db: Places, words: string[], near: LatLon | undefined): PlaceEntry[] {
