@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Stack, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { CallButton } from './CallButton';
 import { CategoryIcon } from './CategoryIcon';
 import { RuleList } from './RuleList';
 
@@ -20,21 +21,27 @@ export function ConditionCard({ condition, onPress, trailing, children }: Condit
   const { metres } = useFormat();
   const { general, chainageM, endChainageM, category, text } = condition;
   const stretch = endChainageM === undefined ? [chainageM] : [chainageM, endChainageM];
+  const rules = rulesOf(condition);
+  const phone = rules.find((rule) => rule.kind === 'phone')?.phone;
   return (
-    <Card onPress={onPress} testID="condition">
-      <Row>
-        <CategoryIcon category={category} />
-        <Stack grow gap="xs">
-          <Text variant="label">{t(`category.${category}`)}</Text>
-          <Text variant="strong">
-            {general ? t('general') : stretch.map((atM) => metres(atM)).join(' – ')}
-          </Text>
-        </Stack>
-        {trailing}
-      </Row>
-      <RuleList rules={rulesOf(condition)} />
-      <Text lang={condition.language}>{text}</Text>
-      {children}
-    </Card>
+    <Stack gap="sm">
+      {' '}
+      <Card onPress={onPress} testID="condition">
+        <Row>
+          <CategoryIcon category={category} />
+          <Stack grow gap="xs">
+            <Text variant="label">{t(`category.${category}`)}</Text>
+            <Text variant="strong">
+              {general ? t('general') : stretch.map((atM) => metres(atM)).join(' – ')}
+            </Text>
+          </Stack>
+          {trailing}
+        </Row>
+        <RuleList rules={rules} />
+        <Text lang={condition.language}>{text}</Text>
+        {children}
+      </Card>
+      {phone && <CallButton phone={phone} />}
+    </Stack>
   );
 }

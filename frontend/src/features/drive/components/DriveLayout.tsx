@@ -10,6 +10,7 @@ import { driveFrame } from '../drive-frame';
 import { DensityContext, useFittingDensity } from '../hooks/use-density';
 import { ScaleContext } from '../hooks/use-scale';
 import { useScreenAwake } from '../hooks/use-screen-awake';
+import { CallBanner } from './CallBanner';
 import { ConditionPanels } from './ConditionPanels';
 import { Dashboard } from './Dashboard';
 import { GuidanceAlarms, GuidanceNotes } from './GuidanceBanners';
@@ -119,6 +120,13 @@ export function DriveLayout(props: DriveLayoutProps) {
                   <GuidanceAlarms view={view} approved={approved} help={help} />
                   {banners}
                   <GuidanceNotes view={view} approved={approved} />
+                  {plan.conditions && status === 'onRoute' && (
+                    <CallBanner
+                      conditions={plan.conditions}
+                      chainageM={view.chainageM}
+                      contact={help}
+                    />
+                  )}
                   {hasConditions && status === 'onRoute' && (
                     <>
                       <ConditionPanels view={view} guiding={guiding} />

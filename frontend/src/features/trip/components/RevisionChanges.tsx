@@ -1,7 +1,8 @@
-import { routeLengthM, type ApprovedRoute } from '@otn/domain';
+import { routeLengthM, rulesOf, type ApprovedRoute } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
 import { Badge, Notice, Stack, Text } from '@/components/ui';
 import { ConditionCard } from '@/features/conditions/components/ConditionCard';
+import { useRuleText } from '@/features/conditions/hooks/use-rule-text';
 import { useFormat } from '@/i18n';
 import { revisionChanges } from '@/runtime/trip/revision-changes';
 
@@ -14,7 +15,8 @@ const LOOKS = {
 /** What differs between two revisions' routes and conditions. */
 export function RevisionChanges({ before, after }: Record<'before' | 'after', ApprovedRoute>) {
   const { t } = useTranslation('drive');
-  const { distance, metres, speed } = useFormat();
+  const { distance, metres } = useFormat();
+  const textOf = useRuleText();
   const { routeChanged, conditions } = revisionChanges(before, after);
   const lengths = {
     before: distance(routeLengthM(before.routePoints)),
@@ -32,7 +34,7 @@ export function RevisionChanges({ before, after }: Record<'before' | 'after', Ap
               {t('changes.was', {
                 condition: [
                   !was.general && metres(was.chainageM),
-                  was.speedLimitKmh && speed(was.speedLimitKmh),
+                  ...rulesOf(was).map(textOf),
                   was.text,
                 ]
                   .filter(Boolean)
