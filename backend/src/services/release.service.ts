@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
+  conditionSchema,
   measureDraft,
   partDrafts,
   partSummary,
@@ -61,7 +62,13 @@ async function approve({ region }: Context, part: PartDraft): Promise<ApprovedPa
 
 /** What a driver has to keep to. Turns and side roads come from the map, not from the permit. */
 const termsOf = ({ loaded, vehicleProfile, route }: ApprovedPart) =>
-  JSON.stringify([loaded, vehicleProfile, route.routePoints, route.conditions]);
+  JSON.stringify([
+    loaded,
+    vehicleProfile,
+    route.routePoints.map(({ lat, lon }) => [lat, lon]),
+    // With their keys in one order, whether read from a file or just made.
+    conditionSchema.array().parse(route.conditions),
+  ]);
 
 /** The IDs of the parts on which a release changes nothing for the driver. */
 async function untouchedParts(
