@@ -5,14 +5,14 @@ import { LANGUAGE_NAMES } from '@/i18n/languages';
 
 const FOLDER = join(__dirname, '../src/locales');
 const PLURAL = /(_ordinal)?_(zero|one|two|few|many|other)$/;
-const SPEECH = 'speech.json';
+const IN_PACKAGES: Record<string, string> = { 'speech.json': 'voice', 'rules.json': 'domain' };
 const namespaces = [
   ...readdirSync(join(FOLDER, 'en')).filter((name) => name.endsWith('.json')),
-  SPEECH,
+  ...Object.keys(IN_PACKAGES),
 ];
 const pathOf = (language: string, file: string) =>
-  file === SPEECH
-    ? require.resolve(`@otn/voice/locales/${language}.json`)
+  file in IN_PACKAGES
+    ? require.resolve(`@otn/${IN_PACKAGES[file]}/locales/${language}.json`)
     : join(FOLDER, language, file);
 
 const flatten = (node: any, prefix = ''): [string, string][] =>

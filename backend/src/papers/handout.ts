@@ -9,6 +9,7 @@ import { formatsFor } from './formats';
 import { labelsFor, partTitle, type Labels } from './labels';
 import { Paper } from './paper';
 import { shareQrPng } from './qr';
+import { ruleLines } from './rule-lines';
 
 type PrintedPart = PartSummary & Pick<ApprovedRoute, 'conditions' | 'roads'>;
 
@@ -46,14 +47,13 @@ function writePart(
   paper.table(
     [
       { heading: labels.fromStart, width: 76 },
-      { heading: labels.category, width: 70 },
+      { heading: labels.rulesHeading, width: 150 },
       { heading: labels.text },
       { heading: labels.sourcePage, width: 48 },
     ],
     conditions.map((condition) => [
-      format.place(condition),
-      labels.categories[condition.category] +
-        (condition.speedLimitKmh ? `\n${format.number(condition.speedLimitKmh)} km/h` : ''),
+      `${format.place(condition)}\n${labels.categories[condition.category]}`,
+      ruleLines(condition, labels),
       condition.text,
       String(condition.sourcePage ?? ''),
     ]),

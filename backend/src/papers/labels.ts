@@ -1,5 +1,8 @@
 import type { PartHead } from '@otn/domain';
 
+import germanRules from '@otn/domain/locales/de.json' with { type: 'json' };
+import englishRules from '@otn/domain/locales/en.json' with { type: 'json' };
+
 const en = {
   locale: 'en-GB',
   csvSeparator: ',',
@@ -40,6 +43,8 @@ const en = {
   fromStartM: 'Metres from start',
   general: 'General',
   category: 'Category',
+  rulesHeading: 'Rules',
+  rules: englishRules,
   text: 'Text',
   sourcePage: 'PDF page',
   driver: 'Driver',
@@ -145,6 +150,8 @@ const de: Labels = {
   fromStartM: 'Meter ab Start',
   general: 'Allgemein',
   category: 'Kategorie',
+  rulesHeading: 'Regeln',
+  rules: germanRules,
   text: 'Text',
   sourcePage: 'PDF-Seite',
   driver: 'Fahrer',

@@ -13,6 +13,16 @@ const INK = '#111827';
 const MUTED = '#475569';
 const HAIRLINE = '#CBD5E1';
 
+export const PICTURE_SIZE = 24;
+
+/** Some words with a small square picture before them. */
+export interface PicturedLine {
+  text: string;
+  draw(pdf: PDFKit.PDFDocument, x: number, y: number): void;
+}
+
+type Cell = string | PicturedLine[];
+
 interface Column {
   heading: string;
   /** The one column without a width takes what is left. */
@@ -97,17 +107,13 @@ export class Paper {
   }
 
   /** The headings are repeated on every page. The widest column may run on over a page's end. */
-  table(columns: Column[], rows: string[][], whenEmpty: string) {
+  table(columns: Column[], rows: Cell[][], whenEmpty: string) {
     if (rows.length === 0) return this.paragraph(whenEmpty);
     const rest = columns.reduce((left, { width = 0 }) => left - width, this.width);
     const widths = columns.map(({ width }) => width ?? rest);
     const headings = columns.map(({ heading }) => heading);
-    const heightOf = (cells: string[]) =>
-      Math.max(
-        ...cells.map((cell, index) =>
-          this.pdf.heightOfString(cell, { width: widths[index]! - CELL_PADDING }),
-        ),
-      );
+    const heightOf = (cells: Cell[]) =>
+      Math.max(...cells.map((cell, index) => this.cellHeight(cell, widths[index]! - CELL_PADDING)));
     const drawHeadings = () => {
       this.style('bold', 8, MUTED);
       this.row(headings, widths, heightOf(headings));
@@ -124,7 +130,29 @@ export class Paper {
     }
   }
 
-  private row(cells: string[], widths: number[], height: number) {
+  private cellHeight(cell: Cell, width: number): number {
+    if (typeof cell === 'string') return this.pdf.heightOfString(cell, { width });
+    const heights = cell.map(({ text }) =>
+      this.cellHeight(text, width - PICTURE_SIZE - CELL_PADDING),
+    );
+    return heights.reduce((sum, height) => sum + Math.max(height, PICTURE_SIZE) + 2, 0);
+  }
+
+  private cell(cell: Cell, x: number, top: number, width: number) {
+    if (typeof cell === 'string') return void this.pdf.text(cell, x, top, { width });
+    const indent = PICTURE_SIZE + CELL_PADDING;
+    let y = top;
+    for (const line of cell) {
+      line.draw(this.pdf, x, y);
+      const spare =
+        PICTURE_SIZE -
+        this.style('regular', 9.5).heightOfString(line.text, { width: width - indent });
+      this.cell(line.text, x + indent, y + Math.max(0, spare / 2), width - indent);
+      y += this.cellHeight([line], width);
+    }
+  }
+
+  private row(cells: Cell[], widths: number[], height: number) {
     const { y, page } = this.pdf;
     const placed = cells.map((cell, index) => ({
       cell,
@@ -132,7 +160,7 @@ export class Paper {
       width: widths[index]! - CELL_PADDING,
     }));
     for (const { cell, x, width } of placed.sort((a, b) => a.width - b.width)) {
-      this.pdf.text(cell, x, y, { width });
+      this.cell(cell, x, y, width);
     }
     const bottom = (this.pdf.page === page ? y + height : this.pdf.y) + CELL_PADDING;
     this.pdf.moveTo(MARGIN, bottom).lineTo(MARGIN + this.width, bottom);

@@ -1,3 +1,4 @@
+import rules from '@otn/domain/locales/cs.json';
 import speech from '@otn/voice/locales/cs.json';
 import auth from './auth.json';
 import common from './common.json';
@@ -11,7 +12,6 @@ import map from './map.json';
 import navigation from './navigation.json';
 import offline from './offline.json';
 import permit from './permit.json';
-import rules from './rules.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
 import times from './times.json';

@@ -1,3 +1,4 @@
+import { rulesKey } from '../conditions/rule-list';
 import { distanceM } from '../geometry/chainage';
 import type { Condition } from '../schemas/route';
 
@@ -15,7 +16,7 @@ const stretchM = ({ chainageM, endChainageM = chainageM }: Condition) => endChai
 export const asksTheSame = (a: Condition, b: Condition): boolean =>
   a.text === b.text &&
   a.category === b.category &&
-  a.speedLimitKmh === b.speedLimitKmh &&
+  rulesKey(a) === rulesKey(b) &&
   !a.general === !b.general &&
   Math.abs(stretchM(a) - stretchM(b)) < SAME_PLACE_M &&
   (a.general || distanceM(a, b) < SAME_PLACE_M);
