@@ -9,6 +9,7 @@ import {
   tripModeSchema,
   userSchema,
 } from '@otn/domain';
+import { upgradeGuidance, type GuidanceState } from '@otn/guidance';
 import * as z from 'zod';
 import { settingsSlice } from './slices/settings.slice';
 
@@ -67,7 +68,9 @@ const trip = z.looseObject({
   mode: tripModeSchema,
   endedAt: z.string().nullable(),
   endedEarly: z.boolean().default(false),
-  guidance: z.looseObject({}),
+  guidance: z
+    .looseObject({})
+    .transform((state) => upgradeGuidance(state as unknown as GuidanceState)),
   events: z.array(tripEventSchema),
   announcedIds: z.array(idSchema),
   conditions: z.array(conditionSchema),

@@ -28,6 +28,12 @@ export type EventBody =
     }
   /** Arrival is `finished` without `byHand`. */
   | { type: 'state'; state: TripState; previous: TripState; byHand: boolean }
+  /** The vehicle is still off the route and moving, or the app was reopened there. */
+  | { type: 'stillDeviated' }
+  /** It is plainly following a side road, though not yet far enough for a deviation. */
+  | { type: 'wrongTurn' }
+  /** The deviation that is going on was the way to a rest. */
+  | { type: 'restStop' }
   | { type: 'gps'; weak: boolean }
   | { type: 'estimatingStopped' }
   | { type: 'wrongWay' }

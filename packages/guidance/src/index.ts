@@ -1,6 +1,7 @@
 export type { GuidanceEvent } from './events';
 export type { Fix, GuidanceInput, GuidanceOptions } from './inputs';
 export { replaySteps, replayTrack } from './replay';
+export { angleBetween } from './route/plane';
 export { firstFrom, prepareRoute, REMINDER_M, type GuidedRoute } from './route/prepare';
 export { KMH } from './rules';
 export {
@@ -18,4 +19,5 @@ export { step, type StepResult } from './step';
 export { announcedIds } from './trip/marks';
 export { slowDownM } from './trip/speed';
 export { earlyM, imminentM } from './trip/turns';
+export { upgradeGuidance } from './upgrade';
 export { viewOf, type GuidanceView } from './view';

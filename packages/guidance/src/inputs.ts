@@ -10,13 +10,20 @@ export interface Fix extends LatLon {
   headingDeg?: number | null;
 }
 
+export type Joining = 'offered' | 'byDriving' | 'atOnce';
+
 export interface GuidanceOptions {
   /** An escort is never told that a stretch has ended. The default is `transport`. */
   mode?: TripMode;
   /** A stretch ends when the rear has left it. */
   vehicleLengthM?: number;
-  /** Free navigation joins its route anywhere without asking. The default is `permit`. */
+  /** A `free` route is replaced when it is left, and not insisted on. The default is `permit`. */
   kind?: 'permit' | 'free';
+  /**
+   * How the route is joined past its start. On the way to the start, which may lead along the
+   * route, it is `offered`. The default is `byDriving`, and for a free route `atOnce`.
+   */
+  joining?: Joining;
 }
 
 interface Timed {
@@ -30,6 +37,8 @@ export type GuidanceInput = Timed &
   (
     | { type: 'fixes'; fixes: readonly Fix[] }
     | { type: 'tick' }
+    /** The state was stored, and nothing has watched the vehicle since. */
+    | { type: 'reopen' }
     | { type: 'pause' }
     | { type: 'resume' }
     /** Accepts the standing offer to join in mid-route. */

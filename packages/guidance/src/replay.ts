@@ -3,6 +3,7 @@ import type { Fix, GuidanceOptions } from './inputs';
 import type { GuidedRoute } from './route/prepare';
 import { startGuidance } from './state';
 import { step, type StepResult } from './step';
+import { unrolled } from './tracking/clock';
 
 /** Runs a track as a fresh trip on its own clock, with a tick at every moment that falls due. */
 export function* replaySteps(
@@ -14,11 +15,12 @@ export function* replaySteps(
   for (const fix of fixes) {
     if (!Number.isFinite(fix.t)) continue;
     result ??= { state: startGuidance(route, fix.t, options), events: [], nextDueAt: null };
-    while (result.nextDueAt !== null && result.nextDueAt < fix.t) {
+    const t = unrolled(fix.t, result.state.clock.now);
+    while (result.nextDueAt !== null && result.nextDueAt < t) {
       result = step(route, result.state, { type: 'tick', now: result.nextDueAt });
       yield result;
     }
-    const now = Math.max(fix.t, result.state.clock.now);
+    const now = Math.max(t, result.state.clock.now);
     result = step(route, result.state, { type: 'fixes', fixes: [fix], now });
     yield result;
   }

@@ -12,7 +12,13 @@ export const GAP_MS = 8_000;
 export const ESTIMATE_FOR_MS = 300_000;
 /** Faster than this is driving, not shunting or walking. */
 export const DRIVING_MPS = 15 * KMH;
-/** A receiver's speed below this cannot be told from its noise. */
+/** Below this speed, a receiver's heading is noise and nothing is estimated. */
 export const CREEPING_MPS = 0.7;
+/** A parked receiver reports up to this much. */
+export const STOPPED_MPS = 0.2;
+/** A parked receiver's position wanders no further. */
+export const DRIFT_M = 50;
+/** Within this much along the route, the vehicle is where it was. */
+export const SAME_PLACE_M = 150;
 /** No vehicle that carries the app goes faster. */
 export const TOP_SPEED_MPS = 55;

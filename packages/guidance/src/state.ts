@@ -1,18 +1,21 @@
 import type { TripMode, TripState } from '@otn/domain';
-import type { GuidanceOptions } from './inputs';
-import type { Clock } from './tracking/clock';
+import type { GuidanceOptions, Joining } from './inputs';
+import type { Reading } from './tracking/clean';
+import { startClock, type Clock } from './tracking/clock';
+import { ON_THE_LINE, type Lane } from './tracking/forks';
 import { startMotion, type Motion } from './tracking/motion';
-import type { Reading, Stray } from './tracking/receiver';
-import type { Sighting } from './tracking/sighting';
+import type { RoughHalt } from './tracking/signal';
+import type { Track } from './tracking/weigh';
 import type { GuidedRoute } from './route/prepare';
 import type { Guess } from './trip/announce';
 import type { Rest } from './trip/rest';
 
 /** Plain JSON. Indices point into the route that it was made for; times are epoch milliseconds. */
 export interface GuidanceState {
-  version: 1;
+  version: 2;
   mode: TripMode;
   kind: 'permit' | 'free';
+  joining: Joining;
   vehicleLengthM: number;
   status: TripState;
   /** The furthest chainage that real fixes have confirmed. Only a change of route lowers it. */
@@ -22,23 +25,26 @@ export interface GuidanceState {
   clock: Clock;
   /** `lost` is weak for so long that estimating has stopped. */
   gps: 'good' | 'weak' | 'lost';
-  /** When the last fix of usable accuracy was measured. */
+  /** When the last fix that was believed was measured. */
   signalAt: number;
+  roughHalt: RoughHalt | null;
   reading: Reading | null;
-  stray: Stray | null;
   /** The last confirmed place on the route. While deviated, where the route was left. */
   motion: Motion;
-  sighting: Sighting | null;
+  /** The other places that the vehicle may be at. */
+  rivals: readonly Track[];
+  /** Where the trip was joined in mid-route. */
+  joinedAtM: number | null;
+  /** The standing offer to join in mid-route, and where not taking it is next pointed out. */
+  offer: { atM: number; remindAtM: number } | null;
   offSince: number | null;
   /** The way covered since the route was left. */
   offRouteM: number;
-  /** The way covered against the route's direction: at any speed, and at driving speed. */
-  backM: number;
+  /** When the driver last heard of the deviation. Null if that was before a restart. */
+  warnedAt: number | null;
+  /** The way covered against the route's direction, at driving speed. */
   againstM: number;
-  /** Up to here the vehicle may as well be on another leg that shares the road. */
-  unsure: { untilM: number; cause: 'joined' | 'rejoined' } | null;
-  /** The standing offer to join in mid-route, and where not taking it is next pointed out. */
-  offer: { atM: number; remindAtM: number } | null;
+  lane: Lane;
   rest: Rest | null;
 
   /** For each condition, what has happened to it: see `Mark`. */
@@ -57,29 +63,36 @@ export interface GuidanceState {
 export function startGuidance(
   route: GuidedRoute,
   now: number,
-  { mode = 'transport', kind = 'permit', vehicleLengthM = 0 }: GuidanceOptions = {},
+  {
+    mode = 'transport',
+    kind = 'permit',
+    joining = kind === 'free' ? 'atOnce' : 'byDriving',
+    vehicleLengthM = 0,
+  }: GuidanceOptions = {},
 ): GuidanceState {
   return {
-    version: 1,
+    version: 2,
     mode,
     kind,
+    joining,
     vehicleLengthM,
     status: 'toStart',
     progressM: 0,
     deviationCount: 0,
-    clock: { now, fixAt: null, skewMs: 0, lagMs: 0, lagCount: 0 },
+    clock: startClock(now),
     gps: 'good',
     signalAt: now,
+    roughHalt: null,
     reading: null,
-    stray: null,
     motion: startMotion(0, now, 0, 0),
-    sighting: null,
+    rivals: [],
+    joinedAtM: null,
+    offer: null,
     offSince: null,
     offRouteM: 0,
-    backM: 0,
+    warnedAt: null,
     againstM: 0,
-    unsure: null,
-    offer: null,
+    lane: ON_THE_LINE,
     rest: null,
     marks: route.conditions.map(() => 0),
     nextCue: 0,

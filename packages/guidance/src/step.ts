@@ -2,19 +2,20 @@ import type { GuidanceEvent } from './events';
 import type { Fix, GuidanceInput } from './inputs';
 import { clamp } from './route/plane';
 import type { GuidedRoute } from './route/prepare';
-import { ESTIMATE_FOR_MS, GAP_MS } from './rules';
+import { GAP_MS } from './rules';
 import { placeOf, setStatus, type Run } from './run';
 import { isOver, type GuidanceState } from './state';
-import { advanceClock, syncClock } from './tracking/clock';
-import { isWrongWay } from './tracking/direction';
-import { deviate, deviationDueAt, follow } from './tracking/follow';
+import { clean, isEcho, isPosition } from './tracking/clean';
+import { advanceClock, noteFix, syncClock, unrolled } from './tracking/clock';
+import { decide, isWrongWay } from './tracking/decide';
+import { deviate, deviationDueAt } from './tracking/deviation';
+import { joinHere } from './tracking/enter';
+import { isWrongTurn } from './tracking/forks';
 import { chainageAt, haltMotion, momentAt } from './tracking/motion';
-import { canFollow, isPosition, readFix, strayAfter } from './tracking/receiver';
-import { joinHere, seekReturn, seekStart } from './tracking/search';
-import { acceptSignal, noteSignal, signalDueAt, watchSilence } from './tracking/signal';
+import { isRough, reopen, signalDueAt, takeRoughFix, watchSilence } from './tracking/signal';
 import { announce, recap } from './trip/announce';
 import { changeRoute } from './trip/change-route';
-import { pause, resume, watchRest } from './trip/rest';
+import { pause, resume } from './trip/rest';
 import { warnToSlowDown } from './trip/speed';
 import { announceTurns } from './trip/turns';
 
@@ -41,6 +42,7 @@ export function step(route: GuidedRoute, before: GuidanceState, input: GuidanceI
   const run: Run = { route, state, events: [], t: now, late: false, recap: null };
 
   if (input.type === 'fixes') takeFixes(run, input.fixes);
+  else if (input.type === 'reopen') reopen(run);
   else if (input.type === 'pause') pause(run);
   else if (input.type === 'resume') resume(run);
   else if (input.type === 'joinHere') joinHere(run);
@@ -53,7 +55,7 @@ export function step(route: GuidedRoute, before: GuidanceState, input: GuidanceI
   run.t = now;
   run.late = false;
   if (!isOver(state)) watchSilence(run);
-  if (now >= deviationDueAt(state)) deviate(run);
+  if (now >= deviationDueAt(run)) deviate(run);
   if (state.status === 'onRoute') speak(run, input.timersFrozen ?? false);
   if (run.events.length > 0) judgeStaleness(run, before);
   return { state, events: run.events, nextDueAt: nextDueAt(run) };
@@ -61,42 +63,25 @@ export function step(route: GuidedRoute, before: GuidanceState, input: GuidanceI
 
 function takeFixes(run: Run, delivered: readonly Fix[]): void {
   const { state } = run;
+  const { now } = state.clock;
+  const timeOf = (fix: Fix) => unrolled(fix.t, now);
   const fixes = delivered.filter(isPosition);
   if (fixes.length === 0) return;
-  if (fixes.length > 1) fixes.sort((a, b) => a.t - b.t);
-  const clock = (state.clock = syncClock(state.clock, fixes[fixes.length - 1]!.t));
+  if (fixes.length > 1) fixes.sort((a, b) => timeOf(a) - timeOf(b));
+  state.clock = syncClock(state.clock, timeOf(fixes[fixes.length - 1]!));
   for (const fix of fixes) {
-    const t = fix.t + clock.skewMs;
-    if (isOver(state) || (clock.fixAt !== null && t <= clock.fixAt)) continue;
-    clock.fixAt = run.t = t;
-    run.late = clock.now - t > LATE_MS;
+    const t = timeOf(fix) + state.clock.skewMs;
+    if (isOver(state) || t <= (state.clock.fixAt ?? -Infinity)) continue;
+    run.t = t;
+    run.late = now - t > LATE_MS;
     watchSilence(run);
-    if (acceptSignal(run, fix)) takeFix(run, fix, t);
+    state.clock = noteFix(state.clock, t);
+    // A fix from well before the trip is a cached one, or its clock has yet to be learnt.
+    if (!state.reading && t < state.signalAt - GAP_MS) continue;
+    if (isEcho(fix, t, state.reading)) continue;
+    if (isRough(fix)) takeRoughFix(run, fix);
+    else decide(run, clean(fix, t, state.reading));
   }
-}
-
-function takeFix(run: Run, fix: Fix, t: number): void {
-  const { state } = run;
-  let previous = state.reading;
-  const { stray } = state;
-  // Given time, anywhere is within reach of the last reading, also for a receiver that scatters.
-  const isScattering = previous && stray && stray.t - previous.t > GAP_MS;
-  if (previous && (isScattering || !canFollow(previous, fix, t))) {
-    if (!stray || !canFollow(stray, fix, t)) {
-      state.stray = strayAfter(stray ?? previous, fix, t);
-      return;
-    }
-    previous = readFix(stray, stray.t, null);
-  }
-  noteSignal(run);
-  const reading = readFix(fix, t, previous);
-  state.reading = reading;
-  state.stray = null;
-
-  if (state.status === 'toStart') seekStart(run, reading, previous);
-  else if (state.status === 'deviated') seekReturn(run, reading);
-  else if (t > state.motion.t) follow(run, reading, previous);
-  if (!isOver(state)) watchRest(run, reading, previous);
 }
 
 /** Speaks for the present moment only, so a late batch or a late tick says nothing stale. */
@@ -113,10 +98,10 @@ function speak(run: Run, timersFrozen: boolean): void {
 }
 
 /** It has run out, or the first fixes after a gap contradict it and are yet to be confirmed. */
-function isEstimateVoid({ motion, reading }: GuidanceState, t: number): boolean {
-  const isContradicted =
-    reading !== null && reading.t - motion.t > GAP_MS && t - reading.t < 2 * HEARTBEAT_MS;
-  return isContradicted || t - motion.t > ESTIMATE_FOR_MS;
+function isEstimateVoid({ motion, reading, gps }: GuidanceState, t: number): boolean {
+  if (gps === 'lost') return true;
+  const isFresh = reading !== null && !reading.jumped && t - reading.t < 2 * HEARTBEAT_MS;
+  return isFresh && reading.t - motion.t > GAP_MS;
 }
 
 /** Of what a batch went through, what still holds at its end is news, and nothing else is. */
@@ -126,6 +111,8 @@ function judgeStaleness({ events, state }: Run, before: GuidanceState): void {
     gps: (state.gps === 'good') !== (before.gps === 'good'),
     estimatingStopped: state.gps === 'lost',
     wrongWay: isWrongWay(state),
+    wrongTurn: isWrongTurn(state),
+    stillDeviated: state.status === 'deviated' && before.status === 'deviated',
     joinOffered: state.offer !== null,
     notBegun: state.offer !== null,
     resumed: true,
@@ -140,9 +127,10 @@ function judgeStaleness({ events, state }: Run, before: GuidanceState): void {
   }
 }
 
-function nextDueAt({ route, state, t }: Run): number | null {
+function nextDueAt(run: Run): number | null {
+  const { route, state, t } = run;
   if (isOver(state)) return null;
-  let dueAt = Math.min(signalDueAt(state), deviationDueAt(state));
+  let dueAt = Math.min(signalDueAt(run), deviationDueAt(run));
   const { motion } = state;
   if (state.status === 'onRoute' && chainageAt(motion, Infinity) > chainageAt(motion, t)) {
     const cue = route.cues[state.nextCue];

@@ -11,8 +11,9 @@ import { firstFrom, type GuidedRoute } from './route/prepare';
 import { KMH } from './rules';
 import { isEstimating, placeOf } from './run';
 import { isOver, isPaused, type GuidanceState } from './state';
-import { isWrongWay } from './tracking/direction';
-import { groundSpeedMps } from './tracking/receiver';
+import { groundSpeedMps } from './tracking/clean';
+import { isWrongWay } from './tracking/decide';
+import { isWrongTurn } from './tracking/forks';
 import { clearedAtM } from './trip/progress';
 import { strictest } from './trip/speed';
 
@@ -40,6 +41,8 @@ export interface GuidanceView {
   estimatingStopped: boolean;
   paused: boolean;
   wrongWay: boolean;
+  /** The vehicle is following a side road, and is not yet deviated. */
+  wrongTurn: boolean;
   overspeed: boolean;
   /** The lowest limit in force. */
   limitKmh: number | null;
@@ -48,6 +51,8 @@ export interface GuidanceView {
   /** `remainingM` is until the vehicle's rear has left the stretch. */
   inForce: { condition: Condition; remainingM: number }[];
   turn: { maneuver: Maneuver; distanceM: number } | null;
+  /** The next one on the route, by the distance to where its lane begins. */
+  restArea: { name: string; distanceM: number } | null;
   /** While deviated: where the route was left. */
   leftAt: (LatLon & Pointer & { chainageM: number }) | null;
   /** Until the trip begins: the route's start. */
@@ -66,7 +71,9 @@ export function viewOf(route: GuidedRoute, state: GuidanceState, now: number): G
   const { status, reading, motion } = state;
   const m = placeOf(route, state, now);
   const onLine = placeAt(route.points, m);
-  const isOnLine = status === 'onRoute' && state.offSince === null && !isPaused(state);
+  const wrongTurn = isWrongTurn(state);
+  const isAway = wrongTurn || isPaused(state) || (state.offSince !== null && !reading?.jumped);
+  const isOnLine = status === 'onRoute' && !isAway;
   const position = isOnLine ? onLine : reading;
   const wrongWay = isWrongWay(state);
 
@@ -81,8 +88,10 @@ export function viewOf(route: GuidedRoute, state: GuidanceState, now: number): G
     if (route.conditions[index]!.endChainageM !== undefined) inForce.push(index);
   }
   const maneuver = route.maneuvers[firstFrom(route.maneuvers, m)];
+  const restArea = route.restAreas.find(({ fromM }) => fromM >= m);
   const isMoving = now < motion.t + 1000 * motion.horizonS;
-  const groundMps = reading && state.gps === 'good' ? groundSpeedMps(reading) : 0;
+  const groundMps =
+    reading && state.gps === 'good' && !reading.jumped ? groundSpeedMps(reading) : 0;
 
   return {
     status,
@@ -98,6 +107,7 @@ export function viewOf(route: GuidedRoute, state: GuidanceState, now: number): G
     estimatingStopped: state.gps === 'lost',
     paused: isPaused(state),
     wrongWay,
+    wrongTurn,
     overspeed: (state.overspeed?.warnedAt ?? null) !== null,
     limitKmh: strictest(route, inForce)?.speedLimitKmh ?? null,
     next: upcoming(first),
@@ -107,6 +117,10 @@ export function viewOf(route: GuidedRoute, state: GuidanceState, now: number): G
       return { condition, remainingM: Math.max(0, clearedAtM(condition, state) - m) };
     }),
     turn: maneuver && status === 'onRoute' ? { maneuver, distanceM: maneuver.chainageM - m } : null,
+    restArea:
+      restArea && status === 'onRoute'
+        ? { name: restArea.name, distanceM: restArea.fromM - m }
+        : null,
     leftAt:
       status === 'deviated' && reading
         ? { lat: onLine.lat, lon: onLine.lon, chainageM: m, ...pointer(reading, onLine) }

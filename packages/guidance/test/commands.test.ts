@@ -1,7 +1,15 @@
 import { describe, expect, it } from 'vitest';
+import { upgradeGuidance } from '../src';
 import { ground, routeOf, straight, Trip } from './support';
 
 const LANE = { chainageM: 900, endChainageM: 1800 };
+
+/** Stored by 0.1.1 after a condition's first announcement, less its times and places. */
+const VERSION_1: any = JSON.parse(`{"version":1,"mode":"transport","kind":"permit",
+  "vehicleLengthM":24.5,"status":"onRoute","progressM":800,"deviationCount":0,"gps":"good",
+  "signalAt":0,"stray":null,"sighting":null,"offSince":null,"offRouteM":0,"backM":0,"againstM":0,
+  "unsure":null,"offer":null,"rest":null,"marks":[9],"nextCue":1,"nextCondition":0,"inForce":[],
+  "guesses":[],"overspeed":null,"nextTurn":0,"turnSaid":null}`);
 
 function startingAt(m: number, route: any, options?: any) {
   const trip = new Trip(route, options);
@@ -31,8 +39,29 @@ describe('starting and ending', () => {
     expect(trip.events.at(-1)).toMatchObject({ state: 'finished', byHand: true });
   });
 
-  it('in mid-route is offered, and driving on without it is pointed out', () => {
-    const trip = startingAt(1000, straight(3000, [500, LANE, 2000])).drive(1400);
+  it('in mid-route needs no touch once the vehicle has driven some way along it', () => {
+    const trip = startingAt(1000, straight(3000, [500, LANE, 1500])).drive(1080);
+    expect(trip.states).toEqual([]);
+    trip.drive(1600);
+    expect(trip.of('inForce')).toMatchObject([{ cause: 'joined', conditionIds: ['b'] }]);
+    expect([trip.said, trip.ids('missed')]).toEqual([['c advance 1200', 'c reminder 1450'], []]);
+  });
+
+  it('at its start, for a driver who comes there along the last leg of a round trip', () => {
+    const corners = [
+      [0, 0],
+      [1000, 0],
+      [1000, 1000],
+      [0, 1000],
+      [0, 0],
+    ];
+    const trip = startingAt(3200, routeOf(corners)).drive(4000, 10).wait(5);
+    expect([trip.states, trip.view.chainageM]).toEqual([['onRoute'], expect.closeTo(0, -2)]);
+  });
+
+  it('in mid-route is only offered on the way to the start, and not taking it is pointed out', () => {
+    const route = straight(3000, [500, LANE, 2000]);
+    const trip = startingAt(1000, route, { joining: 'offered' }).drive(1400);
     expect(trip.events.map((event) => event.type)).toEqual(['joinOffered', 'notBegun']);
     trip.send({ type: 'joinHere' }).drive(2100);
     expect(trip.of('inForce')).toMatchObject([{ cause: 'joined', conditionIds: ['b'] }]);
@@ -70,51 +99,73 @@ describe('starting and ending', () => {
     ).toEqual(['deviated']);
   });
 
+  it('comes after a turn in the last metres', () => {
+    const turn = { chainageM: 980, kind: 'left' };
+    const route = routeOf(
+      [
+        [0, 0],
+        [980, 0],
+        [980, 20],
+      ],
+      [],
+      [turn],
+    );
+    const { events } = new Trip(route).drive(1000, 4);
+    expect(events.slice(-2)).toMatchObject([{ stage: 'imminent' }, { state: 'finished' }]);
+    expect(events.at(-1).trueM).toBeGreaterThanOrEqual(980);
+
+    const halted = new Trip(route).drive(956, 2).wait(2);
+    expect(halted.events.slice(-2)).toMatchObject([{ stage: 'imminent' }, { state: 'finished' }]);
+  });
+
   it('needs no asking in free navigation', () => {
     const trip = startingAt(1000, straight(3000), { kind: 'free' }).drive(1200);
     expect(trip.events).toMatchObject([{ state: 'onRoute' }]);
   });
 });
 
-it('says nothing for a long-dead estimate when the app reopens hours later', () => {
-  const trip = new Trip(straight(9000, [6600])).drive(400);
-  trip.now += 3 * 3_600_000;
-  trip.dueAt = null;
-  trip.send({ type: 'tick' }).wait(10);
-  expect([trip.said, trip.states]).toEqual([[], ['onRoute']]);
-  expect(trip.view.chainageM).toBeCloseTo(400, -1);
-});
+describe('reopening the app', () => {
+  function reopened(trip: Trip, afterS: number) {
+    trip.now += 1000 * afterS;
+    return trip.send({ type: 'reopen' });
+  }
 
-describe('a pause', () => {
-  it('silences deviations, outlasts a walk and ends by driving on', () => {
-    const trip = new Trip(straight(3000, [LANE])).drive(1000, 4).wait(2).send({ type: 'pause' });
-    trip
-      .roam(
-        [
-          [1000, 0],
-          [1000, 150],
-          [1000, 0],
-        ],
-        1000,
-        1.5,
-      )
-      .blind((t) => t.wait(2400));
-    expect(trip.wait(5).view.paused).toBe(true);
-    trip.drive(1100, 4);
-    expect([trip.states, trip.of('gps')]).toEqual([['onRoute'], []]);
-    expect(trip.of('resumed')).toMatchObject([{ restMs: expect.closeTo(2_620_000, -5) }]);
-    expect(trip.of('inForce')).toMatchObject([{ cause: 'resumed', conditionIds: ['a'] }]);
+  it('estimates nothing across the time in which it was closed', () => {
+    const trip = reopened(new Trip(straight(3000, [1000])).drive(430, 14), 35);
+    trip.m = 520;
+    trip.blind((t) => t.wait(10));
+    expect([trip.said, trip.view.speedKmh]).toEqual([[], 0]);
+    expect(trip.view.estimatingStopped).toBe(true);
+    expect(trip.wait(5).drive(1100, 10).said).toEqual(['a advance 700', 'a reminder 950']);
   });
 
-  it('declared on the way into a rest area holds', () => {
-    const trip = new Trip(straight(3000)).drive(1000, 10).send({ type: 'pause' });
-    trip
-      .roam([
-        [1000, 0],
-        [1200, 80],
-      ])
-      .wait(60, ground(1200, 80));
-    expect([trip.states, trip.view.paused]).toEqual([['onRoute'], true]);
+  it('says nothing for a long-dead estimate, hours later', () => {
+    const trip = reopened(new Trip(straight(9000, [6600])).drive(400), 3 * 3_600).wait(10);
+    expect([trip.said, trip.states]).toEqual([[], ['onRoute']]);
+    expect(trip.view.chainageM).toBeCloseTo(400, -1);
+  });
+
+  it('off the route warns, whether or not it did before', () => {
+    const away = ground(500, 300);
+    const unwarned = reopened(new Trip(straight(3000)).drive(500), 60).wait(6, away);
+    expect(unwarned.states).toEqual(['onRoute', 'deviated']);
+
+    reopened(unwarned, 60).wait(60, away);
+    expect([unwarned.of('stillDeviated').length, unwarned.state.deviationCount]).toEqual([1, 1]);
+  });
+
+  it('after an update goes on from a stored state of version 1', () => {
+    const trip = new Trip(straight(3000, [1000]));
+    const at = { ...ground(800, 0), t: trip.now };
+    trip.m = 800;
+    trip.state = upgradeGuidance({
+      ...VERSION_1,
+      clock: { now: trip.now, skewMs: 0 },
+      reading: at,
+      motion: { ...trip.state.motion, m: 800, v: 16, horizonS: 300 },
+    });
+    expect(Object.keys(trip.state).sort()).toEqual(Object.keys(new Trip(trip.route).state).sort());
+    expect(reopened(trip, 20).drive(1100, 10).said).toEqual(['a reminder 950']);
   });
 });
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { getDistanceFromLine } from 'geolib';
 import { describe, expect, it } from 'vitest';
 import { announcedIds } from '../src';
-import { anywhere, matchRoute } from '../src/tracking/match';
+import { placesNear } from '../src/route/places';
 import { ground, noise, routeOf, Trip } from './support';
 
 const between = (min: number, max: number) => fc.integer({ min, max });
@@ -105,13 +105,8 @@ describe('on any journey', () => {
     forAll((world) => {
       // Joining is over only once the direction has shown which leg the vehicle is on.
       let joinedAtM = 0;
-      let wasUnsure: any = null;
-      let hasBegun = false;
       const trip = journey(world, (state) => {
-        const hasJoined = !hasBegun && state.status !== 'toStart' && world.startPercent > 0;
-        const changedLeg = state.unsure?.cause === 'joined' && state.unsure !== wasUnsure;
-        if (hasJoined || changedLeg) joinedAtM = Math.max(joinedAtM, state.motion.m);
-        [hasBegun, wasUnsure] = [state.status !== 'toStart', state.unsure];
+        joinedAtM = Math.max(joinedAtM, state.joinedAtM ?? 0);
         return state;
       });
       fc.pre(trip.state.status === 'finished');
@@ -140,7 +135,7 @@ it('measures the lateral offset as geolib does', () => {
         [5000 * sin, 5000 * cos],
       ]);
       const place = ground(alongM * sin + asideM * cos, alongM * cos - asideM * sin);
-      const match = matchRoute(route, place, anywhere({ headingDeg: null, sigmaM: 1 }, 40, 0))!;
+      const [match] = placesNear(route, place);
       const [from, to] = [alongM - 50, alongM + 50].map((m) => placeAt(route.points, m));
       expect(match.lateralM).toBeCloseTo(getDistanceFromLine(place, from, to, 1e-6), 0);
     }),

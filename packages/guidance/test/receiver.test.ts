@@ -1,6 +1,7 @@
 import { placeAt } from '@otn/domain';
 import { describe, expect, it } from 'vitest';
-import { ground, noise, routeOf, straight, Trip } from './support';
+import { replayTrack } from '../src';
+import { ground, mapped, noise, START, routeOf, straight, Trip } from './support';
 
 const ON_THE_METRE = ['a advance 700', 'a reminder 950'];
 
@@ -36,6 +37,46 @@ describe('in a tunnel', () => {
     expect(trip.blind((t) => t.wait(2)).of('estimatingStopped')).toHaveLength(1);
     expect([trip.states, trip.of('stretchEnd'), trip.dueAt]).toEqual([['onRoute'], [], null]);
     expect(trip.view.inForce).toHaveLength(1);
+  });
+
+  it('of 8 km that the map knows, announcements go on to its far portal and no further', () => {
+    const tunnels = [{ name: '', fromM: 500, toM: 8_500 }];
+    const trip = new Trip(mapped(12_000, { tunnels }, [8_000, 10_000])).drive(480);
+    trip.blind((t) => t.drive(8_480));
+    expect([trip.said, trip.of('estimatingStopped')]).toEqual([
+      ['a advance 7700', 'a reminder 7950'],
+      [],
+    ]);
+    trip.blind((t) => t.wait(200));
+    expect([trip.ids('condition'), trip.of('estimatingStopped').length]).toEqual([['a', 'a'], 1]);
+  });
+
+  it.each([
+    ['with a speed of 0', () => ({ speedMps: 0 })],
+    ['with its last speed', (second: number) => ({ accuracyM: 3 + second })],
+  ])('a position that has frozen %s is weak GPS', (_, extras) => {
+    const trip = new Trip(straight(3000, [1000])).drive(400);
+    const [frozenAt, { receiver }] = [trip.now, trip];
+    const last = placeAt(trip.route.points, 400);
+    trip.receiver = (fix) => ({ ...fix, ...last, ...extras((fix.t - frozenAt) / 1000) });
+    trip.drive(1400).receiver = receiver;
+    expect(trip.drive(1600).said).toEqual(ON_THE_METRE);
+    expect(trip.of('gps').map(({ weak }) => weak)).toEqual([true, false]);
+  });
+
+  it('rough fixes that stay put halt the estimate, until they move on', () => {
+    const trip = new Trip(straight(3000, [1000])).drive(400, 8);
+    const random = noise(5);
+    trip.receiver = (fix) => ({ ...fix, lat: fix.lat + random() / 4_000, accuracyM: 80 });
+    expect(trip.wait(12).view).toMatchObject({ gpsWeak: true, speedKmh: 0 });
+    expect(trip.wait(120).said).toEqual([]);
+    expectNear(trip.drive(1100, 8), [700, 950], 20);
+  });
+
+  it('rough fixes that move on halt nothing, though they report a speed of 0', () => {
+    const trip = new Trip(straight(3000, [1000])).drive(400);
+    trip.receiver = (fix) => ({ ...fix, accuracyM: 80, speedMps: 0 });
+    expect(trip.drive(1100).said).toEqual(ON_THE_METRE);
   });
 
   it('poor accuracy pauses deviation warnings but not announcements', () => {
@@ -154,7 +195,40 @@ describe('a poor receiver', () => {
     const trip = new Trip(straight(2000, [1000]));
     trip.receiver = (fix) => ({ ...fix, t: fix.t + offMs });
     expect(trip.wait(10).drive(1100).said).toEqual(ON_THE_METRE);
-    expect(trip.view.gpsWeak).toBe(false);
+    expect(trip.of('gps')).toEqual([]);
+  });
+
+  it.each([0, 20])('whose date is out by a week rollover from second %d loses nothing', (from) => {
+    const route = straight(2000, [1000]);
+    const fixes = Array.from({ length: 60 }, (_, second) => ({
+      ...ground(20 * second, 0),
+      t: START + 1000 * second - (second >= from ? 1024 * 7 * 86_400_000 : 0),
+      speedMps: 20,
+    }));
+    const trip = new Trip(route);
+    fixes.forEach((fix, second) =>
+      trip.send({ type: 'fixes', fixes: [fix], now: START + 1000 * second }),
+    );
+    for (const events of [trip.events, [...replayTrack(route, fixes)]]) {
+      expect(events.map(({ type }) => type)).toEqual(['state', 'condition', 'condition', 'passed']);
+    }
+  });
+
+  it('that has a new position only every third second still announces on the metre', () => {
+    const trip = new Trip(straight(2000, [1000]));
+    let [last, count]: any = [null, 0];
+    trip.receiver = (fix) => ({ ...(last = count++ % 3 === 0 ? fix : last), t: fix.t });
+    expect([trip.drive(1100).said, trip.of('gps')]).toEqual([ON_THE_METRE, []]);
+  });
+
+  it('whose speed is noise while parked does not creep', () => {
+    const trip = new Trip(straight(2000, [1000])).drive(930, 5).drive(936, 1);
+    const random = noise(9);
+    for (let s = 0; s < 1800; s++) {
+      const place = ground(936 + 18 * Math.sin(s / 40), 0);
+      trip.second({ ...place, speedMps: 0.45 * random() ** 2, accuracyM: 5 }, 0);
+    }
+    expect(trip.state.progressM).toBeLessThan(942);
   });
 
   it.each([0, 1])('whose clock is off, and who repeats each fix %d s later, works', (lateS) => {

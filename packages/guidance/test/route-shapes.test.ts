@@ -31,6 +31,33 @@ describe('leaving the route', () => {
     expect(trip.wait(1, ground(500, 20)).state.status).toBe('onRoute');
   });
 
+  it('is said again every 30 s, but only while the vehicle moves', () => {
+    const trip = new Trip(straight(3000)).drive(500, 10).roam([
+      [500, 0],
+      [500, 1050],
+    ]);
+    const warnedAt = [trip.of('state')[1], ...trip.of('stillDeviated')].map(({ t }) => t);
+    expect(warnedAt.map((t) => (t - warnedAt[0]) / 1000)).toEqual([0, 30, 60, 90]);
+    expect(trip.wait(300, ground(500, 1050)).of('stillDeviated')).toHaveLength(3);
+  });
+
+  it('and coming back to it at a sharp angle goes on forwards', () => {
+    const trip = new Trip(straight(3000, [2000])).drive(500, 10);
+    trip
+      .roam(
+        [
+          [500, 0],
+          [500, 200],
+          [1100, 200],
+          [600, 0],
+        ],
+        600,
+        12,
+      )
+      .drive(2100, 12);
+    expect([trip.said, trip.of('wrongWay')]).toEqual([['a advance 1700', 'a reminder 1950'], []]);
+  });
+
   it('by a shortcut onto a later leg misses what lies between, and says what holds', () => {
     const stretch = { chainageM: 3000, endChainageM: 3700 };
     const trip = new Trip(routeOf(HORSESHOE, [1600, 2300, stretch, 4100])).drive(1000);

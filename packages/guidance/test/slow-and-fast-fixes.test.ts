@@ -34,6 +34,25 @@ describe('with fixes 4 s apart', () => {
   });
 });
 
+it('follows bare positions 15 s apart through stops, and calls them weak only at first', () => {
+  const trip = new Trip(straight(6_000, [1_000, 2_000, 3_000]));
+  trip.receiver = ({ t, lat, lon }) => ((t - START) % 15_000 === 1_000 ? { t, lat, lon } : null);
+  trip.drive(1_500, 15).wait(50).drive(2_500, 25).wait(20).drive(3_500, 10);
+  const inTime = trip.of('condition').filter(({ stage }) => stage === 'advance');
+  expect(inTime.map(({ trueM }, i) => trueM < 1_000 * (i + 1))).toEqual([true, true, true]);
+  expect([trip.states, trip.of('gps').map(({ weak }) => weak)]).toEqual([
+    ['onRoute'],
+    [true, false],
+  ]);
+});
+
+it('does not follow fixes that race ahead at an even pace while the speed says otherwise', () => {
+  const trip = new Trip(straight(6_000, [1_500])).drive(500);
+  for (let i = 1; i <= 4; i++) trip.second(ground(500 + 150 * i, 0), 20, trip.m + 20);
+  expect(trip.state.progressM).toBeLessThan(600);
+  expect(trip.drive(1_600).said).toEqual(['a advance 1200', 'a reminder 1450']);
+});
+
 it('takes two wild fixes at the mouth of a tunnel for no deviation, and speaks inside it', () => {
   const trip = new Trip(straight(3_000, [1_000])).drive(500, 10);
   beside(trip, 2);

@@ -31,6 +31,22 @@ export function bundleOf(corners: number[][], conditions: any[] = [], maneuvers:
 
 export const routeOf = (...parts: Parameters<typeof bundleOf>) => prepareRoute(bundleOf(...parts));
 
+/** A straight road to the east, with what the map knows of it. */
+export const mapped = (lengthM: number, map: any, conditions: any[] = []) =>
+  prepareRoute({
+    ...bundleOf(
+      [
+        [0, 0],
+        [lengthM, 0],
+      ],
+      conditions,
+    ),
+    ...map,
+  });
+
+export const placesOf = (corners: number[][]) =>
+  corners.map(([east, north]) => ground(east, north));
+
 export const straight = (lengthM: number, conditions: any[] = [], maneuvers: any[] = []) =>
   routeOf(
     [
@@ -111,8 +127,9 @@ export class Trip {
     return this;
   }
 
+  /** A millimetre from the place, since only a frozen receiver stops on the spot from full speed. */
   wait(seconds: number, place: any = placeAt(this.route.points, this.m)) {
-    for (let i = 0; i < seconds; i++) this.second({ lat: place.lat, lon: place.lon }, 0);
+    for (let i = 0; i < seconds; i++) this.second({ lat: place.lat + 1e-8, lon: place.lon }, 0);
     return this;
   }
 

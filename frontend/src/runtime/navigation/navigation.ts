@@ -5,7 +5,7 @@ import {
   type TripMode,
   type TruckRoute,
 } from '@otn/domain';
-import type { GuidanceView } from '@otn/guidance';
+import type { GuidanceOptions, GuidanceView } from '@otn/guidance';
 import { requestRoute } from '@/api/route.api';
 import { selectGate } from '@/data/account/gate';
 import { i18n } from '@/i18n/instance';
@@ -18,6 +18,7 @@ import { LiveGuidance } from '@/runtime/trip/live-guidance';
 import { startTrip, type StartBlocker } from '@/runtime/trip/trips';
 import { store } from '@/store';
 import { selectRunningTrip } from '@/store/slices/trip.slice';
+import { watchApproach } from './approach';
 
 export interface Goal extends Omit<RouteRequest, 'from'> {
   label: string;
@@ -30,6 +31,8 @@ export interface NavigationStatus {
   rerouteError?: unknown;
   /** Why the permit trip could not take over. */
   blocker?: StartBlocker | 'failed';
+  /** The vehicle is on the approved route at this chainage, and may begin the trip there. */
+  joinAtM?: number;
 }
 
 const REROUTE_EVERY_MS = 8_000;
@@ -51,6 +54,7 @@ export class Navigation {
   private headingDeg?: number;
   private isAsking = false;
   private hasTriedHandover = false;
+  private unwatch?: () => void;
 
   constructor(
     readonly goal: Goal,
@@ -65,9 +69,22 @@ export class Navigation {
     activeNavigation.get()?.end();
     activeNavigation.set(this);
     this.guidance.start();
+    if (this.goal.trip) {
+      this.unwatch = watchApproach(this.goal.trip, {
+        view: () => this.guidance.view(),
+        onReached: () => this.joinHere(),
+        onOffer: (joinAtM) => this.report({ joinAtM }),
+      });
+    }
+  }
+
+  /** Begins the trip where the vehicle is, whatever is left of the routed way. */
+  joinHere() {
+    void this.handOver('atOnce');
   }
 
   end() {
+    this.unwatch?.();
     this.guidance.stop();
     this.guidance.narrator.hush();
     if (activeNavigation.get() === this) activeNavigation.set(null);
@@ -80,9 +97,7 @@ export class Navigation {
     const view = this.guidance.view();
     if (view.speedKmh >= HEADING_FROM_KMH) this.headingDeg = view.headingDeg;
     const isNearEnd = view.status === 'onRoute' && view.remainingM <= HANDOVER_M && !view.turn;
-    if (this.goal.trip && !this.hasTriedHandover && (isNearEnd || view.status === 'finished')) {
-      void this.handOver(this.goal.trip);
-    }
+    if (isNearEnd || view.status === 'finished') void this.handOver();
     if (this.needsNewRoute(view)) void this.reroute(view.position!);
     else if (!isLost(view) && this.status.get().rerouteError)
       this.report({ rerouteError: undefined });
@@ -118,14 +133,19 @@ export class Navigation {
     }
   }
 
-  private async handOver({ permitId, partId, mode }: NonNullable<Goal['trip']>) {
+  private async handOver(joining?: GuidanceOptions['joining']) {
+    if (!this.goal.trip || this.hasTriedHandover) return;
+    const { permitId, partId, mode } = this.goal.trip;
     this.hasTriedHandover = true;
     // Android lets no background service start while the screen is locked, so it must not stop.
     const release = followPositions(() => {});
-    const blocker = await startTrip(permitId, mode, { partId }).catch(() => 'failed' as const);
+    const blocker = await startTrip(permitId, mode, { partId, joining }).catch(
+      () => 'failed' as const,
+    );
     if (blocker) {
       this.say('tripNotStarted');
-      this.report({ blocker });
+      this.unwatch?.();
+      this.report({ blocker, joinAtM: undefined });
     } else {
       this.end();
     }

@@ -59,7 +59,8 @@ export class LiveGuidance {
       this.run({ type: 'fixes', fixes, now: Date.now(), timersFrozen: checkTimersFrozen() });
       ringDueAlarms();
     });
-    this.awaitTick(null);
+    if (this.options.state) this.run({ type: 'reopen', now: Date.now() });
+    else this.awaitTick(null);
   }
 
   /** Lets go of the receiver. What the voice still has to say is said. */

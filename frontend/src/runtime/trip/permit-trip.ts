@@ -15,8 +15,10 @@ import { TripJournal } from './trip-journal';
 /** The shortest part of a driver's daily rest. */
 const LONG_REST_MS = 3 * 3_600_000;
 const BRIEFING_OFFERED_FOR_M = 1_000;
+const ALARMS: GuidanceEvent['type'][] = ['stillDeviated', 'wrongTurn', 'wrongWay'];
 
-const isDeviation = (event: GuidanceEvent) => event.type === 'state' && event.state === 'deviated';
+const isAlarm = (event: GuidanceEvent) =>
+  event.type === 'state' ? event.state === 'deviated' : ALARMS.includes(event.type);
 const isFinishByHand = (event: GuidanceEvent) =>
   event.type === 'state' && event.state === 'finished' && event.byHand;
 const endsLongRest = (event: GuidanceEvent) =>
@@ -93,7 +95,7 @@ export class PermitTrip {
   /** After every step of the engine. */
   private stepped(events: readonly GuidanceEvent[]) {
     if (this.journal.isSuperseded()) return this.giveWay();
-    if (events.some(isDeviation)) vibrateAlarm();
+    if (events.some(isAlarm)) vibrateAlarm();
     this.record(events);
     if (events.some(endsLongRest)) this.afterLongRest();
     if (!this.journal.trip.endedAt) this.watchPermit();

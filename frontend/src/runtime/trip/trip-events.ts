@@ -30,6 +30,7 @@ function bodiesOf(event: GuidanceEvent, position: LatLon | undefined): Body[] {
     case 'wrongWay':
       return [{ type: 'wrongWay', position }];
     case 'paused':
+    case 'restStop':
     case 'resumed':
       return [{ type: event.type }];
     default:

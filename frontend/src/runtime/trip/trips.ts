@@ -1,5 +1,5 @@
 import type { ApprovedRoute, TripBlocker, TripEvent, TripMode } from '@otn/domain';
-import { prepareRoute, startGuidance } from '@otn/guidance';
+import { prepareRoute, startGuidance, type GuidanceOptions } from '@otn/guidance';
 import { randomUUID } from 'expo-crypto';
 import { selectOfflineCopy, selectTripBlocker } from '@/data/offline';
 import { loadApprovedRoute, selectPermitDetails, selectVehicleLengthM } from '@/data/permits';
@@ -37,7 +37,7 @@ const briefingEvents = (briefed: Record<string, string>) =>
     },
   ]);
 
-interface Departure {
+interface Departure extends Pick<GuidanceOptions, 'joining'> {
   /** By default the next part that has not been driven. */
   partId?: string;
   /** When each general condition was heard, by its ID. */
@@ -61,6 +61,7 @@ export async function startTrip(
     const {
       partId = selectPermitDetails(store.getState(), permitId)!.partId,
       briefed: heard = {},
+      joining,
     } = departure;
     const route = await loadApprovedRoute(permitId, revision, partId);
     // The driver may have listened to another part's briefing before choosing this one.
@@ -78,7 +79,7 @@ export async function startTrip(
       startedAt: new Date().toISOString(),
       endedAt: null,
       endedEarly: false,
-      guidance: startGuidance(prepareRoute(route), Date.now(), { mode, vehicleLengthM }),
+      guidance: startGuidance(prepareRoute(route), Date.now(), { mode, vehicleLengthM, joining }),
       events: briefingEvents(briefed),
       announcedIds: Object.keys(briefed),
       owedIds: [],

@@ -21,6 +21,8 @@ export const tripEventSchema = z.object({
     'missed',
     'deviated',
     'returned',
+    /** The deviation that is going on was the way to a rest. */
+    'restStop',
     'wrongWay',
     'overspeed',
     'windowClosing',

@@ -1,4 +1,13 @@
-import { routeLengthM, type Condition, type Maneuver, type RoutePoint } from '@otn/domain';
+import {
+  routeLengthM,
+  type Condition,
+  type Maneuver,
+  type RestArea,
+  type RoadClass,
+  type RouteGuidance,
+  type RoutePoint,
+  type SideRoad,
+} from '@otn/domain';
 import { buildGrid, type Grid } from './grid';
 import { headingOf, offsetOf } from './plane';
 
@@ -21,9 +30,24 @@ export interface GuidedRoute {
   /** Those that have a place, in driving order. */
   conditions: readonly Condition[];
   maneuvers: readonly Maneuver[];
+  sideRoads: readonly SideRoad[];
+  tunnels: RouteGuidance['tunnels'];
+  restAreas: readonly RestArea[];
+  roadClasses: readonly RoadClass[];
   cues: readonly Cue[];
   grid: Grid;
 }
+
+/** Only the line is needed. What the map knows of it is missing off the map, and in old revisions. */
+type RouteSource = { routePoints: readonly RoutePoint[] } & Partial<
+  Pick<
+    GuidedRoute,
+    'conditions' | 'maneuvers' | 'sideRoads' | 'tunnels' | 'restAreas' | 'roadClasses'
+  >
+>;
+
+const byChainage = <Item extends { chainageM: number }>(items: readonly Item[] = []) =>
+  [...items].sort((a, b) => a.chainageM - b.chainageM);
 
 function headingsOf(points: readonly RoutePoint[]): Float32Array {
   const headings = new Float32Array(points.length - 1);
@@ -39,11 +63,7 @@ function headingsOf(points: readonly RoutePoint[]): Float32Array {
   return headings;
 }
 
-export function prepareRoute(source: {
-  routePoints: readonly RoutePoint[];
-  conditions?: readonly Condition[];
-  maneuvers?: readonly Maneuver[];
-}): GuidedRoute {
+export function prepareRoute(source: RouteSource): GuidedRoute {
   const points = source.routePoints;
   if (points.length < 2) throw new RangeError('A route needs at least two points.');
   const lengthM = routeLengthM(points);
@@ -66,7 +86,11 @@ export function prepareRoute(source: {
     lengthM,
     headingsDeg: headingsOf(points),
     conditions,
-    maneuvers: [...(source.maneuvers ?? [])].sort((a, b) => a.chainageM - b.chainageM),
+    maneuvers: byChainage(source.maneuvers),
+    sideRoads: byChainage(source.sideRoads),
+    tunnels: source.tunnels ?? [],
+    restAreas: source.restAreas ?? [],
+    roadClasses: source.roadClasses ?? [],
     cues,
     grid: buildGrid(points),
   };

@@ -1,4 +1,5 @@
 import { CREEPING_MPS, ESTIMATE_FOR_MS } from '../rules';
+import type { Reading } from './clean';
 
 /**
  * A Kalman filter along the route. A receiver's position error wanders for half a minute at a
@@ -39,6 +40,8 @@ const JERK_DENSITY = 0.12;
 const LAG_LASTS_S = 6;
 /** Beyond this, an estimate goes on at the last known speed. */
 const RAMP_S = 1.5;
+/** The uncertainty of a speed that the receiver did not report. */
+const UNKNOWN_MPS = 10;
 
 function horizonOf(v: number, a: number): number {
   if (v > 0 && v + a * RAMP_S < 0) return -v / a;
@@ -63,6 +66,20 @@ export function startMotion(m: number, t: number, v: number, sigmaM: number, sig
     horizonS,
   } satisfies Motion;
 }
+
+/** Starts the filter afresh. `roughV` gives the direction, and the speed if none was reported. */
+export function motionAt(m: number, reading: Reading, roughV: number): Motion {
+  const { t, sigmaM, speedMps } = reading;
+  if (reading.standing) return startMotion(m, t, 0, sigmaM);
+  if (speedMps === null) return startMotion(m, t, roughV, sigmaM, UNKNOWN_MPS);
+  return startMotion(m, t, roughV < 0 ? -speedMps : speedMps, sigmaM);
+}
+
+/** Estimates no further than this moment. */
+export const stopEstimate = (motion: Motion, t: number): Motion => ({
+  ...motion,
+  horizonS: Math.min(motion.horizonS, Math.max(0, t - motion.t) / 1000),
+});
 
 /** Stands still at the confirmed place. */
 export const haltMotion = (motion: Motion, t: number): Motion =>

@@ -1,16 +1,15 @@
-import { asksTheSame, placeAt } from '@otn/domain';
+import { asksTheSame, placeAt, type LatLon } from '@otn/domain';
+import { anglesAt, placesNear, type Place } from '../route/places';
 import type { GuidedRoute } from '../route/prepare';
 import { OFF_ROUTE_M, ON_ROUTE_M } from '../rules';
 import type { Run } from '../run';
-import { deviate } from '../tracking/follow';
-import { anywhere, matchRoute, type Match } from '../tracking/match';
-import { haltMotion } from '../tracking/motion';
-import { groundSpeedMps } from '../tracking/receiver';
-import { motionAt } from '../tracking/sighting';
+import { groundSpeedMps } from '../tracking/clean';
+import { deviate } from '../tracking/deviation';
+import { haltMotion, motionAt } from '../tracking/motion';
 import { enterRoute, standAt } from './progress';
 
 /** A turn that moved by less than this is where it was. */
-const SAME_PLACE_M = 10;
+const SAME_TURN_M = 10;
 
 /** Carries a trip over to `run.route`, keeping its place on the ground and what was said. */
 export function changeRoute(run: Run, previous: GuidedRoute, vehicleLengthM?: number): void {
@@ -23,7 +22,8 @@ export function changeRoute(run: Run, previous: GuidedRoute, vehicleLengthM?: nu
     const isKept = index !== undefined && asksTheSame(previous.conditions[index]!, condition);
     return isKept ? oldMarks[index]! : 0;
   });
-  state.sighting = state.offer = null;
+  state.rivals = [];
+  state.offer = state.joinedAtM = null;
   if (state.status === 'toStart') return;
   keepPlace(run, previous);
   state.rest &&= { ...state.rest, chainageM: state.motion.m };
@@ -38,20 +38,19 @@ function keepPlace(run: Run, previous: GuidedRoute): void {
   state.progressM = 0;
 
   if (state.status === 'deviated' && reading) {
-    const here = matchRoute(route, reading, anywhere(reading, ON_ROUTE_M, nearM));
-    if (here && goesAlong(here)) {
+    const here = placeAlong(route, reading, ON_ROUTE_M, nearM);
+    if (here) {
       return enterRoute(run, motionAt(here.m, reading, groundSpeedMps(reading)), 'routeChanged');
     }
   }
-  const search = anywhere({ headingDeg: oldPlace.headingDeg, sigmaM: 0 }, OFF_ROUTE_M, nearM);
-  const same = matchRoute(route, oldPlace, search);
-  if (same && goesAlong(same) && state.status === 'onRoute') {
+  const same = placeAlong(route, oldPlace, OFF_ROUTE_M, nearM);
+  if (same && state.status === 'onRoute') {
     enterRoute(run, { ...motion, m: same.m }, 'routeChanged');
     const turn = route.maneuvers[state.nextTurn];
     const isSameTurn =
       turn?.kind === oldTurn?.kind &&
       Math.abs((turn?.chainageM ?? 0) - same.m - (oldTurn?.chainageM ?? 0) + motion.m) <
-        SAME_PLACE_M;
+        SAME_TURN_M;
     state.turnSaid = isSameTurn ? turnSaid : null;
     return;
   }
@@ -61,15 +60,26 @@ function keepPlace(run: Run, previous: GuidedRoute): void {
   deviate(run);
 }
 
-const goesAlong = ({ angleDeg }: Match) => (angleDeg ?? 0) <= 90;
+/** The place where the route runs a position's way. Of legs that fit alike, that near `nearM`. */
+function placeAlong(
+  route: GuidedRoute,
+  position: LatLon & { headingDeg: number | null },
+  withinM: number,
+  nearM: number,
+) {
+  const { headingDeg } = position;
+  const misfitM = ({ lateralM, m }: Place) => lateralM + Math.log1p(Math.abs(m - nearM));
+  return placesNear(route, position)
+    .filter(({ lateralM }) => lateralM <= withinM)
+    .filter((place) => headingDeg === null || anglesAt(route, place, headingDeg).alongDeg <= 90)
+    .sort((a, b) => misfitM(a) - misfitM(b))[0];
+}
 
 /** Where the way driven so far last ran along the new route; its start, if nowhere. */
 function partingM(previous: GuidedRoute, drivenM: number, route: GuidedRoute) {
   for (let m = drivenM; m >= 0; m -= ON_ROUTE_M) {
-    const passed = placeAt(previous.points, m);
-    const search = anywhere({ headingDeg: passed.headingDeg, sigmaM: 0 }, ON_ROUTE_M, m);
-    const match = matchRoute(route, passed, search);
-    if (match && goesAlong(match)) return match.m;
+    const place = placeAlong(route, placeAt(previous.points, m), ON_ROUTE_M, m);
+    if (place) return place.m;
   }
   return 0;
 }

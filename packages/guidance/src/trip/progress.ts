@@ -3,11 +3,15 @@ import { firstFrom } from '../route/prepare';
 import { ARRIVAL_M, GAP_MS, KMH } from '../rules';
 import { emit, setStatus, type InForceCause, type Run } from '../run';
 import type { GuidanceState } from '../state';
+import { ON_THE_LINE } from '../tracking/forks';
 import { haltMotion, type Motion } from '../tracking/motion';
 import { announce, checkGuesses, recap } from './announce';
 import { has, mark, Mark } from './marks';
 import { checkPassingSpeed, watchSpeed } from './speed';
-import { rewindTurns } from './turns';
+import { announceTurns, rewindTurns } from './turns';
+
+/** Whatever the receiver's error, a vehicle at the end of the route is seen this near to it. */
+const END_M = 10;
 
 /** The chainage at which the vehicle's rear has left a stretch. A point holds nowhere. */
 export const clearedAtM = ({ endChainageM }: Condition, state: GuidanceState) =>
@@ -84,8 +88,9 @@ export function standAt(run: Run, motion: Motion, cause: InForceCause): void {
   const { m } = motion;
   state.motion = motion;
   state.progressM = Math.max(state.progressM, Math.min(m, route.lengthM));
-  state.sighting = state.offSince = state.offer = state.overspeed = state.unsure = null;
-  state.backM = state.againstM = state.offRouteM = state.nextCue = 0;
+  state.offSince = state.offer = state.overspeed = null;
+  state.lane = ON_THE_LINE;
+  state.againstM = state.offRouteM = state.nextCue = 0;
   state.guesses = [];
   state.nextCondition = firstFrom(route.conditions, m);
   rewindTurns(run, m);
@@ -116,13 +121,24 @@ export function enterRoute(run: Run, motion: Motion, cause: InForceCause): void 
   setStatus(run, 'onRoute');
   run.events.push(...missed);
   run.recap = cause;
+  if (cause === 'joined') run.state.joinedAtM = motion.m;
+}
+
+/** The last turn is still part of the way, unless the vehicle halts before it. */
+export function hasArrived({ route, state }: Run): boolean {
+  const { m, v } = state.motion;
+  const lastTurnM = Math.min(route.maneuvers.at(-1)?.chainageM ?? 0, route.lengthM - END_M);
+  return m >= route.lengthM - ARRIVAL_M && (m >= lastTurnM || v === 0);
 }
 
 /** Finishes the trip, with nothing in its last metres left unsaid. */
 export function arrive(run: Run): void {
   const { route, state } = run;
   const { m } = state.motion;
-  if (!run.late && m >= route.lengthM - ARRIVAL_M) announce(run, m, route.lengthM);
+  if (!run.late && m >= route.lengthM - ARRIVAL_M) {
+    announce(run, m, route.lengthM);
+    announceTurns(run, m, route.lengthM);
+  }
   if (!run.late) recap(run, m);
   for (let index = 0; index < route.conditions.length; index++) {
     if (!has(state, index, Mark.heard)) miss(run, index, 'unheard');

@@ -6,7 +6,7 @@ import type { Context, NarratorOptions, Stage } from './context';
 import { broughtForward, firstMark, lastCall } from './marks';
 import { Preparations } from './preparations';
 import { Readings } from './readings';
-import { remarkOn, type Remark } from './remarks';
+import { remarkOn, remarkOnMissed, type Remark } from './remarks';
 import { Turns } from './turns';
 
 /** The audio is opened this long before a mark. */
@@ -51,10 +51,10 @@ export class Narrator {
     if (events.length > 0 || planner.isSteady !== wasSteady) this.readings.replan();
 
     const messages = events.flatMap((event) => this.messagesFor(event));
-    const count = events.filter(({ type }) => type === 'missed').length;
-    if (count > 0) {
-      messages.push(this.line({ words: ({ t }) => t('missed', { count }), rank: 'first' }));
-    }
+    const missed = events.flatMap((event) =>
+      event.type === 'missed' ? (this.conditions.get(event.conditionId) ?? []) : [],
+    );
+    if (missed.length > 0) messages.push(this.line(remarkOnMissed(missed, this.context)));
     if (isUnderWay(now)) messages.push(...this.lookAhead(now));
     this.say(messages);
   }

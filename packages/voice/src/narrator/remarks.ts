@@ -1,3 +1,4 @@
+import type { Condition } from '@otn/domain';
 import type { GuidanceEvent } from '@otn/guidance';
 import type { Rank } from '../queue/message';
 import type { SpeechKey } from '../wording/phrasebook';
@@ -12,6 +13,18 @@ export interface Remark {
   /** A newer remark on a topic replaces one that has not been heard out. */
   topic?: string;
 }
+
+/** More would keep the voice from what lies ahead. The screen lists them all. */
+const MISSED_NAMED = 3;
+
+export const remarkOnMissed = (missed: Condition[], { view }: NarratorOptions): Remark => ({
+  words: ({ t, naming }) =>
+    [
+      t('missed', { count: missed.length }),
+      ...missed.slice(-MISSED_NAMED).map((condition) => naming(condition, view().chainageM)),
+    ].join(' '),
+  rank: 'first',
+});
 
 /** What is said on an event of the engine, if anything. */
 export function remarkOn(event: GuidanceEvent, { view, free }: NarratorOptions): Remark | null {
@@ -35,8 +48,13 @@ export function remarkOn(event: GuidanceEvent, { view, free }: NarratorOptions):
         rank: 'first',
         topic: 'route',
       };
+    case 'stillDeviated':
+      return { words: 'deviated', rank: 'alarm', topic: 'route' };
+    case 'wrongTurn':
+      // A routed way is replaced a moment later, which needs no alarm.
+      return free ? null : { words: 'wrongTurn', rank: 'alarm', topic: 'route' };
     case 'gps':
-      if (view().status === 'toStart' || view().paused) return null;
+      if (view().status === 'toStart') return null;
       return { words: event.weak ? 'gpsLost' : 'gpsFound', rank: 'first', topic: 'gps' };
     case 'estimatingStopped':
       return { words: 'gpsGone', rank: 'first', topic: 'gps' };

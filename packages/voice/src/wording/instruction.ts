@@ -54,6 +54,10 @@ export function instruction(
     : sentence(where, ...rules, length);
 }
 
+/** Which condition is meant: how far back it lies, and what kind it is. */
+export const naming = ({ t, place }: Phrasebook, condition: Condition, vehicleM: number): string =>
+  sentence(place(condition.chainageM - vehicleM), t(`category.${condition.category}`));
+
 /** An early word on the rules that take time to meet. */
 export const preparation = (book: Phrasebook, rules: readonly Rule[], aheadM: number): string =>
   sentences(

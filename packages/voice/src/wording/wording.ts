@@ -1,6 +1,6 @@
 import type { Condition, Maneuver, Rule, Units } from '@otn/domain';
 import type { Phrase } from '../queue/message';
-import { instruction, preparation } from './instruction';
+import { instruction, naming, preparation } from './instruction';
 import { officialPhrases } from './official-text';
 import { phrasebookFor } from './phrasebook';
 import { speakingMs } from './speaking-time';
@@ -19,6 +19,7 @@ export function wordingFor(language: string, texts: object, units: Units) {
       phrase(instruction(book, condition, vehicleM)),
     briefInstruction: (condition: Condition, vehicleM: number) =>
       phrase(instruction(book, condition, vehicleM, true)),
+    naming: (condition: Condition, vehicleM: number) => naming(book, condition, vehicleM),
     preparation: (rules: readonly Rule[], aheadM: number) =>
       phrase(preparation(book, rules, aheadM)),
     turn: (maneuver: Maneuver, aheadM: number, detail: TurnDetail) =>

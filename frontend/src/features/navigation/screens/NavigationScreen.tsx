@@ -5,6 +5,7 @@ import { Button, goBack, Row } from '@/components/ui';
 import { Banner } from '@/features/drive/components/Banner';
 import { DriveLayout } from '@/features/drive/components/DriveLayout';
 import { HoldButton } from '@/features/drive/components/HoldButton';
+import { JoinBanner } from '@/features/drive/components/JoinBanner';
 import { LocationBanner } from '@/features/drive/components/LocationBanner';
 import { useErrorText } from '@/i18n';
 import { useObservable } from '@/lib/use-observable';
@@ -16,7 +17,7 @@ function Guiding({ navigation }: { navigation: Navigation }) {
   const { t } = useTranslation(['navigation', 'drive', 'common', 'permit', 'errors']);
   const errorText = useErrorText();
   const { guidance, goal } = navigation;
-  const { rerouteError, blocker } = useObservable(navigation.status);
+  const { rerouteError, blocker, joinAtM } = useObservable(navigation.status);
   const { status, position } = useObservable(guidance.scene).view;
   const leave = () => {
     navigation.end();
@@ -43,6 +44,7 @@ function Guiding({ navigation }: { navigation: Navigation }) {
       {status === 'toStart' && position && (
         <Banner tone="warning" icon="navigate" title={t('joinRoute')} />
       )}
+      {joinAtM !== undefined && <JoinBanner atM={joinAtM} onJoin={() => navigation.joinHere()} />}
       {rerouteError !== undefined && (
         <Banner
           tone="warning"

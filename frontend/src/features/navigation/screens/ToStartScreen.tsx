@@ -51,7 +51,7 @@ export function ToStartScreen() {
   const isRunning = useAppSelector((state) => selectRunningTrip(state)?.permitId === permitId);
   const { access, askAgain } = useLocationAccess();
   const navigate = useNavigateToStart();
-  const point = useStartTrip(permitId, mode, { partId: details?.partId });
+  const point = useStartTrip(permitId, mode, { partId: details?.partId, joining: 'offered' });
 
   const frame = { narrow: true, title: t('permit:actions.toStart'), onBack: goBack };
   if (isRunning) return <Redirect href="/drive" />;
