@@ -15,9 +15,12 @@ const SLOWEST_BEND_MPS = 10 * KMH;
 const SAMPLE_M = 15;
 const LOOK_AHEAD_M = CRUISING_MPS ** 2 / (2 * BRAKING_MPS2) + CRUISING_MPS;
 
+/** By route, the speed that each sample's bend allows. Zero until it is first asked for. */
+const bendSpeeds = new WeakMap<GuidedRoute, Float32Array>();
+
 function bendSpeedMps({ points, headingsDeg }: GuidedRoute, m: number): number {
-  const headingAt = (atM: number) => headingsDeg[segmentAt(points, atM)]!;
-  const turnRad = angleBetween(headingAt(m - SAMPLE_M), headingAt(m + SAMPLE_M)) * RAD;
+  const before = headingsDeg[segmentAt(points, m - SAMPLE_M)]!;
+  const turnRad = angleBetween(before, headingsDeg[segmentAt(points, m + SAMPLE_M)]!) * RAD;
   return Math.max(SLOWEST_BEND_MPS, Math.sqrt((CORNERING_MPS2 * 2 * SAMPLE_M) / turnRad));
 }
 
@@ -29,8 +32,11 @@ export function nextSpeedMps(route: GuidedRoute, state: GuidanceState, m: number
     allowed = Math.min(allowed, Math.sqrt(mps ** 2 + 2 * BRAKING_MPS2 * roomM));
   };
   // The samples are fixed to the route, so a bend looks the same from every distance.
-  for (let atM = Math.floor(m / SAMPLE_M) * SAMPLE_M; atM < m + LOOK_AHEAD_M; atM += SAMPLE_M) {
-    meet(bendSpeedMps(route, atM), atM);
+  const bends =
+    bendSpeeds.get(route) ?? new Float32Array((route.lengthM + LOOK_AHEAD_M) / SAMPLE_M + 1);
+  bendSpeeds.set(route, bends);
+  for (let i = Math.floor(m / SAMPLE_M); i * SAMPLE_M < m + LOOK_AHEAD_M; i++) {
+    meet((bends[i] ||= bendSpeedMps(route, i * SAMPLE_M)), i * SAMPLE_M);
   }
   const end = firstFrom(route.conditions, m + LOOK_AHEAD_M);
   for (const condition of route.conditions.slice(state.nextCondition, end)) {

@@ -40,13 +40,15 @@ export class Reading {
     return this.saying !== null && this.lead === null;
   }
 
-  /** What is left after the present phrase. */
-  text(): Text {
+  /** What is left after the present phrase. With `toPlace`, it has to end before its place. */
+  text(toPlace = false): Text {
     const { pace, wording } = this.options;
     const ratio = pace.ratio(this.condition.language);
-    const words = this.left.map(({ ms }) => ms * ratio);
-    if (!this.lead || this.saying) return { phrasesMs: words, whole: 0 };
-    return { phrasesMs: [this.leadMs * pace.ratio(wording().language), ...words], whole: 1 };
+    const phrasesMs =
+      this.lead && !this.saying ? [this.leadMs * pace.ratio(wording().language)] : [];
+    const whole = phrasesMs.length;
+    for (const { ms } of this.left) phrasesMs.push(ms * ratio);
+    return { phrasesMs, whole, condition: toPlace ? this.condition : undefined };
   }
 
   /** Other words came between, so the rest has to be told apart from them. */

@@ -11,13 +11,14 @@ const HEAD_START_MS = 3_000;
 /** No text of a usual length begins further ahead than this, or sooner at the speed driven. */
 const EARLIEST_M = 1_900;
 const EARLIEST_S = 300;
+const LOOK_AGAIN_M = 500;
 /** Conditions after this many have no bearing on when the first begins. */
 const PLANNED_TOGETHER = 6;
 /** A text that is past its place and has more than this left lets those ahead go first. */
 const OVERRUN_MS = 10_000;
 
 const totalMs = ({ phrasesMs }: Text) => phrasesMs.reduce((sum, ms) => sum + ms, 0);
-const withPlace = (reading: Reading): Text => ({ ...reading.text(), condition: reading.condition });
+const withPlace = (reading: Reading) => reading.text(true);
 
 /** The first hearings of a trip: which are owed, whose turn it is, and which must begin early. */
 export class Readings {
@@ -79,10 +80,11 @@ export class Readings {
   /** The readings that would be too late if they waited for their first mark, or for the next step. */
   beginEarly({ chainageM, speedKmh }: GuidanceView): Message[] {
     if (chainageM < this.planAgainAtM || !this.context.voice.isOn) return [];
-    const [next] = this.upcoming();
-    const inMs = this.nextBeginsInMs();
+    const upcoming = this.upcoming();
+    const [next] = upcoming;
+    const inMs = this.nextBeginsInMs(upcoming);
     // Long before a text begins, a few looks are enough.
-    this.planAgainAtM = chainageM + Math.min(200, (speedKmh * KMH * inMs) / 4_000);
+    this.planAgainAtM = chainageM + Math.min(LOOK_AGAIN_M, (speedKmh * KMH * inMs) / 2_000);
     if (!next || inMs > 0) return [];
     this.early.add(next.condition);
     this.replan();
@@ -91,15 +93,16 @@ export class Readings {
 
   /** For how long the voice can talk without holding up a call or a first hearing. */
   spareMs() {
-    return Math.min(this.context.planner.roomMs(), Math.max(0, this.nextBeginsInMs(true)));
+    const beginsInMs = this.nextBeginsInMs(this.upcoming(), true);
+    return Math.min(this.context.planner.roomMs(), Math.max(0, beginsInMs));
   }
 
   /** How soon the next text has to be given to the voice ahead of its mark, or `orAtMark`. */
-  private nextBeginsInMs(orAtMark = false): number {
+  private nextBeginsInMs(readings: Reading[], orAtMark = false): number {
     const { planner, view, voice } = this.context;
     const now = view();
     const { chainageM, speedKmh } = now;
-    const upcoming = this.upcoming().map(withPlace);
+    const upcoming = readings.map(withPlace);
     const condition = upcoming[0]?.condition;
     if (!condition || !isUnderWay(now)) return Infinity;
 
@@ -110,8 +113,8 @@ export class Readings {
     if (tooFarMs > 0 && !orAtMark) return tooFarMs;
 
     const before = this.inTurn().filter((reading) => !this.isOverdue(reading));
-    const { bestMs, msTo } = planner.schedule([...before.map((r) => r.text()), ...upcoming]);
-    const markMs = msTo(condition.chainageM - condition.triggerBeforeM);
+    const { bestMs, forecast } = planner.schedule([...before.map((r) => r.text()), ...upcoming]);
+    const markMs = forecast.msTo(condition.chainageM - condition.triggerBeforeM);
     const fits = before.length === 0 && bestMs >= Math.max(markMs, voice.remainingMs);
     const earlyMs = Math.max(tooFarMs, bestMs - voice.remainingMs - HEAD_START_MS);
     if (!fits) return Math.min(earlyMs, orAtMark ? markMs : Infinity);
@@ -177,7 +180,7 @@ export class Readings {
         if (phrase === 'later') return phrase;
         this.lastToSpeak = reading;
         if (reading.isAtWords) began ??= { chainageM: view().chainageM, atMs: voice.clock.now() };
-        return { ...phrase, conditionId: condition.id };
+        return { text: phrase.text, language: phrase.language, conditionId: condition.id };
       },
       ended(ending) {
         if (ending === 'held') began = null;

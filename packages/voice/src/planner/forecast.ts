@@ -35,32 +35,34 @@ function secondsOn(leg: Leg, m: number) {
   return fromS + (reached - v) / ACCELERATION_MPS2 + (m - fromM - risingM) / top;
 }
 
-/** Where the speed that is driven now stops being a guide: a turn, or a faster kind of road. */
-function changeOfRoadM(
-  { maneuvers, roadClasses = [] }: GuidedRoute & { roadClasses?: readonly RoadClass[] },
-  m: number,
-  untilM: number,
-) {
-  const turnM = maneuvers[firstFrom(maneuvers, m)]?.chainageM ?? Infinity;
-  const ahead = roadClasses.filter(({ fromM, toM }) => toM > m && fromM < untilM);
-  const faster = ahead.find(({ speedKmh }) => speedKmh > ahead[0]!.speedKmh);
-  return Math.min(turnM, faster?.fromM ?? Infinity);
+/** Where the speed that is driven stops being a guide: at each turn, and where a faster road begins. */
+export function changesOfRoad({
+  maneuvers,
+  roadClasses = [],
+}: GuidedRoute & { roadClasses?: readonly RoadClass[] }): { chainageM: number }[] {
+  const faster = roadClasses
+    .filter(({ speedKmh }, i) => speedKmh > (roadClasses[i - 1]?.speedKmh ?? Infinity))
+    .map(({ fromM }) => ({ chainageM: fromM }));
+  return [...maneuvers, ...faster].sort((a, b) => a.chainageM - b.chainageM);
 }
 
-/** Top speeds, each holding up to its `toM`. */
-function ceilingsOf(route: GuidedRoute, view: GuidanceView, steady: boolean, untilM: number) {
+/** Top speeds, each on its stretch. */
+function ceilingsOf(route: GuidedRoute, view: GuidanceView, steadyToM: number, untilM: number) {
   const { chainageM: m, inForce } = view;
   const v = view.speedKmh * KMH;
-  const ceilings = inForce.flatMap(({ condition: { speedLimitKmh }, remainingM }) =>
-    speedLimitKmh ? { fromM: m, toM: m + remainingM, top: Math.max(v, speedLimitKmh * KMH) } : [],
-  );
+  const ceilings: { fromM: number; toM: number; top: number }[] = [];
+  for (const { condition, remainingM } of inForce) {
+    const limitMps = (condition.speedLimitKmh ?? 0) * KMH;
+    if (limitMps) ceilings.push({ fromM: m, toM: m + remainingM, top: Math.max(v, limitMps) });
+  }
   // A limit explains a steady speed, and says where that ends.
-  if (steady && ceilings.length === 0) {
-    ceilings.push({ fromM: m, toM: changeOfRoadM(route, m, untilM), top: 1.1 * v + 0.5 });
+  if (steadyToM > m && ceilings.length === 0) {
+    ceilings.push({ fromM: m, toM: steadyToM, top: 1.1 * v + 0.5 });
   }
   const { maneuvers } = route;
   for (let i = Math.max(1, firstFrom(maneuvers, m)); i < maneuvers.length; i++) {
-    const [from, to] = [maneuvers[i - 1]!, maneuvers[i]!];
+    const from = maneuvers[i - 1]!;
+    const to = maneuvers[i]!;
     if (from.chainageM > untilM) break;
     if (!CORNERS.has(from.kind) || !CORNERS.has(to.kind)) continue;
     const top = Math.max(topBetween(to.chainageM - from.chainageM), from.chainageM < m ? v : 0);
@@ -69,43 +71,49 @@ function ceilingsOf(route: GuidedRoute, view: GuidanceView, steady: boolean, unt
   return ceilings;
 }
 
-export interface Forecast {
-  /** How soon the vehicle can be at a place. Negative behind it. */
-  msTo(chainageM: number): number;
-  speedAt(chainageM: number): number;
-}
-
 /**
- * The fastest that the way up to `untilM` is likely to be driven. A driver who keeps a `steady`
- * speed is taken to go on so, and any other to speed up. Nobody is trusted to brake for a limit.
+ * The fastest that the way up to `untilM` is likely to be driven. The driver keeps the present
+ * speed up to `steadyToM`, and otherwise speeds up. Nobody is trusted to brake for a limit.
  */
-export function forecastOf(
-  route: GuidedRoute,
-  view: GuidanceView,
-  steady: boolean,
-  untilM: number,
-): Forecast {
-  const { chainageM: m } = view;
-  const v = view.speedKmh * KMH;
-  const ceilings = ceilingsOf(route, view, steady, untilM);
-  const edges = ceilings.flatMap(({ fromM, toM }) => [fromM, toM]);
-  const legs: Leg[] = [];
-  for (const fromM of [m, ...edges.filter((e) => e > m && e < untilM).sort((a, b) => a - b)]) {
-    let top = Math.max(CRUISING_MPS, v);
-    for (const ceiling of ceilings) {
-      if (ceiling.fromM <= fromM && fromM < ceiling.toM) top = Math.min(top, ceiling.top);
+export class Forecast {
+  private readonly legs: Leg[] = [];
+
+  constructor(route: GuidedRoute, view: GuidanceView, steadyToM: number, untilM: number) {
+    const v = view.speedKmh * KMH;
+    const ceilings = ceilingsOf(route, view, steadyToM, untilM);
+    let last: Leg | undefined;
+    for (let fromM = view.chainageM, toM = fromM; !last || fromM < untilM; fromM = toM) {
+      let top = Math.max(CRUISING_MPS, v);
+      toM = Infinity;
+      for (const ceiling of ceilings) {
+        if (ceiling.toM <= fromM) continue;
+        if (ceiling.fromM <= fromM) top = Math.min(top, ceiling.top);
+        toM = Math.min(toM, ceiling.fromM > fromM ? ceiling.fromM : ceiling.toM);
+      }
+      const entry = Math.min(top, last ? speedOn(last, fromM) : v);
+      last = { fromM, fromS: last ? secondsOn(last, fromM) : 0, v: entry, top };
+      this.legs.push(last);
     }
-    const last = legs.at(-1);
-    const entry = Math.min(top, last ? speedOn(last, fromM) : v);
-    legs.push({ fromM, fromS: last ? secondsOn(last, fromM) : 0, v: entry, top });
   }
-  const legAt = (atM: number) => {
-    let i = legs.length - 1;
-    while (i > 0 && legs[i]!.fromM >= atM) i--;
-    return legs[i]!;
-  };
-  return {
-    msTo: (atM) => 1000 * (atM > m ? secondsOn(legAt(atM), atM) : (atM - m) / Math.max(v, 1)),
-    speedAt: (atM) => speedOn(legAt(atM), atM),
-  };
+
+  /** How soon the vehicle can be at a place. Negative behind it. */
+  msTo(atM: number): number {
+    const { fromM, v } = this.legs[0]!;
+    return 1000 * (atM > fromM ? secondsOn(this.legAt(atM), atM) : (atM - fromM) / Math.max(v, 1));
+  }
+
+  speedAt(atM: number): number {
+    return speedOn(this.legAt(atM), atM);
+  }
+
+  /** Where a lead before a place is reached, if the lead depends on the speed there. */
+  leadReachedM(placeM: number, leadM: (speedMps: number) => number): number {
+    return placeM - leadM(this.speedAt(placeM - leadM(this.speedAt(placeM))));
+  }
+
+  private legAt(atM: number) {
+    let i = this.legs.length - 1;
+    while (i > 0 && this.legs[i]!.fromM >= atM) i--;
+    return this.legs[i]!;
+  }
 }

@@ -1,12 +1,10 @@
 import type { Condition } from '@otn/domain';
-import { KMH, REMINDER_M, type GuidanceView, type GuidedRoute } from '@otn/guidance';
-import type { Phrase } from '../queue/message';
+import { firstFrom, KMH, type GuidanceView, type GuidedRoute } from '@otn/guidance';
 import type { Pace } from '../queue/pace';
-import { speakingMs } from '../wording/speaking-time';
 import type { Wording } from '../wording/wording';
-import { foreseeCalls, type Subject } from './calls';
+import { Calls, type Call, type Subject } from './calls';
 import { latestStartMs, queued, type Job } from './fit';
-import { forecastOf } from './forecast';
+import { changesOfRoad, Forecast } from './forecast';
 
 export interface PlannerOptions {
   route: GuidedRoute;
@@ -36,23 +34,17 @@ const FOR_WHOLE_SENTENCES_MS = 20_000;
 export const isUnderWay = ({ status, paused, wrongWay, speedKmh }: GuidanceView) =>
   status === 'onRoute' && !paused && !wrongWay && speedKmh * KMH > STANDING_MPS;
 
-function sample({ kind, of }: Subject, wording: Wording): Phrase {
-  if (kind === 'turn') return wording.turn(of, 150, {});
-  if (kind === 'turnNotice') return wording.turn(of, 500, { names: true, lanes: true });
-  const condition = of as Condition;
-  return kind === 'lastCall'
-    ? wording.briefInstruction(condition, condition.chainageM - REMINDER_M)
-    : wording.phrase(wording.t('slowDown', { speed: wording.speed(condition.speedLimitKmh!) }));
-}
-
 /** Looks ahead at turns, braking points and conditions, and knows when the voice will be free. */
 export class Planner {
   private kept = { fromM: 0, speedMps: 0 };
-  /** By turn or condition: each call's length at the usual pace, or null once it was made. */
-  private calls = new WeakMap<object, Partial<Record<Subject['kind'], number | null>>>();
+  private readonly calls: Calls;
+  private readonly changesOfRoad: { chainageM: number }[];
   isSteady = false;
 
-  constructor(private readonly options: PlannerOptions) {}
+  constructor(private readonly options: PlannerOptions) {
+    this.calls = new Calls(options.route, options.wording, options.pace);
+    this.changesOfRoad = changesOfRoad(options.route);
+  }
 
   /** To be called with every step. */
   observe({ chainageM, speedKmh }: GuidanceView) {
@@ -62,20 +54,18 @@ export class Planner {
     this.isSteady = chainageM - this.kept.fromM > STEADY_S * this.kept.speedMps;
   }
 
-  /** Notes that a call has fallen due. Returns whether it had not before. */
-  made({ kind, of }: Subject): boolean {
-    const known = this.calls.get(of);
-    this.calls.set(of, { ...known, [kind]: null });
-    return known?.[kind] !== null;
+  /** Notes that a call has fallen due. */
+  made(subject: Subject) {
+    this.calls.made(subject);
   }
 
   /** The calls up to a place, and how soon the vehicle can be anywhere before it. */
   outlook(untilM: number, view = this.options.view()) {
-    const { route } = this.options;
-    const forecast = forecastOf(route, view, this.isSteady, untilM);
-    const lengthMs = (subject: Subject) => this.lengthMs(subject);
-    const calls = foreseeCalls({ route, forecast, fromM: view.chainageM, untilM, lengthMs });
-    return { calls, msTo: forecast.msTo };
+    const { chainageM } = view;
+    const change = this.changesOfRoad[firstFrom(this.changesOfRoad, chainageM)];
+    const steadyToM = this.isSteady ? (change?.chainageM ?? Infinity) : chainageM;
+    const forecast = new Forecast(this.options.route, view, steadyToM, untilM);
+    return { forecast, calls: this.calls.foresee(forecast, chainageM, untilM) };
   }
 
   /** The next call that would cut in or be held up. A text need not make way for its own last call. */
@@ -83,14 +73,18 @@ export class Planner {
     const view = this.options.view();
     if (!isUnderWay(view)) return undefined;
     const untilM = view.chainageM + (ROOM_MS / 1000) * (view.speedKmh * KMH + 8);
-    const calls = this.outlook(untilM, view).calls.filter(
-      ({ kind, of }) => kind !== 'turnNotice' && !(kind === 'lastCall' && of === own),
-    );
-    return queued(calls)[0];
+    let next: Call | undefined;
+    for (const call of this.outlook(untilM, view).calls) {
+      const waits = call.kind === 'turnNotice' || (call.kind === 'lastCall' && call.of === own);
+      if (!waits && call.fromMs < (next?.fromMs ?? Infinity)) next = call;
+    }
+    return next;
   }
 
   /** For how long the voice can talk undisturbed. */
-  roomMs = (own?: Condition) => this.nextCall(own)?.fromMs ?? Infinity;
+  roomMs() {
+    return this.nextCall()?.fromMs ?? Infinity;
+  }
 
   /**
    * When texts have to begin for each to end before its last call: `bestMs` with sentences kept
@@ -98,26 +92,19 @@ export class Planner {
    */
   schedule(texts: readonly Text[]) {
     const untilM = Math.max(...texts.map(({ condition }) => condition?.chainageM ?? 0));
-    const { calls, msTo } = this.outlook(untilM);
-    const jobs = texts.map(({ condition, ...text }): Job => {
-      if (!condition) return { ...text, byMs: Infinity };
+    const { calls, forecast } = this.outlook(untilM);
+    const jobs = texts.map(({ condition, phrasesMs, whole }): Job => {
+      if (!condition) return { phrasesMs, whole, byMs: Infinity };
       const call = calls.find(({ kind, of }) => kind === 'lastCall' && of === condition);
-      return { ...text, byMs: (call?.fromMs ?? msTo(condition.chainageM)) - BREATH_MS };
+      return {
+        phrasesMs,
+        whole,
+        byMs: (call?.fromMs ?? forecast.msTo(condition.chainageM)) - BREATH_MS,
+      };
     });
     const taken = queued(calls);
     const latestMs = latestStartMs(jobs, taken, true);
     const bestMs = Math.max(latestStartMs(jobs, taken, false), latestMs - FOR_WHOLE_SENTENCES_MS);
-    return { bestMs, latestMs, msTo };
-  }
-
-  private lengthMs(subject: Subject) {
-    const wording = this.options.wording();
-    const { kind, of } = subject;
-    let ms = this.calls.get(of)?.[kind];
-    if (ms === undefined) {
-      ms = speakingMs(sample(subject, wording).text);
-      this.calls.set(of, { ...this.calls.get(of), [kind]: ms });
-    }
-    return ms === null ? null : ms * this.options.pace.ratio(wording.language);
+    return { bestMs, latestMs, forecast };
   }
 }

@@ -39,12 +39,19 @@ const SENTENCE_END = /(?<=(?:\p{L}{3}|[)\d]\))[.!?]) (?=\p{Lu})/u;
 /** Android refuses a long utterance without a word. A piece ends with a clause, or else a word. */
 const PIECE = /.{1,240}$|.{1,239}[.,;:](?= )|.{1,240}(?= )|.{240}/gu;
 
+const known = new WeakMap<Words, Phrase[]>();
+
 /** The authority's words, a sentence a phrase, for the voice alone: the screen shows them untouched. */
-export const officialPhrases = (words: Words): Phrase[] =>
-  expandAbbreviations(withoutLocators(words), words.language)
-    .split(SENTENCE_END)
-    .flatMap((sentence) => sentence.match(PIECE) ?? [])
-    .map((piece) => ({ text: piece.trim(), language: words.language }));
+export function officialPhrases(words: Words): readonly Phrase[] {
+  const phrases =
+    known.get(words) ??
+    expandAbbreviations(withoutLocators(words), words.language)
+      .split(SENTENCE_END)
+      .flatMap((sentence) => sentence.match(PIECE) ?? [])
+      .map((piece) => ({ text: piece.trim(), language: words.language }));
+  known.set(words, phrases);
+  return phrases;
+}
 
 /** Fewer letters than this make no sense on their own. */
 const SHORTEST_REST = 18;
