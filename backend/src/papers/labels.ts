@@ -106,6 +106,12 @@ const en = {
   },
   deliveries: { spoken: 'Spoken', voiceOff: 'Voice off', failed: 'Speech failed' },
   deviationKinds: { offRoute: 'Left the route', wrongWay: 'Wrong way' },
+  drivingTimes: 'Driving times',
+  timeWarnings: {
+    closing: (minutes?: number) => `Warned ${minutes} min before a barred time`,
+    standing: () => 'Warned of a barred time, not under way',
+    driving: () => 'Drove in a barred time',
+  },
 };
 
 export type Labels = typeof en;
@@ -213,6 +219,12 @@ const de: Labels = {
   },
   deliveries: { spoken: 'Gesprochen', voiceOff: 'Stimme aus', failed: 'Ansage fehlgeschlagen' },
   deviationKinds: { offRoute: 'Strecke verlassen', wrongWay: 'Falsche Richtung' },
+  drivingTimes: 'Fahrzeiten',
+  timeWarnings: {
+    closing: (minutes) => `${minutes} Min. vor einer Sperrzeit gewarnt`,
+    standing: () => 'Auf Sperrzeit hingewiesen, nicht unterwegs',
+    driving: () => 'In einer Sperrzeit gefahren',
+  },
 };
 
 /** Papers are labelled in German or, for any other language, in English. */

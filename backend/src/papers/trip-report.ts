@@ -104,6 +104,14 @@ export function tripReportPdf({ trip, events, conditions, timeZone, language }: 
     labels.noDeviations,
   );
 
+  if (summary.timeWarnings.length > 0) paper.heading(labels.drivingTimes);
+  paper.facts(
+    summary.timeWarnings.map(({ kind, at, minutesLeft, chainageM = 0 }) => [
+      format.time(at),
+      `${labels.timeWarnings[kind](minutesLeft)} · ${format.metres(chainageM)}`,
+    ]),
+  );
+
   paper.heading(labels.conditions);
   paper.table(
     [
@@ -135,7 +143,7 @@ export function tripReportPdf({ trip, events, conditions, timeZone, language }: 
   return paper.finish();
 }
 
-/** One row for each condition and each deviation, as the language's Excel opens it. */
+/** One row for each condition, deviation and driving-time warning, as the language's Excel opens it. */
 export function tripReportCsv({ trip, events, conditions, timeZone, language }: TripReport) {
   const labels = labelsFor(language);
   const format = formatsFor(labels, timeZone);
@@ -168,6 +176,14 @@ export function tripReportCsv({ trip, events, conditions, timeZone, language }: 
       time: format.time(deviation.at),
       position: format.position(deviation.position),
       returned: format.time(deviation.returnedAt),
+    })),
+    ...summary.timeWarnings.map((warning) => ({
+      ...common,
+      entry: labels.timeWarnings[warning.kind](warning.minutesLeft),
+      fromStartM: whole(warning.chainageM),
+      time: format.time(warning.at),
+      speedKmh: whole(warning.speedKmh),
+      position: format.position(warning.position ?? null),
     })),
   ];
   return stringify(rows, {

@@ -9,6 +9,7 @@ import type { StoredTrip } from '@/store/slices/trip.slice';
 import { LiveGuidance } from './live-guidance';
 import { permitTrouble } from './permit-trouble';
 import { revisionChanges } from './revision-changes';
+import { TimeWatch, warningWords } from './time-watch';
 import { entriesOf, type Entry } from './trip-events';
 import { TripJournal } from './trip-journal';
 
@@ -27,6 +28,7 @@ const endsLongRest = (event: GuidanceEvent) =>
 /** A running trip on a permit: live guidance, its record, and a watch on the permit. */
 export class PermitTrip {
   readonly guidance: LiveGuidance;
+  readonly times: TimeWatch;
   private readonly journal: TripJournal;
 
   constructor(
@@ -39,6 +41,7 @@ export class PermitTrip {
       onStep: (events) => this.stepped(events),
       onHeard: (hearing) => this.heard(hearing),
     });
+    this.times = new TimeWatch(trip.events);
     this.journal = new TripJournal(trip, () => ({
       guidance: this.guidance.state,
       owedIds: this.guidance.narrator.owedIds,
@@ -98,7 +101,9 @@ export class PermitTrip {
     if (events.some(isAlarm)) vibrateAlarm();
     this.record(events);
     if (events.some(endsLongRest)) this.afterLongRest();
-    if (!this.journal.trip.endedAt) this.watchPermit();
+    if (this.journal.trip.endedAt) return;
+    this.watchPermit();
+    this.watchTimes();
   }
 
   private giveWay() {
@@ -131,6 +136,15 @@ export class PermitTrip {
     const briefingUntilM = this.guidance.view().chainageM + BRIEFING_OFFERED_FOR_M;
     this.journal.write([], { toldOf: null, briefingUntilM });
     refreshPermits().catch(logged('check the permit after a rest'));
+  }
+
+  private watchTimes() {
+    const permit = selectPermit(store.getState(), this.journal.trip.permitId);
+    const { view } = this.guidance.scene.get();
+    const warning = permit && this.times.look(this.route, permit.timeZone, view);
+    if (!warning) return;
+    this.journal.write([this.entry({ ...warning, position: view.position ?? undefined })]);
+    this.guidance.narrator.tell(warningWords(warning), 'notice', 'drivingTime');
   }
 
   /** Says each change to the permit once. */

@@ -173,7 +173,8 @@ export function pictogramOf(rule: Rule, locale: string, units: Units = 'metric')
           wheels(INK, 34, 1.6, 13.5, 17, 31, 34.5),
           line(INK, 1.4, 'M20.5 29.5h7M20.5 27.5v4M27.5 27.5v4'),
         ),
-        figure: inked(figure, 23, figure.length > 2 ? 13 : 16),
+        // Without its unit it would pass for a speed limit.
+        figure: inked(`${figure}m`, 23.5, figure.length > 2 ? 11 : 13),
       };
     case 'clearHeight':
       return {

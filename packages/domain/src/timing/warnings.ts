@@ -57,3 +57,12 @@ export function timeWarning(
     stageOf(last.minutesLeft) <= stageOf(minutesLeft);
   return isKnown ? null : { type: 'windowClosing', at, conditionId, minutesLeft, speedKmh };
 }
+
+/** `standing` and `driving` say what the vehicle did inside a barred span. */
+export type RecordedTimeWarning = TripEvent & { kind: 'closing' | 'standing' | 'driving' };
+
+export const recordedTimeWarnings = (events: readonly TripEvent[]): RecordedTimeWarning[] =>
+  events.filter(isTimeWarning).map((event) => ({
+    ...event,
+    kind: event.type === 'windowClosing' ? 'closing' : wasDriving(event) ? 'driving' : 'standing',
+  }));

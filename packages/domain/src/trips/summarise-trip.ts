@@ -1,6 +1,7 @@
 import type { LatLon } from '../schemas/common';
 import type { Condition } from '../schemas/route';
 import type { TripEvent } from '../schemas/trip';
+import { type RecordedTimeWarning, recordedTimeWarnings } from '../timing/warnings';
 import { asksTheSame, type RevisedCondition } from './revised-conditions';
 
 /** Words that end further past their place than this were late. A place is no more exact. */
@@ -55,6 +56,7 @@ export interface TripSummary {
   /** In the order of the conditions given. */
   conditions: ConditionOutcome[];
   deviations: Deviation[];
+  timeWarnings: RecordedTimeWarning[];
   counts: Record<'announced' | 'spoken' | 'late' | 'missed' | 'overspeed' | 'offRoute', number>;
 }
 
@@ -172,6 +174,7 @@ export function summariseTrip(
   return {
     conditions: outcomes,
     deviations,
+    timeWarnings: recordedTimeWarnings(ordered),
     counts: {
       announced: outcomes.filter(({ announcedAt }) => announcedAt !== null).length,
       spoken: outcomes.filter(({ delivery }) => delivery === 'spoken').length,

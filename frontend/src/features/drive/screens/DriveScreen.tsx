@@ -10,6 +10,7 @@ import { useAppSelector } from '@/store';
 import { selectLatestTrip, type StoredTrip } from '@/store/slices/trip.slice';
 import { CallDispatcher } from '../components/CallDispatcher';
 import { DriveLayout } from '../components/DriveLayout';
+import { ArrivalRow, TimeBanner } from '../components/DrivingTimes';
 import { HoldButton } from '../components/HoldButton';
 import { LocationBanner } from '../components/LocationBanner';
 import { PermitBanners } from '../components/PermitBanners';
@@ -63,10 +64,16 @@ function RunningTrip({ stored }: { stored: StoredTrip }) {
         <>
           <LocationBanner />
           <PermitBanners trip={trip} stored={stored} />
+          <TimeBanner watch={trip.times} />
         </>
       }
       help={<CallDispatcher permitId={permitId} />}
-      controls={<TripControls guidance={trip.guidance} permitId={permitId} />}
+      controls={
+        <>
+          <ArrivalRow watch={trip.times} />
+          <TripControls guidance={trip.guidance} permitId={permitId} />
+        </>
+      }
     />
   );
 }
