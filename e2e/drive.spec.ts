@@ -141,7 +141,8 @@ test('the demo permit is driven to its end, and every condition is heard', async
   const { routePoints, conditions } = await loadDemoPermit(page, server);
   await button(page, 'Start trip').click();
   await button(page, 'Play sound check').click();
-  await expect(page.getByText(/^Played\./)).toBeVisible();
+  await button(page, 'Yes, I did').click();
+  await expect(page.getByText('Heard: English, Deutsch')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Start guidance').click();
   await gps.drive(routePoints, { speedKmh: 72 });

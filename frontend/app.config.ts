@@ -1,10 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import {
-  AndroidConfig,
-  withAndroidManifest,
-  withEntitlementsPlist,
-  withGradleProperties,
-} from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withEntitlementsPlist } from 'expo/config-plugins';
 import prompts from './ios-prompts.json';
 
 const APP_ID = 'eu.oversizenavigation.app';
@@ -104,14 +99,6 @@ const config: ExpoConfig = {
     './patches.config.js',
   ],
 };
-
-// AsyncStorage holds 6 MB on Android unless told, which days of unsent records could fill.
-withGradleProperties(config, (android) => {
-  const key = 'AsyncStorage_db_size_in_MB';
-  android.modResults = android.modResults.filter((item) => !('key' in item && item.key === key));
-  android.modResults.push({ type: 'property', key, value: '100' });
-  return android;
-});
 
 // expo-notifications asks for Apple's push service, which the app does not use.
 withEntitlementsPlist(config, (ios) => {

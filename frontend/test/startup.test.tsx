@@ -4,7 +4,7 @@ import { Text } from 'react-native';
 import { AppProviders } from '@/providers/AppProviders';
 import { Startup } from '@/providers/Startup';
 
-jest.mock('@/lib/files', () => ({}));
+jest.mock('@/lib/files', () => ({ keepOutOfBackups: async () => {} }));
 jest.mock('@/config/env', () => ({ SERVER_URL: '' }));
 
 test.each([

@@ -17,8 +17,11 @@ function writing(path: string, bytes: number, write: (file: File) => void) {
   const file = fileAt(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   write(file);
-  // iCloud leaves out the store that lists these files, so a restored phone could not use them.
-  if (Platform.OS === 'ios') void BlobUtil.ios.excludeFromBackupKey(plainPathOf(Paths.document));
+}
+
+/** Permits and unsent records stay on the device. The stored state lies in this folder too. */
+export async function keepOutOfBackups() {
+  if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(plainPathOf(Paths.document));
 }
 
 /** Null where there is no such file. */

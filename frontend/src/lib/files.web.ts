@@ -81,3 +81,6 @@ export async function listFiles(folder: string): Promise<string[]> {
   const keys = await parts('readonly', (store) => promisifyRequest(store.getAllKeys(range)));
   return [...new Set(keys.map((key) => (key as [string, number])[0]))];
 }
+
+/** A browser backs up nothing of a site. */
+export async function keepOutOfBackups() {}

@@ -9,6 +9,8 @@ import { ErrorState, Loading, Screen } from '@/components/ui';
 import { SERVER_URL } from '@/config/env';
 import { applyLanguage, deviceLanguage } from '@/i18n/instance';
 import { AppError } from '@/lib/failure';
+import { keepOutOfBackups } from '@/lib/files';
+import { logged } from '@/lib/log';
 import { startApp } from '@/runtime/startup/start-app.service';
 import { setUpPage } from './page';
 
@@ -17,6 +19,7 @@ setUpPage();
 
 async function start() {
   if (Platform.OS !== 'web' && !/^https?:\/\/./.test(SERVER_URL)) throw new AppError('noServer');
+  keepOutOfBackups().catch(logged('keep files out of backups'));
   await startApp();
 }
 

@@ -2,7 +2,8 @@ import { AppError } from '@/lib/failure';
 import { logFailure, logged } from '@/lib/log';
 import { restored } from './actions';
 import { readEntry, writeEntries } from './entries';
-import { onWriteByOtherWindow } from './other-windows';
+import { moveFormat1Entries } from './format-1-entries';
+import { onWriteByOtherWindow } from './key-values';
 import type { AccountState } from './slices/account.slice';
 import { writeEnded } from './slices/storage.slice';
 import { store, type RootState } from './store';
@@ -107,6 +108,7 @@ async function open() {
   const format = await readEntry(FORMAT_KEY);
   // An older app must not write over what a newer one stored.
   if (Number(format) > FORMAT_VERSION) throw new AppError('newerStore');
+  if (format === undefined) await moveFormat1Entries();
   if (format !== FORMAT_VERSION) await writeEntries([[FORMAT_KEY, FORMAT_VERSION]]);
   const { account } = await readSlices(keysOf(undefined));
   await restore(account);

@@ -15,7 +15,10 @@ function deviceOf(name: string) {
     .map((entry) => join(entry.parentPath, entry.name))
     .map((path) => [relative(root, path), readFileSync(path)]);
   const storage = JSON.parse(readFileSync(join(FIXTURES, name, 'storage.json'), 'utf8'));
-  return newDevice({ files, storage: Object.entries(storage) });
+  return newDevice({
+    files,
+    [name === 'format-1' ? 'oldStorage' : 'storage']: Object.entries(storage),
+  });
 }
 
 test.each(readdirSync(FIXTURES))('a device store of %s opens whole', async (name) => {
@@ -53,4 +56,22 @@ test.each(readdirSync(FIXTURES))('a device store of %s opens whole', async (name
     );
   }
   expect(stages).toEqual(['reminder']);
+});
+
+test('format 1 moves whole, long entries too, wherever the app is killed', async () => {
+  const released = deviceOf('format-1');
+  const key = [...released.oldStorage.keys()].find((each) => each.endsWith('/outbox'))!;
+  const json = released.oldStorage.get(key)!.slice(1);
+  released.oldStorage.set(key, `+${json.slice(0, 100)}`).set(`${key}#1`, `.${json.slice(100)}`);
+  const { outbox, trip } = (await boot(deviceOf('format-1'), '')).state();
+
+  for (let killAt = 1, isKilled = true; isKilled; killAt++) {
+    const device = newDevice(released);
+    isKilled = await boot(device, '', killAt).then(
+      () => false,
+      () => true,
+    );
+    expect((await boot(device, '')).state()).toMatchObject({ outbox, trip });
+    expect(device.oldStorage.get('format')).toBe('.2');
+  }
 });

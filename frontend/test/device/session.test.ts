@@ -98,7 +98,7 @@ test('offline it is honoured for seven days, which turning the clock back does n
 
 test('a store of a later format is left untouched', async () => {
   const device = newDevice((await fleet.signedInPhone()).device);
-  device.storage.set('format', '.3');
+  device.storage.set('format', '3');
   const before = [...device.storage];
   await expect(fleet.boot(device)).rejects.toThrow('newerStore');
   expect([...device.storage]).toEqual(before);

@@ -1,40 +1,31 @@
 import { emptyDraft, FIRST_PART } from '@otn/domain';
 import '../support/like-hermes';
+import { android } from './android';
 import { fixAt } from './road';
 
 export const PERMIT_ID = 'ABC123DEF';
 export const START_MS = Date.parse('2027-03-10T20:00:00Z');
 
 /**
- * An Android phone, as far as the trip sees it. Its storage, and what it heard and sent, outlive
- * a kill of the app; the app's modules do not.
+ * The app on an Android phone. Its storage, and what it heard and sent, outlive a kill. With a
+ * `server` (an axios adapter) the real outbox, sync and push run against it.
  */
-export function androidPhone() {
+export function androidPhone(server?: (request) => Promise<unknown>) {
   jest.useFakeTimers({ now: START_MS, doNotFake: ['nextTick', 'setImmediate'] });
   const storage = new Map();
   const files = new Map();
-  const phone = {
-    heard: [],
+  const phone = Object.assign(android(startJavaScript), {
     records: [],
-    audio: [],
     vibrations: [],
-    /** Google's location from Wi-Fi and masts, which the user may switch off. */
-    hasNetworkLocation: true,
-    voices: ['de-DE', 'en-GB'],
-    /** With timers frozen only native events reach JavaScript. */
-    locked: false,
-    utteranceMs: 1_500,
     writes: 0,
-    task: null,
     app: null,
     texts: () => phone.heard.map(({ text }) => text),
     stored: () => phone.app.store.getState().trip.latest,
-  };
-  let native;
+  });
 
-  function mockNativeModules() {
-    native = { players: [], utterance: null, handler: null };
-    jest.doMock('@react-native-async-storage/async-storage', () => ({
+  /** As the system does for the task: without any screen. */
+  function startJavaScript() {
+    jest.doMock('expo-sqlite/kv-store', () => ({
       getItem: async (key) => storage.get(key) ?? null,
       multiSet: async (pairs) =>
         pairs.forEach(([key, value]) => (storage.set(key, value), phone.writes++)),
@@ -45,106 +36,38 @@ export function androidPhone() {
       refreshPermits: jest.fn(async () => {}),
     }));
     jest.doMock('@/data/offline', () => jest.requireActual('@/data/offline/selectors'));
-    jest.doMock('@/data/outbox/queue.service', () => ({
-      queueTripRecord: (record) => phone.records.push(record),
-    }));
-    jest.doMock('@/data/sync/sync.service', () => ({ startSync: () => () => {} }));
     jest.doMock('@/lib/files', () => ({}));
+    jest.doMock('@/api/tokens', () => ({ readTokens: async () => null }));
     jest.doMock('expo-crypto', () => ({ randomUUID: () => `trip-${Date.now()}` }));
     jest.doMock('expo-haptics', () => ({
       NotificationFeedbackType: { Error: 'error' },
       notificationAsync: async (type) => phone.vibrations.push(type),
     }));
-    jest.doMock('expo-task-manager', () => ({
-      defineTask: (_, handler) => (native.handler = handler),
-    }));
-    jest.doMock('expo-location', () => ({
-      ...jest.requireActual('expo-location/src/Location.types'),
-      Accuracy: { BestForNavigation: 6 },
-      ActivityType: { AutomotiveNavigation: 2 },
-      async watchPositionAsync({ mayShowUserSettingsDialog = true }) {
-        if (mayShowUserSettingsDialog && !phone.hasNetworkLocation) throw new Error('Declined');
-        return { remove() {} };
-      },
-      startLocationUpdatesAsync: async (_, options) => {
-        if (phone.locked) throw new Error('A foreground service cannot start in the background');
-        phone.task = options;
-      },
-      hasStartedLocationUpdatesAsync: async () => phone.task !== null,
-      stopLocationUpdatesAsync: async () => (phone.task = null),
-    }));
-    jest.doMock('expo-speech', () => ({
-      getAvailableVoicesAsync: async () => phone.voices.map((language) => ({ language })),
-      stop: async () => (native.utterance = null),
-      speak(text, { language, onDone }) {
-        const heard = { text, language, atMs: Date.now(), ended: false };
-        phone.heard.push(heard);
-        native.utterance = { heard, onDone, endsMs: Date.now() + phone.utteranceMs };
-      },
-    }));
-    jest.doMock('expo-audio', () => ({
-      setAudioModeAsync: async (mode) => phone.audio.push(mode),
-      createAudioPlayer() {
-        const player = {
-          playing: false,
-          play: () => (player.playing = true),
-          pause: () => (player.playing = false),
-          seekTo: async () => {},
-          addListener: (_, listener) => (player.listener = listener),
-        } as any;
-        native.players.push(player);
-        return player;
-      },
-    }));
-  }
-
-  const settle = () => new Promise((resolve) => setImmediate(resolve));
-
-  /** Starts the app's JavaScript as the system does for the task: without any screen. */
-  function launch() {
-    jest.clearAllTimers();
-    jest.resetModules();
-    mockNativeModules();
-    const { Platform, AppState } = require('react-native');
-    Platform.OS = 'android';
-    Object.defineProperty(AppState, 'currentState', {
-      get: () => (phone.locked ? 'background' : 'active'),
-    });
+    if (server) require('@/api/client').api.defaults.adapter = server;
+    else {
+      jest.doMock('@/data/sync/sync.service', () => ({ startSync: () => () => {} }));
+      jest.doMock('@/data/outbox/queue.service', () => ({
+        queueTripRecord: (record) => phone.records.push(record),
+      }));
+    }
     require('@/runtime/startup/position-task');
     phone.app = { ...require('@/store'), ...require('@/runtime/trip/trips') };
   }
 
-  async function wait(ms: number) {
+  const settle = () => new Promise((resolve) => setImmediate(resolve));
+
+  async function wait(ms: number, stepMs = 100) {
     await settle();
-    for (let leftMs = ms; leftMs > 0; leftMs -= 100) {
-      if (phone.locked) jest.setSystemTime(Date.now() + 100);
-      else jest.advanceTimersByTime(100);
-      const { utterance, players } = native;
-      if (utterance && Date.now() >= utterance.endsMs) {
-        native.utterance = null;
-        utterance.heard.ended = true;
-        utterance.onDone();
-      }
-      players.filter((p) => p.loop && p.playing).forEach((p) => p.listener({ playing: true }));
+    for (let leftMs = ms; leftMs > 0; leftMs -= stepMs) {
+      phone.pass(stepMs);
       await settle();
     }
   }
 
-  const deliver = (fixes) =>
-    native.handler({
-      data: {
-        locations: fixes.map(({ t, lat, lon, accuracyM, speedMps, headingDeg }) => ({
-          timestamp: t,
-          coords: {
-            latitude: lat,
-            longitude: lon,
-            accuracy: accuracyM,
-            speed: speedMps,
-            heading: headingDeg,
-          },
-        })),
-      },
-    });
+  async function deliver(fixes) {
+    phone.receive(fixes);
+    await settle();
+  }
 
   async function drive(fromM, toM, { speedMps = 20, offsetM = 0, clockAheadMs = 0 } = {}) {
     for (let atM = fromM; atM < toM; atM += speedMps) {
@@ -202,7 +125,7 @@ export function androidPhone() {
   }
 
   async function signIn() {
-    launch();
+    phone.launch();
     await phone.app.openStore();
     const { account } = phone.app.store.getState();
     const user = {
@@ -210,10 +133,15 @@ export function androidPhone() {
       language: 'en',
       email: '',
       name: '',
-      companyId: '',
+      companyId: 'haulier',
       role: 'driver',
     };
-    await require('@/store/persistence').switchAccount({ ...account, user });
+    await require('@/store/persistence').switchAccount({
+      ...account,
+      user,
+      subscription: { status: 'active', subscriptionEnd: null },
+      clockMs: START_MS,
+    });
     await require('@/runtime/startup/start-app.service').startApp();
   }
 
@@ -225,8 +153,5 @@ export function androidPhone() {
     return blocker;
   }
 
-  const stopAudio = () =>
-    native.players.forEach((player) => (player.pause(), (player.play = () => {})));
-
-  return Object.assign(phone, { launch, depart, hold, wait, deliver, drive, stand, stopAudio });
+  return Object.assign(phone, { depart, hold, wait, deliver, drive, stand });
 }

@@ -124,6 +124,7 @@ test('nothing is said during a phone call, and what waited is marked', () => {
   queue.hold();
   queue.say(message('alarm', ['two']));
   expect([speaker.texts(), deliveries, queue.isBusy]).toEqual([['one'], [], false]);
+  expect(speaker.tone).toHaveBeenCalledTimes(2);
   queue.release();
   speaker.finishAll();
   expect(deliveries).toEqual(['two: spoken, held', 'one: spoken, held']);

@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
-import { askToShowService } from './background-positions';
+import { logged } from '@/lib/log';
+import { askToNotify } from './watchdog';
 
 /** `off`: allowed, but the device's location is switched off. */
 export type LocationAccess = 'denied' | 'off' | 'whileUsing' | 'always';
@@ -20,6 +21,7 @@ export async function checkLocationAccess(): Promise<LocationAccess> {
 
 /** Asks for "while using", which all guidance needs. */
 export async function askLocationAccess(): Promise<LocationAccess> {
-  if ((await Location.requestForegroundPermissionsAsync()).granted) await askToShowService();
+  if ((await Location.requestForegroundPermissionsAsync()).granted)
+    await askToNotify().catch(logged('ask to show notices'));
   return checkLocationAccess();
 }

@@ -1,33 +1,32 @@
 import type { Fix } from '@otn/guidance';
-import * as Location from 'expo-location';
+import type { LocationObject } from 'expo-location';
 import { AppState } from 'react-native';
-import { logged } from '@/lib/log';
+import { i18n } from '@/i18n/instance';
+import { logFailure, logged } from '@/lib/log';
+import { observable } from '@/lib/observable';
+import { oneAtATime } from '@/lib/one-at-a-time';
 import { setAlarm } from '@/lib/scheduler';
 import { setBeating } from '@/runtime/speech/audio-session';
+import { currentWording } from '@/runtime/speech/current-wording';
 import { voice } from '@/runtime/speech/voice';
-import { startBackgroundPositions, stopBackgroundPositions } from './background-positions';
-
-const OPTIONS = {
-  // Android's `Highest` drops fixes under 25 m apart, so crawling would read as lost GPS.
-  accuracy: Location.Accuracy.BestForNavigation,
-  timeInterval: 1_000,
-  distanceInterval: 0,
-  // With Google's network location off, Android would ask for it and give no fix after a "No".
-  mayShowUserSettingsDialog: false,
-  // The same wish, as a browser spells it.
-  enableHighAccuracy: true,
-};
+import { startReceiver, stopReceiver } from './receiver';
+import { dismissNotice, showAtRisk, startWatchdog, stopWatchdog } from './watchdog';
 
 const RECHECK_MS = 1_000;
 
 const followers = new Set<(fixes: Fix[]) => void>();
-let watch: Location.LocationSubscription | undefined;
+const inTurn = oneAtATime();
 let returns: { remove(): void } | undefined;
 let cancelRecheck: (() => void) | undefined;
-let changes = Promise.resolve();
+
+/**
+ * Guidance runs out of view and the system has refused its service, as when Android has brought
+ * back a killed process. Positions may then dry up at any moment, until the app is opened.
+ */
+export const isAtRisk = observable(false);
 
 /** The watcher and the background task report the same fixes. The engine takes each once. */
-export function deliverLocations(locations: Location.LocationObject[]) {
+export function deliverLocations(locations: LocationObject[]) {
   if (locations.length === 0) return;
   const fixes = locations.map(({ coords, timestamp }) => ({
     t: timestamp,
@@ -37,44 +36,68 @@ export function deliverLocations(locations: Location.LocationObject[]) {
     speedMps: coords.speed,
     headingDeg: coords.heading,
   }));
-  [...followers].forEach((follower) => follower(fixes));
+  for (const follower of [...followers]) {
+    try {
+      follower(fixes);
+    } catch (error) {
+      // Thrown out of a native event, it would end the app.
+      logFailure('follow a position', error);
+    }
+  }
+}
+
+function noteRisk(isRisky: boolean) {
+  if (isRisky === isAtRisk.get()) return;
+  isAtRisk.set(isRisky);
+  if (!isRisky) return;
+  showAtRisk();
+  voice.say({
+    rank: 'first',
+    next: () => currentWording().phrase(i18n.t('drive:atRisk.spoken')),
+  });
 }
 
 async function switchOn() {
   returns ??= AppState.addEventListener('change', (state) => {
     if (state === 'active') void syncReceiver();
   });
-  // The watcher is the quicker of the two while the app is visible.
-  watch ??= await Location.watchPositionAsync(OPTIONS, (location) => deliverLocations([location]));
-  await startBackgroundPositions(OPTIONS);
+  startWatchdog();
+  try {
+    await startReceiver((location) => deliverLocations([location]));
+    noteRisk(false);
+    dismissNotice();
+  } catch (error) {
+    noteRisk(AppState.currentState !== 'active');
+    throw error;
+  }
 }
 
 async function switchOff() {
-  watch?.remove();
   returns?.remove();
-  watch = returns = undefined;
-  await stopBackgroundPositions();
+  returns = undefined;
+  noteRisk(false);
+  stopWatchdog();
+  await stopReceiver();
 }
 
 /**
- * Runs the receiver while somebody follows it. What the system refuses now is tried again
- * when the app next comes into view; until then the driver sees and hears that GPS is missing.
+ * Runs the receiver while somebody follows it. What the system refuses now is tried again when the
+ * app next comes into view.
  */
-export function syncReceiver() {
-  changes = changes
-    .then(() => {
-      // The receiver keeps a locked phone awake, which the voice needs for what it still owes.
-      if (followers.size === 0 && watch && voice.isBusy) {
-        cancelRecheck?.();
-        cancelRecheck = setAlarm(RECHECK_MS, () => void syncReceiver());
-        return;
-      }
-      setBeating(followers.size > 0);
-      return followers.size > 0 ? switchOn() : switchOff();
-    })
-    .catch(logged('switch the receiver'));
-  return changes;
-}
+export const syncReceiver = () =>
+  inTurn(async () => {
+    cancelRecheck?.();
+    // The receiver keeps a locked phone awake, which the voice needs for what it still owes.
+    if (!isFollowed() && returns && voice.isBusy) {
+      cancelRecheck = setAlarm(RECHECK_MS, () => void syncReceiver());
+      return;
+    }
+    setBeating(isFollowed());
+    await (isFollowed() ? switchOn() : switchOff());
+  }).catch(logged('switch the receiver'));
+
+/** Resolves once the changes that were asked of the receiver so far are made. */
+export const receiverSettled = () => inTurn(async () => {});
 
 export const isFollowed = () => followers.size > 0;
 

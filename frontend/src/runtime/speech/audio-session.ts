@@ -1,9 +1,11 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { AudioModule, setAudioModeAsync } from 'expo-audio';
 import { AppState, Platform } from 'react-native';
 import silenceFile from '@assets/sounds/silence.wav';
 import toneFile from '@assets/sounds/tone.wav';
 import { logged } from '@/lib/log';
+import { oneAtATime } from '@/lib/one-at-a-time';
 import { ringDueAlarms } from '@/lib/scheduler';
+import { createSound, type Sound } from './sound';
 
 /** At 80 km/h an alarm that waits for the next beat is at most 2 m late. */
 const BEAT_MS = 100;
@@ -11,28 +13,26 @@ const BEAT_LOST_MS = 1_000;
 /** Only Android stops JavaScript timers while the screen is locked. */
 const NEEDS_BEAT = Platform.OS === 'android';
 
-let silence: AudioPlayer | undefined;
-let tone: AudioPlayer | undefined;
+let silence: Sound | undefined;
+let tone: Sound | undefined;
 const wanted = { talking: false, beating: false };
 let lastBeatMs = 0;
-let changes = Promise.resolve();
+const inTurn = oneAtATime();
 
 /**
  * expo-speech sets up no audio session and asks for no focus, so a loop of silence does both while
  * the voice talks. The same loop's status events come from native code, and keep arriving in a
  * tunnel with the screen locked, when nothing else does.
  */
-function silencePlayer() {
-  if (!silence) {
-    silence = createAudioPlayer(silenceFile, { updateInterval: BEAT_MS });
-    silence.loop = true;
-    silence.addListener('playbackStatusUpdate', ({ playing }) => {
+const silencePlayer = () =>
+  (silence ??= createSound(silenceFile, {
+    loop: true,
+    updateInterval: BEAT_MS,
+    onStatus({ playing }) {
       if (playing) lastBeatMs = Date.now();
       ringDueAlarms();
-    });
-  }
-  return silence;
-}
+    },
+  }));
 
 const setMode = (ducking: boolean) =>
   setAudioModeAsync({
@@ -53,10 +53,11 @@ async function applyWanted() {
 }
 
 /** A session that the system refuses, as during a call, must not keep the voice from trying. */
-function enqueue(change: () => Promise<void>) {
-  changes = changes.then(change).catch(logged('change the audio session'));
-  return changes;
-}
+const enqueue = (change: () => Promise<void>) =>
+  inTurn(change).catch(logged('change the audio session'));
+
+/** Also while the phone rings. Our patch of expo-audio adds the function. */
+export const isInCall = () => (AudioModule as unknown as { isInCall(): boolean }).isInCall();
 
 /** Lowers the radio and lets the voice through silent mode. Resolves once it may begin. */
 export function setTalking(talking: boolean): Promise<void> {
@@ -84,13 +85,12 @@ export function checkTimersFrozen(): boolean {
 export function playTone(volume: number) {
   void enqueue(async () => {
     await setMode(wanted.talking);
-    if (!tone) {
-      tone = createAudioPlayer(toneFile);
+    tone ??= createSound(toneFile, {
+      loop: false,
       // A tone that outlasted the voice has kept the focus.
-      tone.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
-        if (didJustFinish && !wanted.talking) void enqueue(applyWanted);
-      });
-    }
+      onStatus: ({ didJustFinish }) =>
+        didJustFinish && !wanted.talking && void enqueue(applyWanted),
+    });
     tone.volume = volume;
     await tone.seekTo(0);
     tone.play();

@@ -1,9 +1,10 @@
 import { baseLanguage, VoiceQueue, type Speaker } from '@otn/voice';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
+import { vibrateAlarm } from '@/lib/haptics';
 import { setAlarm } from '@/lib/scheduler';
 import { store } from '@/store';
-import { checkTimersFrozen, playTone, setTalking } from './audio-session';
+import { checkTimersFrozen, isInCall, playTone, setTalking } from './audio-session';
 import { lacksVoice } from './installed-voices';
 
 const settings = () => store.getState().settings;
@@ -18,19 +19,37 @@ let sessionReady = Promise.resolve();
 /** Counts utterances and stops, so that one stopped before it began stays unspoken. */
 let latest = 0;
 
+/** Neither system tells of a call, so the voice looks this often while it talks or is held. */
+const LOOK_EVERY_MS = 500;
+let isHeld = false;
+let cancelLook: (() => void) | undefined;
+
+/** Holds the voice for the time of a phone call, and says whether there is one. */
+function lookForCall(): boolean {
+  const wasHeld = isHeld;
+  isHeld = isInCall();
+  cancelLook?.();
+  if (isHeld || voice.isBusy) cancelLook = setAlarm(LOOK_EVERY_MS, lookForCall);
+  if (isHeld && !wasHeld) voice.hold();
+  if (wasHeld && !isHeld) voice.release();
+  return isHeld;
+}
+
 const speaker: Speaker = {
   isOn: () => settings().voiceOn && settings().volume > 0,
   speak({ text, language }, report) {
     const utterance = ++latest;
-    const fail = () => report('failed');
+    // A call ends an utterance in any of these ways, and then none of them counts.
+    const end: typeof report = (outcome) => void (lookForCall() || report(outcome));
+    const fail = () => end('failed');
     sessionReady
       .then(() => {
-        if (utterance !== latest) return;
+        if (utterance !== latest || lookForCall()) return;
         Speech.speak(text, {
           language: Platform.OS === 'android' ? baseLanguage(language) : language,
           volume: settings().volume,
           // Without its voice a text is read in another language's, which nobody can rely on.
-          onDone: () => report(lacksVoice(language) ? 'failed' : 'spoken'),
+          onDone: () => end(lacksVoice(language) ? 'failed' : 'spoken'),
           onStopped: fail,
           onError: fail,
         });
@@ -41,7 +60,10 @@ const speaker: Speaker = {
     latest += 1;
     void Speech.stop();
   },
-  tone: () => playTone(settings().volume),
+  tone() {
+    playTone(settings().volume);
+    if (isHeld) vibrateAlarm();
+  },
   setBusy(busy) {
     sessionReady = busy ? setTalking(true).then(opened) : setTalking(false);
   },

@@ -36,6 +36,8 @@ const outranks = (entry: Entry, other: Entry) =>
   rankOf(entry) < rankOf(other) &&
   (rankOf(entry) <= RANKS.indexOf('urgent') || rankOf(other) > RANKS.indexOf('notice'));
 
+const isGuidance = ({ rank }: Message) => RANKS.indexOf(rank) < RANKS.indexOf('notice');
+
 const replaces = (newer: Message, older: Message) =>
   newer.topic !== undefined && newer.topic === older.topic && newer.owner === older.owner;
 
@@ -79,6 +81,7 @@ export class VoiceQueue {
       this.waiting = this.waiting.filter((entry) => !replaces(message, entry.message));
       this.waiting.push({ message, failed: false, held: this.isHeld });
     }
+    if (this.isHeld && messages.some(isGuidance)) this.speaker.tone();
     const speaking = this.turn?.entry;
     const cutsIn = (entry: Entry) =>
       outranks(entry, speaking!) && (entry.message.patienceMs ?? 0) <= this.remainingMs;
@@ -105,9 +108,10 @@ export class VoiceQueue {
     this.setBusy(true);
   }
 
-  /** For the time of a phone call: nothing is said, and nothing counts as heard. */
+  /** For the time of a phone call: a tone stands in for guidance, and nothing counts as heard. */
   hold() {
     this.isHeld = true;
+    if (this.turn && isGuidance(this.turn.entry.message)) this.speaker.tone();
     if (this.turn) this.cutOff('held', true);
     for (const entry of this.waiting) entry.held = true;
     this.setBusy(false);

@@ -1,68 +1,14 @@
-import { baseLanguage, type Delivery } from '@otn/voice';
 import { BatteryState } from 'expo-battery';
 import { openSettings } from 'expo-linking';
 import { requestBackgroundPermissionsAsync } from 'expo-location';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
-import { useReadAloud } from '@/features/voice/hooks/use-read-aloud';
-import { isLanguage, LANGUAGE_NAMES } from '@/i18n';
 import { CAN_GUIDE_LOCKED, type LocationAccess } from '@/runtime/positions/location-access';
-import { currentWording } from '@/runtime/speech/current-wording';
-import { useAppSelector } from '@/store';
-import { useInstalledVoices, usePowerState } from '../hooks/use-device';
+import { usePowerState } from '../hooks/use-device';
 import { Check } from './Check';
 
 /** A lit screen with GPS and a map uses this much in two or three hours. */
 const LOW_BATTERY = 0.5;
-
-const languageName = (code: string) => (isLanguage(code) ? LANGUAGE_NAMES[code] : code);
-
-export function SoundCheck() {
-  const { t } = useTranslation('drive');
-  const isOn = useAppSelector(({ settings }) => settings.voiceOn && settings.volume > 0);
-  const [delivery, setDelivery] = useState<Delivery>();
-  const { play } = useReadAloud((_, delivered) => setDelivery(delivered));
-  const state = !isOn ? 'voiceOff' : (delivery ?? 'untried');
-  const result = state === 'spoken' ? 'ready' : state === 'untried' ? 'open' : 'warning';
-  function playCheck() {
-    const wording = currentWording();
-    play([{ id: 'check', phrases: [wording.phrase(wording.t('soundCheck'))] }]);
-  }
-  return (
-    <Check
-      icon="volume-high"
-      title={t('depart.sound.title')}
-      text={t(`depart.sound.${state}`)}
-      result={result}
-    >
-      <Button
-        compact
-        variant="soft"
-        icon="play"
-        label={t('depart.sound.play')}
-        onPress={playCheck}
-      />
-    </Check>
-  );
-}
-
-/** @param languages those of the permit's conditions */
-export function VoicesCheck({ languages }: { languages: string[] }) {
-  const { t, i18n } = useTranslation('drive');
-  const { data: installed } = useInstalledVoices();
-  const needed = [...new Set([i18n.language, ...languages].map(baseLanguage))];
-  const missing = needed.filter((language) => installed && !installed.has(language));
-  const names = (missing.length > 0 ? missing : needed).map(languageName).join(', ');
-  return (
-    <Check
-      icon="language"
-      title={t('depart.voices.title')}
-      text={missing.length > 0 ? t('depart.voices.missing', { languages: names }) : names}
-      result={!installed ? 'open' : missing.length > 0 ? 'warning' : 'ready'}
-    />
-  );
-}
 
 interface LocationCheckProps {
   access: LocationAccess | null;
@@ -91,6 +37,26 @@ export function LocationCheck({ access, onChanged }: LocationCheckProps) {
         variant="soft"
         label={t('depart.location.allowAlways')}
         onPress={allowAlways}
+      />
+    </Check>
+  );
+}
+
+/** For a device on which they were refused. */
+export function NoticesCheck() {
+  const { t } = useTranslation('drive');
+  return (
+    <Check
+      icon="notifications"
+      title={t('depart.notices.title')}
+      text={t('depart.notices.refused')}
+      result="warning"
+    >
+      <Button
+        compact
+        variant="soft"
+        label={t('depart.notices.allow')}
+        onPress={() => openSettings()}
       />
     </Check>
   );

@@ -24,10 +24,12 @@ import { selectRunningTrip } from '@/store/slices/trip.slice';
 import { BackToTripButton } from '../components/BackToTripButton';
 import { Briefing } from '../components/Briefing';
 import { Check } from '../components/Check';
-import { BatteryCheck, LocationCheck, SoundCheck, VoicesCheck } from '../components/DeviceChecks';
+import { BatteryCheck, LocationCheck, NoticesCheck } from '../components/DeviceChecks';
 import { LocationDialog } from '../components/LocationDialog';
 import { ModeChoice } from '../components/ModeChoice';
 import { PartToDrive } from '../components/PartToDrive';
+import { SoundCheck, VoicesCheck } from '../components/VoiceChecks';
+import { useMayNotify } from '../hooks/use-device';
 import { useLocationAccess } from '../hooks/use-location-access';
 import { usePartToDrive } from '../hooks/use-part-to-drive';
 import { useStartTrip } from '../hooks/use-start-trip';
@@ -45,6 +47,7 @@ export function DepartScreen({ permitId, part }: { permitId: string; part?: stri
   const [mode, setMode] = useState<TripMode>(escortByDefault ? 'escort' : 'transport');
   const [briefed, setBriefed] = useState<Record<string, string>>({});
   const { access, askAgain } = useLocationAccess();
+  const { data: mayNotify } = useMayNotify();
   const start = useStartTrip(permitId, mode, { partId: details?.partId, briefed });
 
   if (isRunning) return <Redirect href="/drive" />;
@@ -94,9 +97,10 @@ export function DepartScreen({ permitId, part }: { permitId: string; part?: stri
       </Section>
       <Section title={t('depart.checks')}>
         <ListCard>
-          <SoundCheck />
-          <VoicesCheck languages={conditions.map(({ language }) => language)} />
+          <SoundCheck conditions={conditions} />
+          <VoicesCheck conditions={conditions} />
           <LocationCheck access={access} onChanged={askAgain} />
+          {mayNotify === false && <NoticesCheck />}
           <BatteryCheck />
           <Check
             icon="calendar"
