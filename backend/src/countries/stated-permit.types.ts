@@ -41,6 +41,12 @@ export interface PermitFile {
   attachments: Uint8Array[];
 }
 
+/** The columns of a dispatcher's table that name a place or a route part. */
+export interface PlaceColumns {
+  indexes: number[];
+  read(cells: string[]): Pick<StatedCondition, 'placeWords' | 'parts'>;
+}
+
 /** All that differs from one country's permits to another's. */
 export interface Country {
   language: string;
@@ -49,4 +55,7 @@ export interface Country {
   readPermit(file: PermitFile): StatedPermit;
   readRouteWords(text: RouteText): RouteWords;
   readPlaceWords(text: string): PlaceWords | null;
+  /** Quick, for the API's own thread. */
+  structureNumberIn(text: string): string | undefined;
+  placeColumns(headings: string[]): PlaceColumns;
 }

@@ -4,6 +4,7 @@ import { runTask } from '../workers/pool';
 import type conditionTable from './condition-table.task';
 import type permitPdf from './permit-pdf.task';
 import type { Outcome } from './refusal';
+import type register from './register.task';
 import type routeFile from './route-file.task';
 import type wholePdf from './whole-pdf.task';
 
@@ -21,6 +22,9 @@ export const importConditionTable = (bytes: Uint8Array, encoding: string) =>
   runTask<typeof conditionTable>('importers/condition-table.task', { bytes, encoding }).then(
     valueOf,
   );
+
+export const importRegister = (input: Parameters<typeof register>[0]) =>
+  runTask<typeof register>('importers/register.task', input).then(valueOf);
 
 export const importPermitPdf = (
   input: Parameters<typeof permitPdf>[0],

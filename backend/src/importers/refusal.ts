@@ -11,6 +11,9 @@ const REASONS = {
   saveAsXlsx: 'Tables in xls or ods, or with a password, cannot be read. Save it as plain xlsx',
   noTextColumn: 'No column is headed "Text", "Condition" or "Auflage"',
   noRows: 'The table has headings but no rows',
+  noStructureColumn: 'No column is headed "Bauwerk" or "Structure"',
+  noStructures:
+    'No row has a structure number and either coordinates or a road kilometre on the map',
   brokenPdf: 'The PDF is incomplete or damaged',
   encryptedPdf: 'The PDF is locked with a password. Save a copy without one',
 } as const;

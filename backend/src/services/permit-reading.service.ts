@@ -11,6 +11,7 @@ import { createDraft } from './draft.service';
 import { storePermitPdf } from './permit-pdf';
 import { findOwnPermit } from './permit.service';
 import type { Caller } from './session.service';
+import { knownStructures } from './structure.service';
 import type { Content } from './upload';
 
 type Report = (progress: ReadingProgress) => void;
@@ -33,9 +34,9 @@ export async function readPermit(
   report: Report = () => undefined,
   permitId = '',
 ) {
-  const { roadsFile } = context.region;
-  const structures: never[] = [];
-  const read = await importPermitPdf({ bytes, roadsFile, structures }, report);
+  const { roadsFile, placesFile } = context.region;
+  const structures = await knownStructures(context, caller);
+  const read = await importPermitPdf({ bytes, roadsFile, placesFile, structures }, report);
   const { cover, checks } = read.draft;
   const doubts: ReadingDoubt[] = checks.find(({ kind }) => kind === 'cover')!.doubts;
   if (validityAt(cover, context.clock.now().getTime()) === 'expired') doubts.push('expired');

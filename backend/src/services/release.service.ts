@@ -24,6 +24,7 @@ import { coverColumns, succeedParts, toPermit, type HeldPermit } from './permit-
 import { requireOwner, updatePermit, withPermit } from './permit.service';
 import { approvedParts, findRevision, notReleased, type ApprovedPart } from './revision.service';
 import type { Caller } from './session.service';
+import { rememberStructures } from './structure.service';
 import { progressFromTrips } from './trip-record.service';
 
 const blocked = (blockers: ReleaseBlocker[]) =>
@@ -127,6 +128,7 @@ export async function releaseDraft(context: Context, caller: Caller, id: string,
       releasedAt: tx.clock.now(),
       releasedBy: caller.id,
     });
+    await rememberStructures(tx, caller, draft.conditions);
     await audit(tx, caller, 'permitReleased', { permitId: permit.id, revision: approved.revision });
     return updatePermit(tx, permit.id, {
       ...approved,

@@ -103,6 +103,12 @@ const TABLE: Record<string, [keyof typeof EXPECTED, body?: () => unknown]> = {
   'POST /route/leg': ['dispatcher'],
   'POST /route/inspect': ['dispatcher'],
   'POST /route/guidance': ['dispatcher'],
+  'POST /route/from-words': ['dispatcher'],
+  'POST /route/survey': ['dispatcher'],
+  'POST /route/places': ['dispatcher'],
+  'GET /structures': ['dispatcher'],
+  'PUT /structures/register': ['dispatcher'],
+  'DELETE /structures/register': ['dispatcher'],
   'POST /route-files': ['dispatcher'],
   'POST /condition-tables': ['dispatcher'],
   // Last, because the driver's calls take effect.

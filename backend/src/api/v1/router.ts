@@ -16,6 +16,7 @@ import { tripEndpoints } from './endpoints/trips';
 import { routingEndpoints } from './endpoints/routing';
 import { searchEndpoints } from './endpoints/search';
 import { systemEndpoints } from './endpoints/system';
+import { wordsEndpoints } from './endpoints/words';
 
 const GROUPS = [
   authEndpoints,
@@ -29,6 +30,7 @@ const GROUPS = [
   tripEndpoints,
   pushEndpoints,
   routingEndpoints,
+  wordsEndpoints,
   mapEndpoints,
   searchEndpoints,
   importsEndpoints,

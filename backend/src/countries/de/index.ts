@@ -1,6 +1,7 @@
 import type { Country } from '../stated-permit.types';
 import { readGermanPermit } from './permit';
-import { readPlaceWords } from './place-words';
+import { placeColumns } from './place-columns';
+import { readPlaceWords, structureNumberIn } from './place-words';
 import { readRouteWords } from './route-words';
 
 export const germany: Country = {
@@ -9,4 +10,6 @@ export const germany: Country = {
   readPermit: readGermanPermit,
   readRouteWords,
   readPlaceWords,
+  structureNumberIn,
+  placeColumns,
 };

@@ -54,6 +54,7 @@ const OPEN = pattern(
 const ONE = pattern(
   String.raw`(?<!\p{L})(?:${CORNER}:? (?:auf )?${ARTICLE}(?=\p{Lu})|(?=${JUNCTION_PREFIX}|\p{Lu}\p{L}+er (?:Kreuz|Dreieck)))${NAME}`,
 );
+const CROSSING = pattern(`^ ?(${ROAD_NUMBER}) ?[/x×&] ?(${ROAD_NUMBER}) ?$`);
 const TOWN = pattern(String.raw`${word('OD|OL|Ortsdurchfahrt|Ortslage')} ${NAME}`);
 const STREET = pattern(
   String.raw`(?:(?<![\p{L}-])\p{Lu}\p{L}+(?:er|e) )?\p{Lu}[\p{L}.-]*?(?<=[Ss]tr\.|[Ss]tra(?:ß|ss)e|[Ww]eg|[Aa]llee|[Rr]ing|[Dd]amm|[Pp]latz|[Gg]asse|[Uu]fer)(?!\p{L})`,
@@ -70,8 +71,8 @@ const OFFSET = pattern(String.raw`(?:\d ?k?m|kurz|unmittelbar) (?:vor|nach|hinte
 const kmOf = (figure: string) => parseDecimal(figure.replace(/ ?\+ ?/, '.'));
 
 /** "BW 6517 512" and "6517512/1" as one number. A structure's parts lie side by side. */
-export const structureNumber = (text: string): string | undefined =>
-  pattern(SEVEN).exec(text)?.slice(1).join('');
+export const structureNumberIn = (text: string): string | undefined =>
+  STRUCTURE_NUMBER.exec(text)?.slice(1).join('');
 
 /** A text from which what has been read is taken out, so that no word counts twice. */
 class Rest {
@@ -122,6 +123,10 @@ export function readPlaceWords(text: string): PlaceWords | null {
       .replace(/(?<=\p{L}-)\n/gu, '')
       .replace(/\s+/g, ' '),
   );
+  const crossing = CROSSING.exec(rest.text)
+    ?.slice(1)
+    .flatMap((each) => namedOf(each) ?? []);
+  if (crossing) return { road: crossing[0], at: [crossing[1]!] };
   const position = coordinatesIn(text);
   const number = rest.take(STRUCTURE_NUMBER)?.slice(1).join('');
   const nodes = [...rest.text.matchAll(NODE)].map((match) => match.slice(1).join(''));

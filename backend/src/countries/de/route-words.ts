@@ -114,7 +114,13 @@ function endOf(line = ''): RouteEnd {
   const street = itemsOf(parts.filter((part) => part !== town).join(', ')).find(
     (item) => item.kind === 'named',
   );
-  return { at: coordinatesIn(line), town: town?.replace(postcode, ''), street };
+  const house = street && !street.junction && /\p{Ll}\.? ?\d+ ?[a-z]?$/u.test(street.words);
+  return {
+    house: house ? street.words : undefined,
+    at: coordinatesIn(line),
+    town: town?.replace(postcode, ''),
+    street,
+  };
 }
 
 /** Takes "Start: …" and "Ziel: …" lines out of a text that was pasted whole. */

@@ -9,6 +9,8 @@ const LANE_M = 12;
 /** From a motorway's axis to where a junction's ramps meet the crossing road. */
 export const RAMP_END_M = 110;
 const LOOP_M = 100;
+const POSTS_M = 500;
+const CROSSING_KM: Record<string, number> = { 'A 77': 44, 'A 78': 118 };
 
 /** Each carriageway, a quarter turn to the right of the one before, in metres from the crossing. */
 const CARRIAGEWAYS = [
@@ -58,6 +60,12 @@ export function drawMotorways(sketch: Sketch) {
       { highway: 'motorway', ref, oneway: 'yes', lanes: '2' },
       ...(ref === 'A 78' ? [] : index === 0 ? bridges : bridges.reverse()),
     );
+
+    // Both motorways count up in their first carriageway's direction.
+    for (const alongM of index < 2 ? range(Math.ceil(fromM / POSTS_M) * POSTS_M, toM, POSTS_M) : []) {
+      const distance = (CROSSING_KM[ref]! + alongM / 1000).toFixed(1);
+      sketch.node(place([2 * LANE_M, alongM]), { highway: 'milestone', distance });
+    }
 
     const slip = (sign: number): Spot[] => [
       [LANE_M, junctionM + sign * 350],

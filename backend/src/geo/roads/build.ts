@@ -8,7 +8,7 @@ import { readRoads, type Mark, type MarkKind } from './roads';
 import { FLAGS, labelKey, onGrid, packPoints, rankOf, ROAD_CLASSES } from './way';
 
 /** Raise it when the tables or `labelKey` change. */
-export const ROADS_FORMAT = 2;
+export const ROADS_FORMAT = 3;
 
 const TABLES = `
   CREATE TABLE ways (id INTEGER PRIMARY KEY, osm_id, rank, speed, flags, numbers, name, structure, keys, line);
@@ -79,6 +79,7 @@ export function buildRoadIndex(shapes: Iterable<Shape | Restriction>, db: Databa
   const insertWay = db.prepare('INSERT INTO ways VALUES (NULL, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
   const insertCell = db.prepare('INSERT INTO new_way_cells VALUES (?, ?)');
   const insertLabel = db.prepare('INSERT INTO new_labels VALUES (?, ?)');
+  const insertTurn = db.prepare('INSERT INTO turns VALUES (?, ?, ?)');
   const insertMark = db.prepare('INSERT INTO marks VALUES (?, ?, ?, ?, ?, ?, ?)');
   const addMark = (kind: MarkKind, { name, number, ...at }: Mark) =>
     insertMark.run(kind, cellOf(at), labelKey(name), name, number, at.lat, at.lon);
@@ -109,7 +110,11 @@ export function buildRoadIndex(shapes: Iterable<Shape | Restriction>, db: Databa
 
   db.transaction(() => {
     for (const shape of shapes) {
-      if (shape.type === 'restriction') continue;
+      if (shape.type === 'restriction') {
+        const rule = shape.tags['restriction:hgv'] ?? shape.tags.restriction;
+        if (rule) insertTurn.run(shape.from, shape.to, Number(rule.startsWith('only')));
+        continue;
+      }
       if (shape.type === 'line') {
         addWay(shape);
         continue;

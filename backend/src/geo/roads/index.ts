@@ -4,3 +4,8 @@ export { findLine } from './line/find-line';
 export type * from './words.types';
 export { placeOnLine } from './place/place-on-line';
 export { surveyLine, type Survey } from './survey';
+export { findPlaces, withJunctionSize } from './find-places';
+export { findKilometre, kilometresOn } from './kilometres';
+export { checkLine } from './line/check-line';
+export { labelKey } from './way';
+export { withHouses } from './houses';

@@ -34,6 +34,8 @@ export interface RouteEnd {
   at?: LatLon;
   town?: string;
   street?: Named;
+  /** The street with its house number. */
+  house?: string;
 }
 
 export interface RouteWords {

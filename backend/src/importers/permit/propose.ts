@@ -14,7 +14,7 @@ import {
 } from '@otn/domain';
 import { boxesOf, type Line } from '@otn/domain/pages';
 import type { Country, StatedPart, StatedPermit } from '../../countries/stated-permit.types';
-import { findLine, surveyLine, type KnownStructure, type Roads } from '../../geo/roads';
+import { findLine, surveyLine, withHouses, type KnownStructure, type Roads } from '../../geo/roads';
 import { Refusal } from '../refusal';
 import { placedConditions, type SurveyedPart } from './propose-conditions';
 
@@ -56,6 +56,7 @@ function leftoverChecks(leftovers: StatedPermit['leftovers']): Check[] {
 
 export interface MapKnowledge {
   roads: Roads;
+  placesFile: string;
   /** Where the company's dispatchers have placed structures before. */
   structures: KnownStructure[];
 }
@@ -65,7 +66,7 @@ function surveyed(
   index: number,
   permit: StatedPermit,
   country: Country,
-  roads: Roads,
+  { roads, placesFile }: MapKnowledge,
 ) {
   const { label, loaded, start, words, end } = stated;
   const routeText = {
@@ -73,7 +74,10 @@ function surveyed(
     words: words.slice(0, LIMITS.notesChars),
     end: end?.slice(0, LIMITS.conditionChars),
   };
-  const { points, doubts } = findLine(roads, country.readRouteWords(routeText));
+  const { points, doubts } = findLine(
+    roads,
+    withHouses(country.readRouteWords(routeText), placesFile),
+  );
   const id = index === 0 ? FIRST_PART.id : randomUUID();
   const route = routeAlong(points);
   const { vehicle } = permit.vehicles[loaded ? 'loaded' : 'empty'];
@@ -97,19 +101,19 @@ function surveyed(
 export function proposeDraft(
   permit: StatedPermit,
   country: Country,
-  { roads, structures }: MapKnowledge,
+  map: MapKnowledge,
   onPart: (done: number, of: number) => void,
 ): Draft {
   if (permit.parts.length > LIMITS.parts)
     throw new Refusal('tooLarge', `${LIMITS.parts} route parts`);
   const found: (SurveyedPart & { check: Check })[] = permit.parts.map((part, index) => {
     onPart(index, permit.parts.length);
-    return surveyed(part, index, permit, country, roads);
+    return surveyed(part, index, permit, country, map);
   });
   const unrouted = { ...emptyPart(FIRST_PART), vehicle: permit.vehicles.loaded.vehicle };
   const parts = found.length > 0 ? found.map(({ part }) => part) : [unrouted];
   const placed = permit.conditions.flatMap((stated) =>
-    placedConditions(stated, found, country, structures).map(({ condition, ...rest }) => {
+    placedConditions(stated, found, country, map.structures).map(({ condition, ...rest }) => {
       const check = checkOf(stated, { kind: 'condition', conditionId: condition.id, ...rest });
       return { condition: { ...condition, sourcePage: check.source[0]?.page }, check };
     }),

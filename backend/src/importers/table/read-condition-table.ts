@@ -1,4 +1,6 @@
 import { LIMITS, type ConditionColumn, type ConditionRow, type ConditionTable } from '@otn/domain';
+import { germany } from '../../countries/de';
+import type { Country } from '../../countries/stated-permit.types';
 import { Refusal } from '../refusal';
 import { columnsOf, holdsKilometres, saysMetres, withUnits } from './headings';
 import { readRow } from './row';
@@ -27,7 +29,11 @@ const shiftedRow = (row: number, cells: Cell[]): ConditionRow => ({
 });
 
 /** Reads xlsx, CSV or cells pasted from a spreadsheet, from the row with the most known headings. */
-export async function readConditionTable(bytes: Buffer, codePage: string): Promise<ConditionTable> {
+export async function readConditionTable(
+  bytes: Buffer,
+  codePage: string,
+  country: Country = germany,
+): Promise<ConditionTable> {
   const sheets = await sheetsOf(bytes, codePage);
   const [best] = sheets
     .flatMap((sheet) =>
@@ -69,12 +75,31 @@ export async function readConditionTable(bytes: Buffer, codePage: string): Promi
 
   const isMetres = (column: ConditionColumn) =>
     column === 'triggerBeforeM' || saysMetres(headings[columns.get(column) ?? -1]);
-  const used = new Set(columns.values());
+  const marker = columns.get('roadMarker');
+  const taken = new Set([...columns.values()].filter((index) => index !== marker));
+  const places = country.placeColumns(
+    headings.map((heading, index) =>
+      taken.has(index) ? '' : index === distance ? 'km' : String(heading),
+    ),
+  );
+  function placeOf(cells: Cell[]) {
+    const { placeWords, parts } = places.read(cells.map(String));
+    return {
+      ...(placeWords && { placeWords: placeWords.slice(0, LIMITS.conditionChars) }),
+      ...(parts?.length && { parts }),
+    };
+  }
+  const used = new Set([...columns.values(), ...places.indexes]);
   return {
     rows: filled.map(({ cells, row }) =>
       cells.slice(headings.length).some(isFilled)
         ? shiftedRow(row, cells)
-        : readRow(row, (column) => cells[columns.get(column) ?? -1] ?? '', isMetres),
+        : readRow(
+            row,
+            (column) => cells[columns.get(column) ?? -1] ?? '',
+            isMetres,
+            placeOf(cells),
+          ),
     ),
     ignoredColumns: headings
       .filter((heading, index) => !used.has(index) && isFilled(heading))

@@ -41,6 +41,7 @@ export function readRow(
   row: number,
   cellOf: (column: ConditionColumn) => Cell,
   isMetres: (column: ConditionColumn) => boolean,
+  named: Pick<ConditionRow, 'placeWords' | 'parts'>,
 ): ConditionRow {
   const problems: CellProblem[] = [];
   const textOf = (column: ConditionColumn) => String(cellOf(column)).trim();
@@ -99,6 +100,7 @@ export function readRow(
   const category = read('category', (word) => meaningOf(CATEGORIES, word)) ?? 'other';
   const saysGeneral = read('general', (word) => meaningOf(ANSWERS, word)) === 'yes';
   const hasPlace =
+    named.placeWords !== undefined ||
     (chainageM !== 0 && !isEmpty('chainageM')) ||
     !(['lat', 'lon', 'coordinates', 'roadMarker'] as const).every(isEmpty);
   if (saysGeneral && hasPlace) refuse('general', 'unreadable');
@@ -109,6 +111,7 @@ export function readRow(
     text,
     category: category === 'general' ? 'other' : category,
     general,
+    ...named,
     ...(!general && { chainageM, endChainageM, position }),
     roadMarker: read('roadMarker', (typed) => typed.slice(0, LIMITS.lineChars)) ?? marker?.value,
     triggerBeforeM: metres('triggerBeforeM'),

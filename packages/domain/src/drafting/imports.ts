@@ -56,7 +56,16 @@ export function conditionFromRow(
   route: readonly RoutePoint[],
   defaults: Pick<DraftCondition, 'id' | 'language'>,
 ): DraftCondition {
-  const { row: _row, problems, chainageM, endChainageM, position, general, ...words } = row;
+  const {
+    row: _row,
+    parts: _parts,
+    problems,
+    chainageM,
+    endChainageM,
+    position,
+    general,
+    ...words
+  } = row;
   const condition = unplacedCondition({ ...defaults, ...words });
   if (general) return { ...condition, general };
 

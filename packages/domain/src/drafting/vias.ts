@@ -1,4 +1,4 @@
-import { bearingDeg, distanceM, measureRoute, routeLengthM } from '../geometry/chainage';
+import { bearingDeg, distanceM, measureRoute, placeAt, routeLengthM } from '../geometry/chainage';
 import { longStraightLegs } from '../importing/straight-legs';
 import type { LatLon } from '../schemas/common';
 import type { DraftRoute, Leg } from '../schemas/draft';
@@ -12,6 +12,8 @@ export interface Pen {
   /** The way along the roads. Its ends lie on the nearest road, not on the points asked for. */
   plan(from: RouteRequest['from'], to: LatLon): Promise<LatLon[]>;
 }
+
+type Via = DraftRoute['vias'][number];
 
 /** Moving a point of an imported line redraws this much to either side, or as far as it moved. */
 const REDRAWN_M = 150;
@@ -38,10 +40,29 @@ async function connect(
 const startOf = ({ legs, vias }: DraftRoute, leg: number) =>
   leg > 0 ? leaving(legs[leg - 1]!) : vias[0]!;
 
-export async function appendVia(route: DraftRoute, point: LatLon, pen: Pen): Promise<DraftRoute> {
-  if (route.vias.length === 0) return { vias: [plainPoint(point)], legs: [] };
+/** The points of a line up to where it first enters a junction, if it starts outside it. */
+function upTo(points: LatLon[], { radiusM = 0, ...middle }: Via): LatLon[] {
+  const inside = points.findIndex((point) => distanceM(point, middle) < radiusM);
+  if (inside < 1) return points;
+  const route = measureRoute(points.slice(inside - 1, inside + 1));
+  const [outM, inM] = route.map((point) => distanceM(point, middle)) as [number, number];
+  const edge = placeAt(route, (routeLengthM(route) * (outM - radiusM)) / (outM - inM));
+  return [...points.slice(0, inside), plainPoint(edge)];
+}
+
+/**
+ * A junction stands for all its ramps and carriageways. The leg to one stops at its edge, where
+ * every way through it is still open, and the next leg chooses. Its middle would be one ramp.
+ */
+export async function appendVia(route: DraftRoute, via: Via, pen: Pen): Promise<DraftRoute> {
+  const { lat, lon, radiusM } = via;
+  if (route.vias.length === 0)
+    return { vias: [{ lat, lon, ...(radiusM && { radiusM }) }], legs: [] };
   const end = route.legs.length;
-  return spliceLegs(route, end, 0, [await connect(pen, pen.kind, startOf(route, end), point)]);
+  const from: Via = startOf(route, end);
+  const leg = await connect(pen, pen.kind, from, plainPoint(via));
+  const points = upTo([...upTo(leg.points, via)].reverse(), from).reverse();
+  return spliceLegs(route, end, 0, [leg.kind === 'routed' ? { ...leg, points } : leg]);
 }
 
 /** Makes one leg anew, along the roads or straight, as the pen says. */

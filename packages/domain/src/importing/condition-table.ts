@@ -50,6 +50,10 @@ export const conditionRowSchema = z.object({
   position: latLonSchema.optional(),
   /** Such as "km 43,2". It helps a person find the place, and never is one. */
   roadMarker: z.string().optional(),
+  /** The columns for road, kilometre, structure and place as one text, for `POST /route/places`. */
+  placeWords: z.string().optional(),
+  /** Labels of route parts. */
+  parts: z.array(z.string()).optional(),
   triggerBeforeM: z.int().optional(),
   speedLimitKmh: z.number().optional(),
   sourcePage: z.int().optional(),

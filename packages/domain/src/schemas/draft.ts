@@ -18,7 +18,8 @@ export const legSchema = z.object({
 export type Leg = z.infer<typeof legSchema>;
 
 export const draftRouteSchema = z.object({
-  vias: z.array(latLonSchema).max(LIMITS.viaPoints),
+  /** A junction that is the only point so far has a size, since no carriageway is chosen yet. */
+  vias: z.array(latLonSchema.extend({ radiusM: z.number().optional() })).max(LIMITS.viaPoints),
   /** One fewer than `vias`. */
   legs: z.array(legSchema).max(LIMITS.viaPoints),
 });

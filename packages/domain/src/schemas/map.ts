@@ -5,6 +5,8 @@ export const placeSchema = latLonSchema.extend({
   label: z.string(),
   /** A house that was asked for and is not on the map, so that this is only its street or town. */
   missingHouseNumber: z.string().optional(),
+  /** Of a junction: the circle round the place that holds all its ramps. */
+  radiusM: z.number().optional(),
 });
 export type Place = z.infer<typeof placeSchema>;
 

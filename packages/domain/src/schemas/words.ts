@@ -65,3 +65,42 @@ export const roadKilometreSchema = latLonSchema.extend({
   chainageM: z.number(),
 });
 export type RoadKilometre = z.infer<typeof roadKilometreSchema>;
+
+export const lineCheckSchema = z.object({
+  /** The text's roads and junctions in its order. An `unknown` one is not on the map. */
+  items: z.array(
+    z.object({
+      words: z.string(),
+      state: z.enum(['driven', 'missing', 'unknown']),
+      fromM: z.number().optional(),
+    }),
+  ),
+  /** Where the line leaves the likeliest way along the text's roads, which takes `insteadM`. */
+  detours: z.array(z.object({ fromM: z.number(), toM: z.number(), insteadM: z.number() })),
+});
+export type LineCheck = z.infer<typeof lineCheckSchema>;
+
+/** The answer of `POST /route/survey`. */
+export const lineSurveySchema = z.object({
+  kilometres: z.array(roadKilometreSchema),
+  check: lineCheckSchema.optional(),
+});
+export type LineSurvey = z.infer<typeof lineSurveySchema>;
+
+/** For each text of `POST /route/places`: its place, or why it has none. */
+export const placeAnswerSchema = z.union([
+  foundPlaceSchema,
+  z.object({ problem: z.enum(['unreadable', 'notOnLine']) }),
+]);
+export type PlaceAnswer = z.infer<typeof placeAnswerSchema>;
+
+/** How many structures a company knows, from released permits and from its register. */
+export const structureCountSchema = z.object({ placed: z.int(), register: z.int() });
+export type StructureCount = z.infer<typeof structureCountSchema>;
+
+export const registerImportSchema = z.object({
+  imported: z.int(),
+  /** The rows, as a spreadsheet numbers them, with no structure number or no place. */
+  skippedRows: z.array(z.int()),
+});
+export type RegisterImport = z.infer<typeof registerImportSchema>;

@@ -1,12 +1,19 @@
 import { once } from 'node:events';
 import multipart from '@fastify/multipart';
-import { conditionTableSchema, LIMITS, permitProposalSchema, routeFileSchema } from '@otn/domain';
+import {
+  conditionTableSchema,
+  LIMITS,
+  permitProposalSchema,
+  registerImportSchema,
+  routeFileSchema,
+} from '@otn/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { ApiError, tooLarge } from '../../../errors';
-import { importConditionTable, importRouteFile } from '../../../importers';
+import { importConditionTable, importRegister, importRouteFile } from '../../../importers';
 import { proposalAnswer } from '../../../importers/permit/proposal-answer';
 import { readPermit } from '../../../services/permit-reading.service';
+import { replaceRegister } from '../../../services/structure.service';
 import type { Endpoints } from '../../endpoints';
 
 /** For a CSV file that is not Unicode. Excel saves in its region's code page. */
@@ -65,5 +72,26 @@ export const importsEndpoints: Endpoints = async (api, { context }) => {
       },
     },
     async (request) => importConditionTable(await uploadedFile(request), request.query.encoding),
+  );
+
+  api.put(
+    '/structures/register',
+    {
+      config,
+      schema: {
+        summary: "Put a table of structures in place of the company's register",
+        consumes,
+        querystring: z.object({ encoding: encodingSchema }),
+        response: { 200: registerImportSchema },
+      },
+    },
+    async (request) => {
+      const { structures, skippedRows } = await importRegister({
+        bytes: await uploadedFile(request),
+        encoding: request.query.encoding,
+        roadsFile: context.region.roadsFile,
+      });
+      return { imported: await replaceRegister(context, request.caller, structures), skippedRows };
+    },
   );
 };

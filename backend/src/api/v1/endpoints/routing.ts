@@ -14,6 +14,7 @@ import type { Endpoints } from '../../endpoints';
 
 /** One point as JSON, with every digit of a double. */
 const POINT_BYTES = 64;
+export const LINE_BYTES = LIMITS.routePoints * POINT_BYTES;
 
 export const routingEndpoints: Endpoints = async (api, { context }) => {
   const { router } = context.region;
@@ -40,7 +41,7 @@ export const routingEndpoints: Endpoints = async (api, { context }) => {
     '/route/inspect',
     {
       config: { access: 'dispatcher' },
-      bodyLimit: LIMITS.routePoints * POINT_BYTES,
+      bodyLimit: LINE_BYTES,
       schema: { body: inspectionRequestSchema, response: { 200: inspectionSchema } },
     },
     ({ body }) => router.inspect(body),
@@ -50,7 +51,7 @@ export const routingEndpoints: Endpoints = async (api, { context }) => {
     '/route/guidance',
     {
       config: { access: 'dispatcher' },
-      bodyLimit: LIMITS.routePoints * POINT_BYTES,
+      bodyLimit: LINE_BYTES,
       schema: { body: guidanceRequestSchema, response: { 200: routeGuidanceSchema } },
     },
     async ({ body }) => {

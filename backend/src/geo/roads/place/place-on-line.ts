@@ -58,6 +58,13 @@ function byPositions(survey: Survey, from: LatLon, to?: LatLon): Clue {
   return { exact: true, spans: spans.filter(({ fromM, toM }) => toM - fromM <= longestM) };
 }
 
+/** A register's one point stands for all of its bridge. */
+function byKnownStructure(survey: Survey, { from, to }: KnownStructure): Clue {
+  const clue = byPositions(survey, from, to);
+  const whole = (span: Span) => structuresOn(survey).find((each) => overlap(each, span)) ?? span;
+  return to ? clue : { ...clue, spans: clue.spans.map(whole) };
+}
+
 function byKilometre(survey: Survey, { road, km, kmMayBeLocal }: PlaceWords): Clue | undefined {
   const numbers = road?.labels ?? survey.runs.flatMap(({ way }) => way.numbers);
   const scales = [...new Set(numbers.map(labelKey))].flatMap((key) => scalesOn(survey, key));
@@ -128,7 +135,7 @@ function cluesOf(survey: Survey, road: Span[], words: PlaceWords, known?: KnownS
   const named = structure?.name ? byStructureName(survey, structure.name) : undefined;
   return [
     position && byPositions(survey, position),
-    known && byPositions(survey, known.from, known.to),
+    known && byKnownStructure(survey, known),
     byKilometre(survey, words),
     // Few bridges have their name on the map.
     named?.spans.length ? named : undefined,
