@@ -1,6 +1,6 @@
 import { formatPermitId } from '@otn/domain';
 import { expect, it } from 'vitest';
-import { pdfLines } from '../../src/importers/permit/pdf-lines';
+import { pdfLines } from '../support/pdf-lines';
 import { readRouteFile } from '../../src/importers/route/read-route-file';
 import { shareQrSvg } from '../../src/papers/qr';
 import { startTestServer } from '../support';

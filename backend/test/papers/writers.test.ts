@@ -1,7 +1,7 @@
 import { emptyDraft, FIRST_PART } from '@otn/domain';
 import { parse } from 'csv-parse/sync';
 import { expect, it } from 'vitest';
-import { pdfLines } from '../../src/importers/permit/pdf-lines';
+import { pdfLines } from '../support/pdf-lines';
 import { readRouteFile } from '../../src/importers/route/read-route-file';
 import { routeGpx } from '../../src/papers/gpx';
 import { handoutPdf } from '../../src/papers/handout';

@@ -50,3 +50,33 @@ export const examplePermit = (conditionCount = 12, shift = 0): InventedPermit =>
     };
   }),
 });
+
+const WORKS = '99001 Eschenfurt, Industriestraße 3';
+const SUBSTATION = '99001 Eschenfurt, Ostenauer Straße 1 {Umspannwerk}';
+const YARD = '99001 Eschenfurt, Südheider Straße';
+
+/** Out, loaded and back on the roads of the practice region. */
+export const practicePermit = (): InventedPermit => ({
+  ...examplePermit(),
+  granted: ['01.01.2026', '31.12.2036'],
+  parts: [
+    { label: '1.1', loaded: false, start: YARD, words: 'Südheider Straße - Industriestraße', end: WORKS },
+    {
+      label: '1.2',
+      loaded: true,
+      start: WORKS,
+      words: 'Industriestraße - B 700 - AS Eschenfurt-Nord - A 78 - AK Eschenfurt - A 77 - AS Eschenfurt-Süd - L 310',
+      end: SUBSTATION,
+    },
+    { label: '1.3', loaded: false, start: SUBSTATION, words: 'L 310 - Industriestraße', end: WORKS },
+  ],
+  general: ['Auflage 20: Ein Begleitfahrzeug mit Wechselverkehrszeichen sichert den Transport nach hinten.'],
+  conditions: [
+    { part: '1.2', road: 'Industriestraße', where: 'Einmündung B 700', text: 'Warten, bis die Polizei den Kreisverkehr gesperrt hat.' },
+    { part: '1.2', road: 'B 700', where: 'Sarnebrücke', text: 'Das Bauwerk ist allein und mittig mit 10 km/h zu befahren.' },
+    { part: '1.2', road: 'A 78', where: 'zwischen AS Eschenfurt-Nord und AK Eschenfurt', text: 'Linken Fahrstreifen wählen.' },
+    { part: '1.2', road: 'A 77', where: 'gesamter Abschnitt', text: 'Zum vorausfahrenden Lkw 80 m Abstand halten.' },
+    { part: '1.3', road: 'L 310', where: 'gesamter Abschnitt', text: 'Tempo 30.' },
+  ],
+  remarks: ['Rückfragen beantwortet die Straßenmeisterei Eschenfurt, Tel. 09900 / 123 456.'],
+});

@@ -8,11 +8,13 @@ interface TransferOptions extends AxiosRequestConfig {
   /** For an answer that the server has to work on first. */
   silenceMs?: number;
   onProgress?: (bytes: number, totalBytes: number | undefined) => void;
+  /** For an answer that is sent piece by piece. */
+  onAnswerSoFar?: (text: string) => void;
 }
 
 /** A request that may take any time, and fails only when nothing moves. */
 export async function transfer<Answer>(options: TransferOptions): Promise<Answer> {
-  const { silenceMs = TIMEOUT_MS, onProgress, ...config } = options;
+  const { silenceMs = TIMEOUT_MS, onProgress, onAnswerSoFar, ...config } = options;
   const silence = new AbortController();
   const awaitProgress = () => setAlarm(silenceMs, () => silence.abort());
   let cancelAlarm = awaitProgress();
@@ -28,7 +30,10 @@ export async function transfer<Answer>(options: TransferOptions): Promise<Answer
       timeout: 0,
       signal: silence.signal,
       onUploadProgress: (event) => noteProgress(event, isUpload),
-      onDownloadProgress: (event) => noteProgress(event, !isUpload),
+      onDownloadProgress(event) {
+        noteProgress(event, !isUpload);
+        onAnswerSoFar?.((event.event.target as XMLHttpRequest).responseText);
+      },
     });
     return response.data;
   } catch (error) {
@@ -48,7 +53,7 @@ export async function upload<Answer>(
     silenceMs: 4 * TIMEOUT_MS,
     ...rest,
     data: await uploadBodyOf(uri),
-    headers: { 'Content-Type': mimeType },
+    headers: { ...rest.headers, 'Content-Type': mimeType },
     transformRequest: (body: unknown) => body,
   });
 }

@@ -1,8 +1,10 @@
 import 'i18next';
 import type app from '@/locales/en';
+import type checking from '@/locales/en/checking.json';
 import type editor from '@/locales/en/editor.json';
 import type office from '@/locales/en/office.json';
 import type ruleEditor from '@/locales/en/ruleEditor.json';
+import type words from '@/locales/en/words.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -10,6 +12,8 @@ declare module 'i18next' {
     resources: typeof app & {
       office: typeof office;
       editor: typeof editor;
+      checking: typeof checking;
+      words: typeof words;
       ruleEditor: typeof ruleEditor;
     };
   }

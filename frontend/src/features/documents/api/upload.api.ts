@@ -1,14 +1,19 @@
 import type { Permit } from '@otn/domain';
+import { whileReading, type PermitProgress } from '@/api/reading';
 import { upload } from '@/api/transfer';
 import type { PickedFile } from '@/data/permits';
 
-/** @param onProgress is given the share that has been sent, from 0 to 1 */
-export const uploadPermitPdf = (file: PickedFile, onProgress: (share: number) => void) =>
-  upload<Permit>({
-    method: 'post',
-    url: '/permits/from-pdf',
-    params: { fileName: file.fileName },
-    uri: file.uri,
-    mimeType: file.mimeType,
-    onProgress: (bytes, totalBytes) => onProgress(totalBytes ? bytes / totalBytes : 0),
-  });
+export const uploadPermitPdf = (file: PickedFile, onProgress: (progress: PermitProgress) => void) =>
+  whileReading<Permit>(
+    (options) =>
+      upload({
+        ...options,
+        method: 'post',
+        url: '/permits/from-pdf',
+        params: { fileName: file.fileName },
+        uri: file.uri,
+        mimeType: file.mimeType,
+        onProgress: (done, of = 0) => onProgress({ step: 'sending', done, of }),
+      }),
+    onProgress,
+  );

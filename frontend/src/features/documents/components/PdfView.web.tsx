@@ -43,7 +43,7 @@ function Pages({
   }, [uri]);
 
   useEffect(() => {
-    if (page) viewer?.goTo(page.number);
+    if (page) viewer?.goTo(page);
   }, [viewer, page]);
 
   if (hasFailed) return <Unreadable onRetry={onRetry} />;

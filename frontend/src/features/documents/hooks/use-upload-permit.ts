@@ -1,16 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { PermitProgress } from '@/api/reading';
 import { uploadPermitPdf } from '../api/upload.api';
 import { PDF, pickFile } from '../services/pick';
 
 /** Has a PDF picked, and uploads it. The data is null if none was picked. */
-export const useUploadPermit = (onProgress: (progress?: { name: string; share: number }) => void) =>
-  useMutation({
+export function useUploadPermit() {
+  const [status, setStatus] = useState<{ name: string; progress?: PermitProgress }>();
+  const upload = useMutation({
     async mutationFn() {
       const file = await pickFile([PDF]);
       if (!file) return null;
-      const report = (share: number) => onProgress({ name: file.fileName, share });
-      report(0);
-      return uploadPermitPdf(file, report);
+      setStatus({ name: file.fileName });
+      return uploadPermitPdf(file, (progress) => setStatus({ name: file.fileName, progress }));
     },
-    onSettled: () => onProgress(undefined),
+    onSettled: () => setStatus(undefined),
   });
+  return { upload, status };
+}

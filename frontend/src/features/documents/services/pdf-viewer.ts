@@ -1,6 +1,6 @@
 import type * as PdfJs from 'pdfjs-dist';
 import type * as PdfJsViewer from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
-import type { PdfPosition, PdfViewProps } from '../components/PdfView.types';
+import type { PdfPlace, PdfPosition, PdfViewProps } from '../components/PdfView.types';
 
 const VENDOR = '/vendor/';
 const ZOOM = { step: 1.4, min: 1, max: 5 };
@@ -115,8 +115,12 @@ export async function showPdf({ container, uri, signal, ...listeners }: Options)
   listeners.onLoad(pdf);
 
   return {
-    goTo(page: number) {
-      viewer.currentPageNumber = Math.min(page, pdf.numPages);
+    goTo({ number, y }: PdfPlace) {
+      fit();
+      viewer.currentPageNumber = Math.min(number, pdf.numPages);
+      if (y === undefined) return;
+      const { div } = viewer.getPageView(viewer.currentPageNumber - 1);
+      container.scrollTop = div.offsetTop + y * div.clientHeight - container.clientHeight / 3;
     },
     zoomBy(steps: number) {
       zoom = Math.min(ZOOM.max, Math.max(ZOOM.min, zoom * ZOOM.step ** steps));

@@ -1,5 +1,6 @@
 import type {
   ConditionTable,
+  Draft,
   Inspection,
   InspectionRequest,
   LatLon,
@@ -13,6 +14,7 @@ import type {
 import { DRAFT_FORMAT, isNewerFormat, versionedDraftSchema } from '@otn/domain';
 import { randomUUID } from 'expo-crypto';
 import { permitPath } from '@/api/permits.api';
+import { whileReading, type PermitProgress } from '@/api/reading';
 import { transfer } from '@/api/transfer';
 import { AppError } from '@/lib/failure';
 
@@ -41,7 +43,11 @@ export const putDraft = (permitId: string, data: VersionedDraft) =>
 export const releaseDraft = (permitId: string, version: number) =>
   post<Permit>(`${permitPath(permitId)}/release`, { version, allConditionsTransferred: true });
 
-export const uploadPermitDocument = (permitId: string, file: File) =>
+export const uploadPermitDocument = (
+  permitId: string,
+  file: File,
+  onProgress: (progress: PermitProgress) => void,
+) =>
   transfer<PermitDocument>({
     method: 'put',
     url: `${permitPath(permitId)}/documents/${randomUUID()}`,
@@ -49,7 +55,25 @@ export const uploadPermitDocument = (permitId: string, file: File) =>
     headers: { 'Content-Type': 'application/pdf' },
     data: file,
     silenceMs: SLOW_MS,
+    onProgress: (done, of = 0) => onProgress({ step: 'sending', done, of }),
   });
+
+/** What a permit's PDF states, as a draft of its own. */
+export const readPermitDocument = (
+  permitId: string,
+  documentId: string,
+  onProgress: (progress: PermitProgress) => void,
+) =>
+  whileReading<Draft>(
+    (options) =>
+      transfer({
+        ...options,
+        method: 'post',
+        url: `${permitPath(permitId)}/documents/${documentId}/reading`,
+        silenceMs: SLOW_MS,
+      }),
+    onProgress,
+  );
 
 export const planLeg: Pen['plan'] = async (from, to) =>
   (await post<{ points: LatLon[] }>('/route/leg', { from, to })).points;

@@ -1,3 +1,4 @@
+import { lineBetween } from '@otn/domain';
 import type { GeoJSONSource, Map as WebMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { useOverlay, useRouteLayers } from '@/features/map/hooks/use-route-layer
 import { boundsOf, collectionOf, lineFeature, pointFeature } from '@/features/map/style/geo-json';
 import { PlaceSearch } from '@/features/search/components/PlaceSearch';
 import { makeStyles } from '@/theme';
+import { doubtedPieces } from '../hooks/use-shown-check';
 import { useEditor } from '../hooks/use-editor';
 import { conditionGestures, routeGestures, type Preview } from '../services/editor-gestures';
 import {
@@ -35,14 +37,20 @@ export function MapPane() {
     return first.length > 0 ? boundsOf(first) : undefined;
   });
 
+  const unchecked = editor.checking.checks.find(
+    ({ kind, partIds, done }) => kind === 'route' && !done && partIds![0] === part.id,
+  );
   const handles = useMemo(
     () =>
-      collectionOf(
-        step === 'route'
+      collectionOf([
+        ...((unchecked && doubtedPieces(unchecked, points)) ?? []).map(({ fromM, toM }) =>
+          lineFeature(lineBetween(points, fromM, toM), { kind: 'doubt' }),
+        ),
+        ...(step === 'route'
           ? routeHandles(part, points, via, inspection)
-          : conditionHandles(part, points, selectedId, inspection),
-      ),
-    [step, part, points, via, selectedId, inspection],
+          : conditionHandles(part, points, selectedId, inspection)),
+      ]),
+    [step, part, points, via, selectedId, inspection, unchecked],
   );
   useRouteLayers(map, { route: points, conditions: released, selectedConditionId: selectedId });
   useOverlay(map, { id: HANDLES, data: handles, layersFor: handleLayers });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { EmptyState, ErrorState, Loading, Notice, Row, Text } from '@/components/ui';
 import { PdfView } from '@/features/documents/components/PdfView';
 import { makeStyles, useTheme } from '@/theme';
+import { sourceMarksCss } from '../services/source-marks';
 import { useEditor } from '../hooks/use-editor';
 import { guessLanguage } from '../services/language';
 import { rangesOn, selectedPassage } from '../services/pdf-text';
@@ -12,13 +13,14 @@ import { FileButton } from './FileButton';
 const HIGHLIGHT = 'taken';
 /** As hex: the page's own text has to show through. */
 const HIGHLIGHT_ALPHA = '55';
+const MARK_ALPHA = '40';
 
 /** The permit, in which selected words become the next condition and taken ones are marked. */
 export function PdfPane() {
   const { t } = useTranslation('editor');
   const styles = useStyles();
   const { colors } = useTheme();
-  const { pdf, conditions, step, goTo } = useEditor();
+  const { pdf, conditions, checking, step, goTo } = useEditor();
   const root = useRef<HTMLDivElement>(null);
   const [layers, setLayers] = useState<Record<number, HTMLElement>>({});
   const [isTooLong, setTooLong] = useState(false);
@@ -26,17 +28,17 @@ export function PdfPane() {
 
   useEffect(() => {
     const ranges = Object.entries(layers).flatMap(([page, layer]) =>
-      layer.isConnected && passages && letters
+      layer.isConnected && passages && letters && step !== 'check'
         ? rangesOn(layer, Number(page), passages, letters)
         : [],
     );
     CSS.highlights.set(HIGHLIGHT, new Highlight(...ranges));
-  }, [layers, passages, letters]);
+  }, [layers, passages, letters, step]);
 
   const takeSelection = useEffectEvent(() => {
     const passage = root.current && selectedPassage(root.current);
     // On the other steps, words are selected to be copied.
-    if (!passage || (step !== 'conditions' && step !== 'release')) return;
+    if (!passage || !['check', 'conditions', 'release'].includes(step)) return;
     const { isTooLong: isOver, ...words } = passage;
     setTooLong(isOver);
     if (isOver) return;
@@ -82,6 +84,11 @@ export function PdfPane() {
   return (
     <View style={styles.pane}>
       <style>{`::highlight(${HIGHLIGHT}) { background-color: ${colors.success}${HIGHLIGHT_ALPHA}; }`}</style>
+      {step === 'check' && (
+        <style>
+          {sourceMarksCss(checking.current?.source ?? [], `${colors.accent}${MARK_ALPHA}`)}
+        </style>
+      )}
       {pdf.document && (
         <Row style={styles.bar}>
           <Text variant="smallStrong" numberOfLines={1}>

@@ -11,6 +11,7 @@ import { ShortList } from './ShortList';
 
 function stepOf(blocker: ReleaseBlocker): Step {
   if ('conditionId' in blocker) return 'conditions';
+  if (blocker.code === 'unchecked') return 'check';
   if (blocker.code === 'vehicle') return 'vehicle';
   return blocker.partId ? 'route' : 'cover';
 }

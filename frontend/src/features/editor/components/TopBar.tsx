@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Choice, IconButton, Row, Stack, Text } from '@/components/ui';
 import { useErrorText } from '@/i18n';
 import { makeStyles } from '@/theme';
-import { STEPS, useEditor } from '../hooks/use-editor';
+import { useEditor } from '../hooks/use-editor';
 
 function SaveState() {
   const { t } = useTranslation('editor');
@@ -20,7 +20,7 @@ function SaveState() {
 export function TopBar() {
   const { t } = useTranslation(['editor', 'common']);
   const styles = useStyles();
-  const { draft, details, session, past, future, step, goTo } = useEditor();
+  const { draft, details, session, past, future, steps, step, goTo } = useEditor();
   return (
     <Row wrap gap="sm" style={styles.bar}>
       <IconButton
@@ -52,7 +52,7 @@ export function TopBar() {
       <Stack style={styles.steps}>
         <Choice
           label={t('steps.title')}
-          options={STEPS.map((value) => ({ value, label: t(`steps.${value}`) }))}
+          options={steps.map((value) => ({ value, label: t(`steps.${value}`) }))}
           value={step}
           onChange={goTo}
         />

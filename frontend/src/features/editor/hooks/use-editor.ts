@@ -8,6 +8,7 @@ import {
 } from '@otn/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
+import { useChecking } from './use-checking';
 import type { DraftSession } from '../services/draft-session';
 import { partSession } from '../services/part-session';
 import { useConditionEditing } from './use-condition-editing';
@@ -17,7 +18,15 @@ import { useInspection } from './use-inspection';
 import { usePermitPdf } from './use-permit-pdf';
 import { useRouteEditing } from './use-route-editing';
 
-export const STEPS = ['cover', 'vehicle', 'route', 'conditions', 'extras', 'release'] as const;
+export const STEPS = [
+  'check',
+  'cover',
+  'vehicle',
+  'route',
+  'conditions',
+  'extras',
+  'release',
+] as const;
 export type Step = (typeof STEPS)[number];
 
 /** All that the editor's panes share. The step, part and chosen condition are kept in the address. */
@@ -25,7 +34,14 @@ export function useEditorState(session: DraftSession, details: PermitDetails) {
   const params = useLocalSearchParams<{ step?: string; part?: string; condition?: string }>();
   const state = useDraftState(session);
   const { draft } = state;
-  const [step, setStep] = useState<Step>(STEPS.find((each) => each === params.step) ?? 'cover');
+  const blockers = useMemo(() => releaseBlockers(draft), [draft]);
+  const checking = useChecking(session, draft, blockers, details.permit.id);
+  const [wanted, setStep] = useState<Step>(
+    STEPS.find((each) => each === params.step) ?? (checking.openCount > 0 ? 'check' : 'cover'),
+  );
+  // Only what was read by machine has a step for checking it.
+  const steps = STEPS.filter((each) => each !== 'check' || checking.checks.length > 0);
+  const step = steps.includes(wanted) ? wanted : 'cover';
   /** The map moves to each new list of points. */
   const [shown, show] = useState<readonly LatLon[]>();
   const [selectedVia, selectVia] = useState<LatLon>();
@@ -48,6 +64,7 @@ export function useEditorState(session: DraftSession, details: PermitDetails) {
     ...state,
     session,
     details,
+    steps,
     step,
     goTo(next: Step) {
       setStep(next);
@@ -71,13 +88,14 @@ export function useEditorState(session: DraftSession, details: PermitDetails) {
     selectVia,
     points: measureDraft(route),
     released,
-    blockers: useMemo(() => releaseBlockers(draft), [draft]),
+    blockers,
+    checking,
     conditions,
     selected: drafted.find((each) => each.id === conditions.selectedId),
     routing: useRouteEditing(ofPart),
     inspection: useInspection(part),
     pdf: usePermitPdf(details, draft),
-    files: useFileImport(session, details.permit.id),
+    files: useFileImport(session, details.permit.id, () => setStep('check')),
   };
 }
 

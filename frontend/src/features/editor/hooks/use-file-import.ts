@@ -1,9 +1,17 @@
 import { type ConditionTable, type ImportedLine, LIMITS } from '@otn/domain';
+import { withNewVersion } from '@otn/domain/checking';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { PermitProgress } from '@/api/reading';
 import { refreshPermit } from '@/data/permits';
 import { i18n } from '@/i18n';
 import { AppError } from '@/lib/failure';
-import { readConditionTable, readRouteFile, uploadPermitDocument } from '../api/editor.api';
+import {
+  readConditionTable,
+  readPermitDocument,
+  readRouteFile,
+  uploadPermitDocument,
+} from '../api/editor.api';
 import type { DraftSession } from '../services/draft-session';
 
 export const FILE_ENDINGS = {
@@ -31,24 +39,35 @@ interface Upload {
   file: File;
 }
 
-/** Sends a chosen, dropped or pasted file. A route or table comes back for a preview. */
-export function useFileImport(session: DraftSession, permitId: string) {
-  return useMutation({
-    async mutationFn({
-      kind,
-      file,
-    }: Upload): Promise<{ lines?: ImportedLine[]; table?: ConditionTable; replacedPdf?: boolean }> {
+/**
+ * Sends a chosen, dropped or pasted file. A route or table comes back for a preview.
+ * @param onRead is called once a PDF has been read into the draft
+ */
+export function useFileImport(session: DraftSession, permitId: string, onRead: () => void) {
+  const [progress, setProgress] = useState<PermitProgress>();
+  const sending = useMutation({
+    async mutationFn({ kind, file }: Upload): Promise<{
+      lines?: ImportedLine[];
+      table?: ConditionTable;
+      isNewVersion?: boolean;
+    }> {
       if (file.size === 0) throw new AppError('emptyFile');
       if (file.size > (kind === 'pdf' ? LIMITS.documentBytes : LIMITS.routeFileBytes))
         throw new AppError('tooLarge');
       if (kind === 'route') return readRouteFile(file);
       if (kind === 'table')
         return { table: await readConditionTable(file, CODE_PAGES[i18n.language]) };
-      const { id } = await uploadPermitDocument(permitId, file);
-      await refreshPermit(permitId);
-      const replacedPdf = session.getState().draft.permitDocumentId !== null;
-      session.edit((draft) => ({ ...draft, permitDocumentId: id }));
-      return { replacedPdf };
+      setProgress(undefined);
+      const { id } = await uploadPermitDocument(permitId, file, setProgress);
+      const [read] = await Promise.all([
+        readPermitDocument(permitId, id, setProgress),
+        refreshPermit(permitId),
+      ]);
+      const isNewVersion = session.getState().draft.permitDocumentId !== null;
+      session.edit((draft) => withNewVersion(draft, read));
+      onRead();
+      return { isNewVersion };
     },
   });
+  return { ...sending, progress };
 }

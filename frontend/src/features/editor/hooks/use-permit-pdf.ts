@@ -4,6 +4,7 @@ import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useMemo, useState } from 'react';
 import { openDocument } from '@/data/permits';
 import { logged } from '@/lib/log';
+import type { PdfPlace } from '@/features/documents/components/PdfView.types';
 import { guessLanguage } from '../services/language';
 
 async function readPages(pdf: PDFDocumentProxy) {
@@ -29,7 +30,7 @@ export function usePermitPdf(
     gcTime: 0,
   });
   const [read, setRead] = useState<Awaited<ReturnType<typeof readPages>> & { uri?: string }>();
-  const [page, setPage] = useState<{ number: number }>();
+  const [page, setPage] = useState<PdfPlace>();
   const text = read?.uri === file.data ? read : undefined;
   return {
     document,
@@ -45,6 +46,6 @@ export function usePermitPdf(
     language: conditions.at(-1)?.language ?? text?.language ?? 'de',
     passages: useMemo(() => text && findPassages(text.letters, conditions), [text, conditions]),
     page,
-    showPage: (number: number) => setPage({ number }),
+    showPage: (number: number, y?: number) => setPage({ number, y }),
   };
 }

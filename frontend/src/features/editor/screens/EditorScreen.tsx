@@ -5,6 +5,8 @@ import { ScrollView, View } from 'react-native';
 import { ErrorState, Loading } from '@/components/ui';
 import { usePermitDetails } from '@/features/permits';
 import { makeStyles, useLayout, useTheme } from '@/theme';
+import { CheckBar } from '../components/CheckBar';
+import { CheckStep } from '../components/CheckStep';
 import { ConditionsStep } from '../components/ConditionsStep';
 import { ConflictDialog } from '../components/ConflictDialog';
 import { FileImport } from '../components/FileImport';
@@ -22,6 +24,7 @@ import { useShortcuts } from '../hooks/use-shortcuts';
 import type { DraftSession } from '../services/draft-session';
 
 const PANELS = {
+  check: CheckStep,
   cover: CoverStep,
   vehicle: VehicleStep,
   route: RouteStep,
@@ -42,8 +45,11 @@ function Editor({ session, details }: { session: DraftSession; details: PermitDe
   const { step } = editor;
   const StepPanel = PANELS[step];
   // A condition's form starts at its top, however far the list was scrolled.
-  const view = step === 'conditions' ? editor.selected?.id : undefined;
-  const needsMap = step === 'route' || step === 'conditions' || step === 'release';
+  const view =
+    step === 'conditions' ? editor.selected?.id : step === 'check' && editor.checking.current?.id;
+  const needsMap =
+    step === 'check' || step === 'route' || step === 'conditions' || step === 'release';
+  const needsPart = editor.checking.obstacle === 'unplaced' && !editor.selected?.partIds;
   return (
     <EditorContext value={editor}>
       <TopBar />
@@ -68,7 +74,8 @@ function Editor({ session, details }: { session: DraftSession; details: PermitDe
           )}
         </Group>
         <View style={[styles.panel, isWide ? { width: needsMap ? 400 : '45%' } : styles.fill]}>
-          {(needsMap || step === 'vehicle') && <PartBar />}
+          {step === 'check' && <CheckBar />}
+          {(step === 'check' ? needsPart : needsMap || step === 'vehicle') && <PartBar />}
           <FileImport />
           <ScrollView
             key={`${step} ${editor.part.id} ${view}`}

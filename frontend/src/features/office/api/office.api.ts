@@ -8,6 +8,7 @@ import type {
   User,
 } from '@otn/domain';
 import { api } from '@/api/client';
+import type { PermitProgress } from '@/api/reading';
 import { saveTokens } from '@/api/tokens';
 import { transfer } from '@/api/transfer';
 import { uploadPermitPdf } from '@/features/documents/api/upload.api';
@@ -27,7 +28,7 @@ export const deletePermit = (id: string) => api.delete(`/permits/${id}`);
 export const fetchRevision = (id: string, revision: number, part: string) =>
   transfer<ApprovedRoute>({ url: `/permits/${id}/revisions/${revision}`, params: { part } });
 
-export async function createPermitFrom(file: File, onProgress: (share: number) => void) {
+export async function createPermitFrom(file: File, onProgress: (progress: PermitProgress) => void) {
   const uri = URL.createObjectURL(file);
   try {
     return await uploadPermitPdf(

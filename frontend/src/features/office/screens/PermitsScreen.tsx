@@ -4,7 +4,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, EmptyState, Notice, ProgressBar } from '@/components/ui';
+import type { PermitProgress } from '@/api/reading';
+import { Button, EmptyState } from '@/components/ui';
+import { ReadingStatus } from '@/features/documents/components/ReadingStatus';
 import { AppError } from '@/lib/failure';
 import { useDroppedFile } from '@/lib/use-dropped-file';
 import { makeStyles } from '@/theme';
@@ -21,12 +23,12 @@ export function PermitsScreen() {
   const styles = useStyles();
   const { query, isFiltered } = usePermitFilters();
   const list = usePagedList<Permit>('/permits', query);
-  const [sent, setSent] = useState(0);
+  const [progress, setProgress] = useState<PermitProgress>();
   const creating = useChange(
     async (pdf: File | null) => {
       if (pdf && pdf.size > LIMITS.documentBytes) throw new AppError('tooLarge');
-      setSent(0);
-      return pdf ? createPermitFrom(pdf, setSent) : createPermit();
+      setProgress(undefined);
+      return pdf ? createPermitFrom(pdf, setProgress) : createPermit();
     },
     ({ id }) => router.push(`/office/permits/${id}/edit`),
   );
@@ -73,11 +75,7 @@ export function PermitsScreen() {
     <>
       <Page title={t('permits.title')} actions={actions}>
         <ErrorNotice error={creating.error} />
-        {isPending && pdf && (
-          <Notice icon="cloud-upload" text={t('permits.reading', { name: pdf.name })}>
-            <ProgressBar share={sent} label={pdf.name} />
-          </Notice>
-        )}
+        {isPending && pdf && <ReadingStatus name={pdf.name} progress={progress} />}
         <PermitFilters />
         <Loaded query={list}>
           {(permits) => (permits.length > 0 ? <PermitTable permits={permits} /> : empty)}
