@@ -20,4 +20,4 @@ export { announcedIds } from './trip/marks';
 export { slowDownM } from './trip/speed';
 export { earlyM, imminentM } from './trip/turns';
 export { upgradeGuidance } from './upgrade';
-export { viewOf, type GuidanceView } from './view';
+export { vehicleOf, viewOf, type GuidanceView, type Vehicle } from './view';

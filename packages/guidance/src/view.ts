@@ -15,7 +15,6 @@ import { groundSpeedMps } from './tracking/clean';
 import { isWrongWay } from './tracking/decide';
 import { isWrongTurn } from './tracking/forks';
 import { clearedAtM } from './trip/progress';
-import { strictest } from './trip/speed';
 
 interface Upcoming {
   condition: Condition;
@@ -66,56 +65,76 @@ const pointer = (from: LatLon, to: LatLon): Pointer => ({
   bearingDeg: bearingDeg(from, to),
 });
 
+/** The part of the view that the voice goes by. It needs no geometry, and costs little. */
+export type Vehicle = Pick<
+  GuidanceView,
+  'status' | 'chainageM' | 'speedKmh' | 'paused' | 'wrongWay' | 'inForce'
+>;
+
+const isOnLine = (state: GuidanceState) =>
+  state.status === 'onRoute' &&
+  !isWrongTurn(state) &&
+  !isPaused(state) &&
+  (state.offSince === null || !!state.reading?.jumped);
+
+export function vehicleOf(route: GuidedRoute, state: GuidanceState, now: number): Vehicle {
+  const { status, reading, motion } = state;
+  const { conditions } = route;
+  const m = placeOf(route, state, now);
+  const stretches = state.inForce.map((index) => conditions[index]!);
+  // A stretch shows from its estimated start, but only a real fix takes it down.
+  for (let index = state.nextCondition; (conditions[index]?.chainageM ?? m) < m; index++) {
+    if (conditions[index]!.endChainageM !== undefined) stretches.push(conditions[index]!);
+  }
+  const isMoving = now < motion.t + 1000 * motion.horizonS;
+  const isMeasured = reading && state.gps === 'good' && !reading.jumped;
+  const speedMps =
+    isMoving && isOnLine(state) ? Math.abs(motion.v) : isMeasured ? groundSpeedMps(reading) : 0;
+  return {
+    status,
+    chainageM: m,
+    speedKmh: speedMps / KMH,
+    paused: isPaused(state),
+    wrongWay: isWrongWay(state),
+    inForce: stretches.map((condition) => ({
+      condition,
+      remainingM: Math.max(0, clearedAtM(condition, state) - m),
+    })),
+  };
+}
+
 /** What the screen shows at a moment. It moves on smoothly between fixes. */
 export function viewOf(route: GuidedRoute, state: GuidanceState, now: number): GuidanceView {
-  const { status, reading, motion } = state;
-  const m = placeOf(route, state, now);
+  const { reading } = state;
+  const vehicle = vehicleOf(route, state, now);
+  const { status, chainageM: m, wrongWay, inForce } = vehicle;
   const onLine = placeAt(route.points, m);
-  const wrongTurn = isWrongTurn(state);
-  const isAway = wrongTurn || isPaused(state) || (state.offSince !== null && !reading?.jumped);
-  const isOnLine = status === 'onRoute' && !isAway;
-  const position = isOnLine ? onLine : reading;
-  const wrongWay = isWrongWay(state);
+  const position = isOnLine(state) ? onLine : reading;
+  const limitKmh = Math.min(...inForce.map(({ condition }) => condition.speedLimitKmh ?? Infinity));
 
   const first = firstFrom(route.conditions, m);
   const upcoming = (index: number) => {
     const condition = route.conditions[index];
     return condition && !isOver(state) ? { condition, distanceM: condition.chainageM - m } : null;
   };
-  // A stretch shows from its estimated start, but only a real fix takes it down.
-  const inForce = [...state.inForce];
-  for (let index = state.nextCondition; index < first; index++) {
-    if (route.conditions[index]!.endChainageM !== undefined) inForce.push(index);
-  }
   const maneuver = route.maneuvers[firstFrom(route.maneuvers, m)];
   const restArea = route.restAreas.find(({ fromM }) => fromM >= m);
-  const isMoving = now < motion.t + 1000 * motion.horizonS;
-  const groundMps =
-    reading && state.gps === 'good' && !reading.jumped ? groundSpeedMps(reading) : 0;
 
   return {
-    status,
+    ...vehicle,
     position: position && { lat: position.lat, lon: position.lon },
-    headingDeg: isOnLine
+    headingDeg: isOnLine(state)
       ? (onLine.headingDeg + (wrongWay ? 180 : 0)) % 360
       : (reading?.headingDeg ?? onLine.headingDeg),
-    speedKmh: (isOnLine && isMoving ? Math.abs(motion.v) : groundMps) / KMH,
-    chainageM: m,
     remainingM: route.lengthM - m,
     gpsWeak: state.gps !== 'good',
     estimated: isEstimating(state),
     estimatingStopped: state.gps === 'lost',
-    paused: isPaused(state),
-    wrongWay,
-    wrongTurn,
+    wrongTurn: isWrongTurn(state),
     overspeed: (state.overspeed?.warnedAt ?? null) !== null,
-    limitKmh: strictest(route, inForce)?.speedLimitKmh ?? null,
+    limitKmh: limitKmh < Infinity ? limitKmh : null,
     next: upcoming(first),
     afterNext: upcoming(first + 1),
-    inForce: inForce.map((index) => {
-      const condition = route.conditions[index]!;
-      return { condition, remainingM: Math.max(0, clearedAtM(condition, state) - m) };
-    }),
     turn: maneuver && status === 'onRoute' ? { maneuver, distanceM: maneuver.chainageM - m } : null,
     restArea:
       restArea && status === 'onRoute'

@@ -1,9 +1,8 @@
 import type { TripMode } from '@otn/domain';
 import {
-  viewOf,
+  vehicleOf,
   type GuidanceEvent,
   type GuidanceState,
-  type GuidanceView,
   type GuidedRoute,
   type StepResult,
 } from '@otn/guidance';
@@ -35,13 +34,7 @@ export function* listen(
   const ended: (Speech | Heard)[] = [];
   const device = new ModelledDevice((speech) => ended.push(speech), slowness);
   let state: GuidanceState;
-  let seen: { state: GuidanceState; at: number; view: GuidanceView } | undefined;
-  function view() {
-    const at = device.now();
-    if (seen?.state !== state || seen.at !== at)
-      seen = { state, at, view: viewOf(route, state, at) };
-    return seen.view;
-  }
+  const view = () => vehicleOf(route, state, device.now());
   const narrator = new Narrator({
     route,
     view,

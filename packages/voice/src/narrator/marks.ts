@@ -1,5 +1,5 @@
 import type { Condition } from '@otn/domain';
-import { firstFrom, KMH, REMINDER_M, type GuidanceView } from '@otn/guidance';
+import { firstFrom, KMH, REMINDER_M, type Vehicle } from '@otn/guidance';
 import { EARLIEST_LAST_CALL_M } from '../planner/calls';
 import type { Message, Phrase } from '../queue/message';
 import { officialPhrases } from '../wording/official-text';
@@ -78,7 +78,7 @@ export function lastCall(context: Context, readings: Readings, condition: Condit
 }
 
 /** The conditions whose last call has to come now, because the voice is taken at its own place. */
-export function broughtForward({ route, planner }: Context, view: GuidanceView): Condition[] {
+export function broughtForward({ route, planner }: Context, view: Vehicle): Condition[] {
   const { conditions } = route;
   const nextM = conditions[firstFrom(conditions, view.chainageM + REMINDER_M)]?.chainageM;
   const untilM = view.chainageM + EARLIEST_LAST_CALL_M;

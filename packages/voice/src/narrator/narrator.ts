@@ -1,5 +1,5 @@
 import type { Condition } from '@otn/domain';
-import { KMH, REMINDER_M, type GuidanceEvent, type GuidanceView } from '@otn/guidance';
+import { KMH, REMINDER_M, type GuidanceEvent, type Vehicle } from '@otn/guidance';
 import { isUnderWay, Planner } from '../planner/planner';
 import type { Message, Rank } from '../queue/message';
 import type { Context, NarratorOptions, Stage } from './context';
@@ -48,14 +48,10 @@ export class Narrator {
     const now = view();
     const wasSteady = planner.isSteady;
     planner.observe(now);
-    if (events.length > 0 || planner.isSteady !== wasSteady) this.readings.replan();
+    if (planner.isSteady !== wasSteady) this.readings.replan();
 
-    const messages = events.flatMap((event) => this.messagesFor(event));
-    const missed = events.flatMap((event) =>
-      event.type === 'missed' ? (this.conditions.get(event.conditionId) ?? []) : [],
-    );
-    if (missed.length > 0) messages.push(this.line(remarkOnMissed(missed, this.context)));
-    if (isUnderWay(now)) messages.push(...this.lookAhead(now));
+    const messages = events.length > 0 ? this.answer(events) : [];
+    if (isUnderWay(now)) this.lookAhead(now, messages);
     this.say(messages);
   }
 
@@ -80,25 +76,39 @@ export class Narrator {
   }
 
   private say(messages: Message[]) {
-    this.context.voice.say(...messages.map((message) => ({ ...message, owner: this })));
+    for (const message of messages) message.owner = this;
+    this.context.voice.say(...messages);
   }
 
-  private lookAhead(view: GuidanceView): Message[] {
+  private lookAhead(view: Vehicle, messages: Message[]) {
     const { context, readings } = this;
     const { cues } = context.route;
     while ((cues[this.nextCue]?.atM ?? Infinity) <= view.chainageM) this.nextCue++;
     const cueInM = (cues[this.nextCue]?.atM ?? Infinity) - view.chainageM;
     if (cueInM <= OPENING_S * view.speedKmh * KMH) context.voice.expect(1000 * (OPENING_S + 0.5));
 
-    const calls = broughtForward(context, view).flatMap((condition) => {
+    for (const condition of broughtForward(context, view)) {
       this.calledEarly.add(condition);
-      return lastCall(context, readings, condition);
-    });
-    return [...calls, ...readings.beginEarly(view), ...this.preparations.due(view)];
+      messages.push(...lastCall(context, readings, condition));
+    }
+    messages.push(...readings.beginEarly(view), ...this.preparations.due(view));
   }
 
-  private messagesFor(event: GuidanceEvent): Message[] {
-    const condition = 'conditionId' in event ? this.conditions.get(event.conditionId) : undefined;
+  private answer(events: readonly GuidanceEvent[]): Message[] {
+    const messages: Message[] = [];
+    const missed: Condition[] = [];
+    for (const event of events) {
+      const condition = 'conditionId' in event ? this.conditions.get(event.conditionId) : undefined;
+      if (condition && event.type === 'missed') missed.push(condition);
+      // After these the vehicle may be anywhere.
+      if (event.type === 'state' || event.type === 'gps') this.readings.replan();
+      messages.push(...this.messagesFor(event, condition));
+    }
+    if (missed.length > 0) messages.push(this.line(remarkOnMissed(missed, this.context)));
+    return messages;
+  }
+
+  private messagesFor(event: GuidanceEvent, condition?: Condition): Message[] {
     if (event.stale) {
       const isUnheard =
         condition && event.type === 'condition' && !this.readings.early.has(condition);

@@ -1,5 +1,5 @@
 import { rulesOf, type Condition, type Rule, type RuleKind } from '@otn/domain';
-import { firstFrom, KMH, type GuidanceView } from '@otn/guidance';
+import { firstFrom, KMH, type Vehicle } from '@otn/guidance';
 import type { Message } from '../queue/message';
 import type { Context } from './context';
 import type { Readings } from './readings';
@@ -33,13 +33,14 @@ export class Preparations {
     });
   }
 
-  due({ chainageM, speedKmh }: GuidanceView): Message[] {
-    const reachM = (seconds: number) => chainageM + seconds * speedKmh * KMH;
+  due({ chainageM, speedKmh }: Vehicle): Message[] {
+    const speedMps = speedKmh * KMH;
     const from = firstFrom(this.left, chainageM);
-    if ((this.left[from]?.chainageM ?? Infinity) > reachM(LONGEST_LEAD_S)) return [];
+    const to = firstFrom(this.left, chainageM + LONGEST_LEAD_S * speedMps);
+    if (from === to) return [];
     const due = this.left
-      .slice(from, firstFrom(this.left, reachM(LONGEST_LEAD_S)))
-      .filter((preparation) => preparation.chainageM <= reachM(preparation.leadS));
+      .slice(from, to)
+      .filter((preparation) => preparation.chainageM - chainageM <= preparation.leadS * speedMps);
     if (due.length > 0) this.left = this.left.filter((preparation) => !due.includes(preparation));
     return due.map((preparation) => ({ rank: 'notice', next: () => this.phrase(preparation) }));
   }

@@ -1,5 +1,5 @@
 import type { Condition } from '@otn/domain';
-import { firstFrom, KMH, type GuidanceView } from '@otn/guidance';
+import { firstFrom, KMH, type Vehicle } from '@otn/guidance';
 import { isUnderWay, type Text } from '../planner/planner';
 import type { Message } from '../queue/message';
 import { HERE_M } from '../wording/phrasebook';
@@ -52,6 +52,7 @@ export class Readings {
     const reading = this.readingOf(condition);
     this.planned.delete(condition);
     this.open.push(reading);
+    this.replan();
     const room = (): Room | null => {
       if (this.inTurn()[0] !== reading) return null;
       const call = this.context.planner.nextCall(condition);
@@ -78,7 +79,7 @@ export class Readings {
   }
 
   /** The readings that would be too late if they waited for their first mark, or for the next step. */
-  beginEarly({ chainageM, speedKmh }: GuidanceView): Message[] {
+  beginEarly({ chainageM, speedKmh }: Vehicle): Message[] {
     if (chainageM < this.planAgainAtM || !this.context.voice.isOn) return [];
     const upcoming = this.upcoming();
     const [next] = upcoming;
@@ -87,7 +88,6 @@ export class Readings {
     this.planAgainAtM = chainageM + Math.min(LOOK_AGAIN_M, (speedKmh * KMH * inMs) / 2_000);
     if (!next || inMs > 0) return [];
     this.early.add(next.condition);
-    this.replan();
     return [...this.hear(next.condition, 'advance'), ...this.beginEarly(this.context.view())];
   }
 

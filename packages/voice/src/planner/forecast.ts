@@ -1,5 +1,5 @@
-import type { ManeuverKind, RoadClass } from '@otn/domain';
-import { firstFrom, KMH, type GuidanceView, type GuidedRoute } from '@otn/guidance';
+import type { ManeuverKind } from '@otn/domain';
+import { firstFrom, KMH, type Vehicle, type GuidedRoute } from '@otn/guidance';
 
 /** A little more than a loaded transport manages, so that it is never there sooner than forecast. */
 const ACCELERATION_MPS2 = 0.55;
@@ -36,10 +36,7 @@ function secondsOn(leg: Leg, m: number) {
 }
 
 /** Where the speed that is driven stops being a guide: at each turn, and where a faster road begins. */
-export function changesOfRoad({
-  maneuvers,
-  roadClasses = [],
-}: GuidedRoute & { roadClasses?: readonly RoadClass[] }): { chainageM: number }[] {
+export function changesOfRoad({ maneuvers, roadClasses }: GuidedRoute): { chainageM: number }[] {
   const faster = roadClasses
     .filter(({ speedKmh }, i) => speedKmh > (roadClasses[i - 1]?.speedKmh ?? Infinity))
     .map(({ fromM }) => ({ chainageM: fromM }));
@@ -47,7 +44,7 @@ export function changesOfRoad({
 }
 
 /** Top speeds, each on its stretch. */
-function ceilingsOf(route: GuidedRoute, view: GuidanceView, steadyToM: number, untilM: number) {
+function ceilingsOf(route: GuidedRoute, view: Vehicle, steadyToM: number, untilM: number) {
   const { chainageM: m, inForce } = view;
   const v = view.speedKmh * KMH;
   const ceilings: { fromM: number; toM: number; top: number }[] = [];
@@ -78,7 +75,7 @@ function ceilingsOf(route: GuidedRoute, view: GuidanceView, steadyToM: number, u
 export class Forecast {
   private readonly legs: Leg[] = [];
 
-  constructor(route: GuidedRoute, view: GuidanceView, steadyToM: number, untilM: number) {
+  constructor(route: GuidedRoute, view: Vehicle, steadyToM: number, untilM: number) {
     const v = view.speedKmh * KMH;
     const ceilings = ceilingsOf(route, view, steadyToM, untilM);
     let last: Leg | undefined;

@@ -1,5 +1,5 @@
 import type { Condition } from '@otn/domain';
-import { firstFrom, KMH, type GuidanceView, type GuidedRoute } from '@otn/guidance';
+import { firstFrom, KMH, type Vehicle, type GuidedRoute } from '@otn/guidance';
 import type { Pace } from '../queue/pace';
 import type { Wording } from '../wording/wording';
 import { Calls, type Call, type Subject } from './calls';
@@ -9,7 +9,7 @@ import { changesOfRoad, Forecast } from './forecast';
 export interface PlannerOptions {
   route: GuidedRoute;
   /** Where the vehicle is at this very moment. */
-  view(): GuidanceView;
+  view(): Vehicle;
   wording(): Wording;
   pace: Pace;
 }
@@ -31,7 +31,7 @@ const BREATH_MS = 500;
 /** To keep its sentences whole, a text begins at most this much earlier. */
 const FOR_WHOLE_SENTENCES_MS = 20_000;
 
-export const isUnderWay = ({ status, paused, wrongWay, speedKmh }: GuidanceView) =>
+export const isUnderWay = ({ status, paused, wrongWay, speedKmh }: Vehicle) =>
   status === 'onRoute' && !paused && !wrongWay && speedKmh * KMH > STANDING_MPS;
 
 /** Looks ahead at turns, braking points and conditions, and knows when the voice will be free. */
@@ -47,7 +47,7 @@ export class Planner {
   }
 
   /** To be called with every step. */
-  observe({ chainageM, speedKmh }: GuidanceView) {
+  observe({ chainageM, speedKmh }: Vehicle) {
     const speedMps = speedKmh * KMH;
     const hasChanged = Math.abs(speedMps - this.kept.speedMps) > 0.5 + 0.05 * speedMps;
     if (hasChanged || chainageM < this.kept.fromM) this.kept = { fromM: chainageM, speedMps };

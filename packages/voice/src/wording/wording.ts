@@ -3,7 +3,6 @@ import type { Phrase } from '../queue/message';
 import { instruction, naming, preparation } from './instruction';
 import { officialPhrases } from './official-text';
 import { phrasebookFor } from './phrasebook';
-import { speakingMs } from './speaking-time';
 import { laneAdvice, turn, type TurnDetail } from './turn';
 
 /** What the voice says, in one language and one kind of units. `texts` is its file in `locales`. */
@@ -25,7 +24,6 @@ export function wordingFor(language: string, texts: object, units: Units) {
     turn: (maneuver: Maneuver, aheadM: number, detail: TurnDetail) =>
       phrase(turn(book, maneuver, aheadM, detail)),
     laneAdvice: (maneuver: Maneuver) => laneAdvice(book, maneuver.lanes),
-    speakingMs: (condition: Condition) => speakingMs(condition.text) + 4_000,
     /** A condition in full and without its place, to be played on request. */
     announcement: (condition: Condition) => [
       phrase(instruction(book, condition)),
