@@ -5,11 +5,11 @@ import { foldWords, wordCost } from '../../geo/search/spelling';
 /** What stands before a junction's name. */
 export const JUNCTION_PREFIX = String.raw`(?:A[SKD]|ASt|ABK|ABD)(?![a-zäöüß])\.?|[Aa][skd](?= )|(?:Autobahn)?(?:[Aa]nschlu(?:ss|ß)(?:stelle)?|[Aa]u[sf]fahrt|[Aa]bfahrt)(?!\p{L})|Anschl\.(?:-?[Ss]t(?:elle|\.))?|Autobahn(?:kreuz|dreieck)|(?:Kreuz|Dreieck)(?= +\p{Lu})|Kr\.(?= ?\p{Lu}\p{Ll})`;
 
-/** Folded words that say what kind of junction it is. "Dr." and "Kr." count only at either end. */
+/** Folded words that say what kind of junction it is. "Dr." folds as it does in a street's name. */
 const KINDS: [RegExp, string][] = [
   [/^(as|ast|anschl|stelle|(autobahn)?(anschluss(stelle)?|au[sf]fahrt|abfahrt))$/, 'exit'],
   [/^(ak|abk|kr|(autobahn)?kreuz)$/, 'cross'],
-  [/^(ad|abd|dr|(autobahn)?dreieck)$/, 'fork'],
+  [/^(ad|abd|dr|doktor|(autobahn)?dreieck)$/, 'fork'],
 ];
 const FILLERS = new Set(['an', 'am', 'der', 'im', 'in', 'a', 'd', 'bei', 'nr']);
 /** Number plates that are not made of their town's letters. */
@@ -51,14 +51,17 @@ const isShortFor = (short: string, long: string) =>
       ? new RegExp(`^${[...short].join('.*')}`).test(long)
       : long.startsWith(short)));
 
+/** Folding has taken the "e" out of "Oberauer". */
+const withoutEnding = (adjective: string) => adjective.replace(/e?r$/, '');
+
 /** "Viernheimer" for Viernheim, and "Bremer" for Bremen. */
 const isAdjectiveOf = (adjective: string, town: string) =>
-  [town, town.replace(/en?$/, ''), town.replace(/en$/, 'n')].includes(adjective.replace(/er$/, ''));
+  [town, town.replace(/en?$/, ''), town.replace(/en$/, 'n')].includes(withoutEnding(adjective));
 
 function wordMisfit(typed: string, mapped: string): number {
   if (typed === mapped || isAdjectiveOf(typed, mapped) || isAdjectiveOf(mapped, typed)) return 0;
   if (isShortFor(typed, mapped) || isShortFor(mapped, typed)) return MISFIT.short;
-  const isSlip = [mapped, mapped.replace(/er$/, '')].some((each) => wordCost(typed, each) === 1);
+  const isSlip = [mapped, withoutEnding(mapped)].some((each) => wordCost(typed, each) === 1);
   return isSlip && typed.length > 4 ? MISFIT.slip : Infinity;
 }
 

@@ -104,6 +104,8 @@ export function doubtsOf(
     const isStated = [step - 1, step].some((at) => steps[at]?.after.some(({ allows }) => allows));
     if (!fault || (fault === 'manoeuvre' && isStated)) return [];
     const { words } = steps[step]!.item;
+    // The line may have come to the turn from the wrong side.
+    if (fault === 'turn') return [{ code: fault, words, ...aroundGap(line, steps, step - 1) }];
     return [{ code: fault, words, fromM: fromM - SPOT_M, toM: Math.min(toM, fromM + 500) }];
   });
   const respelt = steps.flatMap(({ isRespelt, item: { words } }, index): RouteDoubt[] => {
