@@ -5,14 +5,18 @@ import { LANGUAGE_NAMES } from '@/i18n/languages';
 
 const FOLDER = join(__dirname, '../src/locales');
 const PLURAL = /(_ordinal)?_(zero|one|two|few|many|other)$/;
-const IN_PACKAGES: Record<string, string> = { 'speech.json': 'voice', 'rules.json': 'domain' };
+const IN_PACKAGES: Record<string, string> = {
+  'speech.json': 'voice/locales',
+  'rules.json': 'domain/locales',
+  'papers.json': 'domain/locales/papers',
+};
 const namespaces = [
   ...readdirSync(join(FOLDER, 'en')).filter((name) => name.endsWith('.json')),
   ...Object.keys(IN_PACKAGES),
 ];
 const pathOf = (language: string, file: string) =>
   file in IN_PACKAGES
-    ? require.resolve(`@otn/${IN_PACKAGES[file]}/locales/${language}.json`)
+    ? require.resolve(`@otn/${IN_PACKAGES[file]}/${language}.json`)
     : join(FOLDER, language, file);
 
 const flatten = (node: any, prefix = ''): [string, string][] =>
@@ -73,7 +77,11 @@ describe.each(Object.keys(LANGUAGE_NAMES))('%s', (language) => {
     const absent = namespaces.filter(
       (file) => !i18n.hasResourceBundle(language, file.replace('.json', '')),
     );
-    expect(absent).toEqual(['editor.json', 'office.json', 'ruleEditor.json']);
+    expect(absent).toEqual(
+      ['checking', 'editor', 'office', 'ruleEditor', 'words', 'papers'].map(
+        (name) => `${name}.json`,
+      ),
+    );
     expect(i18n.t('errors:locked', { count: 15 })).toContain('15');
   });
 });

@@ -11,7 +11,7 @@ import {
   type RuleWriter,
   type Shape,
 } from '@otn/domain';
-import type { Labels } from './labels';
+import { fill, type Labels } from './labels';
 import { PICTURE_SIZE, type PicturedLine } from './paper';
 
 function drawShapes(pdf: PDFKit.PDFDocument, shapes: Shape[]) {
@@ -48,8 +48,7 @@ function writerFor({ locale, rules: texts }: Labels): RuleWriter {
       .reduce<unknown>((node, name) => Reflect.get(node as object, name), texts) as string;
   return {
     locale,
-    say: (key, values = {}) =>
-      textAt(key).replace(/{{(\w+)}}/g, (_, name: string) => values[name]!),
+    say: (key, values = {}) => fill(textAt(key), values),
     speed: (kmh) => `${figureText(locale, kmh)}\u00a0km/h`,
   };
 }

@@ -7,7 +7,7 @@ import {
 } from '@otn/domain';
 import { stringify } from 'csv-stringify/sync';
 import { formatsFor } from './formats';
-import { labelsFor, partTitle, type Labels } from './labels';
+import { fill, labelsFor, partTitle, type Labels } from './labels';
 import { Paper } from './paper';
 
 export interface TripReport {
@@ -108,7 +108,7 @@ export function tripReportPdf({ trip, events, conditions, timeZone, language }: 
   paper.facts(
     summary.timeWarnings.map(({ kind, at, minutesLeft, chainageM = 0 }) => [
       format.time(at),
-      `${labels.timeWarnings[kind](minutesLeft)} · ${format.metres(chainageM)}`,
+      `${fill(labels.timeWarnings[kind], { minutes: minutesLeft })} · ${format.metres(chainageM)}`,
     ]),
   );
 
@@ -179,7 +179,7 @@ export function tripReportCsv({ trip, events, conditions, timeZone, language }: 
     })),
     ...summary.timeWarnings.map((warning) => ({
       ...common,
-      entry: labels.timeWarnings[warning.kind](warning.minutesLeft),
+      entry: fill(labels.timeWarnings[warning.kind], { minutes: warning.minutesLeft }),
       fromStartM: whole(warning.chainageM),
       time: format.time(warning.at),
       speedKmh: whole(warning.speedKmh),

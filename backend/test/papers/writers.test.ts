@@ -1,6 +1,9 @@
 import { emptyDraft, FIRST_PART } from '@otn/domain';
 import { parse } from 'csv-parse/sync';
 import { expect, it } from 'vitest';
+import { labelsFor } from '../../src/papers/labels';
+import { Paper } from '../../src/papers/paper';
+import { TEXTS } from '../../src/papers/texts';
 import { pdfLines } from '../support/pdf-lines';
 import { readRouteFile } from '../../src/importers/route/read-route-file';
 import { routeGpx } from '../../src/papers/gpx';
@@ -61,7 +64,7 @@ it("writes a CSV report in the permit's zone, with no cell that runs as a formul
 });
 
 it('labels a report in English for a language that papers lack', async () => {
-  const text = await textOf(tripReportPdf({ ...report, language: 'hu' }));
+  const text = await textOf(tripReportPdf({ ...report, language: 'tr' }));
   for (const words of [
     'TRIP REPORT',
     '02/07/2027 00:31:00',
@@ -73,6 +76,23 @@ it('labels a report in English for a language that papers lack', async () => {
     expect(text).toContain(words);
   }
 });
+
+it.each([...TEXTS.keys()])(
+  'prints a report in %s, and the font has every letter of its labels',
+  async (language) => {
+    const labels = labelsFor(language);
+    const text = await textOf(tripReportPdf({ ...report, language }));
+    expect(text).toContain(labels.report.toUpperCase());
+    expect(labels.report === 'Trip report').toBe(language === 'en');
+
+    const all = JSON.stringify(labels);
+    const letters = [...new Set((all + all.toUpperCase()).match(/\p{L}/gu))];
+    const paper = new Paper('', () => '');
+    paper.paragraph(letters.join(' '));
+    paper.heading(letters.join(' '));
+    expect((await textOf(paper.finish())).match(/\p{L}/gu)).toEqual([...letters, ...letters]);
+  },
+);
 
 it('prints every word of every condition, across pages and alphabets', async () => {
   const conditions = [
@@ -95,7 +115,7 @@ it('prints every word of every condition, across pages and alphabets', async () 
     }),
   );
   expect(text.match(/Nr\d+x Łódź Győr Русе/g)).toHaveLength(60);
-  expect(text.match(/Wort/g)).toHaveLength(200);
+  expect(text.match(/Wort\b/g)).toHaveLength(200);
   expect(text).toMatch(/ZURÜCKGEZOGEN[^]*Schluss[^]*Letzte/);
 });
 

@@ -1,4 +1,5 @@
 import 'i18next';
+import type papers from '@otn/domain/locales/papers/en.json';
 import type app from '@/locales/en';
 import type checking from '@/locales/en/checking.json';
 import type editor from '@/locales/en/editor.json';
@@ -11,6 +12,7 @@ declare module 'i18next' {
     defaultNS: 'common';
     resources: typeof app & {
       office: typeof office;
+      papers: typeof papers;
       editor: typeof editor;
       checking: typeof checking;
       words: typeof words;

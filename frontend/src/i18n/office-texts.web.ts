@@ -6,6 +6,8 @@ const files = require.context(
   /\/(office|editor|ruleEditor|checking|words)\.json$/,
   'lazy',
 );
+/** The report on screen is worded as it is on paper. */
+const papers = require.context('../../../packages/domain/locales/papers', false, /\.json$/, 'lazy');
 
 export async function loadOfficeTexts(language: Language): Promise<Record<string, object>> {
   const paths = files.keys().filter((path) => path.startsWith(`./${language}/`));
@@ -13,5 +15,9 @@ export async function loadOfficeTexts(language: Language): Promise<Record<string
     /(\w+)\.json$/.exec(path)![1],
     await files<Promise<object>>(path),
   ];
-  return Object.fromEntries(await Promise.all(paths.map(load)));
+  const [labels, ...others] = await Promise.all([
+    papers<Promise<object>>(`./${language}.json`),
+    ...paths.map(load),
+  ]);
+  return { ...Object.fromEntries(others), papers: labels };
 }

@@ -18,7 +18,7 @@ const TONES: Record<ConditionOutcome['outcome'], Tone> = {
 };
 
 export function DeviationTable({ deviations }: { deviations: Deviation[] }) {
-  const { t } = useTranslation('office');
+  const { t } = useTranslation(['office', 'papers']);
   const format = useFormat();
   const moment = (at: string, chainageM: number | null) => (
     <TwoLines
@@ -27,12 +27,12 @@ export function DeviationTable({ deviations }: { deviations: Deviation[] }) {
     />
   );
   return (
-    <Section title={t('report.deviations')}>
+    <Section title={t('papers:deviations')}>
       {deviations.length === 0 ? (
-        <Text tone="neutral">{t('report.noDeviations')}</Text>
+        <Text tone="neutral">{t('papers:noDeviations')}</Text>
       ) : (
         <Table
-          label={t('report.deviations')}
+          label={t('papers:deviations')}
           items={deviations}
           keyOf={({ at, kind }) => kind + at}
           columns={[
@@ -40,14 +40,14 @@ export function DeviationTable({ deviations }: { deviations: Deviation[] }) {
               heading: t('report.event'),
               cell: ({ kind, position }) => (
                 <TwoLines
-                  main={t(`report.kinds.${kind}`)}
+                  main={t(`papers:deviationKinds.${kind}`)}
                   detail={position && `${position.lat.toFixed(5)}, ${position.lon.toFixed(5)}`}
                 />
               ),
             },
-            { heading: t('report.time'), cell: ({ at, chainageM }) => moment(at, chainageM) },
+            { heading: t('papers:time'), cell: ({ at, chainageM }) => moment(at, chainageM) },
             {
-              heading: t('report.returned'),
+              heading: t('papers:returned'),
               cell: ({ returnedAt, returnedChainageM }) =>
                 returnedAt ? moment(returnedAt, returnedChainageM) : '–',
             },
@@ -65,34 +65,34 @@ export function OutcomeTable({
   outcomes: ConditionOutcome[];
   startedAt: string;
 }) {
-  const { t } = useTranslation(['office', 'drive']);
+  const { t } = useTranslation(['office', 'drive', 'papers']);
   const format = useFormat();
   const whereHeard = useWhereHeard();
   const [shown, setShown] = useState(ROWS_AT_ONCE);
   // A trip can last for days.
   const when = (at: string) => (isSameDay(at, startedAt) ? format.time(at) : format.dateTime(at));
   return (
-    <Section title={t('report.conditions')}>
+    <Section title={t('papers:conditions')}>
       <Table
-        label={t('report.conditions')}
+        label={t('papers:conditions')}
         items={outcomes.slice(0, shown)}
         keyOf={({ condition, revision }) => `${condition.id} ${revision}`}
         columns={[
           {
-            heading: t('report.fromStart'),
+            heading: t('papers:fromStart'),
             width: 110,
             cell: ({ condition }) =>
-              condition.general ? t('report.general') : format.metres(condition.chainageM),
+              condition.general ? t('papers:general') : format.metres(condition.chainageM),
           },
-          { heading: t('report.text'), cell: ({ condition }) => condition.text },
+          { heading: t('papers:text'), cell: ({ condition }) => condition.text },
           {
-            heading: t('report.heard'),
+            heading: t('papers:heardAt'),
             width: 170,
             cell: ({ heard }) =>
               heard ? <TwoLines main={when(heard.at)} detail={whereHeard(heard)} /> : '–',
           },
           {
-            heading: t('report.outcomes.passed'),
+            heading: t('papers:outcomes.passed'),
             width: 110,
             cell: ({ passedAt, passedSpeedKmh: kmh }) =>
               passedAt ? (
@@ -102,22 +102,22 @@ export function OutcomeTable({
               ),
           },
           {
-            heading: t('report.outcome'),
+            heading: t('papers:outcome'),
             width: 170,
             cell: ({ outcome, delivery, heard, overspeed, estimated, revision }) => (
               <>
-                <Badge label={t(`report.outcomes.${outcome}`)} tone={TONES[outcome]} />
+                <Badge label={t(`papers:outcomes.${outcome}`)} tone={TONES[outcome]} />
                 {delivery && (
                   <Badge
-                    label={t(`report.deliveries.${delivery}`)}
+                    label={t(`papers:deliveries.${delivery}`)}
                     tone={delivery === 'spoken' ? 'neutral' : 'warning'}
                   />
                 )}
                 {heard?.late && <Badge label={t('drive:heard.late')} tone="danger" />}
                 {heard?.held && <Badge label={t('drive:heard.held')} tone="warning" />}
                 {revision && <Badge label={`${t('permit.revision')} ${revision}`} />}
-                {overspeed && <Badge label={t('report.overspeed')} tone="danger" />}
-                {estimated && <Badge label={t('report.estimated')} tone="warning" />}
+                {overspeed && <Badge label={t('papers:overspeed')} tone="danger" />}
+                {estimated && <Badge label={t('papers:estimated')} tone="warning" />}
               </>
             ),
           },

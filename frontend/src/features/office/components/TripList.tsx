@@ -26,13 +26,13 @@ const LOOKS: Record<TripState, { tone: Tone; icon: IconName }> = {
 export const isRunning = ({ state }: TripOverview) => state !== 'finished' && state !== 'aborted';
 
 export function TripStateBadge({ trip: { state, endedEarly } }: { trip: TripOverview }) {
-  const { t } = useTranslation(['office', 'common']);
+  const { t } = useTranslation(['office', 'common', 'papers']);
   if (endedEarly) return <Badge tone="warning" icon="stop-circle" label={t('common:endedEarly')} />;
-  return <Badge label={t(`trips.states.${state}`)} {...LOOKS[state]} />;
+  return <Badge label={t(`papers:states.${state}`)} {...LOOKS[state]} />;
 }
 
 export function TripList({ filters, empty }: { filters: object; empty: ReactNode }) {
-  const { t } = useTranslation('office');
+  const { t } = useTranslation(['office', 'papers']);
   const format = useFormat();
   const { nameOf } = usePermitWords();
   const titleOf = usePartTitle();
@@ -59,7 +59,7 @@ export function TripList({ filters, empty }: { filters: object; empty: ReactNode
               detail={[
                 trip.part && titleOf(trip.part),
                 trip.driverName,
-                t(`trips.modes.${trip.mode}`),
+                t(`papers:modes.${trip.mode}`),
               ]
                 .filter(Boolean)
                 .join(' · ')}

@@ -27,7 +27,7 @@ interface TripDetails {
 }
 
 function Report({ trip, events, conditions }: TripDetails) {
-  const { t } = useTranslation('office');
+  const { t } = useTranslation(['office', 'papers']);
   const format = useFormat();
   const titleOf = usePartTitle();
   const summary = summariseTrip(events, conditions);
@@ -42,19 +42,19 @@ function Report({ trip, events, conditions }: TripDetails) {
       )}
       <Facts
         facts={[
-          [t('roles.driver'), `${trip.driverName} · ${t(`trips.modes.${trip.mode}`)}`],
-          [t('report.started'), format.dateTime(trip.startedAt)],
+          [t('roles.driver'), `${trip.driverName} · ${t(`papers:modes.${trip.mode}`)}`],
+          [t('papers:started'), format.dateTime(trip.startedAt)],
           trip.endedAt
-            ? [t('report.ended'), format.dateTime(trip.endedAt)]
+            ? [t('papers:ended'), format.dateTime(trip.endedAt)]
             : [t('trips.lastContact'), format.dateTime(trip.lastContactAt)],
           [t('permit.revision'), String(trip.revision)],
           [
             t('trips.progress'),
             `${format.distance(trip.progressM)} / ${format.distance(trip.lengthM)}`,
           ],
-          [t('report.spoken'), `${summary.counts.spoken} / ${summary.conditions.length}`],
-          [t('report.missed'), String(summary.counts.missed)],
-          [t('report.deviations'), String(trip.deviationCount)],
+          [t('papers:spokenCount'), `${summary.counts.spoken} / ${summary.conditions.length}`],
+          [t('papers:missedCount'), String(summary.counts.missed)],
+          [t('papers:deviations'), String(trip.deviationCount)],
         ]}
       />
       {isRunning(trip) && (
@@ -73,7 +73,7 @@ function Report({ trip, events, conditions }: TripDetails) {
 }
 
 export function TripScreen() {
-  const { t } = useTranslation('office');
+  const { t } = useTranslation(['office', 'papers']);
   const { id } = useLocalSearchParams<{ id: string }>();
   const { nameOf } = usePermitWords();
   const path = `/trips/${encodeURIComponent(id)}`;
@@ -89,7 +89,7 @@ export function TripScreen() {
           key={type}
           label={t(`report.${type}`)}
           path={`${path}/report.${type}`}
-          fileName={`${t('report.title')} ${trip.permitNumber} ${trip.startedAt.slice(0, 10)}.${type}`}
+          fileName={`${t('papers:report')} ${trip.permitNumber} ${trip.startedAt.slice(0, 10)}.${type}`}
         />
       ))}
     </>
@@ -97,7 +97,7 @@ export function TripScreen() {
   return (
     <Page
       title={
-        trip ? nameOf({ title: trip.permitTitle, number: trip.permitNumber }) : t('report.title')
+        trip ? nameOf({ title: trip.permitTitle, number: trip.permitNumber }) : t('papers:report')
       }
       above={<BackLink href="/office/trips" label={t('trips.title')} />}
       actions={actions}
