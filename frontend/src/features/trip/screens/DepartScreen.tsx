@@ -25,6 +25,7 @@ import { BackToTripButton } from '../components/BackToTripButton';
 import { Briefing } from '../components/Briefing';
 import { Check } from '../components/Check';
 import { BatteryCheck, LocationCheck, NoticesCheck } from '../components/DeviceChecks';
+import { DrivingTimeCheck } from '../components/DrivingTimeCheck';
 import { LocationDialog } from '../components/LocationDialog';
 import { ModeChoice } from '../components/ModeChoice';
 import { PartToDrive } from '../components/PartToDrive';
@@ -39,7 +40,8 @@ export function DepartScreen({ permitId, part }: { permitId: string; part?: stri
   const { validity } = useFormat();
   const errorText = useErrorText();
   const { details, error, retry, choosePart } = usePartToDrive(permitId, part);
-  const conditions = useApprovedRoute(permitId, details?.partId).data?.conditions ?? [];
+  const route = useApprovedRoute(permitId, details?.partId).data;
+  const conditions = route?.conditions ?? [];
   const nowMs = useNow();
   const blocker = useAppSelector((state) => selectStartBlocker(state, permitId, nowMs));
   const isRunning = useAppSelector((state) => selectRunningTrip(state)?.permitId === permitId);
@@ -97,6 +99,9 @@ export function DepartScreen({ permitId, part }: { permitId: string; part?: stri
       </Section>
       <Section title={t('depart.checks')}>
         <ListCard>
+          {route && !isInvalid && (
+            <DrivingTimeCheck route={route} timeZone={permit.timeZone} nowMs={nowMs} />
+          )}
           <SoundCheck conditions={conditions} />
           <VoicesCheck conditions={conditions} />
           <LocationCheck access={access} onChanged={askAgain} />
