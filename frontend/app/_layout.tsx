@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { AccountGate } from '@/features/auth/components/AccountGate';
+import { TripAlarm } from '@/features/drive/components/TripAlarm';
 import { StorageWarning } from '@/features/offline/components/StorageWarning';
 import { TripResumer } from '@/features/trip/components/TripResumer';
 import { AppProviders } from '@/providers/AppProviders';
@@ -12,6 +13,7 @@ export default function RootLayout() {
     <AppProviders>
       <Startup>
         <AccountGate>
+          <TripAlarm />
           <Stack screenOptions={{ headerShown: false }} />
           <TripResumer />
           <StorageWarning />

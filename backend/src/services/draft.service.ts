@@ -18,6 +18,8 @@ import { documents, drafts, permits } from '../db/schema/permits';
 import { ApiError, tooMany } from '../errors';
 import { audit } from './audit.service';
 import { announceChange } from './change.service';
+import { getCompany } from './company.service';
+import { withDispatcher } from './dispatch-phone.service';
 import { removeFileIfUnused } from './document.service';
 import { coverColumns, succeedParts, toPermit } from './permit-mapper';
 import { findOwnPermit, requireOwner, updatePermit, withPermit } from './permit.service';
@@ -45,11 +47,12 @@ export const createDraft = (
   context: Context,
   caller: Caller,
   draft = emptyDraft(),
-  { files = [], contacts = [] }: { files?: Attachment[]; contacts?: Contact[] } = {},
+  { files = [], contacts: stated = [] }: { files?: Attachment[]; contacts?: Contact[] } = {},
 ) =>
   inTransaction(context, async (tx) => {
     const id = randomText(PERMIT_ID_ALPHABET, PERMIT_ID_LENGTH);
     const companyId = caller.companyId!;
+    const contacts = withDispatcher(stated, await getCompany(tx, companyId));
     const updatedAt = tx.clock.now();
     const [row] = await tx.db
       .insert(permits)

@@ -54,6 +54,7 @@ const TABLE: Record<string, [keyof typeof EXPECTED, body?: () => unknown]> = {
   'POST /me/password': ['signedIn'],
   'GET /company/subscription': ['signedIn'],
   'GET /company': ['employee'],
+  'PATCH /company': ['dispatcher', () => ({ dispatchPhone: null })],
   'GET /company/users': ['dispatcher'],
   'POST /company/users': ['dispatcher'],
   'PATCH /company/users/:id': ['ownDispatcher', () => ({ name: 'Taken over' })],

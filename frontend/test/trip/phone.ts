@@ -1,6 +1,7 @@
 import { emptyDraft, FIRST_PART } from '@otn/domain';
 import '../support/like-hermes';
 import { android } from './android';
+import { memoryFiles } from '../support/memory-files';
 import { fixAt } from './road';
 
 export const PERMIT_ID = 'ABC123DEF';
@@ -16,6 +17,7 @@ export function androidPhone(server?: (request) => Promise<unknown>) {
   const files = new Map();
   const phone = Object.assign(android(startJavaScript), {
     records: [],
+    disk: new Map(),
     vibrations: [],
     writes: 0,
     app: null,
@@ -36,7 +38,7 @@ export function androidPhone(server?: (request) => Promise<unknown>) {
       refreshPermits: jest.fn(async () => {}),
     }));
     jest.doMock('@/data/offline', () => jest.requireActual('@/data/offline/selectors'));
-    jest.doMock('@/lib/files', () => ({}));
+    jest.doMock('@/lib/files', () => memoryFiles(phone.disk));
     jest.doMock('@/api/tokens', () => ({ readTokens: async () => null }));
     jest.doMock('expo-crypto', () => ({ randomUUID: () => `trip-${Date.now()}` }));
     jest.doMock('expo-haptics', () => ({

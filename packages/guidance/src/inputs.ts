@@ -10,6 +10,12 @@ export interface Fix extends LatLon {
   headingDeg?: number | null;
 }
 
+/** What the driver or the app did, as a recorded track holds it between its fixes. */
+export interface Command {
+  t: number;
+  command: 'reopen' | 'pause' | 'resume' | 'joinHere' | 'end';
+}
+
 export type Joining = 'offered' | 'byDriving' | 'atOnce';
 
 export interface GuidanceOptions {

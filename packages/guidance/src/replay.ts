@@ -1,5 +1,5 @@
 import type { GuidanceEvent } from './events';
-import type { Fix, GuidanceOptions } from './inputs';
+import type { Command, Fix, GuidanceOptions } from './inputs';
 import type { GuidedRoute } from './route/prepare';
 import { startGuidance } from './state';
 import { step, type StepResult } from './step';
@@ -8,20 +8,24 @@ import { unrolled } from './tracking/clock';
 /** Runs a track as a fresh trip on its own clock, with a tick at every moment that falls due. */
 export function* replaySteps(
   route: GuidedRoute,
-  fixes: Iterable<Fix>,
+  track: Iterable<Fix | Command>,
   options?: GuidanceOptions,
 ): Generator<StepResult> {
   let result: StepResult | undefined;
-  for (const fix of fixes) {
-    if (!Number.isFinite(fix.t)) continue;
-    result ??= { state: startGuidance(route, fix.t, options), events: [], nextDueAt: null };
-    const t = unrolled(fix.t, result.state.clock.now);
-    while (result.nextDueAt !== null && result.nextDueAt < t) {
+  for (const entry of track) {
+    if (!Number.isFinite(entry.t)) continue;
+    result ??= { state: startGuidance(route, entry.t, options), events: [], nextDueAt: null };
+    const t = unrolled(entry.t, result.state.clock.now);
+    const wasClosed = 'command' in entry && entry.command === 'reopen';
+    // An app that is closed has no timers.
+    while (!wasClosed && result.nextDueAt !== null && result.nextDueAt < t) {
       result = step(route, result.state, { type: 'tick', now: result.nextDueAt });
       yield result;
     }
     const now = Math.max(t, result.state.clock.now);
-    result = step(route, result.state, { type: 'fixes', fixes: [fix], now });
+    const input =
+      'command' in entry ? { type: entry.command } : { type: 'fixes' as const, fixes: [entry] };
+    result = step(route, result.state, { ...input, now });
     yield result;
   }
 }

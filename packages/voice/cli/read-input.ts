@@ -38,6 +38,14 @@ const fixSchema = z.object({
   headingDeg: z.number().nullish(),
 });
 
+const commandSchema = z.object({
+  t: z.number(),
+  command: z.enum(['reopen', 'pause', 'resume', 'joinHere', 'end']),
+});
+
+const readLine = (json: { command?: unknown } | null) =>
+  (json?.command === undefined ? fixSchema : commandSchema).parse(json);
+
 function at<Value>(where: string, read: () => Value): Value {
   try {
     return read();
@@ -64,18 +72,18 @@ export function readBundle(file: string) {
   return at(file, () => bundleSchema.parse(json));
 }
 
-export function readTrack(file: string): Fix[] {
+export function readTrack(file: string) {
   const text = readText(file);
   const fixes = text.trimStart().startsWith('<') ? readGpx(file, text) : readLines(file, text);
   if (fixes.length === 0) throw new InputError(`${file}: it holds no fixes`);
   return fixes;
 }
 
-const readLines = (file: string, text: string): Fix[] =>
+const readLines = (file: string, text: string) =>
   text
     .split(/\r\n?|\n/)
     .flatMap((line, i) =>
-      line.trim() ? [at(`${file}:${i + 1}`, () => fixSchema.parse(JSON.parse(line)))] : [],
+      line.trim() ? [at(`${file}:${i + 1}`, () => readLine(JSON.parse(line)))] : [],
     );
 
 function readGpx(file: string, text: string): Fix[] {

@@ -7,6 +7,7 @@ export const companies = pgTable('companies', {
   id: text().primaryKey(),
   name: text().notNull(),
   subscriptionEnd: date(),
+  dispatchPhone: text(),
 });
 
 export const users = pgTable(

@@ -3,13 +3,14 @@ import { listFiles, removeFile, sizeOf } from '@/lib/files';
 import { saved, store } from '@/store';
 import { copiesRemoved, copyDropped } from '@/store/slices/offline.slice';
 import { selectRunningTrip } from '@/store/slices/trip.slice';
-import { documentFile, permitFolder, userFolder } from './paths';
+import { documentFile, permitFolder, recordingFolder, userFolder } from './paths';
 
-/** Whether a file is part of a copy, of the running trip's permit or of anything unsent. */
+/** Whether a file is part of a copy, of the running trip or of anything unsent. */
 function isNeeded(path: string): boolean {
   const state = store.getState();
-  const tripPermitId = selectRunningTrip(state)?.permitId;
-  if (tripPermitId && path.startsWith(`${permitFolder(tripPermitId)}/`)) return true;
+  const trip = selectRunningTrip(state);
+  const tripFolders = trip ? [permitFolder(trip.permitId), recordingFolder(trip.id)] : [];
+  if (tripFolders.some((folder) => path.startsWith(`${folder}/`))) return true;
   const isUnsent = state.outbox.edits.some(
     (edit) => edit.kind === 'addDocument' && documentFile(edit.document).path === path,
   );

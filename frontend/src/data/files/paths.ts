@@ -23,6 +23,10 @@ const ENDINGS: Record<string, string> = {
 export const userFolder = () => `users/${store.getState().account.user?.id}`;
 export const permitFolder = (permitId: string) => `${userFolder()}/${permitId}`;
 
+/** Of one trip's raw fixes, or of all. No permit's ID is in lower case. */
+export const recordingFolder = (tripId?: string) =>
+  `${userFolder()}/recording${tripId ? `/${tripId}` : ''}`;
+
 /** The first part keeps the name under which a route was stored before there were parts. */
 export const routePath = (permitId: string, revision: number, partId: string) =>
   `${permitFolder(permitId)}/route-${revision}${partId === FIRST_PART.id ? '' : `-${partId}`}.json`;

@@ -17,6 +17,7 @@ import sharing from './sharing.json';
 import times from './times.json';
 import validation from './validation.json';
 import vehicle from './vehicle.json';
+import warnings from './warnings.json';
 
 export default {
   auth,
@@ -38,4 +39,5 @@ export default {
   times,
   validation,
   vehicle,
+  warnings,
 };

@@ -26,7 +26,7 @@ export interface LiveOptions extends GuidanceOptions, Pick<NarratorOptions, 'onH
   /** Goes on from a stored state instead of starting afresh. */
   state?: GuidanceState;
   /** After every step, with or without events, and whether or not a screen is mounted. */
-  onStep?(events: readonly GuidanceEvent[]): void;
+  onStep?(events: readonly GuidanceEvent[], input: GuidanceInput): void;
 }
 
 /** The engine, joined to the receiver, the clock and the voice. It needs no screen. */
@@ -106,7 +106,7 @@ export class LiveGuidance {
     this.awaitTick(nextDueAt);
     this.narrator.narrate(events);
     this.scene.set({ plan: this.plan, view: this.view() });
-    this.options.onStep?.(events);
+    this.options.onStep?.(events, input);
     // Last, so that guidance which takes over in `onStep` finds the receiver still running.
     if (state.status === 'finished' || state.status === 'aborted') this.stop();
   }

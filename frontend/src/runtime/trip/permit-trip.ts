@@ -1,5 +1,5 @@
 import { isShortOfEnd, routeLengthM, type ApprovedRoute, type Condition } from '@otn/domain';
-import type { GuidanceEvent } from '@otn/guidance';
+import type { GuidanceEvent, GuidanceInput } from '@otn/guidance';
 import type { Hearing } from '@otn/voice';
 import { refreshPermits, selectPermit, selectVehicleLengthM } from '@/data/permits';
 import { vibrateAlarm } from '@/lib/haptics';
@@ -8,6 +8,7 @@ import { store } from '@/store';
 import type { StoredTrip } from '@/store/slices/trip.slice';
 import { LiveGuidance } from './live-guidance';
 import { permitTrouble } from './permit-trouble';
+import { Recording } from './recording';
 import { revisionChanges } from './revision-changes';
 import { TimeWatch, warningWords } from './time-watch';
 import { entriesOf, type Entry } from './trip-events';
@@ -30,6 +31,7 @@ export class PermitTrip {
   readonly guidance: LiveGuidance;
   readonly times: TimeWatch;
   private readonly journal: TripJournal;
+  private readonly recording: Recording;
 
   constructor(
     trip: StoredTrip,
@@ -38,10 +40,11 @@ export class PermitTrip {
   ) {
     this.guidance = new LiveGuidance(route, {
       state: trip.guidance,
-      onStep: (events) => this.stepped(events),
+      onStep: (events, input) => this.stepped(events, input),
       onHeard: (hearing) => this.heard(hearing),
     });
     this.times = new TimeWatch(trip.events);
+    this.recording = new Recording(trip.id, route, trip.guidance.vehicleLengthM);
     this.journal = new TripJournal(trip, () => ({
       guidance: this.guidance.state,
       owedIds: this.guidance.narrator.owedIds,
@@ -73,6 +76,7 @@ export class PermitTrip {
     this.journal.note([this.entry({ type: 'revisionTaken', revision })], { revision });
     const { permitId, partId, announcedIds } = this.journal.trip;
     this.guidance.changePlan(route, selectVehicleLengthM(store.getState(), permitId, partId));
+    this.recording.keepRoute(route, this.guidance.state.vehicleLengthM);
     this.guidance.narrator.tell('revisionTaken', 'first');
     this.brief(({ id }) => changed.includes(id) || !announcedIds.includes(id));
   }
@@ -96,8 +100,9 @@ export class PermitTrip {
   }
 
   /** After every step of the engine. */
-  private stepped(events: readonly GuidanceEvent[]) {
+  private stepped(events: readonly GuidanceEvent[], input: GuidanceInput) {
     if (this.journal.isSuperseded()) return this.giveWay();
+    this.recording.add(input, events);
     if (events.some(isAlarm)) vibrateAlarm();
     this.record(events);
     if (events.some(endsLongRest)) this.afterLongRest();

@@ -46,6 +46,8 @@ export const companySchema = z.object({
   name: z.string(),
   subscriptionStatus: subscriptionSchema.shape.status,
   subscriptionEnd: daySchema.nullable(),
+  /** Every permit of the company gets it as a contact. */
+  dispatchPhone: z.string().nullable(),
 });
 export type Company = z.infer<typeof companySchema>;
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { PHONE_PATTERN } from '../rules/phone';
+import { normalisePhone, PHONE_PATTERN } from '../rules/phone';
 import { daySchema, editOf, idSchema, instantSchema, lineSchema } from './common';
 import { permitPartSchema } from './part';
 import { vehicleProfileSchema } from './vehicle';
@@ -69,6 +69,10 @@ export const contactSchema = z.object({
   label: lineSchema,
   phone: z.string().regex(PHONE_PATTERN, 'phone'),
 });
+export const typedPhoneSchema = z
+  .string()
+  .overwrite(normalisePhone)
+  .pipe(contactSchema.shape.phone);
 export type Contact = z.infer<typeof contactSchema>;
 
 export const DOCUMENT_KINDS = ['permit', 'exemption70', 'own'] as const;

@@ -3,9 +3,12 @@ import {
   issuedAccountSchema,
   newUserSchema,
   subscriptionSchema,
+  typedPhoneSchema,
   userSchema,
 } from '@otn/domain';
+import * as z from 'zod';
 import { getCompany } from '../../../services/company.service';
+import { setDispatchPhone } from '../../../services/dispatch-phone.service';
 import {
   changeUser,
   createUser,
@@ -28,6 +31,18 @@ export const companyEndpoints: Endpoints = async (api, { context }) => {
     '/company',
     { config: { access: 'employee' }, schema: { response: { 200: companySchema } } },
     ({ caller }) => getCompany(context, caller.companyId!),
+  );
+
+  api.patch(
+    '/company',
+    {
+      config,
+      schema: {
+        body: z.object({ dispatchPhone: typedPhoneSchema.nullable() }),
+        response: { 200: companySchema },
+      },
+    },
+    ({ caller, body }) => setDispatchPhone(context, caller, body.dispatchPhone),
   );
 
   api.get(

@@ -1,6 +1,5 @@
-import { openURL } from 'expo-linking';
 import { Button } from '@/components/ui';
-import { logged } from '@/lib/log';
+import { dial } from '@/lib/dial';
 
 export function CallButton({ phone, name }: { phone: string; name?: string }) {
   return (
@@ -8,8 +7,7 @@ export function CallButton({ phone, name }: { phone: string; name?: string }) {
       variant="secondary"
       icon="call"
       label={[name, phone].filter(Boolean).join(' ')}
-      // A tablet without a dialer still shows the number.
-      onPress={() => openURL(`tel:${phone}`).catch(logged('dial'))}
+      onPress={() => dial(phone)}
     />
   );
 }

@@ -1,17 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { contactSchema, LIMITS, normalisePhone, type Contact } from '@otn/domain';
+import { contactSchema, LIMITS, typedPhoneSchema, type Contact } from '@otn/domain';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { Button, ConfirmDialog, FormField, Notice } from '@/components/ui';
 import { useErrorText } from '@/i18n';
 import { useChangeContact } from '../hooks/use-change-contact';
 
 const typedContactSchema = contactSchema.extend({
-  phone: z.string().overwrite(normalisePhone).pipe(contactSchema.shape.phone),
+  phone: typedPhoneSchema,
 });
 
 interface ContactDialogProps {

@@ -9,7 +9,7 @@ const LONGEST_NAME = 60;
 function outsideName({ uri, fileName }: PickedFile): string {
   // expo-file-system leaves brackets and the like in a URI as they are, and Android then refuses it.
   const stem = fileName
-    .replace(/\.(pdf|jpe?g|png|webp|heic)$/i, '')
+    .replace(/\.(pdf|jpe?g|png|webp|heic|zip)$/i, '')
     .replace(/[^\p{L}\p{M}\p{N} ().,+_§]/gu, '-');
   return [...stem.replace(/^\.|^$/, '-')].slice(0, LONGEST_NAME).join('') + new File(uri).extension;
 }

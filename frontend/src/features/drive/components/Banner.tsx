@@ -13,11 +13,22 @@ const SIZES = {
   tightNote: { icon: 26, title: 18, text: 15 },
 };
 
+const FLAT = {
+  boxShadow: [],
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  justifyContent: 'space-between',
+  alignItems: 'center',
+  columnGap: 12,
+} as const;
+
 interface BannerProps {
   tone: 'danger' | 'warning' | 'accent';
   icon: IconName;
   title: string;
   text?: string;
+  /** A bar across another screen: small, with what it holds beside its words. */
+  flat?: boolean;
   testID?: string;
   children?: ReactNode;
 }
@@ -29,15 +40,15 @@ function useBannerColors(tone: BannerProps['tone']) {
 }
 
 /** Something that the driver has to know now. */
-export function Banner({ tone, icon, title, text, testID, children }: BannerProps) {
+export function Banner({ tone, icon, title, text, flat, testID, children }: BannerProps) {
   const { ink, fill } = useBannerColors(tone);
   const scale = useScale();
   const isDanger = tone === 'danger';
-  const { tight } = useDensity();
+  const tight = useDensity().tight || flat;
   const size = SIZES[isDanger ? (tight ? 'note' : 'alarm') : tight ? 'tightNote' : 'note'];
   return (
-    <Panel testID={testID} style={{ backgroundColor: fill, borderColor: fill }}>
-      <Row role={isDanger ? 'alert' : 'status'}>
+    <Panel testID={testID} style={[{ backgroundColor: fill, borderColor: fill }, flat && FLAT]}>
+      <Row role={isDanger ? 'alert' : 'status'} style={flat && { flexGrow: 1, flexBasis: 280 }}>
         <Icon name={icon} color={ink} size={size.icon * scale} />
         <Stack grow style={{ gap: 0 }}>
           <GlanceText heavy size={size.title} color={ink}>

@@ -5,6 +5,7 @@ import { Icon, Row } from '@/components/ui';
 import { RuleSign } from '@/features/conditions/components/RuleSign';
 import { useFormat } from '@/i18n';
 import { makeStyles, useTheme } from '@/theme';
+import { alarmOf, ALARMS } from '../alarm';
 import { useCountdown } from '../hooks/use-countdown';
 import { useScale } from '../hooks/use-scale';
 import { Figure, GlanceText, Panel } from './Glance';
@@ -14,6 +15,7 @@ const PILLS = {
   onRoute: { tone: 'success', icon: 'checkmark-circle' },
   deviated: { tone: 'danger', icon: 'warning' },
   wrongWay: { tone: 'danger', icon: 'remove-circle' },
+  wrongTurn: { tone: 'danger', icon: 'git-branch' },
   tooFast: { tone: 'danger', icon: 'speedometer' },
   paused: { tone: 'accent', icon: 'pause-circle' },
   finished: { tone: 'success', icon: 'flag' },
@@ -22,11 +24,11 @@ const PILLS = {
 /** With weak GPS a deviation would go unnoticed, so "On route" is not shown in green. */
 const UNSURE = { tone: 'neutral', icon: 'help-circle' } as const;
 
-function pillOf({ status, paused, wrongWay, overspeed }: GuidanceView): keyof typeof PILLS {
+function pillOf(view: GuidanceView): keyof typeof PILLS {
+  const { status, paused, overspeed } = view;
   if (status === 'aborted') return 'finished';
   if (paused) return 'paused';
-  if (wrongWay && status === 'onRoute') return 'wrongWay';
-  return overspeed ? 'tooFast' : status;
+  return alarmOf(view) ?? (overspeed ? 'tooFast' : status);
 }
 
 interface DashboardProps {
@@ -38,13 +40,14 @@ interface DashboardProps {
 
 /** The live status, over the speed and the distance left. */
 export function Dashboard({ view, label, children }: DashboardProps) {
-  const { t } = useTranslation('drive');
+  const { t } = useTranslation(['drive', 'warnings']);
   const styles = useStyles();
   const { tones, colors } = useTheme();
   const { speed } = useFormat();
   const countdown = useCountdown();
   const scale = useScale();
   const isUnknown = !view.position || view.estimatingStopped;
+  const { restArea } = view;
   const pill = pillOf(view);
   const { tone, icon } = pill === 'onRoute' && view.gpsWeak ? UNSURE : PILLS[pill];
   return (
@@ -53,12 +56,23 @@ export function Dashboard({ view, label, children }: DashboardProps) {
         <Row gap="xs" style={[styles.pill, { backgroundColor: tones[tone].soft }]}>
           <Icon name={icon} tone={tone} size={18 * scale} />
           <GlanceText heavy size={15} tone={tone} testID="trip-status">
-            {t(pill === 'wrongWay' ? pill : `status.${pill}`)}
+            {t(pill === 'wrongWay' || pill === 'wrongTurn' ? ALARMS[pill].title : `status.${pill}`)}
           </GlanceText>
         </Row>
         <GlanceText size={15} tone="neutral" numberOfLines={1}>
           {label}
         </GlanceText>
+        {restArea && (
+          <Row gap="xs" style={styles.restArea} testID="rest-area">
+            <Icon name="cafe-outline" label={t('warnings:restArea')} size={18 * scale} />
+            <GlanceText heavy size={15} numberOfLines={1} style={{ flexShrink: 0 }}>
+              {countdown(restArea.distanceM)}
+            </GlanceText>
+            <GlanceText size={15} tone="neutral" numberOfLines={1} style={{ flexShrink: 1 }}>
+              {label ? '' : restArea.name}
+            </GlanceText>
+          </Row>
+        )}
       </Row>
       <Row gap="sm" style={styles.spread}>
         <Row gap="sm" style={[styles.speed, view.overspeed && styles.tooFast]}>
@@ -84,6 +98,7 @@ export function Dashboard({ view, label, children }: DashboardProps) {
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   spread: { justifyContent: 'space-between' },
+  restArea: { flexShrink: 1 },
   pill: {
     paddingVertical: 3,
     paddingLeft: space.sm,

@@ -1,6 +1,7 @@
 import type { GuidanceView } from '@otn/guidance';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { alarmOf, ALARMS } from '../alarm';
 import { Banner, Pointer } from './Banner';
 
 interface Props {
@@ -10,36 +11,24 @@ interface Props {
 
 /** The vehicle is where it must not be. These stand above everything else. */
 export function GuidanceAlarms({ view, approved, help }: Props & { help?: ReactNode }) {
-  const { t } = useTranslation('drive');
-  const { status, paused, position, leftAt, headingDeg } = view;
-  if (paused || !position) return null;
-  if (status === 'deviated' && approved) {
-    return (
-      <Banner
-        testID="deviation-banner"
-        tone="danger"
-        icon="warning"
-        title={t('deviation.title')}
-        text={t('stopSafely')}
-      >
-        {leftAt && (
-          <Pointer
-            tone="danger"
-            label={t('deviation.leftAt')}
-            to={leftAt}
-            headingDeg={headingDeg}
-          />
-        )}
-        {help}
-      </Banner>
-    );
-  }
+  const { t } = useTranslation(['drive', 'warnings']);
+  const { leftAt, headingDeg } = view;
+  const alarm = alarmOf(view);
+  // Leaving a routed way only makes a new one.
+  if (!alarm || (!approved && alarm !== 'wrongWay')) return null;
   return (
-    view.wrongWay && (
-      <Banner tone="danger" icon="remove-circle" title={t('wrongWay')} text={t('stopSafely')}>
-        {help}
-      </Banner>
-    )
+    <Banner
+      testID={alarm === 'deviated' ? 'deviation-banner' : undefined}
+      tone="danger"
+      icon={ALARMS[alarm].icon}
+      title={t(ALARMS[alarm].title)}
+      text={t('stopSafely')}
+    >
+      {leftAt && (
+        <Pointer tone="danger" label={t('deviation.leftAt')} to={leftAt} headingDeg={headingDeg} />
+      )}
+      {help}
+    </Banner>
   );
 }
 

@@ -9,10 +9,14 @@ import { RevisionChanges } from '@/features/trip/components/RevisionChanges';
 import { useFormat } from '@/i18n';
 import { useObservable } from '@/lib/use-observable';
 import type { PermitTrip } from '@/runtime/trip/permit-trip';
-import { permitTrouble } from '@/runtime/trip/permit-trouble';
 import { useAppSelector } from '@/store';
 import type { StoredTrip } from '@/store/slices/trip.slice';
+import { alarmOf } from '../alarm';
+import { usePermitTrouble } from '../hooks/use-permit-trouble';
 import { Banner } from './Banner';
+import { CallDispatcher } from './CallDispatcher';
+import { JoinBanner } from './JoinBanner';
+import { MissedBanner } from './MissedBanner';
 
 const STANDSTILL_KMH = 3;
 
@@ -60,12 +64,9 @@ function RevisionDialog({ trip, stored, onClose }: Props & { onClose: () => void
 /** What a permit trip asks of its driver: a changed permit, a place to join, the briefing. */
 export function PermitBanners({ trip, stored }: Props) {
   const { t } = useTranslation('drive');
-  const { metres } = useFormat();
-  const { speedKmh, joinAtM, paused, chainageM } = useObservable(trip.guidance.scene).view;
-  const trouble = useAppSelector((state) => {
-    const permit = selectPermit(state, stored.permitId);
-    return permit && permitTrouble(permit, stored, Date.now());
-  });
+  const { view } = useObservable(trip.guidance.scene);
+  const { speedKmh, joinAtM, paused, chainageM } = view;
+  const trouble = usePermitTrouble(stored);
   const [showsChanges, setShowsChanges] = useState(false);
   const isStanding = speedKmh < STANDSTILL_KMH;
   // Driving on takes the dialog off the screen without a touch.
@@ -85,18 +86,17 @@ export function PermitBanners({ trip, stored }: Props) {
               onPress={() => setShowsChanges(true)}
             />
           )}
+          {!alarmOf(view) && <CallDispatcher permitId={stored.permitId} />}
         </Banner>
       )}
       {joinAtM !== null && (
-        <Banner
-          tone="warning"
-          icon="enter"
-          title={t('join.title')}
-          text={t('join.text', { place: metres(joinAtM) })}
-        >
-          <Button label={t('join.here')} onPress={() => trip.guidance.command('joinHere')} />
-        </Banner>
+        <JoinBanner atM={joinAtM} onJoin={() => trip.guidance.command('joinHere')} />
       )}
+      <MissedBanner
+        events={stored.events}
+        conditions={trip.route.conditions}
+        chainageM={chainageM}
+      />
       {offersBriefing && (
         <Button
           variant="secondary"

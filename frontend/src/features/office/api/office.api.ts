@@ -45,6 +45,9 @@ export const revokeCode = (id: string, code: string) =>
 export const revokeHolder = (id: string, userId: string) =>
   api.delete(`/permits/${id}/sharing/holders/${userId}`);
 
+export const setDispatchPhone = async (dispatchPhone: string | null) =>
+  (await api.patch<Company>('/company', { dispatchPhone })).data;
+
 export const createUser = (user: NewUser) => post<IssuedAccount>('/company/users', user);
 export const changeUser = (id: string, user: NewUser) =>
   api.patch<User>(`/company/users/${id}`, user);

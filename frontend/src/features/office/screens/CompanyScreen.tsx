@@ -6,6 +6,7 @@ import { useFormat } from '@/i18n';
 import { useAppSelector } from '@/store';
 import { removeUser, resetPassword } from '../api/office.api';
 import { ChangeDialog } from '../components/ChangeDialog';
+import { DispatchPhone } from '../components/DispatchPhone';
 import { IssuedAccountDialog } from '../components/IssuedAccountDialog';
 import { Loaded } from '../components/Loaded';
 import { Page } from '../components/Page';
@@ -45,7 +46,7 @@ function Subscription({ company }: { company: Company }) {
 }
 
 export function CompanyScreen() {
-  const { t } = useTranslation('office');
+  const { t } = useTranslation(['office', 'contacts']);
   const ownId = useAppSelector((state) => state.account.user?.id);
   const company = useResource<Company>('/company');
   const users = useResource<User[]>('/company/users');
@@ -91,6 +92,11 @@ export function CompanyScreen() {
       <Section title={t('subscription.title')}>
         <Loaded query={company}>{(data) => <Subscription company={data} />}</Loaded>
       </Section>
+      {company.data && (
+        <Section title={t('contacts:dispatch.title')}>
+          <DispatchPhone company={company.data} />
+        </Section>
+      )}
       <Section title={t('users.title')}>
         <Loaded query={users}>
           {(items) => (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Choice, ListCard, ListRow, Screen, Section, Text, Toggle } from '@/components/ui';
 import { SignOutButton } from '@/features/auth/components/SignOutButton';
+import { LastRecording } from '@/features/drive/components/LastRecording';
 import { EscortVehicleRow } from '@/features/navigation/components/EscortVehicleRow';
 import { useAppSelector } from '@/store';
 import { useSettings } from '@/store/use-settings';
@@ -63,6 +64,7 @@ export function SettingsScreen() {
       <Section title={t('storage.title')}>
         <StorageSettings />
       </Section>
+      <LastRecording />
       <SignOutButton />
     </Screen>
   );

@@ -1,0 +1,1 @@
+ALTER TABLE "companies" ADD COLUMN "dispatch_phone" text;
