@@ -27,8 +27,8 @@ test('Acceptance check 3: the simulation speaks at 700 m and at 950 m, once each
     text === FIRST_TEXT ? [[heard[index - 1].text, language]] : [],
   );
   expect(hearings).toEqual([
-    ['In 300 metres, lane rule.', 'de'],
-    ['In 50 metres, lane rule.', 'de'],
+    ['In 300 metres, drive in the middle.', 'de'],
+    ['In 50 metres, drive in the middle.', 'de'],
   ]);
   await expect(page.getByTestId('announced-at')).toHaveText(/^Announced at 700\sm · 950\sm/);
   await expectAccessible(page);

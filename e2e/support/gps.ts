@@ -65,6 +65,7 @@ export async function installGps(page: Page, { realMs = 8, burst = 1 } = {}) {
       gpsWatchers: watchers,
       gpsSecond(fix) {
         sessionStorage.gpsNowMs = nowMs = now() + 1000;
+        dispatchEvent(new Event('gpssecond'));
         if (!fix) return;
         sessionStorage.gpsCoords = JSON.stringify({
           latitude: fix.lat,
@@ -85,6 +86,8 @@ export async function installGps(page: Page, { realMs = 8, burst = 1 } = {}) {
         for (const [index, fix] of fixes.entries()) {
           (window as any).gpsSecond(fix);
           if (index % burst === 0) await new Promise((resolve) => setTimeout(resolve, realMs));
+          // As on a device, what a fix has promised is settled before the next one comes.
+          else for (let turn = 0; turn < 20; turn++) await null;
         }
       },
       { fixes, realMs, burst },

@@ -6,12 +6,16 @@ export interface Utterance {
   volume: number;
   /** On the page's clock. */
   atMs: number;
+  /** Absent if it was cut off. */
+  endMs?: number;
 }
 
 interface Options {
   /** The languages that the browser has a voice for. */
   voices?: string[];
   utteranceMs?: number;
+  /** Instead, utterances take as long as a voice would, counted in the seconds of `installGps`. */
+  lettersPerS?: number;
 }
 
 const LANGUAGES = ['de', 'en', 'pl', 'nl', 'fr', 'it', 'es', 'cs', 'ro', 'hu', 'lt', 'uk'];
@@ -22,18 +26,29 @@ const LANGUAGES = ['de', 'en', 'pl', 'nl', 'fr', 'it', 'es', 'cs', 'ro', 'hu', '
  */
 export async function listenToSpeech(page: Page, options: Options = {}) {
   await page.addInitScript(
-    ({ voices = [], utteranceMs = 30 }: Options) => {
+    ({ voices = [], utteranceMs = 30, lettersPerS }: Options) => {
       let timer;
+      let onSecond;
+      addEventListener('gpssecond', () => onSecond?.());
       Object.assign(window.speechSynthesis, {
         getVoices: () => voices.map((lang) => ({ lang, name: lang, voiceURI: lang })),
-        cancel: () => clearTimeout(timer),
+        cancel: () => (clearTimeout(timer), (onSecond = undefined)),
         speak(utterance) {
           const { text, lang: language, volume } = utterance;
           const heard = JSON.parse(sessionStorage.heard ?? '[]');
-          heard.push({ text, language, volume, atMs: Date.now() });
-          sessionStorage.heard = JSON.stringify(heard);
+          const said: Utterance = { text, language, volume, atMs: Date.now() };
+          sessionStorage.heard = JSON.stringify([...heard, said]);
           utterance.onstart?.({});
-          timer = setTimeout(() => utterance.onend?.({}), utteranceMs);
+          const end = () => {
+            onSecond = undefined;
+            const all = JSON.parse(sessionStorage.heard ?? '[]');
+            Object.assign(all.at(-1) ?? {}, { endMs: Date.now() });
+            sessionStorage.heard = JSON.stringify(all);
+            utterance.onend?.({});
+          };
+          if (!lettersPerS) return void (timer = setTimeout(end, utteranceMs));
+          const letters = text.replace(/\d/g, 'number').length;
+          onSecond = () => Date.now() - said.atMs >= (1000 * letters) / lettersPerS && end();
         },
       });
     },

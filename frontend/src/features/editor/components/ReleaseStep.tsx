@@ -48,7 +48,7 @@ function Blocker({ blocker }: { blocker: ReleaseBlocker }) {
 export function ReleaseStep() {
   const { t } = useTranslation('editor');
   const errorText = useErrorText();
-  const { blockers, points, draft, details, session } = useEditor();
+  const { blockers, draft, details, session } = useEditor();
   const { id, revision, status } = details.permit;
   // The word is given for the draft as it was. Any edit, such as another PDF, takes it back.
   const [confirmed, setConfirmed] = useState<Draft>();
@@ -64,7 +64,7 @@ export function ReleaseStep() {
           </ShortList>
         </Section>
       )}
-      {points.length > 1 && <Rehearsal />}
+      <Rehearsal />
       <Toggle
         checkbox
         label={t('release.confirm')}
