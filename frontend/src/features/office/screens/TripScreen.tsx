@@ -7,6 +7,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Notice, Row, Text } from '@/components/ui';
+import { TimeWarningList } from '@/features/conditions/components/TimeWarningList';
 import { useFormat } from '@/i18n';
 import { usePartTitle } from '@/i18n/part-title';
 import { BackLink } from '../components/BackLink';
@@ -67,6 +68,7 @@ function Report({ trip, events, conditions }: TripDetails) {
         />
       )}
       <DeviationTable deviations={summary.deviations} />
+      <TimeWarningList warnings={summary.timeWarnings} />
       <OutcomeTable outcomes={summary.conditions} startedAt={trip.startedAt} />
     </>
   );
