@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
-import { expect, it, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { startTestServer } from '../support';
-import { decode, tileAt } from './fixtures';
+import { decode, extract, scratchFolder, tileAt } from './fixtures';
 
 const { context, signIn, permitId } = await startTestServer();
 const driver = await signIn('driver');
+const folder = await scratchFolder();
 const corridor = `/permits/${permitId}/corridor`;
 
 it('serves tiles along the demo route, and nothing where the map has none', async () => {
@@ -52,4 +53,25 @@ it('searches the loaded region', async () => {
     lon: expect.closeTo(10.2, 1),
   });
   expect((await driver.get(`/geo/search?q=${'a'.repeat(301)}`)).statusCode).toBe(400);
+});
+
+it('keeps a released route as it is when another map is loaded', async () => {
+  const bundle = async () => (await driver.get(`/permits/${permitId}/bundle`)).json();
+  const [before, { region }] = [await bundle(), context];
+  const osm = extract();
+  osm.way(
+    [
+      [1, 42],
+      [1.01, 42],
+    ],
+    { highway: 'primary', name: 'Carrer Major' },
+  );
+  context.region = await osm.build(folder);
+  onTestFinished(() => void (context.region = region));
+
+  expect((await driver.get('/geo/search?q=carrer')).json()).toMatchObject([
+    { label: 'Carrer Major' },
+  ]);
+  expect(before.maneuvers).not.toEqual([]);
+  expect(await bundle()).toEqual(before);
 });

@@ -18,7 +18,7 @@ const house = (at, name, number, city?) =>
     'addr:housenumber': number,
     ...(city && { 'addr:city': city }),
   });
-const exit = (at, name) => osm.node(at, { highway: 'motorway_junction', name });
+const exit = (at, name, ref = '') => osm.node(at, { highway: 'motorway_junction', name, ref });
 
 osm.node([10, 50], { place: 'town', name: 'Mühl an der Aue' });
 osm.node([10.2, 50], { place: 'village', name: 'Großbach' });
@@ -36,7 +36,7 @@ house([10.001, 50.0041], 'Straße des 17. Juni', '5');
 house([10.201, 50.0001], 'Hauptstraße', '3-5');
 osm.way(
   [
-    exit([10, 50.03], 'Mühl'),
+    exit([10, 50.03], 'Mühl', '50'),
     exit([10.01, 50.03], 'Mühl'),
     exit([10.1, 50.03], 'Kreuz Walldorf'),
     exit([10.2, 50.03], 'Auer Dreieck'),
@@ -84,7 +84,10 @@ it.each([
   ['Hauptstraße 5, Großbach', ['Hauptstr. 5', 'Großbach Haupt-Straße 5']],
   ['Marktplatz, Mühl an der Aue', ['Marktpl.', 'Markt Platz', 'Marktplaz']],
   ['Łąkowa, Mühl an der Aue', ['lakowa']],
-  ['AS Mühl, A 9', ['AS Mühl', 'Anschlussstelle Muehl', 'A9 AS Mühl', 'BAB 9 Ausfahrt Mühl']],
+  [
+    'AS Mühl, A 9',
+    ['AS Mühl', 'Anschlussstelle Muehl', 'A9 AS Mühl', 'BAB 9 Ausfahrt Mühl', 'A9 Ausfahrt 50'],
+  ],
   ['Kreuz Walldorf, A 9', ['AK Walldorf', 'Autobahnkreuz Walldorf', 'AK Waldorf']],
   ['Auer Dreieck, A 9', ['AD Aue']],
   [

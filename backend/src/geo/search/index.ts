@@ -1,2 +1,2 @@
 export { centralPlaces, openPlaces, type Places } from './places-file';
-export { searchPlaces } from './search-places';
+export { MOST_RESULTS, searchPlaces } from './search-places';

@@ -5,7 +5,7 @@ import { roughDistanceM } from './nearby';
 import type { Places } from './places-file';
 import { foldWords } from './spelling';
 
-const MOST_RESULTS = 8;
+export const MOST_RESULTS = 8;
 const MOST_WORDS = 16;
 /** No word of a name is longer, and typos are tried letter by letter. */
 const MOST_LETTERS = 40;
