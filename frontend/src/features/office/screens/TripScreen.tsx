@@ -54,6 +54,7 @@ function Report({ trip, events, conditions }: TripDetails) {
             `${format.distance(trip.progressM)} / ${format.distance(trip.lengthM)}`,
           ],
           [t('papers:spokenCount'), `${summary.counts.spoken} / ${summary.conditions.length}`],
+          [t('papers:lateCount'), String(summary.counts.late)],
           [t('papers:missedCount'), String(summary.counts.missed)],
           [t('papers:deviations'), String(trip.deviationCount)],
         ]}

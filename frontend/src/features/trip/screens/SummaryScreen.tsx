@@ -15,30 +15,37 @@ import {
   Text,
 } from '@/components/ui';
 import { ConditionCard } from '@/features/conditions/components/ConditionCard';
+import { TimeWarningList } from '@/features/conditions/components/TimeWarningList';
 import { OutboxNotice } from '@/features/outbox/components/OutboxNotice';
 import { useFormat } from '@/i18n';
 import { useAppSelector } from '@/store';
 import { selectLatestTrip } from '@/store/slices/trip.slice';
 import { useTheme } from '@/theme';
 import { useDrivenPart } from '../hooks/use-driven-part';
+import { useWhereHeard } from '../hooks/use-where-heard';
 
-function Outcome({ condition, outcome, announcedAt, delivery, ...passing }: ConditionOutcome) {
+function Outcome({ condition, outcome, announcedAt, heard, ...passing }: ConditionOutcome) {
   const { t } = useTranslation('drive');
   const { time, speed } = useFormat();
   const { passedSpeedKmh, overspeed, estimated } = passing;
-  const isSpoken = delivery === 'spoken';
+  const whereHeard = useWhereHeard();
+  const where = heard && whereHeard(heard);
+  const at = heard?.at ?? announcedAt;
   return (
     <ConditionCard condition={condition}>
       <Row wrap gap="sm">
-        {announcedAt && (
+        {at && (
           <Badge
-            tone={isSpoken ? 'success' : 'warning'}
-            icon={isSpoken ? 'volume-high' : 'volume-mute'}
-            label={t(isSpoken ? 'summary.spokenAt' : 'summary.shownAt', {
-              time: time(announcedAt),
+            tone={heard ? 'success' : 'warning'}
+            icon={heard ? 'volume-high' : 'volume-mute'}
+            label={t(heard ? 'summary.spokenAt' : 'summary.shownAt', {
+              time: time(at),
             })}
           />
         )}
+        {where && <Badge icon="ear" label={where} />}
+        {heard?.late && <Badge tone="danger" icon="timer" label={t('heard.late')} />}
+        {heard?.held && <Badge tone="warning" icon="call" label={t('heard.held')} />}
         {passedSpeedKmh !== null && (
           <Badge
             icon="speedometer"
@@ -80,7 +87,10 @@ export function SummaryScreen() {
   const part = useDrivenPart(trip);
   if (!trip?.endedAt) return <Redirect href="/" />;
 
-  const { conditions, deviations, counts } = summariseTrip(trip.events, trip.conditions);
+  const { conditions, deviations, timeWarnings, counts } = summariseTrip(
+    trip.events,
+    trip.conditions,
+  );
   const figures = {
     reached: distance(trip.guidance.progressM),
     spoken: `${number(counts.spoken)} / ${number(conditions.length)}`,
@@ -114,6 +124,7 @@ export function SummaryScreen() {
           </ListCard>
         </Section>
       )}
+      <TimeWarningList warnings={timeWarnings} />
     </Stack>
   );
 
