@@ -79,12 +79,19 @@ export function rulesDoubt(condition: Worded): RulesDoubt | null {
 }
 
 /** Adds rules, each in place of one that it contradicts. */
-export function addRules<Condition extends Worded>(condition: Condition, added: Rule[]): Condition {
+function addRules<Condition extends Worded>(condition: Condition, added: Rule[]): Condition {
   const replaced = new Set(
     added.map(({ kind }) => kind).filter((kind) => !REPEATABLE.includes(kind)),
   );
   const kept = except(rulesOf(condition), added).filter(({ kind }) => !replaced.has(kind));
   return withRules(condition, [...kept, ...added]);
+}
+
+/** Adds what the words say and the rules lack, in place of other rules of those kinds. */
+export function takeFromWords<Condition extends Worded>(condition: Condition): Condition {
+  const { missing, unfounded } = ruleDifferences(condition);
+  const replaced = unfounded.filter(({ kind }) => missing.some((rule) => rule.kind === kind));
+  return withRules(condition, [...except(rulesOf(condition), replaced), ...missing]);
 }
 
 /** Changes the words. What was proposed from them follows, and what a person set stays. */

@@ -30,10 +30,11 @@ export function CallBanner({ conditions, chainageM, contact }: CallBannerProps) 
   const calls = useMemo(() => callsOf(conditions), [conditions]);
   const call = calls[countWhile(calls, ({ atM }) => atM + BEHIND_M < chainageM)];
   if (!call || call.atM - chainageM > AHEAD_M) return null;
-  const distance = countdown(Math.max(0, call.atM - chainageM));
+  const title = t('callWithin', { distance: countdown(Math.max(0, call.atM - chainageM)) });
+  if (call.phone) return <CallButton name={`${title} ·`} phone={call.phone} />;
   return (
-    <Banner testID="call-banner" tone="accent" icon="call" title={t('callWithin', { distance })}>
-      {call.phone ? <CallButton phone={call.phone} /> : contact}
+    <Banner tone="accent" icon="call" title={title}>
+      {contact}
     </Banner>
   );
 }

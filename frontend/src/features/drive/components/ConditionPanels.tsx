@@ -83,12 +83,12 @@ function ConditionPanel({ leads, testID, style, children, ...head }: ConditionPa
   const all = rulesOf(head.condition);
   // The limit stands in the head.
   const rules = all.length > 0 ? all.filter((rule) => !isLimit(rule)) : [null];
+  const leftOver = leads && !density.oneRowEach ? rules.slice(1) : [];
+  const below = isOneRow ? leftOver : rules;
   return (
     <Panel testID={testID} style={style}>
       {isOneRow ? <RowHead {...head} /> : <Head {...head} large={large} />}
-      {!isOneRow && rules.length > 0 && (
-        <GlanceRules rules={rules} worded={large && !density.tight} />
-      )}
+      {below.length > 0 && <GlanceRules rules={below} worded={large && !density.tight} />}
       {lines > 0 && (
         <GlanceText size={large ? 19 : 17} numberOfLines={lines} lang={head.condition.language}>
           {head.condition.text}

@@ -120,18 +120,18 @@ export function DriveLayout(props: DriveLayoutProps) {
                   <GuidanceAlarms view={view} approved={approved} help={help} />
                   {banners}
                   <GuidanceNotes view={view} approved={approved} />
+                  {hasConditions && status === 'onRoute' && (
+                    <>
+                      <ConditionPanels view={view} guiding={guiding} />
+                      <WholeText view={view} />
+                    </>
+                  )}
                   {plan.conditions && status === 'onRoute' && (
                     <CallBanner
                       conditions={plan.conditions}
                       chainageM={view.chainageM}
                       contact={help}
                     />
-                  )}
-                  {hasConditions && status === 'onRoute' && (
-                    <>
-                      <ConditionPanels view={view} guiding={guiding} />
-                      <WholeText view={view} />
-                    </>
                   )}
                 </DensityContext>
               </View>

@@ -12,6 +12,8 @@ interface Density {
   coversMap?: boolean;
   /** The condition after the next is left out. */
   onlyNext?: boolean;
+  /** Even the leading card is one row, with its first pictogram. */
+  oneRowEach?: boolean;
 }
 
 /** From roomy to cramped. Words give way first, then the map, and a card never does. */
@@ -26,6 +28,7 @@ const DENSITIES: Density[] = [
   { lines: 2, otherLines: 0, tight: true, coversMap: true },
   { lines: 2, otherLines: 0, tight: true, coversMap: true, onlyNext: true },
   { lines: 0, otherLines: 0, tight: true, coversMap: true },
+  { lines: 0, otherLines: 0, tight: true, coversMap: true, oneRowEach: true },
 ];
 
 export const DensityContext = createContext(DENSITIES[0]!);

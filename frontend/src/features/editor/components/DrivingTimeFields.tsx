@@ -27,6 +27,7 @@ export function DrivingTimeFields({ rule, onChange }: Props) {
   const { t } = useTranslation(['ruleEditor', 'rules']);
   const { locale } = useFormat();
   const { seasons = [], toDay, holidays } = rule;
+  const [isOpen, setOpen] = useState(false);
   const [showsAll, setShowsAll] = useState(false);
   const feasts = seasons.filter((season) => typeof season === 'string');
   const dates = seasons.filter((season) => typeof season !== 'string');
@@ -39,6 +40,16 @@ export function DrivingTimeFields({ rule, onChange }: Props) {
   }
   const setSeasons = (all: Season[]) => set({ seasons: all.length > 0 ? all : undefined });
 
+  if (!isOpen)
+    return (
+      <Button
+        compact
+        variant="soft"
+        icon="create-outline"
+        label={t('times.change')}
+        onPress={() => setOpen(true)}
+      />
+    );
   return (
     <Stack gap="sm">
       <Choice
@@ -60,7 +71,7 @@ export function DrivingTimeFields({ rule, onChange }: Props) {
             aria-checked={rule.days.includes(day)}
             variant={rule.days.includes(day) ? 'primary' : 'secondary'}
             label={weekdayName(locale, day)}
-            style={{ flex: 1, minWidth: 48, paddingHorizontal: 0 }}
+            style={{ width: '24%' }}
             onPress={() => set({ days: toggled(rule.days, day).sort() })}
           />
         ))}

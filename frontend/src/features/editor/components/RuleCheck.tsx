@@ -1,10 +1,10 @@
 import type { Rule } from '@otn/domain';
 import {
-  addRules,
   confirmRules,
   ruleDifferences,
   rulesAreConfirmed,
   rulesDoubt,
+  takeFromWords,
 } from '@otn/domain/proposing';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Notice } from '@/components/ui';
@@ -29,7 +29,7 @@ export function RuleCheck({ condition, onChange }: RuleFieldsProps) {
             compact
             variant="secondary"
             label={t('take')}
-            onPress={() => onChange((last) => addRules(last, missing))}
+            onPress={() => onChange((last) => takeFromWords(last))}
           />
         </Notice>
       )}
