@@ -112,3 +112,14 @@ it('quotes each condition as it read when it was announced', () => {
     ['gate', undefined, 'notReached', null],
   ]);
 });
+
+it('a deviation that ended in a rest is listed as that, and not counted', () => {
+  const driven = ['deviated', 'paused', 'restStop', 'returned', 'deviated'].map((type, seq) => ({
+    type,
+    seq,
+    at: at(seq),
+  }));
+  const { deviations, counts } = summariseTrip(driven, []);
+  expect(deviations).toMatchObject([{ kind: 'restStop', returnedAt: at(3) }, { kind: 'offRoute' }]);
+  expect(counts.offRoute).toBe(1);
+});

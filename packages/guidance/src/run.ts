@@ -6,7 +6,7 @@ import { chainageAt } from './tracking/motion';
 
 export type InForceCause = Extract<EventBody, { type: 'inForce' }>['cause'];
 
-/** One step in the making. `state` is a shallow copy: its fields are replaced, never changed. */
+/** One step in the making. `state` is a shallow copy: but for the clock, its fields are never changed in place. */
 export interface Run {
   route: GuidedRoute;
   state: GuidanceState;

@@ -37,7 +37,7 @@ const HAIR_M = 1e-3;
 export function step(route: GuidedRoute, before: GuidanceState, input: GuidanceInput): StepResult {
   if (isOver(before)) return { state: before, events: [], nextDueAt: null };
   const state = { ...before };
-  if (Number.isFinite(input.now)) advanceClock(state, input.now);
+  advanceClock(state, input.now);
   const { now } = state.clock;
   const run: Run = { route, state, events: [], t: now, late: false, recap: null };
 
@@ -64,18 +64,17 @@ export function step(route: GuidedRoute, before: GuidanceState, input: GuidanceI
 function takeFixes(run: Run, delivered: readonly Fix[]): void {
   const { state } = run;
   const { now } = state.clock;
-  const timeOf = (fix: Fix) => unrolled(fix.t, now);
   const fixes = delivered.filter(isPosition);
   if (fixes.length === 0) return;
-  if (fixes.length > 1) fixes.sort((a, b) => timeOf(a) - timeOf(b));
-  state.clock = syncClock(state.clock, timeOf(fixes[fixes.length - 1]!));
+  if (fixes.length > 1) fixes.sort((a, b) => unrolled(a.t, now) - unrolled(b.t, now));
+  syncClock(state.clock, unrolled(fixes[fixes.length - 1]!.t, now));
   for (const fix of fixes) {
-    const t = timeOf(fix) + state.clock.skewMs;
+    const t = unrolled(fix.t, now) + state.clock.skewMs;
     if (isOver(state) || t <= (state.clock.fixAt ?? -Infinity)) continue;
     run.t = t;
     run.late = now - t > LATE_MS;
     watchSilence(run);
-    state.clock = noteFix(state.clock, t);
+    noteFix(state.clock, t);
     // A fix from well before the trip is a cached one, or its clock has yet to be learnt.
     if (!state.reading && t < state.signalAt - GAP_MS) continue;
     if (isEcho(fix, t, state.reading)) continue;

@@ -43,8 +43,11 @@ export interface ConditionOutcome {
 }
 
 export interface Deviation {
-  /** `wrongWay` is driving on the route against its direction, and has no recorded end. */
-  kind: 'offRoute' | 'wrongWay';
+  /**
+   * `wrongWay` is driving on the route against its direction, and has no recorded end. A `restStop`
+   * left the route only to park near it.
+   */
+  kind: 'offRoute' | 'wrongWay' | 'restStop';
   at: string;
   chainageM: number | null;
   position: LatLon | null;
@@ -126,7 +129,8 @@ function deviationsOf(events: readonly TripEvent[]): Deviation[] {
       const kind = type === 'deviated' ? 'offRoute' : type;
       deviations.push({ kind, at, chainageM, position, returnedAt: null, returnedChainageM: null });
       if (kind === 'offRoute') open = deviations.at(-1);
-    } else if (type === 'returned' && open) {
+    } else if (type === 'restStop' && open) open.kind = type;
+    else if (type === 'returned' && open) {
       open.returnedAt = at;
       open.returnedChainageM = chainageM;
       open = undefined;

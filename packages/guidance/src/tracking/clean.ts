@@ -147,7 +147,7 @@ function audit(reading: Reading, previous: Reading): void {
   const wayM = gapM(previous.audit, reading);
   const longerM = Math.max(wayM, reportedM);
   if (longerM < Math.min(WANDER_SIGMAS * reading.sigmaM, DRIFT_M)) {
-    reading.audit = { ...previous.audit, reportedM };
+    [next.lat, next.lon, next.reportedM] = [previous.audit.lat, previous.audit.lon, reportedM];
     return;
   }
   next.speedHolds = Math.abs(wayM - reportedM) <= SPEED_TOLERANCE * longerM;

@@ -46,40 +46,46 @@ export const patienceMs = ({ cadenceMs }: Clock) =>
   clamp(PATIENCE.fixes * cadenceMs, GAP_MS, PATIENCE.mostMs);
 
 /** Takes note of a new fix. One gap is not a receiver's habit, so it counts for little. */
-export function noteFix(clock: Clock, t: number): Clock {
+export function noteFix(clock: Clock, t: number): void {
   const intervalMs =
     clock.fixAt === null ? clock.cadenceMs : Math.min(t - clock.fixAt, patienceMs(clock));
-  const cadenceMs = clock.cadenceMs + CADENCE_GAIN * (intervalMs - clock.cadenceMs);
-  return { ...clock, fixAt: t, cadenceMs };
+  clock.cadenceMs += CADENCE_GAIN * (intervalMs - clock.cadenceMs);
+  clock.fixAt = t;
 }
 
 /** Learns the difference between the clocks from the newest fix of a delivery. */
-export function syncClock(clock: Clock, newestAt: number): Clock {
+export function syncClock(clock: Clock, newestAt: number): void {
   // A phone reports each fix twice, by its watcher and, later, by its background task.
   const behindMs = (clock.fixAt ?? -Infinity) - (newestAt + clock.skewMs);
-  if (behindMs >= 0 && behindMs <= LATENCY_MS) return clock;
+  if (behindMs >= 0 && behindMs <= LATENCY_MS) return;
 
   const lagMs = clock.now - newestAt;
   const isSameLag = Math.abs(lagMs - clock.lagMs) < SAME_LAG_MS;
-  const lagCount = isSameLag ? clock.lagCount + 1 : 1;
-  let { skewMs } = clock;
-  if (lagMs >= 0 && lagMs <= LATENCY_MS) skewMs = 0;
+  clock.lagCount = isSameLag ? clock.lagCount + 1 : 1;
+  if (!isSameLag) clock.lagMs = lagMs;
   // No fix comes from the future, and late batches are not all late by the same amount.
-  else if (lagMs < skewMs) skewMs = lagMs;
-  else if (lagCount >= DELIVERIES_TO_TRUST_LAG && lagMs - skewMs > LATENCY_MS) skewMs = lagMs;
-  return { ...clock, skewMs, lagMs: isSameLag ? clock.lagMs : lagMs, lagCount };
+  const isSteady = clock.lagCount >= DELIVERIES_TO_TRUST_LAG && lagMs - clock.skewMs > LATENCY_MS;
+  if (lagMs >= 0 && lagMs <= LATENCY_MS) clock.skewMs = 0;
+  else if (lagMs < clock.skewMs || isSteady) clock.skewMs = lagMs;
 }
 
-/** Moves on to `now`. If the device's clock was set back, every remembered time goes with it. */
+/**
+ * Gives the step a clock of its own to change, at `now`. If the device's clock was set back, every
+ * remembered time goes with it.
+ */
 export function advanceClock(state: GuidanceState, now: number): void {
-  const elapsedMs = now - state.clock.now;
-  if (elapsedMs > 0) state.clock = { ...state.clock, now };
+  // Written out, since spreading this object took a third of the step.
+  const { now: before, fixAt, cadenceMs, skewMs, lagMs, lagCount } = state.clock;
+  const clock = (state.clock = { now: before, fixAt, cadenceMs, skewMs, lagMs, lagCount });
+  const elapsedMs = Number.isFinite(now) ? now - before : 0;
+  if (elapsedMs > 0) clock.now = now;
   if (elapsedMs > -SET_BACK_MS) return;
 
-  const { clock, reading, rest } = state;
+  const { reading, rest } = state;
   // How much time really passed is unknown. The usual second between fixes is the best guess.
   const byMs = elapsedMs - 1_000;
-  state.clock = { ...clock, now, fixAt: clock.fixAt && clock.fixAt + byMs };
+  clock.now = now;
+  clock.fixAt &&= clock.fixAt + byMs;
   state.signalAt += byMs;
   state.motion = { ...state.motion, t: state.motion.t + byMs };
   state.reading = reading && {

@@ -69,9 +69,8 @@ function sight(route: GuidedRoute, reading: Reading, place: Place, prior: Prior)
   const { t, headingDeg } = reading;
   const { lead, rivals, nearM, unseenS } = prior;
   const angles = headingDeg === null ? null : anglesAt(route, place, headingDeg);
-  const doubtFrom = (motion: Motion) => stepDoubt(motion, reading, place, angles, unseenS);
 
-  let doubt = lead ? doubtFrom(lead) : Infinity;
+  let doubt = lead ? stepDoubt(lead, reading, place, angles, unseenS) : Infinity;
   const heir = doubt < Infinity;
   let from = heir ? lead : null;
   if (!heir) {
@@ -80,7 +79,7 @@ function sight(route: GuidedRoute, reading: Reading, place: Place, prior: Prior)
   }
   let [since, fromM] = [t, place.m];
   for (const rival of rivals) {
-    const rivalDoubt = rival.doubt + doubtFrom(rival.motion);
+    const rivalDoubt = rival.doubt + stepDoubt(rival.motion, reading, place, angles, unseenS);
     // Against a fresh start, a track keeps its history even where the two are doubted alike.
     if (rivalDoubt === Infinity || (from && rivalDoubt >= doubt)) continue;
     doubt = Math.min(doubt, rivalDoubt);

@@ -61,8 +61,14 @@ function Outcome({ condition, outcome, announcedAt, heard, ...passing }: Conditi
   );
 }
 
+const DEVIATIONS = {
+  offRoute: { icon: 'warning', tone: 'danger', title: 'drive:deviation.title' },
+  wrongWay: { icon: 'warning', tone: 'danger', title: 'drive:wrongWay' },
+  restStop: { icon: 'cafe', tone: 'accent', title: 'warnings:restStop' },
+} as const;
+
 function DeviationRow({ kind, at, chainageM, returnedAt }: Deviation) {
-  const { t } = useTranslation('drive');
+  const { t } = useTranslation(['drive', 'warnings']);
   const { time, metres } = useFormat();
   const facts = [
     time(at),
@@ -71,9 +77,8 @@ function DeviationRow({ kind, at, chainageM, returnedAt }: Deviation) {
   ];
   return (
     <ListRow
-      icon="warning"
-      tone="danger"
-      title={t(kind === 'offRoute' ? 'deviation.title' : 'wrongWay')}
+      {...DEVIATIONS[kind]}
+      title={t(DEVIATIONS[kind].title)}
       subtitle={facts.filter(Boolean).join(' · ')}
     />
   );
@@ -94,7 +99,7 @@ export function SummaryScreen() {
   const figures = {
     reached: distance(trip.guidance.progressM),
     spoken: `${number(counts.spoken)} / ${number(conditions.length)}`,
-    deviations: number(deviations.length),
+    deviations: number(deviations.filter(({ kind }) => kind !== 'restStop').length),
   };
   const ending = trip.guidance.status === 'aborted' ? 'summary.aborted' : 'summary.title';
   const endedThatDay =
