@@ -123,7 +123,11 @@ test('three parts go from the editor to the cab as one permit, and two are drive
   await expect(page.getByText('3 route parts')).toBeVisible();
   await expectAccessible(page);
 
-  const cab = await browser.newPage({ baseURL: server.url, viewport: { width: 390, height: 844 } });
+  const phone = await browser.newContext({
+    baseURL: server.url,
+    viewport: { width: 390, height: 844 },
+  });
+  const cab = await phone.newPage();
   const speech = await listenToSpeech(cab);
   const gps = await installGps(cab, { realMs: 40, burst: 5 });
   await signIn(cab, DRIVER, { at: path });
@@ -152,7 +156,7 @@ test('three parts go from the editor to the cab as one permit, and two are drive
   await part(cab, '1.2').click();
   await expect(cab.getByRole('textbox', { name: 'Height' })).toHaveValue('4.2');
 
-  await cab.context().setOffline(false);
+  await phone.setOffline(false);
   await expect
     .poll(() => office('GET', path), { timeout: 60_000 })
     .toMatchObject({
@@ -164,7 +168,7 @@ test('three parts go from the editor to the cab as one permit, and two are drive
     '1.2 · Loaded · Transformer',
     '1.1 · Empty · To the works',
   ]);
-  await cab.close();
+  await phone.close();
 });
 
 test('a revision of another part does not stop the driver, and an early end completes nothing', async ({
@@ -182,7 +186,7 @@ test('a revision of another part does not stop the driver, and an early end comp
   const { draft, version } = await office('GET', `${path}/draft`);
   draft.parts[2].vehicle.heightM = 3.9;
   const saved = await office('PUT', `${path}/draft`, { draft, version });
-  const fetched = page.waitForResponse(/corridor\?revision=2/);
+  const fetched = page.waitForResponse(/corridor\/info\?revision=2/);
   await office('POST', `${path}/release`, { ...saved, allConditionsTransferred: true });
   await fetched;
   await gps.drive(routePoints, { fromM: 165, toM: 300 });

@@ -81,8 +81,10 @@ test('a draft may still be saved in the unnumbered shape, and is a permit of one
   const id = await releasedCopy(
     dispatcher,
     demoId,
-    ({ format, parts, conditions, ...rest }): any => ({
-      ...rest,
+    ({ cover, permitDocumentId, parts, conditions }): any => ({
+      cover,
+      permitDocumentId,
+      unchecked: [],
       vehicle: parts[1].vehicle,
       route: parts[1].route,
       conditions: conditions.map(({ partIds, ...condition }) => condition),
