@@ -19,12 +19,12 @@ import { transfer } from '@/api/transfer';
 import { AppError } from '@/lib/failure';
 
 /** For the calls that make the server read or match up to 200,000 points before it answers. */
-const SLOW_MS = 120_000;
+export const SLOW_MS = 120_000;
 
-const post = <Answer>(url: string, data: unknown, params?: object) =>
+export const post = <Answer>(url: string, data: unknown, params?: object) =>
   transfer<Answer>({ method: 'post', url, data, params, silenceMs: SLOW_MS });
 
-function formOf(file: Blob) {
+export function formOf(file: Blob) {
   const form = new FormData();
   form.append('file', file);
   return form;

@@ -1,6 +1,5 @@
 import {
   dimensionsSchema,
-  lineBetween,
   measureDraft,
   routeLengthM,
   type Check,
@@ -8,10 +7,10 @@ import {
 } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Fact, Notice, Row } from '@/components/ui';
+import { Fact, Row } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { useEditor } from '../hooks/use-editor';
-import { doubtedPieces } from '../hooks/use-shown-check';
+import { LineDoubts } from './LineDoubts';
 
 const HALF = { flexGrow: 1, flexBasis: '40%' } as const;
 
@@ -62,26 +61,12 @@ export function VehicleFacts({ part: { vehicle } }: { part: DraftPart }) {
 }
 
 export function RouteFacts({ check, part }: { check: Check; part: DraftPart }) {
-  const { t } = useTranslation(['checking', 'editor', 'words']);
+  const { t } = useTranslation('checking');
   const format = useFormat();
-  const { show } = useEditor();
   const points = measureDraft(part.route);
-  const isWhereRead = !!doubtedPieces(check, points);
   return (
     <>
-      {!check.done &&
-        check.line?.doubts.map(({ code, words, fromM, toM }, index) => (
-          <Notice key={index} tone="warning" text={t(`words:routeDoubt.${code}`, { words })}>
-            {isWhereRead && points.length > 0 && (
-              <Button
-                compact
-                variant="secondary"
-                label={t('editor:show')}
-                onPress={() => show(lineBetween(points, fromM, toM))}
-              />
-            )}
-          </Notice>
-        ))}
+      <LineDoubts check={check} part={part} />
       <Fact label={t('field.start')} value={part.routeText?.start} />
       <Fact label={t('field.route')} value={part.routeText?.words} />
       <Fact label={t('field.end')} value={part.routeText?.end} />

@@ -98,7 +98,10 @@ export function ConditionForm({ condition }: { condition: DraftCondition }) {
       {!general && (
         <PlaceField
           label={t('condition.place')}
-          hint={condition.roadMarker && t('condition.roadMarker', { marker: condition.roadMarker })}
+          hint={
+            condition.placeWords ??
+            (condition.roadMarker && t('condition.roadMarker', { marker: condition.roadMarker }))
+          }
           aim={{ id, end: 'start' }}
           chainageM={isPlaced ? condition.chainageM : undefined}
         />

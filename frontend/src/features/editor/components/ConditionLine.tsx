@@ -23,7 +23,7 @@ export function ConditionLine({
   const { t } = useTranslation(['editor', 'conditions', 'ruleEditor']);
   const format = useFormat();
   const { general, placement, chainageM, endChainageM } = condition;
-  const { sourcePage, roadMarker } = condition;
+  const { sourcePage, roadMarker, placeWords } = condition;
   const doubt = rulesDoubt(condition);
   const extent = [chainageM, endChainageM].flatMap((m) =>
     m === undefined ? [] : format.metres(m),
@@ -55,9 +55,16 @@ export function ConditionLine({
               />
             )}
             <PartsBadge condition={condition} />
-            {roadMarker && <Badge label={t('condition.roadMarker', { marker: roadMarker })} />}
+            {roadMarker && !placeWords && (
+              <Badge label={t('condition.roadMarker', { marker: roadMarker })} />
+            )}
             {sourcePage && <Badge label={t('condition.page', { page: sourcePage })} />}
           </Row>
+          {placeWords && !whole && (
+            <Text variant="small" tone="neutral" numberOfLines={1}>
+              {placeWords}
+            </Text>
+          )}
           <Text variant="small" numberOfLines={whole ? undefined : 3}>
             {condition.text}
           </Text>

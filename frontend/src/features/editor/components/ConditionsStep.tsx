@@ -10,6 +10,7 @@ import { ConditionSelection } from './ConditionSelection';
 import { FileButton } from './FileButton';
 import { PlaceField } from './PlaceField';
 import { ShortList } from './ShortList';
+import { StructuresDialog } from './StructuresDialog';
 
 function QuoteCard({ quote }: { quote: Quote }) {
   const { t } = useTranslation(['editor', 'common']);
@@ -57,10 +58,11 @@ function usePastedTable() {
 }
 
 export function ConditionsStep() {
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'words']);
   const { part, conditions, selected, points, pdf, show } = useEditor();
   const { aim } = conditions;
   const [isSelecting, setSelecting] = useState(false);
+  const [showsStructures, showStructures] = useState(false);
   usePastedTable();
 
   function open(condition: DraftCondition) {
@@ -87,6 +89,13 @@ export function ConditionsStep() {
           onPress={() => conditions.add({ text: '', language: pdf.language })}
         />
         <FileButton kind="table" icon="grid-outline" label={t('conditions.import')} />
+        <Button
+          compact
+          variant="secondary"
+          icon="library-outline"
+          label={t('words:structures.title')}
+          onPress={() => showStructures(true)}
+        />
         {part.conditions.length > 0 && (
           <Button
             compact
@@ -97,6 +106,7 @@ export function ConditionsStep() {
           />
         )}
       </Row>
+      {showsStructures && <StructuresDialog onClose={() => showStructures(false)} />}
       <Section title={`${t('steps.conditions')} (${part.conditions.length})`}>
         <ShortList items={inWorkingOrder(part.conditions)}>
           {(condition) => (

@@ -5,7 +5,7 @@ import type { TextFieldProps } from '@/components/ui/TextField';
 interface EntryFieldProps extends TextFieldProps {
   value: string;
   /** Takes what was typed, or returns why it cannot. */
-  take: (text: string) => string | undefined;
+  take: (text: string) => string | undefined | Promise<string | undefined>;
 }
 
 /** A field that is read once it is left, so that the "1" of a refused "1.000" is never in force. */
@@ -22,8 +22,12 @@ export function EntryField({ value, take, ...field }: EntryFieldProps) {
       // Enter leaves the field too.
       onBlur={() => {
         if (!typed) return;
-        const problem = take(typed.text.trim());
-        setTyped(problem ? { ...typed, problem } : undefined);
+        const settle = (problem?: string) =>
+          setTyped((now) => (now !== typed ? now : problem ? { ...typed, problem } : undefined));
+        // A refusal that needs no server is shown before the press that left the field lands.
+        const answer = take(typed.text.trim());
+        if (answer instanceof Promise) void answer.then(settle);
+        else settle(answer);
       }}
     />
   );

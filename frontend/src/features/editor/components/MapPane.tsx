@@ -19,6 +19,7 @@ import {
   PREVIEW,
   previewLayers,
   routeHandles,
+  surveyHandles,
 } from '../services/editor-layers';
 import { watchGestures } from '../services/map-gestures';
 
@@ -31,6 +32,7 @@ export function MapPane() {
   const { part, points, released, conditions, step, via, shown } = editor;
   const { selectedId, aim } = conditions;
   const inspection = editor.inspection.data;
+  const survey = editor.survey.data;
   const [map, setMap] = useState<WebMap | null>(null);
   const [firstView] = useState(() => {
     const first = shown ?? part.route.vias.concat(points);
@@ -46,11 +48,12 @@ export function MapPane() {
         ...((unchecked && doubtedPieces(unchecked, points)) ?? []).map(({ fromM, toM }) =>
           lineFeature(lineBetween(points, fromM, toM), { kind: 'doubt' }),
         ),
+        ...surveyHandles(points, survey),
         ...(step === 'route'
           ? routeHandles(part, points, via, inspection)
           : conditionHandles(part, points, selectedId, inspection)),
       ]),
-    [step, part, points, via, selectedId, inspection, unchecked],
+    [step, part, points, via, selectedId, inspection, survey, unchecked],
   );
   useRouteLayers(map, { route: points, conditions: released, selectedConditionId: selectedId });
   useOverlay(map, { id: HANDLES, data: handles, layersFor: handleLayers });

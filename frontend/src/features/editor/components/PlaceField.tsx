@@ -1,11 +1,14 @@
-import { placeAt, readTypedPlace } from '@otn/domain';
+import { lineBetween, placeAt, readTypedPlace } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui';
+import { useErrorText } from '@/i18n';
 import type { Aim } from '../hooks/use-condition-editing';
 import { useEditor } from '../hooks/use-editor';
+import { usePlaceFromWords } from '../hooks/use-route-words';
 import { EntryField } from './EntryField';
+import { extentOf, PlaceDialog } from './PlaceDialog';
 
-/** A place, typed as metres from the start or as coordinates, or picked on the map. */
+/** A place, typed as the permit words it, as metres from the start or as coordinates, or picked on the map. */
 export function PlaceField({
   label,
   hint,
@@ -19,14 +22,38 @@ export function PlaceField({
   chainageM?: number;
   onClear?: () => void;
 }) {
-  const { t } = useTranslation('editor');
-  const { points, conditions, selected, show } = useEditor();
+  const { t } = useTranslation(['editor', 'words']);
+  const errorText = useErrorText();
+  const { part, points, conditions, selected, show } = useEditor();
+  const finding = usePlaceFromWords(part);
+  const { data: found, variables: words = '' } = finding;
+  const isEnd = 'end' in aim && aim.end === 'end';
+
+  function choose(text: string, { fromM, toM }: ReturnType<typeof extentOf>) {
+    finding.reset();
+    show(lineBetween(points, fromM, toM));
+    conditions.placeByWords(aim, text, fromM, toM);
+  }
+
+  async function takeWords(text: string) {
+    const answer = await finding.mutateAsync(text);
+    if ('problem' in answer) return t(`words:place.${answer.problem}`);
+    const extent = extentOf(answer);
+    if (isEnd && extent.toM <= selected!.chainageM) return t('problem.endBeforeStart');
+    if (answer.doubt) show(lineBetween(points, extent.fromM, extent.toM));
+    else choose(text, extent);
+    return undefined;
+  }
 
   function take(text: string) {
     if (!text) return void onClear?.();
     const place = readTypedPlace(text, points);
-    if ('problem' in place) return t(`problem.${place.problem}`);
-    const isEnd = 'end' in aim && aim.end === 'end';
+    if ('problem' in place) {
+      // A kilometre says nothing without its road.
+      const namesMore = /\p{L}/u.test(text.replace(/km|kilomet\w*/gi, ''));
+      const isWorded = namesMore && ['unreadable', 'roadMarker'].includes(place.problem);
+      return isWorded ? takeWords(text).catch(errorText) : t(`problem.${place.problem}`);
+    }
     const chainagesM = place.chainagesM.filter((atM) => !isEnd || atM > selected!.chainageM);
     if (chainagesM.length === 0) return t('problem.endBeforeStart');
     show([placeAt(points, chainagesM[0]!)]);
@@ -34,21 +61,31 @@ export function PlaceField({
   }
 
   return (
-    <EntryField
-      label={label}
-      hint={hint}
-      placeholder={t('condition.placeHint')}
-      value={chainageM === undefined ? '' : `${Math.round(chainageM)} m`}
-      editable={points.length > 0}
-      take={take}
-      trailing={
-        <IconButton
-          icon="locate"
-          tone="accent"
-          label={t('condition.pick')}
-          onPress={() => conditions.setAim(aim)}
+    <>
+      <EntryField
+        label={label}
+        hint={hint}
+        placeholder={t('condition.placeHint')}
+        value={chainageM === undefined ? '' : `${Math.round(chainageM)} m`}
+        editable={points.length > 0}
+        take={take}
+        trailing={
+          <IconButton
+            icon="locate"
+            tone="accent"
+            label={t('condition.pick')}
+            onPress={() => conditions.setAim(aim)}
+          />
+        }
+      />
+      {found && 'chainageM' in found && found.doubt && (
+        <PlaceDialog
+          words={words}
+          found={found}
+          onChoose={(extent) => choose(words, extent)}
+          onClose={finding.reset}
         />
-      }
-    />
+      )}
+    </>
   );
 }

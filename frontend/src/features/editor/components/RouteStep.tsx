@@ -26,6 +26,7 @@ import { useErrorText, useFormat } from '@/i18n';
 import { useEditor } from '../hooks/use-editor';
 import { FileButton } from './FileButton';
 import { RouteQuirks } from './RouteQuirks';
+import { RouteWords, TextComparison } from './RouteWords';
 import { ShortList } from './ShortList';
 
 const PENS = ['routed', 'freehand'] as const;
@@ -125,6 +126,7 @@ export function RouteStep() {
             ? format.distance(routeLengthM(points))
             : t('route.none')}
       </Text>
+      <RouteWords />
       <Text variant="small" tone="neutral">
         {t('route.help')}
       </Text>
@@ -174,6 +176,7 @@ export function RouteStep() {
       {doubts.length > 0 && (
         <ShortList items={doubts}>{(each) => <Doubt key={each.leg} {...each} />}</ShortList>
       )}
+      <TextComparison />
       <RouteQuirks partId={part.id} points={points} />
       <Findings />
     </>

@@ -1,33 +1,30 @@
-import { conditionFromRow, LIMITS, problemsOnRoute, type ConditionTable } from '@otn/domain';
-import { withProposal } from '@otn/domain/proposing';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { LIMITS, type ConditionTable } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, Notice, Stack, Text } from '@/components/ui';
+import { ConfirmDialog, ErrorState, Notice, Stack, Text } from '@/components/ui';
 import { useEditor } from '../hooks/use-editor';
+import { useTableRows } from '../hooks/use-table-rows';
 import { guessLanguage } from '../services/language';
+import type { TakenRow } from '../services/table-rows';
 import { ConditionLine } from './ConditionLine';
 import { ShortList } from './ShortList';
 
+const needsALook = ({ problems, check, unknownPart }: TakenRow) =>
+  Number(problems.length > 0 || !!check || !!unknownPart);
+
 /** A table as it would be taken, with each cell that could not be. */
 export function TableDialog({ table, onClose }: { table: ConditionTable; onClose: () => void }) {
-  const { t } = useTranslation(['editor', 'errors']);
-  const { points, pdf, conditions, draft, goTo } = useEditor();
-  const [rows] = useState(() => {
-    const language = guessLanguage(table.rows.map(({ text }) => text).join(' ')) ?? pdf.language;
-    return table.rows.map((row) => ({
-      row: row.row,
-      problems: problemsOnRoute(row, points),
-      condition: row.text
-        ? withProposal(conditionFromRow(row, points, { id: randomUUID(), language }))
-        : undefined,
-    }));
-  });
+  const { t } = useTranslation(['editor', 'errors', 'words']);
+  const { points, pdf, session, part, draft, goTo } = useEditor();
+  const language = guessLanguage(table.rows.map(({ text }) => text).join(' ')) ?? pdf.language;
+  const {
+    data: rows = [],
+    isPending,
+    error,
+    refetch,
+  } = useTableRows(table, draft, part.id, language);
   const added = rows.flatMap(({ condition }) => condition ?? []);
   const isTooMany = draft.conditions.length + added.length > LIMITS.conditions;
-  const problemsFirst = [...rows].sort(
-    (a, b) => Math.sign(b.problems.length) - Math.sign(a.problems.length),
-  );
+  const problemsFirst = [...rows].sort((a, b) => needsALook(b) - needsALook(a));
 
   const { ignoredSheets, ignoredColumns, ignoredRows } = table;
   const leftOut = [
@@ -37,7 +34,11 @@ export function TableDialog({ table, onClose }: { table: ConditionTable; onClose
   ].filter(Boolean);
 
   function take() {
-    conditions.editAll((all) => [...all, ...added]);
+    session.edit((last) => ({
+      ...last,
+      conditions: [...last.conditions, ...added],
+      checks: [...last.checks, ...rows.flatMap(({ check }) => check ?? [])],
+    }));
     goTo('conditions');
     onClose();
   }
@@ -51,13 +52,25 @@ export function TableDialog({ table, onClose }: { table: ConditionTable; onClose
       onConfirm={take}
       onClose={onClose}
     >
+      {isPending && <Notice text={t('words:table.placing')} />}
+      {error && <ErrorState error={error} onRetry={() => void refetch()} />}
       {isTooMany && <Notice tone="danger" text={t('errors:tooMany')} />}
       {points.length === 0 && <Notice tone="warning" text={t('conditions.routeFirst')} />}
       {leftOut.length > 0 && <Notice tone="warning" text={leftOut.join('\n')} />}
       <ShortList items={problemsFirst}>
-        {({ row, condition, problems }) => (
-          <Stack key={row} gap="xs">
+        {({ row, condition, problems, check, unknownPart }) => (
+          <Stack key={condition?.id ?? row} gap="xs">
             {condition && <ConditionLine condition={condition} />}
+            {check?.place?.doubt && (
+              <Text variant="small" tone="warning">
+                {t(`words:placeDoubt.${check.place.doubt}`)}
+              </Text>
+            )}
+            {unknownPart && (
+              <Text variant="small" tone="danger">
+                {t('words:table.unknownPart', { row, part: unknownPart })}
+              </Text>
+            )}
             {problems.map(({ column, code, value }) => (
               <Text key={column} variant="small" tone="danger">
                 {t('table.problem', {

@@ -68,6 +68,16 @@ export function useConditionEditing(
     select(target.id);
   }
 
+  /** Gives a condition the point or stretch that some words were found to mean. */
+  function placeByWords(target: Aim, placeWords: string, fromM: number, toM: number) {
+    // The permit's own words stay, since a structure is remembered by the number in them.
+    const whole = (each: DraftCondition) =>
+      placeCondition({ placeWords, ...each }, route(), fromM, toM);
+    if ('quote' in target) return add(target.quote, whole);
+    update(target.id, target.end === 'start' ? whole : (each) => endStretch(each, route(), toM));
+    select(target.id);
+  }
+
   return {
     selectedId,
     select,
@@ -77,6 +87,7 @@ export function useConditionEditing(
     update,
     editAll,
     place,
+    placeByWords,
     passQuestion,
     dropPassQuestion: () => setPassQuestion(undefined),
     remove(id: string) {

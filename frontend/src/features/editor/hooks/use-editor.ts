@@ -17,6 +17,7 @@ import { useFileImport } from './use-file-import';
 import { useInspection } from './use-inspection';
 import { usePermitPdf } from './use-permit-pdf';
 import { useRouteEditing } from './use-route-editing';
+import { useSurvey } from './use-route-words';
 
 export const STEPS = [
   'check',
@@ -94,6 +95,7 @@ export function useEditorState(session: DraftSession, details: PermitDetails) {
     selected: drafted.find((each) => each.id === conditions.selectedId),
     routing: useRouteEditing(ofPart),
     inspection: useInspection(part),
+    survey: useSurvey(part),
     pdf: usePermitPdf(details, draft),
     files: useFileImport(session, details.permit.id, () => setStep('check')),
   };

@@ -28,7 +28,7 @@ export const kindOfFile = ({ name }: File): FileKind =>
   ) ?? 'route';
 
 /** In which Excel saves plain CSV for these languages. The server's default is the western one. */
-const CODE_PAGES: Record<string, string> = {
+export const CODE_PAGES: Record<string, string> = {
   ...Object.fromEntries(['cs', 'hu', 'pl', 'ro'].map((language) => [language, 'windows-1250'])),
   lt: 'windows-1257',
   uk: 'windows-1251',

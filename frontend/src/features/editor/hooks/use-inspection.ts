@@ -13,21 +13,24 @@ export function keyOf(route: DraftRoute) {
   return routeKeys.get(route);
 }
 
-/** The roads, bridges and exceeded limits of the route, asked for once it has stopped changing. */
-export function useInspection({ route, vehicle: { axles, ...dimensions } }: DraftPart) {
-  const axleLoadT = Math.max(0, ...axles.map((axle) => axle.loadT ?? 0)) || undefined;
-  const vehicle = { ...dimensions, axleLoadT };
-  const key = JSON.stringify([keyOf(route), vehicle]);
+export function useIsSettled(key: string) {
   const [settledKey, setSettledKey] = useState(key);
   useEffect(() => {
     const timer = setTimeout(() => setSettledKey(key), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [key]);
+  return key === settledKey;
+}
 
+/** The roads, bridges and exceeded limits of the route, asked for once it has stopped changing. */
+export function useInspection({ route, vehicle: { axles, ...dimensions } }: DraftPart) {
+  const axleLoadT = Math.max(0, ...axles.map((axle) => axle.loadT ?? 0)) || undefined;
+  const vehicle = { ...dimensions, axleLoadT };
+  const key = JSON.stringify([keyOf(route), vehicle]);
   const { data, error, refetch } = useQuery({
     queryKey: ['inspection', key],
     queryFn: () => inspectRoute({ points: draftLine(route), vehicle }),
-    enabled: key === settledKey && route.legs.length > 0,
+    enabled: useIsSettled(key) && route.legs.length > 0,
     staleTime: Infinity,
   });
   return { data, error, retry: () => void refetch() };

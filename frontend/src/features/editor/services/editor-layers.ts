@@ -5,15 +5,29 @@ import {
   placeAt,
   type PartDraft,
   type Inspection,
+  type LineSurvey,
   type RoutePoint,
 } from '@otn/domain';
 import type { Feature } from 'geojson';
 import { lineFeature, pointFeature } from '@/features/map/style/geo-json';
+import { MAP_FONT } from '@/features/map/style/glyph-ranges';
 import { line, pin, type OverlayLayer } from '@/features/map/style/overlay-layers';
 import type { MapColors } from '@/theme/map-palette';
 
 export const HANDLES = 'handles';
 export const PREVIEW = 'preview';
+/** Further out, the kilometres would be a string of dots. */
+const KILOMETRES_ZOOM = 10.5;
+
+/** The roads' own kilometres, and the pieces that leave the way of the route's text. */
+export const surveyHandles = (points: readonly RoutePoint[], survey?: LineSurvey): Feature[] => [
+  ...(survey?.check?.detours ?? []).map(({ fromM, toM }) =>
+    lineFeature(lineBetween(points, fromM, toM), { kind: 'doubt' }),
+  ),
+  ...(survey?.kilometres ?? []).map((at) =>
+    pointFeature(at, { kind: 'kilometre', text: `${at.road} km ${at.km}` }),
+  ),
+];
 
 export function routeHandles(
   { route }: PartDraft,
@@ -60,12 +74,38 @@ export const handleLayers = ({
   marker,
   markerText,
   waterLabel,
+  label,
+  halo,
 }: MapColors): OverlayLayer[] => [
   line(HANDLES, 'doubt', 'doubt', {
     'line-color': danger,
     'line-width': 5,
     'line-dasharray': [1, 1.6],
   }),
+  {
+    ...pin(HANDLES, 'kilometre', 'kilometre', {
+      radius: 2,
+      fill: label,
+      edge: halo,
+      ink: label,
+    })[0]!,
+    minzoom: KILOMETRES_ZOOM,
+  },
+  {
+    id: 'kilometre-text',
+    source: HANDLES,
+    type: 'symbol',
+    minzoom: KILOMETRES_ZOOM,
+    filter: ['==', ['get', 'kind'], 'kilometre'],
+    layout: {
+      'text-field': ['get', 'text'],
+      'text-font': MAP_FONT,
+      'text-size': 12,
+      'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
+      'text-radial-offset': 1,
+    },
+    paint: { 'text-color': label, 'text-halo-color': halo, 'text-halo-width': 1.5 },
+  },
   ...pin(HANDLES, 'bridge', 'bridge', { radius: 4, fill: onPin, edge: waterLabel, ink: onPin }),
   ...pin(HANDLES, 'stretch-end', 'end', {
     radius: 8,

@@ -1,0 +1,52 @@
+import type { FoundPlace, RouteSection } from '@otn/domain';
+import { useTranslation } from 'react-i18next';
+import { Button, Dialog } from '@/components/ui';
+import { useFormat } from '@/i18n';
+import { ShortList } from './ShortList';
+
+type Extent = Pick<RouteSection, 'fromM' | 'toM'>;
+
+export const extentOf = ({ chainageM, endChainageM = chainageM }: FoundPlace): Extent => ({
+  fromM: chainageM,
+  toM: endChainageM,
+});
+
+/** Words that leave a doubt place nothing until a person takes the proposal or another choice. */
+export function PlaceDialog({
+  words,
+  found,
+  onChoose,
+  onClose,
+}: {
+  words: string;
+  found: FoundPlace;
+  onChoose: (extent: Extent) => void;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation('words');
+  const format = useFormat();
+  const proposed = extentOf(found);
+  const others = found.choices.filter(
+    ({ fromM, toM }) => fromM !== proposed.fromM || toM !== proposed.toM,
+  );
+  const metres = ({ fromM, toM }: Extent) =>
+    [...new Set([fromM, toM].map((each) => format.metres(each)))].join(' – ');
+  return (
+    <Dialog title={words} text={t(`placeDoubt.${found.doubt!}`)} onClose={onClose}>
+      <Button
+        label={t('place.take', { place: metres(proposed) })}
+        onPress={() => onChoose(proposed)}
+      />
+      <ShortList items={others}>
+        {(choice) => (
+          <Button
+            key={`${choice.fromM} ${choice.toM}`}
+            variant="soft"
+            label={[choice.name, metres(choice)].filter(Boolean).join(' · ')}
+            onPress={() => onChoose(choice)}
+          />
+        )}
+      </ShortList>
+    </Dialog>
+  );
+}

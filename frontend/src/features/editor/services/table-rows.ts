@@ -1,0 +1,84 @@
+import {
+  conditionFromRow,
+  draftLine,
+  measureDraft,
+  placeCondition,
+  problemsOnRoute,
+  type Check,
+  type ConditionRow,
+  type DraftCondition,
+  type DraftPart,
+  type LatLon,
+  type PlaceAnswer,
+} from '@otn/domain';
+import { withProposal } from '@otn/domain/proposing';
+import { randomUUID } from 'expo-crypto';
+
+/** A table's row on one route part. */
+export interface TakenRow {
+  row: number;
+  problems: ReturnType<typeof problemsOnRoute>;
+  condition?: DraftCondition;
+  /** The label of a part that the permit does not have. */
+  unknownPart?: string;
+  /** Where its words for a place leave a doubt. Release waits for it. */
+  check?: Check;
+}
+
+const PLACE_COLUMNS = ['chainageM', 'endChainageM', 'lat', 'lon', 'coordinates'];
+
+/** Metres and coordinates go before words, also where they could not be read. */
+const goesByWords = (row: ConditionRow) =>
+  !!row.text &&
+  !!row.placeWords &&
+  row.chainageM === undefined &&
+  !row.position &&
+  !row.problems.some(({ column }) => PLACE_COLUMNS.includes(column));
+
+/** Each row on the parts that it names, or else on the one being edited. */
+export async function rowsOnParts(
+  rows: ConditionRow[],
+  parts: DraftPart[],
+  { partId, language }: { partId: string; language: string },
+  findPlaces: (line: LatLon[], words: string[]) => Promise<PlaceAnswer[]>,
+): Promise<TakenRow[]> {
+  const isOn = ({ parts: labels }: ConditionRow, { id, label }: DraftPart) =>
+    labels ? labels.some((each) => label === each || label.startsWith(`${each}.`)) : id === partId;
+  const conditionOf = (row: ConditionRow, part?: DraftPart): DraftCondition => ({
+    ...withProposal(
+      conditionFromRow(row, part ? measureDraft(part.route) : [], { id: randomUUID(), language }),
+    ),
+    ...(part && (row.parts || !row.general) && { partIds: [part.id] }),
+  });
+
+  const taken: TakenRow[] = rows
+    .filter((row) => !parts.some((part) => isOn(row, part)))
+    .map((row) => ({
+      row: row.row,
+      problems: row.problems,
+      condition: row.text ? conditionOf(row) : undefined,
+      unknownPart: row.parts!.join(', '),
+    }));
+  for (const part of parts) {
+    const route = measureDraft(part.route);
+    const own = rows.filter((row) => isOn(row, part));
+    const worded = route.length > 0 ? own.filter(goesByWords) : [];
+    const words = worded.map(({ placeWords }) => placeWords!);
+    const answers = words.length > 0 ? await findPlaces(draftLine(part.route), words) : [];
+    const answerTo = new Map(worded.map((row, index) => [row, answers[index]!]));
+    for (const row of own) {
+      const each: TakenRow = { row: row.row, problems: problemsOnRoute(row, route) };
+      const answer = answerTo.get(row);
+      if (row.text) each.condition = conditionOf(row, part);
+      if (each.condition && answer && 'chainageM' in answer) {
+        const { chainageM, endChainageM = chainageM, ...place } = answer;
+        each.condition = placeCondition(each.condition, route, chainageM, endChainageM);
+        const open = { id: randomUUID(), source: [], doubts: [], done: false };
+        if (place.doubt)
+          each.check = { ...open, kind: 'condition', conditionId: each.condition.id, place };
+      }
+      taken.push(each);
+    }
+  }
+  return taken.sort((a, b) => a.row - b.row);
+}
