@@ -27,12 +27,21 @@ export function wallTime(timeZone: string, atMs: number): number {
   return Date.UTC(year!, month! - 1, day, hour, minute) + (atMs % MINUTE_MS);
 }
 
+/** Asking `Intl` is slow on a phone, and a timetable has hundreds of times on the same days. */
+const offsets = new Map<string, number>();
+
+function offsetOnDay(timeZone: string, day: number): number {
+  const key = `${timeZone} ${day}`;
+  if (!offsets.has(key)) offsets.set(key, wallTime(timeZone, day * DAY_MS) - day * DAY_MS);
+  return offsets.get(key)!;
+}
+
 /** A time that the clocks skip is read as an hour later, and one that comes twice as its second. */
 export function instantOf(timeZone: string, wallMs: number): number {
-  const offsetAt = (atMs: number) => wallTime(timeZone, atMs) - atMs;
-  const byLaterOffset = wallMs - offsetAt(wallMs + DAY_MS);
-  if (wallTime(timeZone, byLaterOffset) === wallMs) return byLaterOffset;
-  return wallMs - offsetAt(wallMs - DAY_MS);
+  const day = Math.floor(wallMs / DAY_MS);
+  const early = wallMs - offsetOnDay(timeZone, day - 1);
+  const late = wallMs - offsetOnDay(timeZone, day + 2);
+  return early === late || wallTime(timeZone, late) === wallMs ? late : early;
 }
 
 /** `YYYY-MM-DD` */
