@@ -21,7 +21,7 @@ export class Crew {
       execArgv: threadExecArgv,
       minThreads: threads,
       maxThreads: threads,
-      // Garbage is collected sooner under a limit. A job needs a tenth of it, or half in a city.
+      // Far above what one slice or cell needs, but garbage is collected sooner under a limit.
       resourceLimits: { maxOldGenerationSizeMb: 1024 },
     });
   }
