@@ -1,4 +1,5 @@
 import { browserGps, fixAt, installGps } from './support/gps';
+import { restate } from './support/rules';
 import { listenToSpeech } from './support/speech';
 import { button, DISPATCHER, expect, expectAccessible, goOffline, test } from './support/test';
 import { holdEndTrip, loadDemoPermit, startTrip } from './support/trip';
@@ -170,7 +171,10 @@ test('a new revision is spoken at once, and taken at standstill', async ({ page,
 
   const office = await server.as(DISPATCHER);
   const { draft, version } = await office('GET', `/permits/${permit.id}/draft`);
-  draft.conditions.find(({ text }) => text === FIRST_TEXT).text = 'Rechte Spur benutzen.';
+  restate(
+    draft.conditions.find(({ text }) => text === FIRST_TEXT),
+    'Rechte Spur benutzen.',
+  );
   const saved = await office('PUT', `/permits/${permit.id}/draft`, { draft, version });
   await office('POST', `/permits/${permit.id}/release`, {
     ...saved,

@@ -4,6 +4,7 @@ import common from '../frontend/src/locales/hu/common.json' with { type: 'json' 
 import offline from '../frontend/src/locales/hu/offline.json' with { type: 'json' };
 import permit from '../frontend/src/locales/hu/permit.json' with { type: 'json' };
 import { fixAt, installGps } from './support/gps';
+import { restate } from './support/rules';
 import { listenToSpeech } from './support/speech';
 import { button, DISPATCHER, DRIVER, expect, expectAccessible, signIn, test } from './support/test';
 
@@ -101,7 +102,7 @@ test('no card of Drive is hidden when stretches and banners pile up, and a key e
   for (const [chainageM, endChainageM] of [[60, 400], [90, 400], [350]]) {
     const { lat, lon } = fixAt(routePoints, chainageM);
     const place = { lat, lon, chainageM, endChainageM };
-    draft.conditions.push({ ...model, ...place, id: `at-${chainageM}`, text });
+    draft.conditions.push(restate({ ...model, ...place, id: `at-${chainageM}` }, text));
   }
   const saved = await office('PUT', `/permits/${demo.id}/draft`, { draft, version });
   await office('POST', `/permits/${demo.id}/release`, { ...saved, allConditionsTransferred: true });

@@ -118,6 +118,7 @@ test('three parts go from the editor to the cab as one permit, and two are drive
   await draftSaved(page);
 
   await goToStep(page, 'Release');
+  await button(page, 'Confirm the rules shown').click();
   await page.getByRole('checkbox', { name: /transferred all/ }).click();
   await button(page, 'Release this revision').click();
   await expect(page.getByText('3 route parts')).toBeVisible();

@@ -1,4 +1,5 @@
 import { openPermit } from './support/permit-screens';
+import { restate } from './support/rules';
 import { button, downloadForOffline, expect, expectAccessible, test } from './support/test';
 
 const TABS = ['Cover sheet', 'Vehicle', 'Route', 'Conditions', 'Documents', 'Contacts'];
@@ -118,7 +119,7 @@ test('says what a new revision changed, until the driver has read it', async ({ 
   const { id, office } = await openPermit(page, server);
   await downloadForOffline(page);
   const { version, draft } = await office('GET', `/permits/${id}/draft`);
-  draft.conditions.at(-1).text = 'Nur mit Polizeibegleitung.';
+  restate(draft.conditions.at(-1), 'Nur mit Polizeibegleitung.');
   const saved = await office('PUT', `/permits/${id}/draft`, { version, draft });
   await office('POST', `/permits/${id}/release`, { ...saved, allConditionsTransferred: true });
 

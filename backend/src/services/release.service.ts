@@ -5,15 +5,13 @@ import {
   measureDraft,
   partDrafts,
   partSummary,
-  releaseBlockers,
-  releasedConditions,
   REVISION_FORMAT,
   approvedVehicleSchema,
   type CoverSheet,
   type PartDraft,
-  type ReleaseBlocker,
   type RevisionFile,
 } from '@otn/domain';
+import { releaseBlockers, releasedConditions, type ReleaseBlocker } from '@otn/domain/release';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { documents, drafts, revisions } from '../db/schema/permits';

@@ -12,11 +12,11 @@ import {
   mergeDrafts,
   problemsOnRoute,
   readTypedPlace,
-  releaseBlockers,
-  releasedConditions,
   unwrapText,
   withRoute,
 } from '../src';
+import { releaseBlockers, releasedConditions } from '../src/drafting/release';
+import { confirmRules, reword } from '../src/proposing';
 import { at, draftOf, draftOn, partOn, routeVia, words } from './drafting-support';
 
 const straight = routeVia([
@@ -34,6 +34,16 @@ const change = (draft: Draft, index: number, values): Draft => ({
 });
 
 describe('release', () => {
+  it('waits for rules to be confirmed, and again after the words change', () => {
+    const draft = draftOn(straight, 500);
+    const codes = (condition) =>
+      releaseBlockers({ ...draft, conditions: [condition] }).map(({ code }) => code);
+    const proposed = reword(draft.conditions[0], 'höchstens 30 km/h');
+    expect(codes(proposed)).toEqual(['rules']);
+    expect(codes(confirmRules(proposed))).toEqual([]);
+    expect(codes({ ...confirmRules(proposed), text: 'höchstens 5 km/h' })).toEqual(['rules']);
+  });
+
   it('names all that an empty draft lacks', () => {
     expect(new Set(releaseBlockers(emptyDraft()).map(({ code }) => code))).toEqual(
       new Set(['noPermitDocument', 'coverMissing', 'vehicle', 'noRoute']),

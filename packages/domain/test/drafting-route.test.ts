@@ -17,13 +17,13 @@ import {
   passesNear,
   placeAt,
   redrawLeg,
-  releaseBlockers,
   removeVia,
   routeLengthM,
   splitRoute,
   viaChainages,
   withRoute,
 } from '../src';
+import { releaseBlockers } from '../src/drafting/release';
 import {
   anyCorner,
   anyCorners,

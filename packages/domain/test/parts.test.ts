@@ -13,14 +13,13 @@ import {
   movePart,
   nextPart,
   partDraft,
-  releaseBlockers,
-  releasedConditions,
   removePart,
   revisionFileSchema,
   storedDraftSchema,
   withPartDraft,
   withRoute,
 } from '../src';
+import { releaseBlockers, releasedConditions } from '../src/drafting/release';
 import { draftOf, partOn, routeVia, words } from './drafting-support';
 
 const line = (...metresEast: number[]) => routeVia(metresEast.map((east) => [east, 0]));

@@ -11,7 +11,6 @@ export * from './parts';
 export * from './passages';
 export { type Pass, passesMeant, passesNear } from './passes';
 export * from './placing';
-export * from './release';
 export * from './typed-place';
 export * from './vias';
 export * from './wording';

@@ -1,5 +1,6 @@
 import { distanceM, placeAt, routeLengthM } from '../geometry/chainage';
 import { LIMITS } from '../limits';
+import { needsConfirming } from '../proposing/confirming';
 import type { Draft, DraftCondition, DraftRoute } from '../schemas/draft';
 import { type Condition, conditionSchema } from '../schemas/route';
 import { approvedVehicleSchema } from '../schemas/vehicle';
@@ -22,7 +23,7 @@ export type ReleaseBlocker = { partId?: string } & (
   | { code: 'coverMissing'; field: (typeof REQUIRED_COVER_FIELDS)[number] }
   | { code: 'unchecked'; count: number }
   | { code: 'validityOrder' | 'noPermitDocument' }
-  | { code: 'noText' | 'unplaced' | 'noPart' | 'duplicateCondition'; conditionId: string }
+  | { code: 'noText' | 'rules' | 'unplaced' | 'noPart' | 'duplicateCondition'; conditionId: string }
   | PartBlocker
 );
 
@@ -82,6 +83,7 @@ function conditionBlockers({ parts, conditions }: Draft): ReleaseBlocker[] {
     if (seen.has(conditionId)) blockers.push({ code: 'duplicateCondition', ...where });
     seen.add(conditionId);
     if (!condition.text.trim()) blockers.push({ code: 'noText', ...where });
+    else if (needsConfirming(condition)) blockers.push({ code: 'rules', ...where });
     if (!condition.general && condition.placement === 'unplaced') {
       blockers.push({ code: 'unplaced', ...where });
     } else if (

@@ -1,4 +1,6 @@
-import type { Draft, ReleaseBlocker } from '@otn/domain';
+import type { Draft } from '@otn/domain';
+import type { ReleaseBlocker } from '@otn/domain/release';
+import { rulesDoubt } from '@otn/domain/proposing';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, Notice, Section, Toggle } from '@/components/ui';
@@ -7,6 +9,7 @@ import { useEditor, type Step } from '../hooks/use-editor';
 import { useRelease } from '../hooks/use-release';
 import { excerptOf } from '../services/excerpt';
 import { Rehearsal } from './Rehearsal';
+import { RuleReview } from './RuleReview';
 import { ShortList } from './ShortList';
 
 function stepOf(blocker: ReleaseBlocker): Step {
@@ -54,16 +57,25 @@ export function ReleaseStep() {
   const [confirmed, setConfirmed] = useState<Draft>();
   const isConfirmed = confirmed === draft;
   const release = useRelease(id, session);
+  const inReview = new Set(
+    draft.conditions
+      .filter((each) => rulesDoubt(each) === 'rulesUnconfirmed')
+      .map((each) => each.id),
+  );
+  const listed = blockers.filter(
+    (each) => each.code !== 'rules' || !inReview.has(each.conditionId),
+  );
 
   return (
     <>
-      {blockers.length > 0 && (
+      {listed.length > 0 && (
         <Section title={t('release.blocked')}>
-          <ShortList items={blockers}>
+          <ShortList items={listed}>
             {(blocker, index) => <Blocker key={index} blocker={blocker} />}
           </ShortList>
         </Section>
       )}
+      <RuleReview />
       <Rehearsal />
       <Toggle
         checkbox

@@ -1,4 +1,5 @@
-import { hasPlace, type Check, type Draft, type ReleaseBlocker } from '@otn/domain';
+import { hasPlace, type Check, type Draft } from '@otn/domain';
+import { type ReleaseBlocker } from '@otn/domain/release';
 import {
   confirmCheck,
   dismissCheck,

@@ -1,11 +1,5 @@
-import {
-  type LatLon,
-  measureDraft,
-  partDraft,
-  type PermitDetails,
-  releaseBlockers,
-  releasedConditions,
-} from '@otn/domain';
+import { type LatLon, measureDraft, partDraft, type PermitDetails } from '@otn/domain';
+import { releaseBlockers, releasedConditions } from '@otn/domain/release';
 import { router, useLocalSearchParams } from 'expo-router';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { useChecking } from './use-checking';

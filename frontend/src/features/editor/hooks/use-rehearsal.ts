@@ -1,4 +1,5 @@
-import { draftLine, measureDraft, releasedConditions, type PartDraft } from '@otn/domain';
+import { draftLine, measureDraft, type PartDraft } from '@otn/domain';
+import { releasedConditions } from '@otn/domain/release';
 import { prepareRoute } from '@otn/guidance';
 import { rehearse } from '@otn/voice/model';
 import { useQuery } from '@tanstack/react-query';
