@@ -114,6 +114,10 @@ describe('the official words', () => {
       'A6 ab AS Lauf, 40 t, 48 Std. vorher',
       'A 6 ab Anschlussstelle Lauf, 40 Tonnen, 48 Stunden vorher',
     ],
+    [
+      'Unter 110 min. 1 Std. und 30 Min. vorher',
+      'Unter 110 mindestens eine Stunde und 30 Minuten vorher',
+    ],
     ['So fahren: ASPHALT, GAS, 2 m², Africa.', 'So fahren: ASPHALT, GAS, 2 m², Africa.'],
   ])('%s', (text, spoken) => {
     expect(expandAbbreviations(text, 'de-DE')).toBe(spoken);

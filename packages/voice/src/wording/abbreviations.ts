@@ -45,7 +45,9 @@ const GERMAN: Expansion[] = [
   unit('m', 'Meter'),
   unit('km', 'Kilometer'),
   unit('Std\\.?|h', 'Stunden'),
-  unit('[Mm]in\\.?', 'Minuten'),
+  // Before another number, it is "mindestens".
+  unit('[Mm]in(?!\\.? ?\\d)\\.?', 'Minuten'),
+  [/(?<![\d.,]|bis )1 (Tonne|Stunde|Minute)n/gu, (_, one) => `eine ${one}`],
   [/(?<=\p{L})str\.(?!\p{L})/gu, 'straße'],
   [/(?<![\p{L}\d])(A|B|L|K|St|BF)(?=\d{1,4}(?!\d))/gu, (_, letters) => `${letters} `],
   words([
@@ -54,7 +56,6 @@ const GERMAN: Expansion[] = [
     ['P[Kk][Ww]s?', 'Personenkraftwagen'],
     ['K[Ff][Zz]', 'Kraftfahrzeug'],
     ['Fzg\\.', 'Fahrzeug'],
-    ['BF', 'Begleitfahrzeug'],
     ['B[Ww]', 'Bauwerk'],
     ['AS', 'Anschlussstelle'],
     ['AK', 'Autobahnkreuz'],

@@ -13,12 +13,11 @@ import { useAppSelector } from '@/store';
 import type { StoredTrip } from '@/store/slices/trip.slice';
 import { alarmOf } from '../alarm';
 import { usePermitTrouble } from '../hooks/use-permit-trouble';
+import { isStanding } from '../standstill';
 import { Banner } from './Banner';
 import { CallDispatcher } from './CallDispatcher';
 import { JoinBanner } from './JoinBanner';
 import { MissedBanner } from './MissedBanner';
-
-const STANDSTILL_KMH = 3;
 
 interface Props {
   trip: PermitTrip;
