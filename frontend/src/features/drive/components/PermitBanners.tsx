@@ -64,12 +64,11 @@ function RevisionDialog({ trip, stored, onClose }: Props & { onClose: () => void
 export function PermitBanners({ trip, stored }: Props) {
   const { t } = useTranslation('drive');
   const { view } = useObservable(trip.guidance.scene);
-  const { speedKmh, joinAtM, paused, chainageM } = view;
+  const { joinAtM, paused, chainageM } = view;
   const trouble = usePermitTrouble(stored);
   const [showsChanges, setShowsChanges] = useState(false);
-  const isStanding = speedKmh < STANDSTILL_KMH;
   // Driving on takes the dialog off the screen without a touch.
-  if (showsChanges && !isStanding) setShowsChanges(false);
+  if (showsChanges && !isStanding(view)) setShowsChanges(false);
   const offersBriefing =
     (paused || chainageM < (stored.briefingUntilM ?? -1)) &&
     trip.route.conditions.some(({ general }) => general);
@@ -78,7 +77,7 @@ export function PermitBanners({ trip, stored }: Props) {
     <>
       {trouble && (
         <Banner tone="danger" icon="document-text" title={t(trouble)} text={t('stopSafely')}>
-          {trouble === 'permitChanged' && isStanding && (
+          {trouble === 'permitChanged' && isStanding(view) && (
             <Button
               variant="secondary"
               label={t('changes.see')}
