@@ -34,19 +34,19 @@ test("a route and its places come from the permit's words", async ({ page, serve
   await expect(page.getByRole('alert')).toContainText('not found on the route');
   await place.fill('A 77, Brücke zwischen AS Eschenfurt-Süd und AK Eschenfurt');
   await place.press('Enter');
-  await expect(page.getByRole('dialog')).toContainText('Only the section is known');
-  await page.getByRole('dialog').getByRole('button', { name: 'A 77 ·' }).last().click();
+  await expect(page.getByText('Only the section is known')).toBeVisible();
+  await page.getByRole('button', { name: 'A 77 · Bridge or tunnel' }).last().click();
   await button(page, 'Done').click();
 
   await button(page, 'Structures').click();
-  const register = 'Bauwerk;Straße;km\n4827602;A 78;117,5\n4827603;K 9;2';
+  const register = 'Bauwerk;Straße;km\n4727602;A 78;117,5\n4827603;K 9;2';
   await chooseFile(page, 'Import a register', 'register.csv', register);
   await expect(page.getByRole('dialog')).toContainText('left out (1): 3');
   await button(page, 'Close').click();
 
   const table = `Fahrtwegteil;Straße;km;Bauwerk;Auflage
 1;A 77;42,0 - 42,3;;Abstand 50 m
-1;A 78;;4827602;Fahrbahnmitte
+1;A 78;;4727602;Fahrbahnmitte
 1;L 310;;4827999;Nicht anhalten
 7;A 77;43,0;;Polizei`;
   await chooseFile(page, 'Import a table', 'table.csv', table);

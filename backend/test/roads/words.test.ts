@@ -220,14 +220,14 @@ describe("a company's structures", () => {
   it('come from a register, by coordinates or by kilometre', async () => {
     const { choices } = await place('A 77, Brücke');
     const { lat, lon } = placeAt(route, choices[1].fromM + 20);
-    const csv = `Brückenliste\nBauwerksnummer;Straße;km;Koordinaten\n4827 601;;;${lat} ${lon}\n4827602;A 78;117,5;\n4827603;L 310;1,0;`;
+    const csv = `Brückenliste\nBauwerksnummer;Straße;km;Koordinaten\n4827 601;;;${lat} ${lon}\n4727602;A 78;117,5;\n4827603;L 310;1,0;`;
     expect(ok(await putRegister(csv))).toEqual({ imported: 2, skippedRows: [5] });
     expect(await place('BW 4827601')).toEqual({
       chainageM: choices[1].fromM,
       endChainageM: choices[1].toM,
       choices: [],
     });
-    expect(offM((await place('A 78, BW 4827602 1')).chainageM, [1100, 1412])).toBeLessThan(10);
+    expect(offM((await place('A 78, BW 4727602 1')).chainageM, [1100, 1412])).toBeLessThan(10);
 
     expect(outcome(await putRegister('Name;Ort\nx;y'))).toBe('422 noStructures');
     expect(ok(await dispatcher.get('/structures')).register).toBe(2);

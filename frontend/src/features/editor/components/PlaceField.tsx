@@ -6,7 +6,7 @@ import type { Aim } from '../hooks/use-condition-editing';
 import { useEditor } from '../hooks/use-editor';
 import { usePlaceFromWords } from '../hooks/use-route-words';
 import { EntryField } from './EntryField';
-import { extentOf, PlaceDialog } from './PlaceDialog';
+import { extentOf, PlaceChoices } from './PlaceChoices';
 
 /** A place, typed as the permit words it, as metres from the start or as coordinates, or picked on the map. */
 export function PlaceField({
@@ -30,7 +30,6 @@ export function PlaceField({
   const isEnd = 'end' in aim && aim.end === 'end';
 
   function choose(text: string, { fromM, toM }: ReturnType<typeof extentOf>) {
-    finding.reset();
     show(lineBetween(points, fromM, toM));
     conditions.placeByWords(aim, text, fromM, toM);
   }
@@ -46,6 +45,7 @@ export function PlaceField({
   }
 
   function take(text: string) {
+    finding.reset();
     if (!text) return void onClear?.();
     const place = readTypedPlace(text, points);
     if ('problem' in place) {
@@ -79,12 +79,7 @@ export function PlaceField({
         }
       />
       {found && 'chainageM' in found && found.doubt && (
-        <PlaceDialog
-          words={words}
-          found={found}
-          onChoose={(extent) => choose(words, extent)}
-          onClose={finding.reset}
-        />
+        <PlaceChoices words={words} found={found} onChoose={(extent) => choose(words, extent)} />
       )}
     </>
   );

@@ -7,7 +7,7 @@ import { chooseFile } from './FileButton';
 const SHOWN_ROWS = 20;
 
 export function StructuresDialog({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation(['words', 'common']);
+  const { t } = useTranslation('words');
   const format = useFormat();
   const errorText = useErrorText();
   const { count, change } = useStructures();
@@ -43,7 +43,6 @@ export function StructuresDialog({ onClose }: { onClose: () => void }) {
           onPress={() => change.mutate(null)}
         />
       )}
-      <Button variant="secondary" label={t('common:close')} onPress={onClose} />
     </Dialog>
   );
 }

@@ -101,7 +101,7 @@ export const handleLayers = ({
       'text-field': ['get', 'text'],
       'text-font': MAP_FONT,
       'text-size': 12,
-      'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
+      'text-variable-anchor': ['bottom-left', 'top-right'],
       'text-radial-offset': 1,
     },
     paint: { 'text-color': label, 'text-halo-color': halo, 'text-halo-width': 1.5 },

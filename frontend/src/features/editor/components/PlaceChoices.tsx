@@ -1,6 +1,6 @@
 import type { FoundPlace, RouteSection } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog } from '@/components/ui';
+import { Button, Notice } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { ShortList } from './ShortList';
 
@@ -11,17 +11,15 @@ export const extentOf = ({ chainageM, endChainageM = chainageM }: FoundPlace): E
   toM: endChainageM,
 });
 
-/** Words that leave a doubt place nothing until a person takes the proposal or another choice. */
-export function PlaceDialog({
+/** Words that leave a doubt place nothing until a person chooses. Each choice shows on the map. */
+export function PlaceChoices({
   words,
   found,
   onChoose,
-  onClose,
 }: {
   words: string;
   found: FoundPlace;
   onChoose: (extent: Extent) => void;
-  onClose: () => void;
 }) {
   const { t } = useTranslation('words');
   const format = useFormat();
@@ -32,8 +30,10 @@ export function PlaceDialog({
   const metres = ({ fromM, toM }: Extent) =>
     [...new Set([fromM, toM].map((each) => format.metres(each)))].join(' – ');
   return (
-    <Dialog title={words} text={t(`placeDoubt.${found.doubt!}`)} onClose={onClose}>
+    <Notice tone="warning" title={words} text={t(`placeDoubt.${found.doubt!}`)}>
       <Button
+        compact
+        variant="secondary"
         label={t('place.take', { place: metres(proposed) })}
         onPress={() => onChoose(proposed)}
       />
@@ -41,12 +41,20 @@ export function PlaceDialog({
         {(choice) => (
           <Button
             key={`${choice.fromM} ${choice.toM}`}
-            variant="soft"
-            label={[choice.name, metres(choice)].filter(Boolean).join(' · ')}
+            compact
+            variant="secondary"
+            label={[
+              choice.name,
+              t(found.doubt === 'section' ? 'place.structure' : 'place.take', {
+                place: metres(choice),
+              }),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
             onPress={() => onChoose(choice)}
           />
         )}
       </ShortList>
-    </Dialog>
+    </Notice>
   );
 }
