@@ -166,7 +166,7 @@ class Collector {
     this.last = {
       text,
       placeWords,
-      parts: piece.parts ?? numbered ?? this.parts,
+      parts: piece.parts?.map((label) => this.labelLike(label)) ?? numbered ?? this.parts,
       lines,
       doubts: [
         ...doubts,
@@ -177,6 +177,12 @@ class Collector {
     if (this.isPlaceLeft) this.last.doubts.push('twoPlaces');
     this.isPlaceLeft = false;
     this.conditions.push(this.last);
+  }
+
+  /** A scan loses the dot of "1.2", or makes a comma of it. */
+  private labelLike(read: string) {
+    const isLike = ({ label }: Parts[number]) => label.replace('.', '') === read.replace(/\D/, '');
+    return this.known.find(isLike)?.label ?? read;
   }
 
   private leave({ lines, text, place }: Piece) {

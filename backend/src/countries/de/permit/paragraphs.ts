@@ -13,7 +13,7 @@ import {
 } from './vocabulary';
 
 const MARKER =
-  /^(?:(?<bullet>[•·▪■●○◦*»–-]|\p{Co}|\(?[a-z]\))|(?:(?:lfd\. )?Nr\. ?)?(?<number>\d{1,3}(?:\.\d{1,3})+\.?|\(?\d{1,3}[.)]|\[\d{1,3}\]|\d{1,3}(?=\t)))\s+(?=\S)(?!Uhr|k?m\b|t\b)/u;
+  /^(?:(?<bullet>[•·▪■●○◦*»–-]|\p{Co}|\(?[a-z]\))|(?:(?:lfd\. )?Nr\. ?)?(?<number>\d{1,3}(?:\.\d{1,3})+\.?|\(?\d{1,3}[.)]|\[\d{1,3}\]|\d{1,3}(?=\t)))(?:\s+|(?<=\d\.)(?=\p{Lu}))(?=\S)(?!Uhr|k?m\b|t\b)/u;
 /** A numbered condition of the RGST. Its number stays in the text, since it has a meaning. */
 export const CITATION = /^(?:(?:RGST-)?Auflage|Nr\.|Ziffer)(?: Nr\.)? ?\d+/;
 
