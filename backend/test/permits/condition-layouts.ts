@@ -6,14 +6,10 @@ type Layout = (page: Typesetter, conditions: InventedCondition[], style: TableSt
 const km = (value?: number) => value?.toFixed(3).replace('.', ',') ?? '';
 
 /** The place within its road. */
-export const locatorOf = (
-  { km: [from, to] = [], structure, where }: InventedCondition,
-  until = 'bis',
-) =>
-  where ??
-  (structure
-    ? `BW ${structure[0]}, NK ${structure[1]} – ${structure[2]}`
-    : `km ${km(from)}${to === undefined ? '' : ` ${until} ${km(to)}`}`);
+function locatorOf({ km: markers, structure, where }: InventedCondition, until = 'bis') {
+  if (structure) return `BW ${structure[0]}, NK ${structure[1]} – ${structure[2]}`;
+  return where ?? `km ${markers!.map(km).join(` ${until} `)}`;
+}
 
 const placeOf = (condition: InventedCondition) => `${condition.road}, ${locatorOf(condition)}`;
 

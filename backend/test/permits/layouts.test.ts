@@ -3,11 +3,22 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { CONDITION_LAYOUTS } from './condition-layouts';
 import { examplePermit } from './examples';
-import { COVER_LAYOUTS, EMPTY_RUN, printPermit, type InventedPermit, type Print } from './invented-permit';
+import {
+  COVER_LAYOUTS,
+  EMPTY_RUN,
+  printPermit,
+  type InventedPermit,
+  type Print,
+} from './invented-permit';
 import { read } from './read';
 import { scanOf } from './scan';
 
-const sizesOf = ({ vehicle }) => [vehicle.lengthM, vehicle.widthM, vehicle.heightM, vehicle.totalWeightT];
+const sizesOf = ({ vehicle }) => [
+  vehicle.lengthM,
+  vehicle.widthM,
+  vehicle.heightM,
+  vehicle.totalWeightT,
+];
 
 /** Every condition once, in its order and with its own part and place, and no doubt on any. */
 async function expectWhole(permit: InventedPermit, print: Print) {
@@ -23,7 +34,10 @@ async function expectWhole(permit: InventedPermit, print: Print) {
       loadDescription: 'Transformator',
     },
   });
-  expect([found.vehicles.loaded, found.vehicles.empty].map(sizesOf)).toEqual([permit.loaded, EMPTY_RUN]);
+  expect([found.vehicles.loaded, found.vehicles.empty].map(sizesOf)).toEqual([
+    permit.loaded,
+    EMPTY_RUN,
+  ]);
   const { axles } = found.vehicles.loaded.vehicle;
   expect(axles.map(({ loadT }) => loadT)).toEqual(permit.axleLoadsT);
   expect(axles[2]!.spacingToNextM).toBe(8.2);
@@ -40,7 +54,8 @@ async function expectWhole(permit: InventedPermit, print: Print) {
   permit.conditions.forEach(({ road, where, structure = [], km = [] }, index) => {
     const place = lettersOf(found.conditions[permit.general.length + index]!.placeWords);
     const figures = km.map((value) => String(Number(value!.toFixed(3))));
-    for (const words of [road, where ?? '', ...structure, ...figures]) expect(place).toContain(lettersOf(words));
+    for (const words of [road, where ?? '', ...structure, ...figures])
+      expect(place).toContain(lettersOf(words));
   });
 }
 
@@ -54,7 +69,9 @@ describe.each(layouts)('conditions as %s', (conditions) => {
     ['with the XML', { xml: true }],
     ['over many page breaks', { height: 400, splitsRows: true, repeatsHeadings: true }],
     ['with no space between them', { space: 0 }],
-  ])('are read whole %s', (_, print) => expectWhole(examplePermit(20), { conditions, landscape, ...print }));
+  ])('are read whole %s', (_, print) =>
+    expectWhole(examplePermit(20), { conditions, landscape, ...print }),
+  );
 });
 
 it.each<Print>([
@@ -96,10 +113,15 @@ it('reads any mix of layout, type and page whole', () =>
 
 it('reads a scan that lies askew and on its side', { timeout: 180_000 }, async () => {
   const permit = examplePermit(4);
-  const found = await read(scanOf(await printPermit(permit, { conditions: 'numbered', size: 11 }), 90.5));
+  const found = await read(
+    scanOf(await printPermit(permit, { conditions: 'numbered', size: 11 }), 90.5),
+  );
   expect(found.cover.values).toMatchObject({ number: permit.number, validTo: '2027-03-26' });
   expect(found.parts.map(({ label }) => label)).toEqual(['1.1', '1.2', '1.3']);
-  expect(found.conditions.map(({ text }) => text)).toEqual([...permit.general, ...permit.conditions.map(({ text }) => text)]);
+  expect(found.conditions.map(({ text }) => text)).toEqual([
+    ...permit.general,
+    ...permit.conditions.map(({ text }) => text),
+  ]);
   // Its marks lie on the page as it is shown, where the lines run downwards.
   expect(found.conditions[0]!.lines[0]!.sheet).toMatchObject({ scanned: true, turns: 1 });
 });

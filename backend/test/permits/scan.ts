@@ -16,7 +16,9 @@ export const scanOf = (bytes: Uint8Array, degrees: number) =>
       const canvas = createCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height));
       await page.render({ canvas: canvas as never, viewport }).promise;
       const [width, height] = [viewport.width / DOTS_PER_POINT, viewport.height / DOTS_PER_POINT];
-      scan.addPage({ size: [width, height] }).rotate(degrees - rotation, { origin: [width / 2, height / 2] });
+      scan
+        .addPage({ size: [width, height] })
+        .rotate(degrees - rotation, { origin: [width / 2, height / 2] });
       scan.image(await canvas.encode('jpeg', 70), 0, 0, { width, height });
     }
     scan.end();

@@ -96,7 +96,9 @@ export class Typesetter {
     let left = this.left + x;
     for (const piece of doubled === 'letters' ? text : [text]) {
       for (const offset of doubled ? [0, 0.3] : [0]) {
-        const options = wordSpacing ? { wordSpacing, width: 2000, height: 2000 } : { lineBreak: false };
+        const options = wordSpacing
+          ? { wordSpacing, width: 2000, height: 2000 }
+          : { lineBreak: false };
         this.pdf.text(piece, left + offset, y, options);
       }
       left += this.pdf.widthOfString(piece);

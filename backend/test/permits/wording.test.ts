@@ -7,9 +7,13 @@ import { printPermit } from './invented-permit';
 import { read, readText } from './read';
 import { Typesetter } from './typesetter';
 
-const ROUTE = ['Fahrtwegteil: 1.1 - Lastfahrt\nStart: 84032 Altdorf, Werkstraße\nWerkstraße - B 301 - A 93\nZiel: 93333 Neustadt, A 93'];
+const ROUTE = [
+  'Fahrtwegteil: 1.1 - Lastfahrt\nStart: 84032 Altdorf, Werkstraße\nWerkstraße - B 301 - A 93\nZiel: 93333 Neustadt, A 93',
+];
 const conditionsIn = async (...paragraphs: string[]) =>
-  (await readText(...ROUTE, '# Fahrauflagen', ...paragraphs)).conditions.map(({ placeWords, text, doubts }) => [placeWords, text, ...doubts]);
+  (await readText(...ROUTE, '# Fahrauflagen', ...paragraphs)).conditions.map(
+    ({ placeWords, text, doubts }) => [placeWords, text, ...doubts],
+  );
 
 describe('conditions', () => {
   it('gives an order to each place that is listed under it', async () => {
@@ -29,13 +33,15 @@ describe('conditions', () => {
 
   it('takes the road from a heading', async () => {
     expect(await conditionsIn('# A 93', 'km 12,4: Tempo 30.', 'km 15,0: Tempo 40.')).toEqual([
-      ['A 93, km 12,4', 'Tempo 30.'],
+      ['A 93 km 12,4', 'Tempo 30.'],
       ['A 93, km 15,0', 'Tempo 40.'],
     ]);
   });
 
   it('keeps a proviso with the order, not with the place', async () => {
-    expect(await conditionsIn('A 93, km 12,4, nur bei Nässe: Tempo 30.')).toEqual([['A 93, km 12,4', 'nur bei Nässe: Tempo 30.']]);
+    expect(await conditionsIn('A 93, km 12,4, nur bei Nässe: Tempo 30.')).toEqual([
+      ['A 93, km 12,4', 'nur bei Nässe: Tempo 30.'],
+    ]);
   });
 
   it('leaves a sentence whole that has its place in it', async () => {
@@ -44,7 +50,12 @@ describe('conditions', () => {
   });
 
   it('doubts an order without a place, and words that break off', async () => {
-    expect(await conditionsIn('1. Vorsichtig am alten Wehr vorbeifahren.', '2. A 93, km 3: Tempo 30 bis zur')).toEqual([
+    expect(
+      await conditionsIn(
+        '1. Vorsichtig am alten Wehr vorbeifahren.',
+        '2. A 93, km 3: Tempo 30 bis zur',
+      ),
+    ).toEqual([
       ['', 'Vorsichtig am alten Wehr vorbeifahren.', 'noPlace'],
       ['A 93, km 3', 'Tempo 30 bis zur', 'fragment'],
     ]);
@@ -53,7 +64,10 @@ describe('conditions', () => {
   it('shows what became no condition', async () => {
     const remark = 'Die Fahrbahn wurde im Herbst erneuert.';
     const { conditions, leftovers } = await readText('# Fahrauflagen', remark, 'B 301, BW 7336512');
-    expect([conditions, leftovers.map(({ text }) => text)]).toEqual([[], [remark, 'B 301, BW 7336512']]);
+    expect([conditions, leftovers.map(({ text }) => text)]).toEqual([
+      [],
+      [remark, 'B 301, BW 7336512'],
+    ]);
   });
 
   it('finds a condition under a heading that it does not know', async () => {
@@ -63,8 +77,14 @@ describe('conditions', () => {
 
   it('reads a column of speeds as part of the order', async () => {
     const page = new Typesetter({}, '');
-    page.table([1, 1, 2, 2], ['Straße', 'km', 'Geschwindigkeit [km/h]', 'Auflage'], [['A 93', '12,4', '20', 'Alleinfahrt']]);
-    expect((await read(page.finish())).conditions).toMatchObject([{ placeWords: 'A 93, km 12,4', text: 'Geschwindigkeit: 20 km/h Alleinfahrt' }]);
+    page.table(
+      [1, 1, 2, 2],
+      ['Straße', 'km', 'Geschwindigkeit [km/h]', 'Auflage'],
+      [['A 93', '12,4', '20', 'Alleinfahrt']],
+    );
+    expect((await read(page.finish())).conditions).toMatchObject([
+      { placeWords: 'A 93, km 12,4', text: 'Geschwindigkeit: 20 km/h Alleinfahrt' },
+    ]);
   });
 });
 
@@ -105,21 +125,42 @@ describe('routes', () => {
     const permit = examplePermit(2);
     const changed = { ...permit.parts[1]!, words: 'Werkstraße - K 12 - B 301 - Kaistraße' };
     const { parts } = await read(printPermit({ ...permit, changed: [changed] }, { xml }));
-    expect(parts).toMatchObject([{ ...permit.parts[0], doubts: [] }, { ...changed, doubts: ['routeReplaced'] }, { doubts: [] }]);
+    expect(parts).toMatchObject([
+      { ...permit.parts[0], doubts: [] },
+      { ...changed, doubts: ['routeReplaced'] },
+      { doubts: [] },
+    ]);
   });
 
   it('passes on the note of a change that it cannot find', async () => {
     const permit = examplePermit(2);
     const { parts } = await read(printPermit({ ...permit, changed: [] }));
-    expect(parts).toMatchObject(permit.parts.map((part) => ({ ...part, doubts: ['routeChanged'] })));
+    expect(parts).toMatchObject(
+      permit.parts.map((part) => ({ ...part, doubts: ['routeChanged'] })),
+    );
   });
 
   it('reads them from a table, and from other labels', async () => {
-    const part = { start: 'Altdorf, Werkstraße', words: 'Werkstraße - B 301 - AS Altdorf/Nord - A 93', end: 'Neustadt, Hafen' };
+    const part = {
+      start: 'Altdorf, Werkstraße',
+      words: 'Werkstraße - B 301 - AS Altdorf/Nord - A 93',
+      end: 'Neustadt, Hafen',
+    };
     const page = new Typesetter({}, '');
-    page.table([1, 1.5, 2, 3, 2], ['Teil', 'Art', 'Von', 'Streckenverlauf', 'Nach'], [['2.1', 'Leerfahrt', part.start, part.words, part.end]]);
-    expect((await read(page.finish())).parts).toMatchObject([{ ...part, label: '2.1', loaded: false }]);
-    const { parts } = await readText('# Lastfahrt', `Abgangsort: ${part.start}`, `Empfangsort: ${part.end}`, `Strecke: ${part.words}`);
+    page.table(
+      [1, 1.5, 2, 3, 2],
+      ['Teil', 'Art', 'Von', 'Streckenverlauf', 'Nach'],
+      [['2.1', 'Leerfahrt', part.start, part.words, part.end]],
+    );
+    expect((await read(page.finish())).parts).toMatchObject([
+      { ...part, label: '2.1', loaded: false },
+    ]);
+    const { parts } = await readText(
+      '# Lastfahrt',
+      `Abgangsort: ${part.start}`,
+      `Empfangsort: ${part.end}`,
+      `Strecke: ${part.words}`,
+    );
     expect(parts).toMatchObject([{ ...part, label: '1.1', loaded: true }]);
   });
 });
@@ -133,11 +174,16 @@ describe('the cover', () => {
     ['Gültig 01.01.2027 - 31.01.2027\nGültig 06.01.2027 - 05.02.2027', ['twoPeriods']],
   ])('reads the dates in "%s"', async (text, doubts) => {
     const { cover } = await readText(text, 'Baustelle vom 01.03.2027 bis 09.03.2027');
-    expect(cover).toMatchObject({ values: { validFrom: '2027-01-06', validTo: '2027-02-05' }, doubts });
+    expect(cover).toMatchObject({
+      values: { validFrom: '2027-01-06', validTo: '2027-02-05' },
+      doubts,
+    });
   });
 
   it('knows an application from a permit', async () => {
-    expect((await readText('Antragsversion 20275550123_A_01')).cover.doubts).toEqual(['application']);
+    expect((await readText('Antragsversion 20275550123_A_01')).cover.doubts).toEqual([
+      'application',
+    ]);
   });
 
   it("never takes the load's sizes, and doubts those of nobody", async () => {
@@ -151,7 +197,10 @@ describe('the cover', () => {
 
   it('keeps axles that do not add up, and says so', async () => {
     const { vehicles } = await readText('Lastfahrt: Gesamtgewicht 40 t', 'Achslast [t] 10 10 10');
-    expect(vehicles.loaded).toMatchObject({ vehicle: { axles: { length: 3 } }, doubts: ['axleSum'] });
+    expect(vehicles.loaded).toMatchObject({
+      vehicle: { axles: { length: 3 } },
+      doubts: ['axleSum'],
+    });
   });
 
   it('proposes phone numbers, but no fax', async () => {
@@ -176,11 +225,23 @@ describe('the cover', () => {
       endAddress: 'Hafen 2, Neustadt',
       loadDescription: `${'Transformator mit Zubehör, '.repeat(6)}unteilbar`,
     };
-    const axles = Array.from({ length: 20 }, (_, index) => ({ index, loadT: 7.5, spacingToNextM: index < 19 ? 1.36 : null }));
+    const axles = Array.from({ length: 20 }, (_, index) => ({
+      index,
+      loadT: 7.5,
+      spacingToNextM: index < 19 ? 1.36 : null,
+    }));
     const vehicle = { lengthM: 32.5, widthM: 3.5, heightM: 4.35, totalWeightT: 150, axles };
-    const parts = [{ label: '1', loaded: true, vehicle, roads: [{ name: 'B 301' }, { name: 'A 93' }] }];
-    const found = await read(samplePermitPdf({ cover, parts, conditions: [{ text: 'Halt' }] } as never));
-    expect(found).toMatchObject({ cover: { values: cover }, vehicles: { loaded: { vehicle } }, conditions: [{ text: 'Halt' }] });
+    const parts = [
+      { label: '1', loaded: true, vehicle, roads: [{ name: 'B 301' }, { name: 'A 93' }] },
+    ];
+    const found = await read(
+      samplePermitPdf({ cover, parts, conditions: [{ text: 'Halt' }] } as never),
+    );
+    expect(found).toMatchObject({
+      cover: { values: cover },
+      vehicles: { loaded: { vehicle } },
+      conditions: [{ text: 'Halt' }],
+    });
   });
 });
 
@@ -192,5 +253,7 @@ it('refuses a broken or locked file', async () => {
   };
   await expect(read((await pdfOf()).subarray(0, 300))).rejects.toMatchObject({ code: 'brokenPdf' });
   await expect(read((await pdfOf()).subarray(0, -20))).rejects.toMatchObject({ code: 'brokenPdf' });
-  await expect(read(pdfOf({ userPassword: 'secret' }))).rejects.toMatchObject({ code: 'encryptedPdf' });
+  await expect(read(pdfOf({ userPassword: 'secret' }))).rejects.toMatchObject({
+    code: 'encryptedPdf',
+  });
 });

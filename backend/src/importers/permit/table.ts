@@ -87,7 +87,8 @@ export function stackedCells(lines: readonly Line[]): Cell[] {
  * runs over it, and the most begins at it.
  */
 export function columnsUnder(headings: Cell[], body: readonly Line[]): Column[] {
-  const cells = body.flatMap((line) => line.cells);
+  // A line of one cell may be a heading or a paragraph after the table.
+  const cells = body.flatMap((line) => (line.cells.length > 1 ? line.cells : []));
   const cost = (x: number) =>
     cells.filter(({ left, right }) => left < x - 2 && right > x).length -
     cells.filter(({ left }) => Math.abs(left - x) <= 2).length / (cells.length + 1);
@@ -139,7 +140,16 @@ export function rowsOf(
     const row = rows.at(-1);
     const pitch = pitches[at];
     const isBlind = !hasSpace || pitch === undefined;
-    if (!row || pitch! > spaced || beginsRow(row.texts, upToSpace(at), isBlind)) {
+    // A cell has no empty line in it.
+    const resumes = row?.texts.some(
+      (text, column) => text && texts[at]![column] && !texts[at - 1]![column],
+    );
+    if (
+      !row ||
+      pitch! > spaced ||
+      (isBlind && resumes) ||
+      beginsRow(row.texts, upToSpace(at), isBlind)
+    ) {
       rows.push({ texts: texts[at]!, lines: [line] });
       return;
     }

@@ -40,7 +40,9 @@ function withoutNarrowTwins(runs: Run[]): Run[] {
 
 /** Justified text spreads its words evenly, and further than a space. */
 function isJustified(cells: Cell[], size: number) {
-  const isWords = cells.every(({ text }) => !text.includes(' ')) && cells.filter(({ text }) => /\p{L}/u.test(text)).length > 1;
+  const isWords =
+    cells.every(({ text }) => !text.includes(' ')) &&
+    cells.filter(({ text }) => /\p{L}/u.test(text)).length > 1;
   const isSentence = cells.length > 3 && cells.some(({ text }) => /^\p{Ll}{2}/u.test(text));
   if (cells.length < 3 || !(isWords || isSentence)) return false;
   const gaps = cells.slice(1).map((cell, index) => cell.left - cells[index]!.right);

@@ -98,7 +98,10 @@ export function outlineOf(all: readonly Line[]): Entry[] {
       continue;
     }
     const standsAlone =
-      isApart(at) && isApart(at + 1) && pitchOf(lines[at - 1] ?? line, line) !== undefined;
+      isApart(at) &&
+      isApart(at + 1) &&
+      pitchOf(above ?? line, line) !== undefined &&
+      !/^\p{Ll}/u.test(line.text);
     const isRow =
       columns &&
       fitsTable(line, columns) &&

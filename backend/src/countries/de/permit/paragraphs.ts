@@ -97,9 +97,9 @@ function continues(
     hasLocator(paragraph.text) &&
     couldBePlace(paragraph.text) &&
     !OPENS_SENTENCE.test(paragraph.text);
+  const isNoPlace = !couldBePlace(words) || (words.split(' ').length > 3 && !hasPlace(words));
   const isSetOff = !isWrapped || (isHanging && !isListed);
-  if (isUnderPlace && isSetOff && /^\p{Lu}[^:|–]*$/u.test(words) && !couldBePlace(words))
-    return false;
+  if (isUnderPlace && isSetOff && /^\p{Lu}[^:|–]*$/u.test(words) && isNoPlace) return false;
   if (isOpen && (isWrapped || /^\p{Ll}/u.test(words))) return true;
   return (pitch ?? 0) <= tight && isWrapped;
 }

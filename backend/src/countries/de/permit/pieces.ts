@@ -151,7 +151,10 @@ export function statementOfFields(fields: Field[]): Statement {
     ? inText.text !== words && hasPlace(inText.place)
     : hasLocator(inText.place) || (!stated && hasRoad(inText.place));
   return {
-    parts: found.part!.join(' ').match(/\d+(?:\.\d+|,\d(?!\.))?/g) ?? partsIn(stated)?.labels ?? inText.parts,
+    parts:
+      found.part!.join(' ').match(/\d+(?:\.\d+|,\d(?!\.))?/g) ??
+      partsIn(stated)?.labels ??
+      inText.parts,
     place: addsPlace ? joinPlace(stated, inText.place) : stated,
     text: addsPlace || !stated ? inText.text : words,
   };

@@ -35,8 +35,7 @@ function sampleFrom(lines: readonly Line[], at: number) {
 const couldBeHeadings = ({ text }: Line) =>
   !/\d/.test(text) && !hasLocator(text) && !/: |[.,]$/.test(text.replace(/(?:Nr|Str)\.$/, ''));
 
-/** The columns of a table whose headings begin at this line, and how many lines those take. */
-export function headedTableAt(lines: readonly Line[], at: number) {
+function headingsAt(lines: readonly Line[], at: number) {
   let best: { columns: () => Column[]; lineCount: number; known: number } | undefined;
   for (let count = 1; count <= MOST_HEADING_LINES; count++) {
     const last = lines[at + count - 1];
@@ -51,7 +50,15 @@ export function headedTableAt(lines: readonly Line[], at: number) {
     const columns = () => columnsUnder(cells, sampleFrom(lines, at + count));
     best = { columns, lineCount: count, known: roles.length };
   }
-  return best && { columns: best.columns(), lineCount: best.lineCount };
+  return best;
+}
+
+/** The columns of a table whose headings begin at this line, and how many lines those take. */
+export function headedTableAt(lines: readonly Line[], at: number) {
+  const found = headingsAt(lines, at);
+  if (!found) return undefined;
+  const isTitle = found.lineCount > 1 && (headingsAt(lines, at + 1)?.known ?? 0) > found.known;
+  return isTitle ? undefined : { columns: found.columns(), lineCount: found.lineCount };
 }
 
 function looksLikeRow({ text, cells }: Line) {

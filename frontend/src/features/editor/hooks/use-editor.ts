@@ -85,7 +85,16 @@ export function useEditorState(session: DraftSession, details: PermitDetails) {
     released,
     blockers,
     checking,
-    conditions,
+    conditions: {
+      ...conditions,
+      select(id: string | undefined) {
+        conditions.select(id);
+        // A condition that is clicked on the map becomes the item in hand.
+        const check =
+          id && step === 'check' && checking.checks.find(({ conditionId }) => conditionId === id);
+        if (check) checking.choose(check.id);
+      },
+    },
     selected: drafted.find((each) => each.id === conditions.selectedId),
     routing: useRouteEditing(ofPart),
     inspection: useInspection(part),

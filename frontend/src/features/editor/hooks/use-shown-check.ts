@@ -13,10 +13,10 @@ import { useEditor } from './use-editor';
 export const doubtedPieces = ({ line }: Check, points: readonly RoutePoint[]) =>
   line && Math.abs(line.lengthM - routeLengthM(points)) < 1 ? line.doubts : undefined;
 
-/** Keeps the PDF, the map and the chosen part on the item in hand, and the other way round. */
+/** Keeps the PDF, the map and the chosen part on the item in hand. */
 export function useShownCheck() {
   const { draft, part, checking, conditions, goToPart, show, pdf } = useEditor();
-  const { current, checks } = checking;
+  const { current } = checking;
   const condition = draft.conditions.find(({ id }) => id === current?.conditionId);
   const partIds = condition?.partIds ?? current?.partIds;
 
@@ -34,13 +34,4 @@ export function useShownCheck() {
   const isPlaced = condition && hasPlace(condition);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is no dependency
   useEffect(() => showCurrent(), [current?.id, current?.kind, isPlaced]);
-
-  const followMap = useEffectEvent(() => {
-    const picked = checks.find(
-      ({ conditionId }) => conditionId && conditionId === conditions.selectedId,
-    );
-    if (picked) checking.choose(picked.id);
-  });
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is no dependency
-  useEffect(() => followMap(), [conditions.selectedId]);
 }
