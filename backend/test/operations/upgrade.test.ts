@@ -3,10 +3,11 @@ import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { extract } from 'tar';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
-import { restoreBackup } from '../../src/backup/backup';
+import { restoreBackup, writeBackup } from '../../src/backup/backup';
 import { readConfig } from '../../src/config';
 import { openEmbedded } from '../../src/db/embedded';
 import { migrate, migrations } from '../../src/db/migrate';
+import { memoryStore } from '../../src/storage/memory-store';
 import { openStores, upgradeSchema } from '../../src/stores';
 import { everythingSeenBy } from '../support/everything';
 import { cleanUp, scratchFolder, startProcess } from '../support/process';
@@ -38,6 +39,25 @@ test.each(releases)('the data folder in %s opens with all that it held', async (
     };
   }
   expect(await everythingSeenBy(office)).toMatchObject(seen);
+});
+
+test('a backup of 0.1.1 restores with its vehicles and trips on one route part', async () => {
+  const source = await openStores(readConfig({ DATA_DIR: await unpack('data-0.1.1.tar.br') }));
+  const target = openEmbedded({});
+  onTestFinished(async () => void (await Promise.all([source.close(), target.close()])));
+  const folder = scratchFolder();
+  await source.db.transaction((tx) => writeBackup(tx, folder, source.files));
+  await restoreBackup(target.db, memoryStore(), folder);
+
+  const before = await source.db.execute(sql`select vehicle_profile, vehicle_edit, length_m,
+    (select count(*) from trips where permit_id = permits.id) as trips from permits order by id`);
+  const after = await target.db
+    .execute(sql`select parts -> 0 -> 'vehicleProfile' as vehicle_profile,
+    parts -> 0 -> 'vehicleEdit' as vehicle_edit, parts -> 0 -> 'lengthM' as length_m,
+    (select count(*) from trips where permit_id = permits.id and part_id = parts -> 0 ->> 'id') as trips
+    from permits order by id`);
+  expect(before.rows.some((row) => Number(row.trips) > 0)).toBe(true);
+  expect(after.rows).toEqual(before.rows);
 });
 
 test('a PDF that 0.1.0 stored but never released is kept from drivers', async () => {
