@@ -154,6 +154,10 @@ describe('a place from words', () => {
     ['A78 FR Westerloh, km 117,5', [1100, 1412]],
     ['A 77 zwischen AS Eschenfurt-Süd und Kreuz Eschenfurt', [1612, -750], [1612, 1350]],
     ['Bahnhofstr., Einmündung Industriestr.', [-480, -1090]],
+    ['A 77, 42,700 - 43,250', [1612, 100], [1612, 650]],
+    ['A 77 ab km 42,7 auf 550 m', [1612, 100], [1612, 650]],
+    ['Beim Abbiegen von der Bahnhofstraße in die Industriestraße', [-480, -1090]],
+    ['An der Kreuzung Bahnhofstraße / Industriestraße ist zu warten', [-480, -1090]],
     ['L 310, gesamter Abschnitt', [24, -1100], [1710, -1100]],
   ])('finds %j', async (words, from, to = undefined) => {
     const found = await place(words);
@@ -188,6 +192,7 @@ describe('a place from words', () => {
     ['A 77, BW 4827501', 'section'],
     ['L 310, von NK 4827001 nach NK 4827002, km 0,350', 'section'],
     ['L 310 hinter der Tankstelle', 'section'],
+    ['L 310 und Industriestraße', 'section'],
     ['km 43,0', 'kilometre'],
     ['Industirestraße, gesamter Abschnitt', 'spelling'],
   ])('is not sure of %j', async (words, doubt) => {

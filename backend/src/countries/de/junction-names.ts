@@ -3,11 +3,11 @@ import type { JunctionName } from '../../geo/roads';
 import { foldWords, wordCost } from '../../geo/search/spelling';
 
 /** What stands before a junction's name. */
-export const JUNCTION_PREFIX = String.raw`(?:A[SKD]|ASt|ABK|ABD)(?![a-zäöüß])\.?|[Aa][skd](?= )|(?:Autobahn)?(?:[Aa]nschlu(?:ss|ß)(?:stelle)?|[Aa]u[sf]fahrt|[Aa]bfahrt)(?!\p{L})|Anschl\.(?:-?[Ss]t(?:elle|\.))?|Autobahn(?:kreuz|dreieck)|(?:Kreuz|Dreieck)(?= +\p{Lu})|Kr\.(?= ?\p{Lu}\p{Ll})`;
+export const JUNCTION_PREFIX = String.raw`(?:A[SKD]|ASt|ABK|ABD)(?![a-zäöüß])\.?|[Aa][skd](?= )|(?:Autobahn)?(?:[Aa]nschlu(?:ss|ß)(?:stellen?)?|[Aa]u[sf]fahrt|[Aa]bfahrt)(?!\p{L})|Anschl\.(?:-?[Ss]t(?:elle|\.))?|Autobahn(?:kreuz|dreieck)|(?:Kreuz|Dreieck)(?= +\p{Lu})|Kr\.(?= ?\p{Lu}\p{Ll})`;
 
 /** Folded words that say what kind of junction it is. "Dr." folds as it does in a street's name. */
 const KINDS: [RegExp, string][] = [
-  [/^(as|ast|anschl|stelle|(autobahn)?(anschluss(stelle)?|au[sf]fahrt|abfahrt))$/, 'exit'],
+  [/^(as|ast|anschl|stelle|(autobahn)?(anschluss(stellen?)?|au[sf]fahrt|abfahrt))$/, 'exit'],
   [/^(ak|abk|kr|(autobahn)?kreuz)$/, 'cross'],
   [/^(ad|abd|dr|doktor|(autobahn)?dreieck)$/, 'fork'],
 ];

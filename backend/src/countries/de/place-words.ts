@@ -1,6 +1,6 @@
 import { parseDecimal } from '@otn/domain';
 import type { Named, PlaceWords } from '../../geo/roads';
-import { JUNCTION_PREFIX } from './junction-names';
+import { JUNCTION_PREFIX, junctionName } from './junction-names';
 import { sheetOf, sheetsSpanning } from './map-sheets';
 import { namedOf, ROAD_NUMBER } from './road-names';
 import { coordinatesIn } from './route-words';
@@ -27,7 +27,16 @@ const KILOMETRES = pattern(
   String.raw`(?:${word('von|ab|bei|zwischen')} )?${KM_LABEL}(?:von )?(${FIGURE})(?:${UNTIL}(?:${KM_LABEL})?(${FIGURE}))?`,
 );
 
-const ARTICLE = '(?:(?:der|dem|den|des|die|das|zu[rm]?|mit|in) )*';
+/** Figures with a fraction, right after a road's number or before "km". */
+const FRACTION = String.raw`\d{1,3}[.,]\d{1,3}(?![\d.,]?\d| ?(?:km/h|m\b|t\b|Uhr))`;
+const BARE_KILOMETRES = pattern(
+  String.raw`(?<=${ROAD_NUMBER}[,:|]? (?:\| )?(?:von |bei )?)(${FRACTION})(?: ?km)?(?:${UNTIL}(${FRACTION})(?: ?km)?)?`,
+);
+const LENGTH = pattern(
+  String.raw`${word('auf|über')} (?:einer? Länge von )?(\d{1,4}) ?m\b(?! (?:Höhe|Breite|Abstand|absenken))|(\d{1,4}) ?m lang|Länge:? (\d{1,4}) ?m\b`,
+);
+
+const ARTICLE = '(?:(?:der|dem|den|des|die|das|zu[rm]?|mit|in|Straße(?= \\p{Lu})) )*';
 const CORNER = String.raw`(?:Einm(?:ündung|uendung|\.)|Kreuzung|Ecke|Abzweig(?:ung)?|Knoten(?:punkt)?|(?:in )?Höhe(?! ?:? ?\d)|Kreisverkehr|KV|[Aa]bbiegen(?= in| auf))`;
 const DIRECTION = word(String.raw`(?:in )?(?:FR|(?:Fahrtr|R)ichtung|Ri\.|Rtg\.|RiFa)`);
 const WHOLE = pattern(
@@ -48,17 +57,24 @@ const PAIRS = [
   pattern(String.raw`${word('[Vv]o[nm]|[Aa]b')} ${LANDMARK} (?:bis|nach|[-–—]) ${LANDMARK}`),
   pattern(String.raw`(?<!\p{L})(?=${JUNCTION_PREFIX})${NAME} (?:bis|und|[-–—]) ${LANDMARK}`),
 ];
+const TURN = pattern(
+  String.raw`(?:[Aa]bbiegen|[Ee]inbiegen|Abbiegevorgang|Einmündung|Übergang) (?:vo[nm]|aus) ${LANDMARK.replace('und|bis|', 'und|bis|in|auf|links|rechts|')} (?:(?:nach )?(?:links|rechts) )?(?:in|auf) ${LANDMARK}`,
+);
 const OPEN = pattern(
   String.raw`${word('([Aa]b|[Bb]is)')} (?=${ARTICLE}(?:${CORNER}|${JUNCTION_PREFIX}))${LANDMARK}`,
 );
 const ONE = pattern(
   String.raw`(?<!\p{L})(?:${CORNER}:? (?:auf )?${ARTICLE}(?=\p{Lu})|(?=${JUNCTION_PREFIX}|\p{Lu}\p{L}+er (?:Kreuz|Dreieck)))${NAME}`,
 );
-const CROSSING = pattern(`^ ?(${ROAD_NUMBER}) ?[/x×&] ?(${ROAD_NUMBER}) ?$`);
+const CROSSING = pattern(`^ ?(${ROAD_NUMBER})(?: ?[/×&] ?| x )(${ROAD_NUMBER}|[^,:;/\\d]+) ?$`);
 const TOWN = pattern(String.raw`${word('OD|OL|Ortsdurchfahrt|Ortslage')} ${NAME}`);
 const STREET = pattern(
   String.raw`(?:(?<![\p{L}-])\p{Lu}\p{L}+(?:er|e) )?\p{Lu}[\p{L}.-]*?(?<=[Ss]tr\.|[Ss]tra(?:ß|ss)e|[Ww]eg|[Aa]llee|[Rr]ing|[Dd]amm|[Pp]latz|[Gg]asse|[Uu]fer)(?!\p{L})`,
 );
+const CALLED = pattern(String.raw`(?:der|die) Straße (?=\p{Lu})${NAME}`);
+const ONLY_SMALL_WORDS = /^(\s*(an|am|im|in|auf|bei|beim|der|dem|den|die|zuge))*\s*$/i;
+/** A second road or a stray figure says that more was meant than all of the first road. */
+const UNREAD = pattern(String.raw`${ROAD_NUMBER}|${STREET.source}|${FRACTION}|/ ?\p{Lu}|[Aa]bbieg`);
 /** Words that tie a condition to one spot of its road. */
 const NARROWING = pattern(
   word(
@@ -88,9 +104,15 @@ class Rest {
 function landmarksOf(rest: Rest): Pick<PlaceWords, 'at' | 'open' | 'road'> {
   const named = (texts: (string | undefined)[]) =>
     texts.flatMap((text) => namedOf(text?.replace(/(?<!str)\.$/i, '') ?? '') ?? []);
+  const [from, into] = named(rest.take(TURN)?.slice(1) ?? []);
+  if (into) return { road: from, at: [into] };
   for (const pair of PAIRS) {
     const at = named(rest.take(pair)?.slice(1) ?? []);
-    if (at.length === 2) return { at };
+    // "Zwischen den Anschlussstellen X und Y" says only once what they are.
+    const [first, second] = at;
+    if (first?.junction && second && !second.isRoad)
+      second.junction ??= junctionName(`${first.words.split(' ')[0]} ${second.words}`);
+    if (second) return { at };
   }
   const [, side, name] = rest.take(OPEN) ?? [];
   if (side) return { at: named([name]), open: /ab/i.test(side) ? 'from' : 'until' };
@@ -105,7 +127,7 @@ function roadOf(rest: Rest, isField: boolean): Named | undefined {
   const [number] = rest.take(pattern(ROAD_NUMBER)) ?? [];
   if (number) return namedOf(number);
   const [first] = isField ? (rest.take(pattern(`^\\s*(?=\\p{Lu})${NAME}`)) ?? []) : [];
-  const [street] = first ? [first] : (rest.take(STREET) ?? []);
+  const street = first ?? rest.take(CALLED)?.[1] ?? rest.take(STREET)?.[0];
   return street ? namedOf(street) : undefined;
 }
 
@@ -126,13 +148,14 @@ export function readPlaceWords(text: string): PlaceWords | null {
   const crossing = CROSSING.exec(rest.text)
     ?.slice(1)
     .flatMap((each) => namedOf(each) ?? []);
-  if (crossing) return { road: crossing[0], at: [crossing[1]!] };
+  if (crossing?.[1]) return { road: crossing[0], at: [crossing[1]] };
   const position = coordinatesIn(text);
   const number = rest.take(STRUCTURE_NUMBER)?.slice(1).join('');
   const nodes = [...rest.text.matchAll(NODE)].map((match) => match.slice(1).join(''));
   rest.text = rest.text.replace(NODE, ',');
-  const [kmWords, ...figures] = rest.take(KILOMETRES) ?? [];
+  const [kmWords, ...figures] = rest.take(KILOMETRES) ?? rest.take(BARE_KILOMETRES) ?? [];
   const km = figures.flatMap((figure) => (figure ? kmOf(figure) : []));
+  const lengthM = Number(km.length === 1 && rest.take(LENGTH)?.slice(1).join('')) || undefined;
   rest.take(pattern(String.raw`${DIRECTION} ${NAME}`));
   const hasOffset = OFFSET.test(rest.text);
   const { at, open, road: crossed } = landmarksOf(rest);
@@ -143,7 +166,7 @@ export function readPlaceWords(text: string): PlaceWords | null {
   const [head = ''] = rest.text.split(/[,:;|]/);
   const isLocated = Boolean(at ?? town ?? number ?? kmWords ?? name) || whole || nodes.length > 0;
   const isField = head.trim().split(' ').length <= NAME_WORDS && (isLocated || head === rest.text);
-  let road = roadOf(rest, isField) ?? crossed;
+  let road = crossed ?? roadOf(rest, isField && !ONLY_SMALL_WORDS.test(head));
   // A tunnel or bridge can be a street's name.
   if (!road && name && (whole || at)) road = namedOf(name);
   const isStructure = number !== undefined || (name !== undefined && road?.words !== name);
@@ -165,12 +188,13 @@ export function readPlaceWords(text: string): PlaceWords | null {
     whole,
     ...(km.length > 0 && {
       km,
+      lengthM,
       kmMayBeLocal: /Stat/.test(kmWords!) || (nodes.length > 0 && !isMotorway),
     }),
     ...(isStructure && { structure: { name, number } }),
     ...(sheets && { sheets }),
     isVague: isExact
-      ? hasOffset || (km.length === 1 && /^ab/.test(kmWords!))
-      : !whole && !isStructure && NARROWING.test(rest.text),
+      ? hasOffset || (km.length === 1 && !lengthM && /^(ab|von)/.test(kmWords!))
+      : !whole && !isStructure && (NARROWING.test(rest.text) || UNREAD.test(rest.text)),
   };
 }

@@ -16,7 +16,7 @@ const WIDEST_M = 3_000;
 /** The map marks exits only. Entries join about this much further out. */
 const RAMPS_M = 450;
 /** With one exit marked, the junction's middle is a ramp's length away. */
-const LONE_EXIT_RADIUS_M = 800;
+const LEAST_RADIUS_M = 700;
 
 export function groupExits(marks: readonly Mark[]): Junction[] {
   const groups: Mark[][] = [];
@@ -30,7 +30,7 @@ export function groupExits(marks: readonly Mark[]): Junction[] {
   return groups.map((exits) => {
     const centre = centreOf(exits);
     const spreadM = Math.max(...exits.map((exit) => apartM(exit, centre)));
-    const radiusM = exits.length > 1 ? spreadM + RAMPS_M : LONE_EXIT_RADIUS_M;
+    const radiusM = Math.max(spreadM + RAMPS_M, LEAST_RADIUS_M);
     return { ...centre, name: exits[0]!.name, radiusM, exits };
   });
 }

@@ -55,6 +55,8 @@ export interface PlaceWords {
   road?: Named;
   /** The road's own kilometres: one, or the two ends of a stretch. */
   km?: number[];
+  /** Of a stretch that begins at the one kilometre. */
+  lengthM?: number;
   /** The kilometres may count from a network node, and not from the road's start. */
   kmMayBeLocal?: boolean;
   /** Junctions or side roads: one for a corner, two for the stretch between them. */

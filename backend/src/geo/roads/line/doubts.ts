@@ -12,12 +12,16 @@ const SPOT_M = 60;
 /** Out and back on one road: its two passes lie this near, for at least this long. */
 const DOUBLING = { apartM: 45, lengthM: 250 };
 
+/** Between two junctions, their motorway is as good as named. */
+const isOnText = ({ visit: { standing, edge } }: Driven) =>
+  standing === 'named' || (standing === 'link' && edge.way.rank === 0 && !edge.way.ramp);
+
 /**
  * All that a gap in the text after a step leaves open. A missing road may leave that step's road
  * anywhere, in either direction, and join the next one anywhere.
  */
 function aroundGap(line: Driven[], steps: Step[], step: number) {
-  const isRoad = ({ visit }: Driven) => visit.standing === 'named' && !visit.edge.way.ramp;
+  const isRoad = (each: Driven) => isOnText(each) && !each.visit.edge.way.ramp;
   const isJunction = (index: number) => (steps[index]?.junctions.length ?? 0) > 0;
   const before = line.findLast((each) => each.visit.step < step && isRoad(each));
   const after = line.find(
@@ -54,7 +58,7 @@ function strays(line: Driven[], steps: Step[]): RouteDoubt[] {
   let run: Driven[] = [];
   for (const driven of [...line, undefined]) {
     if (driven?.visit.standing === 'stray') run.push(driven);
-    if (driven && driven.visit.standing !== 'named') continue;
+    if (driven && !isOnText(driven)) continue;
     if (run.reduce((sum, { fromM, toM }) => sum + toM - fromM, 0) > UNREMARKED_STRAY_M) {
       const labels = new Set(run.map(({ visit }) => labelOf(visit.edge.way)).filter(Boolean));
       const words = [...labels].join(', ');

@@ -65,14 +65,17 @@ function byKnownStructure(survey: Survey, { from, to }: KnownStructure): Clue {
   return to ? clue : { ...clue, spans: clue.spans.map(whole) };
 }
 
-function byKilometre(survey: Survey, { road, km, kmMayBeLocal }: PlaceWords): Clue | undefined {
+function byKilometre(
+  survey: Survey,
+  { road, km, lengthM = 0, kmMayBeLocal }: PlaceWords,
+): Clue | undefined {
   const numbers = road?.labels ?? survey.runs.flatMap(({ way }) => way.numbers);
   const scales = [...new Set(numbers.map(labelKey))].flatMap((key) => scalesOn(survey, key));
   if (!km || scales.length === 0) return undefined;
   const hits = scales.flatMap((scale) => {
     const ends = km.map((each) => chainageOfKm(scale, each));
     const metres = ends.map(({ atM }) => atM);
-    const span = { fromM: Math.min(...metres), toM: Math.max(...metres) };
+    const span = { fromM: Math.min(...metres), toM: Math.max(...metres) + lengthM };
     const isSure = ends.every((end) => end.isSure);
     const isAsStated = metres[0] === span.fromM;
     return clipped([span], [scale]).map((each) => ({ ...each, isSure, isAsStated }));
