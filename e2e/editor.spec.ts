@@ -10,7 +10,7 @@ async function openEditor(page: Page, server: StandIn, step: string) {
   const office = await server.as(DISPATCHER);
   const path = `/permits/${demo.permit.id}/draft`;
   await signIn(page, DISPATCHER, {
-    at: `/office/permits/${demo.permit.id}/edit?step=${step}&part=main`,
+    at: `/office/permits/${demo.permit.id}/edit?step=${step}`,
   });
   await draftSaved(page);
   return { ...demo, office, path, draft: async () => (await office('GET', path)).draft };

@@ -1,4 +1,4 @@
-import { type LatLon, measureDraft, partDraft, type PermitDetails } from '@otn/domain';
+import { defaultPart, type LatLon, measureDraft, partDraft, type PermitDetails } from '@otn/domain';
 import { releaseBlockers, releasedConditions } from '@otn/domain/release';
 import { router, useLocalSearchParams } from 'expo-router';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
@@ -40,7 +40,7 @@ export function useEditorState(session: DraftSession, details: PermitDetails) {
   /** The map moves to each new list of points. */
   const [shown, show] = useState<readonly LatLon[]>();
   const [selectedVia, selectVia] = useState<LatLon>();
-  const [partId, setPartId] = useState(params.part ?? '');
+  const [partId, setPartId] = useState(params.part ?? defaultPart(draft.parts).id);
   const part = useMemo(() => partDraft(draft, partId), [draft, partId]);
   const ofPart = partSession(session, part.id);
   const conditions = useConditionEditing(session, ofPart, params.condition);

@@ -1,14 +1,9 @@
-import { addPart, movePart, removePart, type Draft, type PartHead } from '@otn/domain';
+import { addPart, movePart, removePart, type PartHead } from '@otn/domain';
 import { randomUUID } from 'expo-crypto';
 import { useEditor } from './use-editor';
 
 export function usePartEditing() {
   const { session, part, goToPart } = useEditor();
-  /** The editor stays on its part, also where another one becomes the first. */
-  function edit(recipe: (draft: Draft) => Draft, group?: string) {
-    goToPart(part.id);
-    session.edit(recipe, group);
-  }
   return {
     add() {
       const id = randomUUID();
@@ -16,16 +11,16 @@ export function usePartEditing() {
       goToPart(id);
     },
     set: <Field extends keyof PartHead>(id: string, field: Field, value: PartHead[Field]) =>
-      edit(
+      session.edit(
         (draft) => ({
           ...draft,
           parts: draft.parts.map((each) => (each.id === id ? { ...each, [field]: value } : each)),
         }),
         `${id} ${field}`,
       ),
-    move: (id: string, toIndex: number) => edit((draft) => movePart(draft, id, toIndex)),
+    move: (id: string, toIndex: number) => session.edit((draft) => movePart(draft, id, toIndex)),
     remove(id: string) {
-      edit((draft) => removePart(draft, id));
+      session.edit((draft) => removePart(draft, id));
       if (id === part.id) goToPart(session.getState().draft.parts[0]!.id);
     },
   };
