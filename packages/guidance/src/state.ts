@@ -106,4 +106,6 @@ export function startGuidance(
 }
 
 export const isOver = ({ status }: GuidanceState) => status === 'finished' || status === 'aborted';
+export const isOffRoute = ({ status, offSince }: GuidanceState) =>
+  status === 'deviated' || offSince !== null;
 export const isPaused = ({ rest }: GuidanceState) => rest !== null && rest.declared;

@@ -4,7 +4,7 @@ import { clamp } from './route/plane';
 import type { GuidedRoute } from './route/prepare';
 import { GAP_MS } from './rules';
 import { placeOf, setStatus, type Run } from './run';
-import { isOver, type GuidanceState } from './state';
+import { isOffRoute, isOver, type GuidanceState } from './state';
 import { clean, isEcho, isPosition } from './tracking/clean';
 import { advanceClock, noteFix, syncClock, unrolled } from './tracking/clock';
 import { decide, isWrongWay } from './tracking/decide';
@@ -44,7 +44,8 @@ export function step(route: GuidedRoute, before: GuidanceState, input: GuidanceI
   if (input.type === 'fixes') takeFixes(run, input.fixes);
   else if (input.type === 'reopen') reopen(run);
   else if (input.type === 'pause') pause(run);
-  else if (input.type === 'resume') resume(run);
+  // Off the route, a pause still has to cover the way back.
+  else if (input.type === 'resume' && !isOffRoute(state)) resume(run);
   else if (input.type === 'joinHere') joinHere(run);
   else if (input.type === 'changeRoute') changeRoute(run, input.previous, input.vehicleLengthM);
   else if (input.type === 'end') {

@@ -10,7 +10,7 @@ import {
 import { firstFrom, type GuidedRoute } from './route/prepare';
 import { KMH } from './rules';
 import { isEstimating, placeOf } from './run';
-import { isOver, isPaused, type GuidanceState } from './state';
+import { isOffRoute, isOver, isPaused, type GuidanceState } from './state';
 import { groundSpeedMps } from './tracking/clean';
 import { isWrongWay } from './tracking/decide';
 import { isWrongTurn } from './tracking/forks';
@@ -39,6 +39,8 @@ export interface GuidanceView {
   estimated: boolean;
   estimatingStopped: boolean;
   paused: boolean;
+  /** A pause can be ended by hand only on the route. Elsewhere it covers the way back. */
+  canResume: boolean;
   wrongWay: boolean;
   /** The vehicle is following a side road, and is not yet deviated. */
   wrongTurn: boolean;
@@ -140,6 +142,7 @@ export function viewOf(route: GuidedRoute, state: GuidanceState, now: number): G
       restArea && status === 'onRoute'
         ? { name: restArea.name, distanceM: restArea.fromM - m }
         : null,
+    canResume: isPaused(state) && !isOffRoute(state),
     leftAt:
       status === 'deviated' && reading
         ? { lat: onLine.lat, lon: onLine.lon, chainageM: m, ...pointer(reading, onLine) }

@@ -47,6 +47,16 @@ describe('starting and ending', () => {
     expect([trip.said, trip.ids('missed')]).toEqual([['c advance 1200', 'c reminder 1450'], []]);
   });
 
+  it('in mid-route does not wait for 100 m where a condition comes first', () => {
+    const trip = startingAt(1000, straight(3000, [1080]))
+      .wait(5)
+      .drive(1100, 3);
+    expect(trip.of('condition')).toMatchObject([
+      { distanceM: expect.closeTo(65, -1) },
+      { stage: 'reminder' },
+    ]);
+  });
+
   it('at its start, for a driver who comes there along the last leg of a round trip', () => {
     const corners = [
       [0, 0],

@@ -37,6 +37,16 @@ describe('a wrong turn', () => {
     expect(pastM[0]).toBeLessThanOrEqual(withinM);
   });
 
+  it('is taken back if the vehicle turns out to run beside the route', () => {
+    const trip = new Trip(ROUTE).drive(1000).roam([
+      [1000, 0],
+      [1060, -15],
+      [1080, -22],
+      [1300, -22],
+    ]);
+    expect([trip.of('wrongTurn').length, trip.view.wrongTurn]).toEqual([1, false]);
+  });
+
   it('counts for nothing if the vehicle backs out of it', () => {
     const trip = new Trip(ROUTE).drive(2000, 5).roam(
       [

@@ -81,6 +81,14 @@ describe('a pause', () => {
     expect([trip.states, trip.view.paused]).toEqual([['onRoute', 'deviated'], false]);
   });
 
+  it('is ended by hand on the route, but not while the way back lies ahead', () => {
+    const trip = pause(new Trip(straight(3000)).drive(900, 10).wait(3));
+    expect(trip.send({ type: 'resume' }).view.paused).toBe(false);
+    pause(trip.drive(1000, 10)).roam(WAY_IN).wait(60, PARKED);
+    expect(trip.send({ type: 'resume' }).view).toMatchObject({ paused: true, canResume: false });
+    expect(trip.roam(WAY_OUT, 1440).drive(1600, 10).states).toEqual(['onRoute']);
+  });
+
   it('warns after 1 km on a road beside the route', () => {
     const trip = pause(new Trip(straight(3000)).drive(1000, 10));
     expect(

@@ -2,6 +2,7 @@
 import { clamp, closestApproachM } from '../route/plane';
 import {
   ARRIVAL_M,
+  CREEPING_MPS,
   DRIVING_MPS,
   OFF_ROUTE_M,
   ON_ROUTE_M,
@@ -73,7 +74,9 @@ function follow(run: Run, { motion, heir }: Sighting): void {
   const before = state.motion;
   const reachM = SAME_PLACE_M + (TOP_SPEED_MPS * (motion.t - before.t)) / 1000;
   const cameAlongRoute =
-    state.offRouteM <= SAME_PLACE_M && before.v >= 0 && Math.abs(motion.m - before.m) <= reachM;
+    state.offRouteM <= SAME_PLACE_M &&
+    before.v > -CREEPING_MPS &&
+    Math.abs(motion.m - before.m) <= reachM;
   if (heir || cameAlongRoute) {
     state.offSince = null;
     state.offRouteM = 0;

@@ -1,5 +1,6 @@
 // Getting onto the route: at its start, in its middle, and back after a deviation.
 import { closestApproachM, gapM } from '../route/plane';
+import { firstFrom } from '../route/prepare';
 import { ARRIVAL_M, ON_ROUTE_M, SAME_PLACE_M } from '../rules';
 import { emit, setStatus, type Run } from '../run';
 import { announce } from '../trip/announce';
@@ -12,8 +13,8 @@ import { motionAt } from './motion';
 import { isProven, type Sighting } from './weigh';
 
 const START_M = 30;
-/** Whoever has driven this far along the route is on the trip. */
-const JOIN_M = 100;
+/** Whoever has driven this far along the route is on the trip. A condition ahead cannot wait. */
+const JOIN_M = { usually: 100, beforeCondition: 15 };
 /** The way along the route after which a driver who has not joined is told so, and told again. */
 const NOT_BEGUN_M = { first: 200, again: 3_000 };
 /** Free navigation needs a new way after this much driving without meeting its route. */
@@ -49,7 +50,9 @@ export function seekStart(
   const leadsToStart =
     m >= Math.max(route.lengthM - LAST_STRETCH_M, route.lengthM / 2) &&
     gapM(route.points.at(-1)!, start) <= 2 * SAME_PLACE_M;
-  const hasDriven = state.joining === 'byDriving' && !leadsToStart && m - found.fromM >= JOIN_M;
+  const nextM = route.conditions[firstFrom(route.conditions, m)]?.chainageM ?? Infinity;
+  const joinM = nextM - m < 2 * SAME_PLACE_M ? JOIN_M.beforeCondition : JOIN_M.usually;
+  const hasDriven = state.joining === 'byDriving' && !leadsToStart && m - found.fromM >= joinM;
   if (hasDriven || state.joining === 'atOnce') {
     return enterRoute(run, found.motion, 'joined');
   }

@@ -15,12 +15,12 @@ export interface Lane {
    * map and receiver. Only a move away from that can be a turn.
    */
   usualM: number;
-  /** How many readings in a row a side road has explained better than the route. */
-  suspectCount: number;
+  /** Above 0 if a side road explained the last reading better than the route did. */
+  suspicion: number;
   warned: boolean;
 }
 
-export const ON_THE_LINE: Lane = { usualM: 0, suspectCount: 0, warned: false };
+export const ON_THE_LINE: Lane = { usualM: 0, suspicion: 0, warned: false };
 
 /** The way over which the usual offset is learnt. */
 const LEARN_M = 100;
@@ -32,6 +32,8 @@ const SWING_M = 22;
 const LANE_CHANGE_M = 7;
 const ERROR_SIGMAS = 2.5;
 const SAME_HEADING_DEG = 35;
+/** A warning outlasts this many readings that fit no side road, so that noise cannot repeat it. */
+const SUSPICION_LASTS = 5;
 
 export const isWrongTurn = ({ lane }: GuidanceState) => lane.warned;
 
@@ -39,26 +41,24 @@ export const isWrongTurn = ({ lane }: GuidanceState) => lane.warned;
 export function watchForks(run: Run, reading: Reading, place: Place | undefined): void {
   const { route, state } = run;
   if (route.sideRoads.length === 0 || !isMoving(reading)) return;
-  const { usualM, suspectCount, warned } = state.lane;
+  const { usualM, suspicion, warned } = state.lane;
   const lateralM = place?.lateralM ?? OFF_ROUTE_M;
   const rightM = place ? rightOf(route, place, reading) : Infinity;
   const plainM = LANE_CHANGE_M + ERROR_SIGMAS * reading.sigmaM;
-  // A warning stands until the vehicle is well back, so that it is given once.
-  if (warned && lateralM > plainM / 2) return;
-
   const road = lateralM > plainM / 2 ? sideRoadUnder(run, reading, lateralM) : undefined;
-  if (!road) {
-    const gain = place ? Math.min(1, reading.movedM / LEARN_M) : 0;
-    state.lane = { ...ON_THE_LINE, usualM: gain > 0 ? usualM + gain * (rightM - usualM) : usualM };
-    return;
+  if (road) {
+    const isPlain =
+      suspicion > 0 &&
+      Math.min(lateralM, Math.abs(rightM - usualM)) > plainM &&
+      gapM(road.points[0]!, reading) > SWING_M &&
+      !isSheltered(run, marginOf(reading));
+    state.lane = { usualM, suspicion: SUSPICION_LASTS, warned: warned || isPlain };
+    if (isPlain && !warned) emit(run, { type: 'wrongTurn' });
+  } else if (warned && suspicion > 0) state.lane = { usualM, suspicion: suspicion - 1, warned };
+  else {
+    const learntM = place ? Math.min(1, reading.movedM / LEARN_M) * (rightM - usualM) : 0;
+    state.lane = { usualM: usualM + learntM, suspicion: 0, warned: false };
   }
-  const isPlain =
-    suspectCount > 0 &&
-    Math.min(lateralM, Math.abs(rightM - usualM)) > plainM &&
-    gapM(road.points[0]!, reading) > SWING_M &&
-    !isSheltered(run, marginOf(reading));
-  state.lane = { usualM, suspectCount: suspectCount + 1, warned: isPlain };
-  if (isPlain) emit(run, { type: 'wrongTurn' });
 }
 
 function rightOf({ points, headingsDeg }: GuidedRoute, place: Place, reading: Reading): number {

@@ -11,7 +11,7 @@ import { Tile } from './Tile';
 export function TripControls({ guidance, permitId }: { guidance: LiveGuidance; permitId: string }) {
   const { t } = useTranslation(['drive', 'warnings']);
   const dispatcher = useDispatcher(permitId);
-  const { paused, status } = useObservable(guidance.scene).view;
+  const { paused, canResume, status } = useObservable(guidance.scene).view;
   return (
     <Row gap="xs" style={{ alignItems: 'stretch' }}>
       <Tile
@@ -26,7 +26,7 @@ export function TripControls({ guidance, permitId }: { guidance: LiveGuidance; p
           dispatcher ? dial(dispatcher.phone) : router.push(`/permits/${permitId}/contacts`)
         }
       />
-      {status !== 'toStart' && (
+      {status !== 'toStart' && (!paused || canResume) && (
         <Tile
           icon={paused ? 'play' : 'cafe'}
           label={t(paused ? 'rest.resume' : 'rest.pause')}
