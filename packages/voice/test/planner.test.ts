@@ -89,6 +89,14 @@ describe('a text that would be late', () => {
     expect(about('a', 'en')[0].fromM).toBeCloseTo(2_100, 0);
   });
 
+  it('is in time for a driver who speeds up after walking pace', () => {
+    const route = straight(2_200, [at(1_900, LONG.repeat(2)), at(2_000)]);
+    const kmhAt = (m: number) => Math.min(80, 3.6 * Math.sqrt(2 + Math.max(0, m - 100)));
+    const { about } = drive(route, kmhAt);
+    expect(about('a', 'de').at(-1).toM).toBeLessThan(1_900);
+    expect(about('b', 'de').at(-1).toM).toBeLessThan(2_000);
+  });
+
   it('is said all the same where there is no room, and the rehearsal names it', () => {
     const route = straight(3_000, [at(60), at(2_000), at(2_100)]);
     expect(rehearse(route, wording)).toEqual([{ conditionId: 'a', overrunM: expect.any(Number) }]);
@@ -153,6 +161,15 @@ it('reads a bridge once before the braking point, and adds only a few words ther
     'Slow down to 5 kilometres per hour.',
     'Ahead, bridge. Cross alone, at most 5 kilometres per hour.',
   ]);
+});
+
+it('shortens a last call that a turn would cut off', () => {
+  const kinds = ['alone', 'noStopping', 'noBraking', 'noGearChange', 'noOvertaking'];
+  const bridge = at(1_000, 'Auflage.', { rules: kinds.map((kind) => ({ kind })) });
+  const route = straight(1_300, [bridge], [{ chainageM: 1_110, kind: 'keepLeft' }]);
+  const { speech, about } = drive(route, () => 80);
+  expect(speech.filter(({ cut }) => cut)).toEqual([]);
+  expect(about('a', 'en').at(-1).text).toMatch(/^In \d+ metres, cross alone(, do not stop)?\.$/);
 });
 
 describe('what needs preparing', () => {

@@ -1,4 +1,4 @@
-import type { Condition } from '@otn/domain';
+import { rulesOf, type Condition } from '@otn/domain';
 import { firstFrom, KMH, REMINDER_M, type Vehicle } from '@otn/guidance';
 import { EARLIEST_LAST_CALL_M } from '../planner/calls';
 import type { Message, Phrase } from '../queue/message';
@@ -14,10 +14,15 @@ const JUST_HEARD_S = 6;
 /** Steps are about this far apart. */
 const STEP_MS = 1_000;
 
-const briefly = ({ wording, view }: Context, condition: Condition): Phrase => ({
-  ...wording().briefInstruction(condition, view().chainageM),
-  conditionId: condition.id,
-});
+/** Before a turn or a warning, the last rules are left out so that the first are heard. */
+function briefly({ wording, view, planner, pace }: Context, condition: Condition): Phrase {
+  const roomMs = planner.roomMs(condition);
+  for (let mostRules = rulesOf(condition).length; ; mostRules--) {
+    const phrase = wording().briefInstruction(condition, view().chainageM, mostRules);
+    const isChosen = mostRules <= 1 || pace.durationMs(phrase) <= roomMs;
+    if (isChosen) return { ...phrase, conditionId: condition.id };
+  }
+}
 
 /** The first mark of a text that began early. It is left out where the voice has better to do. */
 export function firstMark(context: Context, readings: Readings, condition: Condition): Message[] {

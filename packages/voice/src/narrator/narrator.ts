@@ -46,9 +46,7 @@ export class Narrator {
   narrate(events: readonly GuidanceEvent[]) {
     const { planner, view } = this.context;
     const now = view();
-    const wasSteady = planner.isSteady;
-    planner.observe(now);
-    if (planner.isSteady !== wasSteady) this.readings.replan();
+    if (planner.observe(now)) this.readings.replan();
 
     const messages = events.length > 0 ? this.answer(events) : [];
     if (isUnderWay(now)) this.lookAhead(now, messages);

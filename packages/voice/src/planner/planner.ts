@@ -39,19 +39,21 @@ export class Planner {
   private kept = { fromM: 0, speedMps: 0 };
   private readonly calls: Calls;
   private readonly changesOfRoad: { chainageM: number }[];
-  isSteady = false;
+  private isSteady = false;
 
   constructor(private readonly options: PlannerOptions) {
     this.calls = new Calls(options.route, options.wording, options.pace);
     this.changesOfRoad = changesOfRoad(options.route);
   }
 
-  /** To be called with every step. */
-  observe({ chainageM, speedKmh }: Vehicle) {
+  /** To be called with every step. Returns whether the vehicle may now be anywhere sooner. */
+  observe({ chainageM, speedKmh }: Vehicle): boolean {
+    const { kept, isSteady: wasSteady } = this;
     const speedMps = speedKmh * KMH;
-    const hasChanged = Math.abs(speedMps - this.kept.speedMps) > 0.5 + 0.05 * speedMps;
-    if (hasChanged || chainageM < this.kept.fromM) this.kept = { fromM: chainageM, speedMps };
+    const hasChanged = Math.abs(speedMps - kept.speedMps) > 0.5 + 0.05 * speedMps;
+    if (hasChanged || chainageM < kept.fromM) this.kept = { fromM: chainageM, speedMps };
     this.isSteady = chainageM - this.kept.fromM > STEADY_S * this.kept.speedMps;
+    return hasChanged && (wasSteady || speedMps > kept.speedMps);
   }
 
   /** Notes that a call has fallen due. */
@@ -82,8 +84,8 @@ export class Planner {
   }
 
   /** For how long the voice can talk undisturbed. */
-  roomMs() {
-    return this.nextCall()?.fromMs ?? Infinity;
+  roomMs(own?: Condition) {
+    return this.nextCall(own)?.fromMs ?? Infinity;
   }
 
   /**

@@ -31,18 +31,20 @@ function whereWords({ t, place }: Phrasebook, condition: Condition, vehicleM?: n
 
 /**
  * What a condition asks, from its rules. Without `vehicleM` it names no place. The `brief` form
- * is for a driver who has had the full one.
+ * is for a driver who has had the full one, and may be held to `mostRules` beside the speed limit.
  */
 export function instruction(
   book: Phrasebook,
   condition: Condition,
   vehicleM?: number,
   brief = false,
+  mostRules = Infinity,
 ): string {
   const { t, distance } = book;
   const { category, general, chainageM, endChainageM = chainageM } = condition;
   const where = whereWords(book, condition, vehicleM);
-  const rules = [...new Set(rulesOf(condition).map((rule) => ruleWords(book, rule)))];
+  const named = rulesOf(condition).filter(({ kind }, i) => i < mostRules || kind === 'speedLimit');
+  const rules = [...new Set(named.map((rule) => ruleWords(book, rule)))];
   const lengthM = endChainageM - Math.max(chainageM, vehicleM ?? 0);
   const length = !brief && lengthM >= 1 && distance('length', lengthM);
   const kind = !(general && category === 'other') && t(`category.${category}`);

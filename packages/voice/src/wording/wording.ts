@@ -16,8 +16,8 @@ export function wordingFor(language: string, texts: object, units: Units) {
     phrase,
     instruction: (condition: Condition, vehicleM?: number) =>
       phrase(instruction(book, condition, vehicleM)),
-    briefInstruction: (condition: Condition, vehicleM: number) =>
-      phrase(instruction(book, condition, vehicleM, true)),
+    briefInstruction: (condition: Condition, vehicleM: number, mostRules?: number) =>
+      phrase(instruction(book, condition, vehicleM, true, mostRules)),
     naming: (condition: Condition, vehicleM: number) => naming(book, condition, vehicleM),
     preparation: (rules: readonly Rule[], aheadM: number) =>
       phrase(preparation(book, rules, aheadM)),
