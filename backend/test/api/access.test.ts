@@ -81,6 +81,7 @@ const TABLE: Record<string, [keyof typeof EXPECTED, body?: () => unknown]> = {
   'GET /permits/:id/documents/:documentId': ['hasPermit'],
   'PUT /permits/:id/documents/:documentId': ['hasPermit', () => pdfOfSize(100)],
   'DELETE /permits/:id/documents/:documentId': ['ownsPermit'],
+  'POST /permits/:id/documents/:documentId/reading': ['editsPermit'],
   'GET /permits/:id/draft': ['editsPermit'],
   'PUT /permits/:id/draft': ['editsPermit', () => ({ version, draft })],
   'POST /permits/:id/release': ['editsPermit', () => ({ version, allConditionsTransferred: true })],
@@ -111,6 +112,7 @@ const TABLE: Record<string, [keyof typeof EXPECTED, body?: () => unknown]> = {
   'PUT /structures/register': ['dispatcher'],
   'DELETE /structures/register': ['dispatcher'],
   'POST /route-files': ['dispatcher'],
+  'POST /permit-files': ['dispatcher'],
   'POST /condition-tables': ['dispatcher'],
   // Last, because the driver's calls take effect.
   'DELETE /permits/:id/sharing/codes/:code': ['ownsPermit'],

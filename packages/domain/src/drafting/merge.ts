@@ -81,8 +81,8 @@ function mergeParts(sides: Draft[], choose: Choose): DraftPart[] {
   return parts.length > 0 ? parts : sides[1]!.parts;
 }
 
-/** A side's conditions as they lie on the merged parts' routes. */
-const conditionsOn = (parts: DraftPart[], side: Draft) =>
+/** A draft's conditions as they lie on these parts' routes. */
+export const conditionsOn = (parts: DraftPart[], side: Draft) =>
   parts
     .filter(({ id }) => side.parts.some((part) => part.id === id))
     .reduce(

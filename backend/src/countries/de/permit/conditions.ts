@@ -5,6 +5,7 @@ import { outlineOf, type Heading } from './outline';
 import { CITATION } from './paragraphs';
 import { joinPlace, type Piece } from './pieces';
 import {
+  couldBePlace,
   dangles,
   hasTwoRoads,
   hasLocator,
@@ -23,7 +24,9 @@ interface Lead {
 }
 
 const wordsOf = (lines: Line[]) => unwrapText(lines.map(({ text }) => text).join('\n'));
-const roadOf = (place: string) => place.split(/, | (?=km|von|zwischen)/)[0]!;
+/** A place that begins with one of these has its road from above. */
+const WITHIN_ROAD = '(?:(?:von|ab) )?(?:km|BW|NK|zwischen|gesamte|Einmündung|Kreuzung)';
+const roadOf = (place: string) => place.replace(new RegExp(`(?:, |(?:^| )${WITHIN_ROAD}).*`), '');
 
 /** Gives each order its place and parts, from its own words or from what stands above it. */
 class Collector {
@@ -65,7 +68,10 @@ class Collector {
       !this.order &&
       !last.placeWords
     ) {
-      this.extend(last, piece, { placeWords: piece.place });
+      this.extend(last, piece, {
+        placeWords: piece.place,
+        doubts: last.doubts.filter((doubt) => doubt !== 'noPlace'),
+      });
     } else if (!piece.text) this.placeAlone(piece);
     else if (piece.text.endsWith(':') && !piece.place && hasMeasure(piece.text)) {
       this.endLeads();
@@ -154,13 +160,11 @@ class Collector {
     // Among the route's conditions, words without a known place may still name one.
     const isBound = section === 'route' && !isCited;
     let placeWords = isBound || isLocated ? piece.place : '';
-    if (
-      placeWords &&
-      /^(?:von |ab )?(?:km|BW|NK|zwischen)/.test(placeWords) &&
-      !hasRoad(placeWords)
-    ) {
-      placeWords = joinPlace(this.road, placeWords);
-    } else if (hasRoad(roadOf(placeWords))) this.road = roadOf(placeWords);
+    const road = roadOf(placeWords);
+    const isOnRoadAbove =
+      placeWords && !road && !hasRoad(placeWords.replace(/^(?:Einmündung|Kreuzung).*/, ''));
+    if (isOnRoadAbove) placeWords = joinPlace(this.road, placeWords);
+    else if (road) this.road = couldBePlace(road) ? road : '';
     const numbered =
       !this.parts && this.known.some(({ label }) => label === number) ? [number!] : undefined;
     this.last = {
@@ -186,8 +190,8 @@ class Collector {
   }
 
   private leave({ lines, text, place }: Piece) {
-    if (this.section === 'other' && !hasMeasure(text)) return;
-    this.leftovers.push({ lines, text: place || !text ? wordsOf(lines) : text });
+    const words = place || !text ? wordsOf(lines) : text;
+    if (this.section !== 'other' || hasMeasure(words)) this.leftovers.push({ lines, text: words });
   }
 }
 

@@ -13,7 +13,7 @@ import {
 } from './vocabulary';
 
 const MARKER =
-  /^(?:(?<bullet>[•·▪■●○◦*»–-]|\p{Co}|\(?[a-z]\))|(?:(?:lfd\. )?Nr\. ?)?(?<number>\d{1,3}(?:\.\d{1,3})+\.?|\(?\d{1,3}[.)]|\[\d{1,3}\]|\d{1,3}(?=\t)))(?:\s+|(?<=\d\.)(?=\p{Lu}))(?=\S)(?!Uhr|k?m\b|t\b)/u;
+  /^(?:(?<bullet>[•·▪■●○◦*»–-]|\p{Co}|\(?[a-z]\))|(?:(?:lfd\. )?Nr\. ?)?(?<number>\d{1,3}(?:\.\d{1,3})+\.?|\(?\d{1,3}[.)]|\[\d{1,3}\]|\d{1,3}(?=\t)|(?<=Nr\. ?)\d{1,3}(?=:? (?:Fahrt?weg|Teil|[ABLK] ?\d)):?))(?:\s+|(?<=\d\.)(?=\p{Lu}))(?=\S)(?!Uhr|k?m\b|t\b)/u;
 /** A numbered condition of the RGST. Its number stays in the text, since it has a meaning. */
 export const CITATION = /^(?:(?:RGST-)?Auflage|Nr\.|Ziffer)(?: Nr\.)? ?\d+/;
 
@@ -47,7 +47,11 @@ const rightOf = (line: Line) => line.cells.at(-1)!.right;
 function wasWrapped(lines: readonly Line[], at: number) {
   const [above, line] = [lines[at - 1]!, lines[at]!];
   const around = lines.slice(Math.max(0, at - NEIGHBOURS), at + NEIGHBOURS);
-  const edge = Math.max(...around.map(rightOf));
+  // Among short lines, the edge of the page or column shows only by the margin at the left.
+  const { width } = line.sheet;
+  const widest = Math.max(...around.map(rightOf));
+  const margin = 1.5 * Math.min(...around.map(leftOf));
+  const edge = Math.max(widest, widest > width / 2 ? width - margin : (width - margin) / 2);
   return rightOf(above) + (line.text.search(/\s|$/) + 1) * LETTER * line.size > edge;
 }
 
@@ -124,7 +128,7 @@ function paragraphsOf(lines: readonly Line[]): Paragraph[] {
     }
     const { bullet, number } = MARKER.exec(line.text)?.groups ?? {};
     const isTight = last && (pitchOf(lines[at - 1]!, line) ?? 0) <= tight;
-    const isCited = CITATION.test(line.text);
+    const isCited = CITATION.test(line.text) && !MARKER.test(line.text);
     paragraphs.push({
       lines: [line],
       text: unwrapText(wordsOf(isCited ? line.text : withoutMarker(line.text))),

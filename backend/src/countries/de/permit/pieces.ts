@@ -29,8 +29,10 @@ export interface Piece extends Statement {
 
 export const joinPlace = (...words: string[]) => words.filter(Boolean).join(', ');
 
-const DELIMITER = /\s*(?::\s|[|;]\s|\s[–-]\s|,\s)\s*/g;
+const DELIMITER =
+  /\s*(?::\s|[|;]\s|(?<!\d[A-Z]?)\s[–-]\s|\s[–-]\s(?!\d+,\d|\d{7}|km |NK )|,\s)\s*/g;
 export const OPENS_SENTENCE = /^(?:Auf|An|Ab|Bei|In|Im|Vor|Von|Zwischen|Die|Das|Der) /;
+const BARE_PART = /^(?:[[(](\d+\.\d+)[\])]|(\d+\.\d+):) /;
 const NO_PLACE =
   /^(?:achtung|hinweis|auflage|wichtig|anmerkung|bemerkung|ausnahme|ansprech|kontakt|tel)/i;
 const tidy = (place: string) =>
@@ -61,13 +63,12 @@ function endOfPlace(words: string): [end: number, rest: number] | undefined {
     if (!delimiter.includes(',')) atOther = [index, from];
     else if (isPlain && !OPENS_SENTENCE.test(words)) atComma = [index, from];
   }
-  // The dash of "km 5 - 6, slowly" does not end the place.
-  const isRange = atOther && /^(?:km )?\d/.test(words.slice(atOther[1]));
-  return isRange && atComma && atComma[0] > atOther![0] ? atComma : (atOther ?? atComma);
+  return atOther ?? atComma;
 }
 
 /** "A6, km 5: Alleinfahrt" in two. A sentence that has its place in it stays whole, and is both. */
-export function statementOf(words: string): Statement {
+export function statementOf(all: string): Statement {
+  const words = all.replace(BARE_PART, 'Teil $1$2: ');
   const named = partsIn(words);
   const opensWithPart = named && /^(?:\(|zu[mr]? |für |im )?$/i.test(named.before);
   const rest = opensWithPart
@@ -145,7 +146,8 @@ export function statementOfFields(fields: Field[]): Statement {
     else found[role]!.push(role === 'place' ? placeValue(value, meaning?.prefix) : value);
   }
   const stated = joinPlace(...found.road!, ...found.place!).replace(/, (?=bis |nach )/g, ' ');
-  const words = found.text!.join(' ');
+  // An order without a label of its own has run into the last field.
+  const words = found.text!.join(' ') || (hasMeasure(stated) ? stated : '');
   const inText = statementOf(words);
   const addsPlace = hasLocator(stated)
     ? inText.text !== words && hasPlace(inText.place)

@@ -29,7 +29,7 @@ const OBSTACLE =
 
 /** What a transport is told to do. */
 const MEASURE =
-  /km ?\/ ?(?:h|std)|\bkmh|\btempo\b|schritt|geschwindigkeit|allein|einzelfahrt|überhol|verbot|untersagt|(?<!achs)abstand|fahrstreifen|(?<!\p{L})(?:fahr)?spur|mittig|bahnmitte|polizei(?!pr|di|re|in)|begleit|absicher|absenk(?!bar)|durchfahrts(?:breite|höhe)|anhalten|bremsen|sperr(?:en|ung)|gegenverkehr|warn|fahrzeit|\bBF ?[234]|(?<!\p{L})(?:muss|müssen|darf|dürfen|erforderlich|beachten|einhalten|benutzen|befahren|(?:an|ab|ein|mit|durch|vor|frei)zu\p{L}+en|zu \p{L}{4,}en(?=[.,;]|$))(?!\p{L})/iu;
+  /km ?\/ ?(?:h|std)|\bkmh|\btempo\b|schritt|geschwindigkeit|allein|einzelfahrt|überhol|verbot|untersagt|(?<!achs)abstand|fahrstreifen|(?<!\p{L})(?:fahr)?spur|mittig|bahnmitte|polizei(?!pr|di|re|in)|begleit|absicher|absenk(?!bar)|durchfahrts(?:breite|höhe)|anhalten|bremsen|sperr(?:en|ung)|gegenverkehr|warn|fahrzeit|\d Uhr (?:bis|nicht)|\bBF ?[234]|(?<!\p{L})(?:muss|müssen|darf|dürfen|erforderlich|beachten|einhalten|benutzen|befahren|(?:an|ab|ein|mit|durch|vor|frei)zu\p{L}+en|zu \p{L}{4,}en(?=[.,;]|$))(?!\p{L})/iu;
 
 export const hasMeasure = (text: string) => MEASURE.test(text);
 export const hasLocator = (text: string) => LOCATOR.test(text);
@@ -97,6 +97,7 @@ const HEADING_CHARS = 110;
 export function sectionOf(line: string): Section | undefined {
   if (line.length > HEADING_CHARS) return undefined;
   const text = line.replace(/^(?:Anlage \d+\W*|[\dIVX]+[.)]?\s|[A-Z][.)]\s)/, '').trim();
+  if (/^Anlage [13]$/.test(line)) return 'mixed';
   if (OTHER.test(text) && text.length < 50) return 'other';
   const isTitle = /^\p{Lu}/u.test(text) && !endsSentence(text) && !dangles(text) && !hasPlace(text);
   const rest = text.replace(CONDITIONS, '');
