@@ -55,7 +55,6 @@ export type ListedRule = z.infer<typeof listedRuleSchema>;
  */
 export type Rule = ListedRule | { kind: 'speedLimit'; kmh: number };
 export type RuleKind = Rule['kind'];
-export type RuleOf<Kind extends RuleKind> = Extract<Rule, { kind: Kind }>;
 
 /** In the order in which rules are shown and spoken: what has to be done first comes first. */
 export const RULE_KINDS = [
