@@ -1,5 +1,5 @@
 import type { GuidanceEvent } from './events';
-import type { Command, Fix, GuidanceOptions } from './inputs';
+import type { Command, Fix, GuidanceInput, GuidanceOptions } from './inputs';
 import type { GuidedRoute } from './route/prepare';
 import { startGuidance } from './state';
 import { step, type StepResult } from './step';
@@ -23,9 +23,9 @@ export function* replaySteps(
       yield result;
     }
     const now = Math.max(t, result.state.clock.now);
-    const input =
-      'command' in entry ? { type: entry.command } : { type: 'fixes' as const, fixes: [entry] };
-    result = step(route, result.state, { ...input, now });
+    const input: GuidanceInput =
+      'command' in entry ? { type: entry.command, now } : { type: 'fixes', fixes: [entry], now };
+    result = step(route, result.state, input);
     yield result;
   }
 }

@@ -35,15 +35,20 @@ export class ModelledDevice implements Clock, Speaker {
 
   speak(phrase: Phrase, report: (outcome: 'spoken') => void) {
     const t = this.time;
-    const speech = (): Speech => ({ type: 'speech', t, endT: this.time, ...phrase });
-    const cancel = this.after(Math.ceil(this.slowness * speakingMs(phrase.text)), () => {
+    const speech: Speech = {
+      type: 'speech',
+      t,
+      endT: t + Math.ceil(this.slowness * speakingMs(phrase.text)),
+      ...phrase,
+    };
+    const cancel = this.after(speech.endT - t, () => {
       this.cutOff = undefined;
-      this.onSpeech(speech());
+      this.onSpeech(speech);
       report('spoken');
     });
     this.cutOff = () => {
       cancel();
-      this.onSpeech({ ...speech(), cut: true });
+      this.onSpeech({ ...speech, endT: this.time, cut: true });
     };
   }
 

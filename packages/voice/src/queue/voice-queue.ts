@@ -83,9 +83,7 @@ export class VoiceQueue {
     }
     if (this.isHeld && messages.some(isGuidance)) this.speaker.tone();
     const speaking = this.turn?.entry;
-    const cutsIn = (entry: Entry) =>
-      outranks(entry, speaking!) && (entry.message.patienceMs ?? 0) <= this.remainingMs;
-    if (speaking && this.waiting.some(cutsIn)) {
+    if (speaking && this.waiting.some((entry) => this.cutsIn(entry, speaking))) {
       this.cutOff('cut', !this.waiting.some(({ message }) => replaces(message, speaking.message)));
     }
     this.advance();
@@ -121,6 +119,10 @@ export class VoiceQueue {
   release() {
     this.isHeld = false;
     this.advance();
+  }
+
+  private cutsIn(entry: Entry, speaking: Entry) {
+    return outranks(entry, speaking) && (entry.message.patienceMs ?? 0) <= this.remainingMs;
   }
 
   private cutOff(ending: Ending, goesOn: boolean) {

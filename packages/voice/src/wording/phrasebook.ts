@@ -44,8 +44,9 @@ export function phrasebookFor(language: string, texts: object, units: Units) {
 
   function t(key: SpeechKey, values?: Values): string {
     const id = values ? `${key} ${Object.values(values).join(' ')}` : key;
-    if (!known.has(id)) known.set(id, translate(key, values));
-    return known.get(id)!;
+    let text = known.get(id);
+    if (text === undefined) known.set(id, (text = translate(key, values)));
+    return text;
   }
 
   function distance(sense: 'ahead' | 'behind' | 'length', metres: number) {
