@@ -60,3 +60,13 @@ it('serves the report of a trip as PDF and CSV', async () => {
   expect(csv.headers['content-disposition']).toMatch(/^attachment; .*\.csv/);
   expect(csv.body.match(/"Verpasst"/g)).toHaveLength(1);
 });
+
+it("prints each part's vehicle and conditions under its name, or one part alone", async () => {
+  const print = async (query: string) => textOf(await driver.get(`${path}/handout.pdf${query}`));
+  expect(await print('')).toMatch(
+    /1\.1 · Empty.*29 t.*1\.2 · Loaded.*68 t.*Engstelle.*1\.3 · Empty/,
+  );
+  const back = await print('?part=1.3');
+  expect(back).toContain('1.3 · Empty');
+  expect(back).not.toMatch(/68 t|Engstelle/);
+});

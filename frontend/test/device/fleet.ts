@@ -24,7 +24,7 @@ export function setUpFleet() {
     async releaseRevision() {
       const path = `/permits/${fleet.permitId}`;
       const { draft, version } = await fleet.office('GET', `${path}/draft`);
-      draft.conditions.at(-1).text += ' Neu.';
+      draft.conditions.at(-1).triggerBeforeM += 10;
       const saved = await fleet.office('PUT', `${path}/draft`, { draft, version });
       return fleet.office('POST', `${path}/release`, { ...saved, allConditionsTransferred: true });
     },
