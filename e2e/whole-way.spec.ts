@@ -80,6 +80,7 @@ test('from the PDF to the cab of another company, and back as a report', async (
   await goToStep(page, 'Check');
   for (let left = 3; left > 0; left--) await button(page, 'Confirm (Enter)').click();
   await button(page, 'On to release').click();
+  await button(page, 'Confirm the rules shown').click();
   await page.getByRole('checkbox', { name: /transferred all/ }).click();
   await expectAccessible(page);
   await button(page, 'Release this revision').click();

@@ -12,9 +12,9 @@ import {
   mergeDrafts,
   problemsOnRoute,
   readTypedPlace,
-  unwrapText,
   withRoute,
 } from '../src';
+import { unwrapText } from '../src/pages';
 import { releaseBlockers, releasedConditions } from '../src/drafting/release';
 import { confirmRules, reword } from '../src/proposing';
 import { at, draftOf, draftOn, partOn, routeVia, words } from './drafting-support';

@@ -13,4 +13,3 @@ export { type Pass, passesMeant, passesNear } from './passes';
 export * from './placing';
 export * from './typed-place';
 export * from './vias';
-export * from './wording';

@@ -1,4 +1,4 @@
-import { unwrapText } from '../drafting/wording';
+import { unwrapText } from '../pages/unwrap';
 import { ruleWord, timeWord } from './languages';
 import { anyOf, everywhere, pattern, spellOut } from './patterns';
 

@@ -50,80 +50,102 @@ function headingOf(line: Line): Heading | undefined {
   return { section, parts: named?.labels, loaded: loadIn(text) };
 }
 
-/** A permit's lines as headings and the pieces between them, whatever mix of tables and text it is. */
-export function outlineOf(all: readonly Line[]): Entry[] {
-  // A table's headings repeat at the top of each page as a running head does.
-  const lines = all.filter((line, at) => !line.furniture || headedTableAt(all, at));
-  const entries: Entry[] = [];
-  let columns: Column[] | undefined;
-  let run: { lines: Line[]; columns?: Column[] } = { lines: [] };
-  let unknownHeadings: string | undefined;
-  function close() {
-    const pieces = run.columns ? piecesOfTable(run.lines, run.columns) : piecesOfText(run.lines);
-    for (const piece of pieces) entries.push({ piece });
-    run = { lines: [] };
-  }
-  const isApart = (at: number) =>
-    !lines[at - 1] || !lines[at] || (pitchOf(lines[at - 1]!, lines[at]) ?? Infinity) > APART;
+/** Walks through the lines, and gathers them into runs of one table or of text. */
+class Outline {
+  readonly entries: Entry[] = [];
+  private run: Line[] = [];
+  private isTable = false;
+  /** Of the last table, which may go on under a heading or a remark. */
+  private columns?: Column[];
+  private unknownHeadings?: string;
 
-  for (let at = 0; at < lines.length; at++) {
-    const line = lines[at]!;
-    if (line.text === unknownHeadings) continue;
-    const table = headedTableAt(lines, at);
+  constructor(private readonly lines: readonly Line[]) {
+    for (let at = 0; at < lines.length;) at += this.take(at);
+    this.close();
+  }
+
+  /** @returns how many lines were taken */
+  private take(at: number): number {
+    const line = this.lines[at]!;
+    if (line.text === this.unknownHeadings) return 1;
+    const table = headedTableAt(this.lines, at);
     if (table) {
       // Under repeated headings, a row goes on from the page before.
-      const isRepeated = table.columns.every(
-        ({ heading }, index) => heading === run.columns?.[index]?.heading,
-      );
-      if (!isRepeated) close();
-      columns = isRepeated ? run.columns : table.columns;
-      at += table.lineCount - 1;
-      continue;
+      const isRepeated =
+        this.isTable &&
+        table.columns.every(({ heading }, index) => heading === this.columns![index]?.heading);
+      if (!isRepeated) {
+        this.close();
+        this.columns = table.columns;
+      }
+      return table.lineCount;
     }
-    const above = run.lines.at(-1);
-    const isInSentence =
-      above &&
-      !isApart(at) &&
-      (dangles(above.text) ||
-        (!run.columns &&
-          !partsIn(line.text) &&
-          !endsSentence(above.text) &&
-          above.text.length > line.text.length * 2));
-    const isInCell = columns && fitsTable(line, columns) && !isOnlyAtLeft(line, columns);
-    const heading = isInSentence || isInCell ? undefined : headingOf(line);
+    const heading = this.isInSentence(at) || this.isInCell(line) ? undefined : headingOf(line);
     if (heading) {
-      close();
-      entries.push({ heading });
-      if (heading.section === 'other' || heading.section === 'general') columns = undefined;
-      continue;
+      this.close();
+      this.entries.push({ heading });
+      if (heading.section === 'other' || heading.section === 'general') this.columns = undefined;
+      return 1;
     }
-    const standsAlone =
-      isApart(at) &&
-      isApart(at + 1) &&
-      pitchOf(above ?? line, line) !== undefined &&
-      !/^\p{Ll}/u.test(line.text);
-    const isRow =
-      columns &&
-      fitsTable(line, columns) &&
-      (run.columns
-        ? isInCell || !standsAlone
-        : (isInCell && (line.cells.length > 1 || isApart(at))) || (!above && !standsAlone));
-    const within = isRow ? columns : bareTableAt(lines, at);
-    // Of a first row whose cells are centred, the tallest began above this line.
-    const begun: Line[] = [];
-    while (within && !run.columns && run.lines.length > 0 && !isApart(at - begun.length)) {
-      const last = run.lines.at(-1)!;
-      if (!fitsTable(last, within) || isOnlyAtLeft(last, within) || couldHead(last, within)) break;
-      begun.unshift(run.lines.pop()!);
-    }
-    const before = run.lines.at(-1);
-    if (within && !run.columns && before && couldHead(before, within))
-      unknownHeadings = run.lines.pop()!.text;
-    if (within !== run.columns) close();
-    columns = within ?? columns;
-    run.columns = within;
-    run.lines.push(...begun, line);
+    const columns = this.isRow(at) ? this.columns : bareTableAt(this.lines, at);
+    if (columns && (!this.isTable || columns !== this.columns)) this.beginTable(columns, at);
+    else if (!columns && this.isTable) this.close();
+    this.run.push(line);
+    return 1;
   }
-  close();
-  return entries;
+
+  private close() {
+    const pieces = this.isTable ? piecesOfTable(this.run, this.columns!) : piecesOfText(this.run);
+    for (const piece of pieces) this.entries.push({ piece });
+    [this.run, this.isTable] = [[], false];
+  }
+
+  /** Its headings, and the tallest of its first row's centred cells, have been taken for text. */
+  private beginTable(columns: Column[], at: number) {
+    const text = this.isTable ? [] : this.run;
+    const begun: Line[] = [];
+    while (text.length > 0 && !this.isApart(at - begun.length)) {
+      const last = text.at(-1)!;
+      if (!fitsTable(last, columns) || isOnlyAtLeft(last, columns) || couldHead(last, columns))
+        break;
+      begun.unshift(text.pop()!);
+    }
+    if (text.length > 0 && couldHead(text.at(-1)!, columns))
+      this.unknownHeadings = text.pop()!.text;
+    this.close();
+    [this.run, this.isTable, this.columns] = [begun, true, columns];
+  }
+
+  /** From the line before. */
+  private isApart(at: number) {
+    const [above, line] = [this.lines[at - 1], this.lines[at]];
+    return !above || !line || (pitchOf(above, line) ?? Infinity) > APART;
+  }
+
+  /** A sentence's last words may read like a heading. */
+  private isInSentence(at: number) {
+    const [above, { text }] = [this.run.at(-1)?.text, this.lines[at]!];
+    if (above === undefined || this.isApart(at)) return false;
+    const isTail = !this.isTable && !partsIn(text) && above.length > 2 * text.length;
+    return dangles(above) || (isTail && !endsSentence(above));
+  }
+
+  private isInCell(line: Line) {
+    return !!this.columns && fitsTable(line, this.columns) && !isOnlyAtLeft(line, this.columns);
+  }
+
+  private isRow(at: number) {
+    const [above, line] = [this.run.at(-1), this.lines[at]!];
+    if (!this.columns || !fitsTable(line, this.columns)) return false;
+    if (this.isInCell(line) && (this.isTable || line.cells.length > 1 || this.isApart(at)))
+      return true;
+    const mayGoOn = pitchOf(above ?? line, line) === undefined || /^\p{Ll}/u.test(line.text);
+    const standsAlone = this.isApart(at) && this.isApart(at + 1) && !mayGoOn;
+    return (this.isTable || !above) && !standsAlone;
+  }
 }
+
+/** A permit's lines as headings and the pieces between them, whatever mix of tables and text it is. */
+export const outlineOf = (lines: readonly Line[]): Entry[] =>
+  // A table's headings repeat at the top of each page as a running head does.
+  new Outline(lines.filter((line, at) => !line.furniture || headedTableAt(lines, at))).entries;

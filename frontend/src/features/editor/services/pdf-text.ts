@@ -1,4 +1,5 @@
-import { lettersOf, LIMITS, type Passage, unwrapText } from '@otn/domain';
+import { lettersOf, LIMITS, type Passage } from '@otn/domain';
+import { unwrapText } from '@otn/domain/pages';
 
 function textNodesOf(layer: Node): Text[] {
   const walker = document.createTreeWalker(layer, NodeFilter.SHOW_TEXT);
