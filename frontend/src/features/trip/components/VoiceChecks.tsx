@@ -20,6 +20,8 @@ const RESULTS = {
   voiceOff: 'warning',
 } as const;
 
+const HALF = { flex: 1 };
+
 const namesOf = (codes: string[]) =>
   codes.map((code) => (isLanguage(code) ? LANGUAGE_NAMES[code] : code)).join(', ');
 
@@ -64,10 +66,16 @@ export function SoundCheck({ conditions }: { conditions: Condition[] }) {
       result={RESULTS[state]}
     >
       {state === 'ask' ? (
-        <Row wrap>
-          <Button compact label={t('depart.sound.yes')} onPress={() => note('heard')} />
+        <Row>
           <Button
             compact
+            style={HALF}
+            label={t('depart.sound.yes')}
+            onPress={() => note('heard')}
+          />
+          <Button
+            compact
+            style={HALF}
             variant="secondary"
             label={t('depart.sound.no')}
             onPress={() => note('unheard')}
