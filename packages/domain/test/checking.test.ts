@@ -243,6 +243,12 @@ describe('a new version', () => {
     expect(openIn(next).flatMap(({ doubts }) => doubts)).toEqual(['lineKept', 'placeKept']);
   });
 
+  it("keeps a stretch up to the route's end, which the server measured a hair longer", () => {
+    const read = reading([...FIRST, [10, 'Tempo 20']]);
+    read.conditions[4]!.endChainageM = measureDraft(STRAIGHT).at(-1)!.chainageM + 1e-9;
+    expect(withNewVersion(draft, read).conditions[4]!.placement).toBe('placed');
+  });
+
   it('warns of another permit', () => {
     const { checks } = withNewVersion(draft, reading(FIRST, { number: '8_B_01' }));
     expect(checks.flatMap(({ doubts }) => doubts)).toEqual(['otherPermit']);

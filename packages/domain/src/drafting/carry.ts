@@ -43,9 +43,12 @@ const chainagesPast = (route: readonly RoutePoint[], anchor: Place) =>
     .map((pass) => pass.chainageM)
     .sort((a, b) => a - b);
 
+/** A server and a browser round the length of one line differently. */
+const ROUNDING_M = 0.001;
+
 /** Only the new part is searched, so that a place never hops to another pass that was there before. */
 function follow(change: Change, anchor: Place, chainageM: number): number | undefined {
-  if (chainageM <= change.headM) return chainageM;
+  if (chainageM <= change.headM + ROUNDING_M) return Math.min(chainageM, change.headM);
   if (chainageM >= change.tailM) return Math.min(chainageM + change.shiftM, change.afterM);
   const was = chainagesPast(change.removed, anchor);
   const now = chainagesPast(change.added, anchor);

@@ -87,7 +87,7 @@ function continues(
       (isInSentence || (isListed ? isHanging : /^(?!1\.)\d+\. /.test(line.text)))
     );
   }
-  if (dangles(above.text)) return true;
+  if (dangles(above.text) || (isOpen && isWrapped && /^\p{Ll}[^:]*$/u.test(words))) return true;
   const { place, text } = statementOf(words);
   if (!isOpen && !text && hasPlace(place) && !OPENS_SENTENCE.test(words)) return false;
   const opensEntry =

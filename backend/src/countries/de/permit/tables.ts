@@ -36,6 +36,8 @@ const couldBeHeadings = ({ text }: Line) =>
   !/\d/.test(text) && !hasLocator(text) && !/: |[.,]$/.test(text.replace(/(?:Nr|Str)\.$/, ''));
 
 function headingsAt(lines: readonly Line[], at: number) {
+  if (lines.slice(at, at + MOST_HEADING_LINES).every(({ cells }) => cells.length < 2))
+    return undefined;
   let best: { columns: () => Column[]; lineCount: number; known: number } | undefined;
   for (let count = 1; count <= MOST_HEADING_LINES; count++) {
     const last = lines[at + count - 1];
