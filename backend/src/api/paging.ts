@@ -6,7 +6,7 @@ export const pageQuery = z.object({
   limit: z.coerce.number().int().min(1).max(500).default(100),
   after: z
     .string()
-    .regex(/^-?\d{1,15}\.[\w-]+$/)
+    .regex(/^\d{1,14}\.[\w-]+$/)
     .transform((cursor) => {
       const [ms, id] = cursor.split('.');
       return { at: new Date(Number(ms)), id: id! };

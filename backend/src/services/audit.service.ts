@@ -16,6 +16,7 @@ type AuditType =
   | 'companyChanged'
   | 'permitReleased'
   | 'permitWithdrawn'
+  | 'permitArchived'
   | 'draftDeleted'
   | 'documentDeleted'
   | 'codeCreated'

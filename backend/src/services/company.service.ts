@@ -11,7 +11,7 @@ import { inTransaction } from './transaction';
 import { createUser } from './user.service';
 
 type CompanyRow = typeof companies.$inferSelect;
-type CompanyFields = Pick<CompanyRow, 'name' | 'subscriptionEnd'>;
+type CompanyFields = Pick<CompanyRow, 'name' | 'subscriptionEnd'> & { storageGb?: number };
 
 function toCompany(row: CompanyRow | undefined, clock: Clock): Company {
   if (!row) throw notFound('company');
@@ -29,8 +29,10 @@ export async function listCompanies({ db, clock }: Context) {
 }
 
 export async function createCompany(context: Context, actor: Actor, fields: CompanyFields) {
-  const row = { id: randomUUID(), dispatchPhone: null, ...fields };
-  await context.db.insert(companies).values(row);
+  const [row] = await context.db
+    .insert(companies)
+    .values({ id: randomUUID(), ...fields })
+    .returning();
   await audit(context, actor, 'companyCreated', row);
   return toCompany(row, context.clock);
 }

@@ -20,6 +20,7 @@ import {
   updatePermit,
   withPermit,
 } from './permit.service';
+import { requireStorage } from './quota.service';
 import type { Caller } from './session.service';
 import { storeUpload, type Content } from './upload';
 
@@ -74,6 +75,7 @@ export async function addDocument(
     if ((await tx.db.$count(documents, documentsVisibleTo(caller, permit))) >= LIMITS.documents) {
       throw tooMany(LIMITS.documents, 'documents');
     }
+    await requireStorage(tx, caller.companyId!, upload.sizeBytes);
     const [row] = await tx.db
       .insert(documents)
       .values({

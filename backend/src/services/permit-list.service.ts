@@ -1,15 +1,16 @@
-import type { Permit, PermitStatus } from '@otn/domain';
-import { and, desc, eq, gt, inArray, like, lte } from 'drizzle-orm';
+import { searchWords, type Permit, type PermitStatus } from '@otn/domain';
+import { and, desc, eq, gt, inArray, like, lte, sql } from 'drizzle-orm';
 import { DAY_MS, fromNow, type Clock } from '../clock';
 import type { Context } from '../context';
 import { holders, permits } from '../db/schema/permits';
 import { pageOf, pastPosition, type Page, type PageRequest } from './paging';
-import { searchWords, toPermit } from './permit-mapper';
+import { toPermit } from './permit-mapper';
 import { heldBy } from './permit.service';
 import type { Caller } from './session.service';
 
 interface PermitFilter {
   q?: string;
+  archived?: boolean;
   status?: PermitStatus;
   expiresWithinDays?: number;
 }
@@ -33,7 +34,7 @@ const expiresWithin = (days: number, clock: Clock) =>
 export async function listPermits(
   { db, clock }: Context,
   caller: Caller,
-  { q = '', status, expiresWithinDays, limit, after }: PermitFilter & PageRequest,
+  { q = '', archived = false, status, expiresWithinDays, limit, after }: PermitFilter & PageRequest,
 ): Promise<Page<Permit>> {
   const now = clock.now();
   const matches = and(
@@ -48,14 +49,14 @@ export async function listPermits(
   const own = await db
     .select()
     .from(permits)
-    .where(and(eq(permits.companyId, caller.companyId!), matches))
+    .where(and(eq(permits.companyId, caller.companyId!), eq(permits.archived, archived), matches))
     .orderBy(...newestFirst)
     .limit(limit + 1);
   const held = await db
     .select({ permit: permits, notes: holders.notes })
     .from(holders)
     .innerJoin(permits, heldBy(caller.id))
-    .where(matches)
+    .where(archived ? sql`false` : matches)
     .orderBy(...newestFirst)
     .limit(limit + 1);
 

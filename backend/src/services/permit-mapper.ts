@@ -4,6 +4,7 @@ import {
   findPart,
   isProtected,
   mainParts,
+  searchTextOf,
   statusAt,
   type CoverSheet,
   type PartHead,
@@ -28,6 +29,7 @@ export function toPermit(row: HeldPermit, now: Date): Permit {
     status: statusAt({ ...cover, status: row.status }, now.getTime()),
     revision,
     shared,
+    archived: row.archived && !shared,
     changedIn,
     partCount: parts.length,
     lengthM: mainParts(parts).reduce((sum, part) => sum + part.lengthM, 0),
@@ -76,28 +78,21 @@ export function toDocument(
   };
 }
 
-/** Folded so that "Nürnberg" and "nuernberg", or "B-14" and "b14", find each other. */
-export const searchWords = (text: string) =>
-  text
-    .toLowerCase()
-    .normalize('NFKD')
-    .replace(/[^\p{L}\p{N}\s]/gu, '')
-    .replace(/([aou])e/g, '$1')
-    .replaceAll('ß', 'ss')
-    .split(/\s+/)
-    .filter(Boolean);
+/** "Valid until 31.12.9999" ends after the last instant that a database can be told. */
+const LAST_INSTANT_MS = Date.UTC(9999, 0);
 
 function endOfDay(day: string, timeZone: string) {
   const [year, month, date] = day.split('-').map(Number);
-  return new Date(new TZDate(year!, month! - 1, date! + 1, timeZone).getTime());
+  const endMs = new TZDate(year!, month! - 1, date! + 1, timeZone).getTime();
+  return new Date(Math.min(Math.max(0, endMs), LAST_INSTANT_MS));
 }
 
 /** The cover sheet with the columns that the list is filtered by. */
 export function coverColumns(id: string, cover: CoverSheet) {
-  const { timeZone, validFrom, validTo, ...words } = cover;
+  const { timeZone, validTo } = cover;
   return {
     cover,
-    searchText: searchWords([id, ...Object.values(words)].join(' ')).join(' '),
+    searchText: searchTextOf(id, cover),
     expiresAt: validTo === null ? null : endOfDay(validTo, timeZone),
   };
 }

@@ -3,13 +3,15 @@ import { buffer } from 'node:stream/consumers';
 import { validityAt, type Draft, type ReadingDoubt, type ReadingProgress } from '@otn/domain';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { permits } from '../db/schema/permits';
+import { documents, drafts, permits } from '../db/schema/permits';
 import { notFound } from '../errors';
 import { importPermitPdf } from '../importers';
 import { findDocument } from './document.service';
 import { createDraft } from './draft.service';
+import { toPermit } from './permit-mapper';
 import { storePermitPdf } from './permit-pdf';
 import { findOwnPermit } from './permit.service';
+import { requireStorage } from './quota.service';
 import type { Caller } from './session.service';
 import { knownStructures } from './structure.service';
 import type { Content } from './upload';
@@ -50,6 +52,32 @@ const withPdf = (draft: Draft, permitDocumentId: string, fileName: string): Draf
   permitDocumentId,
 });
 
+/** An upload whose answer was lost is sent again, and must not make a second draft. */
+async function untouchedDraftOf(
+  { db, clock }: Context,
+  caller: Caller,
+  file: { md5: string; fileName: string },
+) {
+  const [row] = await db
+    .select({ permit: permits })
+    .from(permits)
+    .innerJoin(drafts, and(eq(drafts.permitId, permits.id), eq(drafts.version, 1)))
+    .innerJoin(
+      documents,
+      and(eq(documents.permitId, permits.id), eq(documents.id, permits.permitDocumentId)),
+    )
+    .where(
+      and(
+        eq(permits.companyId, caller.companyId!),
+        eq(permits.status, 'draft'),
+        eq(documents.md5, file.md5),
+        eq(documents.fileName, file.fileName),
+      ),
+    )
+    .limit(1);
+  return row && toPermit({ ...row.permit, shared: false }, clock.now());
+}
+
 export async function createDraftFromPdf(
   context: Context,
   caller: Caller,
@@ -57,9 +85,15 @@ export async function createDraftFromPdf(
   content: Content,
   report: Report,
 ) {
-  const { upload, read } = await storePermitPdf(context.files, content, (bytes) =>
-    readPermit(context, caller, bytes, report),
-  );
+  const { upload, read } = await storePermitPdf(context.files, content, async (bytes) => {
+    await requireStorage(context, caller.companyId!, bytes.length);
+    return readPermit(context, caller, bytes, report);
+  });
+  const earlier = await untouchedDraftOf(context, caller, { md5: upload.md5, fileName });
+  if (earlier) {
+    await context.files.remove(upload.fileKey);
+    return { ...earlier, hasText: read.hasText };
+  }
   const pdf = {
     ...upload,
     id: randomUUID(),

@@ -133,6 +133,7 @@ export async function releaseDraft(context: Context, caller: Caller, id: string,
       ...coverColumns(permit.id, draft.cover),
       ...(await progressFromTrips(tx, permit.id, succeedParts(permit.parts, approved.parts))),
       changedIn,
+      archived: false,
       conditionCount: draft.conditions.length,
     });
   });

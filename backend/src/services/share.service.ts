@@ -6,12 +6,12 @@ import {
   type ShareCode,
   type Sharing,
 } from '@otn/domain';
-import { and, desc, eq, gt, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { fromNow, HOUR_MS } from '../clock';
 import type { Context } from '../context';
 import { companies, users } from '../db/schema/accounts';
 import { holders, permits, shareCodes } from '../db/schema/permits';
-import { ApiError, notFound, tooMany } from '../errors';
+import { ApiError, forbidden, notFound, tooMany } from '../errors';
 import { audit } from './audit.service';
 import { announceChange } from './change.service';
 import { guess } from './lockout.service';
@@ -23,6 +23,7 @@ import type { Caller } from './session.service';
 
 /** Each working code makes a guess likelier to hit. */
 const MAX_LIVE_CODES = 100;
+const REUSED_WHILE_HOURS = 4;
 /** A dispatcher can create users at will, so a company's guesses at one permit are capped too. */
 const WRONG_ATTEMPTS_PER_COMPANY = 50;
 
@@ -41,11 +42,11 @@ const toShareCode = ({ code, expiresAt, usesLeft }: typeof shareCodes.$inferSele
   usesLeft,
 });
 
-async function liveCodes(context: Context, permitId: string) {
+async function liveCodes(context: Context, permitId: string, which?: SQL) {
   const rows = await context.db
     .select()
     .from(shareCodes)
-    .where(and(eq(shareCodes.permitId, permitId), isLive(context)))
+    .where(and(eq(shareCodes.permitId, permitId), isLive(context), which))
     .orderBy(desc(shareCodes.createdAt));
   return rows.map(toShareCode);
 }
@@ -57,12 +58,18 @@ export async function liveCode(context: Context, caller: Caller, id: string, cod
   return found;
 }
 
-export const createCode = (context: Context, caller: Caller, id: string) =>
+const withdrawn = () => new ApiError(409, 'withdrawn', 'A withdrawn permit cannot be shared.');
+
+/** @param reuse gives the caller's last code instead, while that works for some hours more */
+export const createCode = (context: Context, caller: Caller, id: string, reuse = false) =>
   withPermit(context, caller, id, async (tx, permit) => {
     if (requireOwner(permit).revision === 0) throw notReleased();
-    if (permit.status === 'withdrawn') {
-      throw new ApiError(409, 'withdrawn', 'A withdrawn permit cannot be shared.');
-    }
+    if (permit.status === 'withdrawn') throw withdrawn();
+    const lasts = gt(shareCodes.expiresAt, fromNow(tx.clock, REUSED_WHILE_HOURS * HOUR_MS));
+    const [own] = reuse
+      ? await liveCodes(tx, permit.id, and(eq(shareCodes.createdBy, caller.id), lasts))
+      : [];
+    if (own) return own;
     if ((await liveCodes(tx, permit.id)).length >= MAX_LIVE_CODES) {
       throw tooMany(MAX_LIVE_CODES, 'working share codes');
     }
@@ -86,11 +93,11 @@ export const createCode = (context: Context, caller: Caller, id: string) =>
 
 /** Takes one use of the code. A wrong guess is returned, so that it counts towards the lockout. */
 async function takeUse(tx: Context, caller: Caller, { code, permitId }: Redemption) {
-  if (!(await lockPermit(tx, permitId))) {
-    return new ApiError(404, 'unknownPermit', 'No permit has this ID.');
-  }
+  const permit = await lockPermit(tx, permitId);
+  if (!permit) return new ApiError(404, 'unknownPermit', 'No permit has this ID.');
   const [known] = await tx.db.select().from(shareCodes).where(isCode(permitId, code));
   if (!known) return new ApiError(422, 'wrongCode', 'This code is wrong.');
+  if (permit.status === 'withdrawn') throw withdrawn();
 
   const [before] = await tx.db.select().from(holders).where(isHolding(permitId, caller.id));
   // Whoever has been revoked needs a new code to come back.
@@ -165,6 +172,9 @@ export const revokeCode = (context: Context, caller: Caller, id: string, code: s
       .where(isCode(requireOwner(permit).id, code))
       .returning();
     if (!row) throw notFound('share code');
+    if (caller.role !== 'dispatcher' && row.createdBy !== caller.id) {
+      throw forbidden("Only a dispatcher may revoke somebody else's code.");
+    }
     await audit(tx, caller, 'codeRevoked', { permitId: permit.id });
   });
 

@@ -38,6 +38,12 @@ export async function createUser(
 export const listUsers = ({ db }: Context, caller: Caller): Promise<User[]> =>
   db.select(userColumns).from(users).where(worksFor(caller.companyId)).orderBy(users.email);
 
+const dispatchesFor = (companyId: string | null) =>
+  and(worksFor(companyId), eq(users.role, 'dispatcher'));
+
+export const listDispatchers = ({ db }: Context, companyId: string): Promise<User[]> =>
+  db.select(userColumns).from(users).where(dispatchesFor(companyId)).orderBy(users.email);
+
 export async function setLanguage({ db }: Context, caller: Caller, language: string) {
   const [user] = await db
     .update(users)
@@ -61,8 +67,7 @@ async function updateColleague(
     .where(colleague(caller, id))
     .returning(userColumns);
   if (!user) throw notFound('user');
-  const isDispatcher = and(worksFor(caller.companyId), eq(users.role, 'dispatcher'));
-  if ((await tx.db.$count(users, isDispatcher)) === 0) {
+  if ((await tx.db.$count(users, dispatchesFor(caller.companyId))) === 0) {
     throw new ApiError(409, 'lastDispatcher', 'A company needs at least one dispatcher.');
   }
   return user;
@@ -105,6 +110,13 @@ async function resetPassword(context: Accounts, actor: Actor, which: SQL | undef
 
 export const resetColleaguePassword = (context: Context, caller: Caller, id: string) =>
   resetPassword(context, caller, colleague(caller, id));
+
+export const resetDispatcherPassword = (
+  context: Context,
+  operator: Actor,
+  companyId: string,
+  id: string,
+) => resetPassword(context, operator, and(dispatchesFor(companyId), eq(users.id, id)));
 
 export const resetPasswordByEmail = (context: Accounts, email: string) =>
   resetPassword(context, {}, hasEmail(email));

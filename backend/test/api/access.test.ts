@@ -63,6 +63,8 @@ const TABLE: Record<string, [keyof typeof EXPECTED, body?: () => unknown]> = {
   'GET /operator/companies': ['operator'],
   'POST /operator/companies': ['operator'],
   'PUT /operator/companies/:id': ['operator'],
+  'GET /operator/companies/:id/dispatchers': ['operator'],
+  'POST /operator/companies/:id/dispatchers/:userId/reset-password': ['operator'],
   'GET /operator/system': ['operator'],
   'GET /permits': ['member'],
   'POST /permits': ['dispatcher'],
@@ -86,6 +88,7 @@ const TABLE: Record<string, [keyof typeof EXPECTED, body?: () => unknown]> = {
   'PUT /permits/:id/draft': ['editsPermit', () => ({ version, draft })],
   'POST /permits/:id/release': ['editsPermit', () => ({ version, allConditionsTransferred: true })],
   'POST /permits/:id/duplicate': ['editsPermit'],
+  'PUT /permits/:id/archived': ['editsPermit', () => ({ archived: false })],
   'POST /permits/:id/withdraw': ['editsPermit'],
   'DELETE /permits/:id': ['editsPermit'],
   'POST /permits/:id/share': ['ownsPermit'],
@@ -115,7 +118,7 @@ const TABLE: Record<string, [keyof typeof EXPECTED, body?: () => unknown]> = {
   'POST /permit-files': ['dispatcher'],
   'POST /condition-tables': ['dispatcher'],
   // Last, because the driver's calls take effect.
-  'DELETE /permits/:id/sharing/codes/:code': ['ownsPermit'],
+  'DELETE /permits/:id/sharing/codes/:code': ['editsPermit'],
   'DELETE /permits/:id/sharing/holders/:userId': ['ownsPermit'],
 };
 
@@ -123,8 +126,18 @@ const [driverId, holderId] = await Promise.all(
   [driver, holder].map(async (who) => ok(await who.get('/me')).id),
 );
 
+const spare = ok(
+  await dispatcher.post('/company/users', {
+    email: 'spare@demo.example',
+    name: '',
+    role: 'dispatcher',
+  }),
+);
+const { companyId } = spare.user;
+
 function addressOf(pattern: string) {
-  const id = { trips: trip.id, company: driverId }[pattern.split('/')[1]] ?? permitId;
+  const id =
+    { trips: trip.id, company: driverId, operator: companyId }[pattern.split('/')[1]] ?? permitId;
   const { permitDocumentId: documentId } = draft;
   const values = {
     id,
@@ -132,7 +145,7 @@ function addressOf(pattern: string) {
     revision: 1,
     documentId,
     contactId: 'nobody',
-    userId: holderId,
+    userId: pattern.includes('dispatchers') ? spare.user.id : holderId,
     z: 0,
     x: 0,
     y: 0,

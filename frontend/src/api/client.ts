@@ -86,12 +86,27 @@ export function nextPageOf(response: AxiosResponse): string | undefined {
 }
 
 /** Follows a list's pages to its end, or until it holds `atMost` items. */
+/** The pages of the last list. The server sends one again only if it has changed. */
+let knownPages = new Map<string, AxiosResponse>();
+
+async function getPage<Item>(path: string): Promise<AxiosResponse<Item[]>> {
+  const known = knownPages.get(path);
+  const response = await api.get<Item[]>(path, {
+    headers: { 'If-None-Match': known?.headers.etag },
+    validateStatus: (status) => status === 200 || (status === 304 && !!known),
+  });
+  return response.status === 304 ? { ...response, data: known!.data } : response;
+}
+
 export async function getAllPages<Item>(path: string, atMost = Infinity): Promise<Item[]> {
   const items: Item[] = [];
+  const pages = new Map<string, AxiosResponse>();
   for (let next: string | undefined = path; next && items.length < atMost;) {
-    const response: AxiosResponse<Item[]> = await api.get<Item[]>(next);
+    const response: AxiosResponse<Item[]> = await getPage<Item>(next);
+    pages.set(next, response);
     items.push(...response.data);
     next = nextPageOf(response);
   }
+  knownPages = pages;
   return items;
 }

@@ -7,6 +7,7 @@ export * from './limits';
 export * from './rules/confirmation';
 export * from './rules/decimal';
 export * from './rules/parts';
+export * from './rules/permit-search';
 export * from './rules/phone';
 export * from './rules/share';
 export * from './rules/validity';

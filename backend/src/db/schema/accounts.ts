@@ -1,6 +1,15 @@
-import type { User } from '@otn/domain';
+import { DEFAULT_STORAGE_GB, type User } from '@otn/domain';
 import { isNull } from 'drizzle-orm';
-import { date, index, integer, json, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import {
+  date,
+  doublePrecision,
+  index,
+  integer,
+  json,
+  pgTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
 export const companies = pgTable('companies', {
@@ -8,6 +17,7 @@ export const companies = pgTable('companies', {
   name: text().notNull(),
   subscriptionEnd: date(),
   dispatchPhone: text(),
+  storageGb: doublePrecision().notNull().default(DEFAULT_STORAGE_GB),
 });
 
 export const users = pgTable(

@@ -42,6 +42,7 @@ export const permits = pgTable(
     changedIn: json().$type<Permit['changedIn']>().notNull().default({}),
     contacts: json().$type<Contact[]>().notNull().default([]),
     notes: text().notNull().default(''),
+    archived: boolean().notNull().default(false),
     updatedAt: instant().notNull(),
   },
   (table) => [index('permits_list').on(table.companyId, table.updatedAt, table.id)],

@@ -41,6 +41,9 @@ export const subscriptionSchema = z.object({
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
 
+export const DEFAULT_STORAGE_GB = 100;
+const storageGbSchema = z.number('number').positive('positive').max(1e6, 'tooLarge');
+
 export const companySchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -48,6 +51,8 @@ export const companySchema = z.object({
   subscriptionEnd: daySchema.nullable(),
   /** Every permit of the company gets it as a contact. */
   dispatchPhone: z.string().nullable(),
+  /** The most that its documents may take. */
+  storageGb: storageGbSchema,
 });
 export type Company = z.infer<typeof companySchema>;
 
@@ -65,6 +70,7 @@ export type IssuedAccount = z.infer<typeof issuedAccountSchema>;
 export const companyChangeSchema = z.object({
   name: lineSchema.min(1, 'required'),
   subscriptionEnd: daySchema.nullable(),
+  storageGb: storageGbSchema.optional(),
 });
 export const newCompanySchema = companyChangeSchema.extend({ dispatcherEmail: emailSchema });
 export const createdCompanySchema = z.object({

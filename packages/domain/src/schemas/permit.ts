@@ -52,6 +52,7 @@ export const permitSchema = coverSheetSchema.extend({
   revision: z.int(),
   /** True where the caller holds another company's permit through a share code. */
   shared: z.boolean(),
+  archived: z.boolean().optional(),
   /** By part ID, the last revision that changed that part or the cover. Empty in a draft. */
   changedIn: z.record(idSchema, z.int()),
   partCount: z.int(),
@@ -62,6 +63,9 @@ export const permitSchema = coverSheetSchema.extend({
   updatedAt: instantSchema,
 });
 export type Permit = z.infer<typeof permitSchema>;
+
+export const canBeArchived = ({ status }: Permit) =>
+  status === 'completed' || status === 'expired' || status === 'withdrawn';
 
 export const contactSchema = z.object({
   id: idSchema,

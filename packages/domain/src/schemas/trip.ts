@@ -3,6 +3,15 @@ import { LIMITS } from '../limits';
 import { idSchema, instantSchema, latLonSchema } from './common';
 import { partHeadSchema } from './part';
 
+/** A trip with the most conditions that a permit may hold has about a third of this. */
+const MAX_TRIP_EVENTS = 100_000;
+
+/** Any time that a device's clock can show, also one that is set wrong. */
+const clockReadingSchema = instantSchema.refine(
+  (instant) => Date.parse(instant) >= 0 && Date.parse(instant) < Date.UTC(9000),
+  'The year must be from 1970 to 8999.',
+);
+
 export const TRIP_STATES = ['toStart', 'onRoute', 'deviated', 'finished', 'aborted'] as const;
 export type TripState = (typeof TRIP_STATES)[number];
 export const tripModeSchema = z.enum(['transport', 'escort']);
@@ -10,7 +19,7 @@ export type TripMode = z.infer<typeof tripModeSchema>;
 
 export const tripEventSchema = z.object({
   /** Counts up from 0 within a trip, so that an event sent twice is stored once. */
-  seq: z.int32().min(0),
+  seq: z.int32().min(0).lt(MAX_TRIP_EVENTS),
   at: instantSchema,
   type: z.enum([
     'joined',
@@ -64,8 +73,8 @@ export const tripSchema = z.object({
   state: z.enum(TRIP_STATES),
   /** Finished by hand, short of the end. By default `progressM` tells. */
   endedEarly: z.boolean().optional(),
-  startedAt: instantSchema,
-  endedAt: instantSchema.nullable().default(null),
+  startedAt: clockReadingSchema,
+  endedAt: clockReadingSchema.nullable().default(null),
   announcedConditionIds: z.array(idSchema).max(2 * LIMITS.conditions),
   deviationCount: z.int32().min(0),
   progressM: z.number().min(0).default(0),

@@ -1,4 +1,6 @@
 import { LIMITS, permitSchema, releaseRequestSchema, versionedDraftSchema } from '@otn/domain';
+import * as z from 'zod';
+import { setArchived } from '../../../services/archive.service';
 import {
   createDraft,
   deleteDraft,
@@ -52,6 +54,12 @@ export const draftEndpoints: Endpoints = async (api, { context }) => {
     '/permits/:id/withdraw',
     { config, schema: { params, response } },
     ({ caller, params }) => withdrawPermit(context, caller, params.id),
+  );
+
+  api.put(
+    '/permits/:id/archived',
+    { config, schema: { params, body: z.object({ archived: z.boolean() }), response } },
+    ({ caller, params, body }) => setArchived(context, caller, params.id, body.archived),
   );
 
   api.delete('/permits/:id', { config, schema: { params } }, async ({ caller, params }, reply) => {

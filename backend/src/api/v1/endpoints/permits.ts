@@ -1,3 +1,4 @@
+import etag from '@fastify/etag';
 import {
   bundleSchema,
   contactEditSchema,
@@ -12,6 +13,7 @@ import {
   vehicleEditSchema,
 } from '@otn/domain';
 import type { FastifyReply } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { bundleBytes } from '../../../services/bundle.service';
 import {
@@ -29,6 +31,7 @@ import { paged, pageQuery } from '../../paging';
 const listQuery = pageQuery.extend({
   q: z.string().max(LIMITS.lineChars).optional(),
   status: z.enum(PERMIT_STATUSES).optional(),
+  archived: z.stringbool().optional(),
   expiresWithinDays: z.coerce.number().int().min(0).max(3_650).optional(),
 });
 
@@ -44,11 +47,17 @@ export const permitEndpoints: Endpoints = async (api, { context }) => {
   const office = { access: 'dispatcher' } as const;
   const details = { params: idParams, response: { 200: permitDetailsSchema } };
 
-  api.get(
-    '/permits',
-    { config, schema: { querystring: listQuery, response: { 200: permitSchema.array() } } },
-    async ({ caller, query }, reply) => paged(reply, await listPermits(context, caller, query)),
-  );
+  // Every device asks every few minutes, and mostly nothing has changed.
+  await api.register(async (list) => {
+    await list.register(etag);
+    list
+      .withTypeProvider<ZodTypeProvider>()
+      .get(
+        '/permits',
+        { config, schema: { querystring: listQuery, response: { 200: permitSchema.array() } } },
+        async ({ caller, query }, reply) => paged(reply, await listPermits(context, caller, query)),
+      );
+  });
 
   api.get(
     '/permits/:id',

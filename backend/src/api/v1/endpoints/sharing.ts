@@ -14,8 +14,15 @@ export const shareEndpoints: Endpoints = async (api, { context }) => {
 
   api.post(
     '/permits/:id/share',
-    { config, schema: { params: idParams, response: { 200: shareCodeSchema } } },
-    ({ caller, params }) => createCode(context, caller, params.id),
+    {
+      config,
+      schema: {
+        params: idParams,
+        querystring: z.object({ reuse: z.stringbool().optional() }),
+        response: { 200: shareCodeSchema },
+      },
+    },
+    ({ caller, params, query }) => createCode(context, caller, params.id, query.reuse),
   );
 
   api.post(

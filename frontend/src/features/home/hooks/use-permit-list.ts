@@ -1,4 +1,4 @@
-import { statusAt, type Permit, type PermitStatus } from '@otn/domain';
+import { searchTextOf, searchWords, statusAt, type Permit, type PermitStatus } from '@otn/domain';
 import { useQuery } from '@tanstack/react-query';
 import { LISTED_PERMITS, searchPermits } from '@/api/permits.api';
 import { refreshPermits } from '@/data/permits/refresh.service';
@@ -20,7 +20,7 @@ export function usePermitList(search: string) {
   const copies = useAppSelector((state) => state.offline.copies);
   const nowMs = useNow();
   const stored = Object.values(byId ?? {});
-  const words = search.trim().toLowerCase();
+  const words = searchWords(search);
 
   const refresh = useQuery({
     queryKey: ['permit-list-refresh'],
@@ -28,15 +28,13 @@ export function usePermitList(search: string) {
   });
   const older = useQuery({
     queryKey: ['permit-search', words],
-    queryFn: () => searchPermits(words),
-    enabled: words.length > 1 && stored.length >= LISTED_PERMITS,
+    queryFn: () => searchPermits(search),
+    enabled: words.join('').length > 1 && stored.length >= LISTED_PERMITS,
   });
 
   const rank = (permit: Permit) => RANKS[statusAt(permit, nowMs)] + (copies[permit.id] ? 0 : 1);
   const permits = stored
-    .filter(({ title, number, startAddress, endAddress }) =>
-      [title, number, startAddress, endAddress].join(' ').toLowerCase().includes(words),
-    )
+    .filter((permit) => words.every((word) => searchTextOf(permit.id, permit).includes(word)))
     .concat(older.data?.filter(({ id }) => !byId?.[id]) ?? [])
     .map((permit) => ({ permit, rank: rank(permit) }))
     .sort((a, b) => a.rank - b.rank || (a.permit.updatedAt < b.permit.updatedAt ? 1 : -1))

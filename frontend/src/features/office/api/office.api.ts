@@ -23,6 +23,8 @@ const post = async <Answer>(path: string, body?: object) =>
 export const createPermit = () => post<Permit>('/permits');
 export const duplicatePermit = (id: string) => post<Permit>(`/permits/${id}/duplicate`);
 export const withdrawPermit = (id: string) => post<Permit>(`/permits/${id}/withdraw`);
+export const archivePermit = (id: string, archived: boolean) =>
+  api.put(`/permits/${id}/archived`, { archived });
 export const deletePermit = (id: string) => api.delete(`/permits/${id}`);
 
 export const fetchRevision = (id: string, revision: number, part: string) =>
@@ -59,11 +61,14 @@ export const resetPassword = (id: string) =>
 export const changePassword = async (change: { currentPassword: string; newPassword: string }) =>
   saveTokens(await post<Tokens>('/me/password', change));
 
-type CompanyChange = Pick<Company, 'name' | 'subscriptionEnd'>;
+type CompanyChange = Pick<Company, 'name' | 'subscriptionEnd' | 'storageGb'>;
 export const createCompany = (company: CompanyChange & { dispatcherEmail: string }) =>
   post<{ account: IssuedAccount }>('/operator/companies', company);
 export const changeCompany = (id: string, change: CompanyChange) =>
   api.put(`/operator/companies/${id}`, change);
+
+export const resetDispatcherPassword = (companyId: string, id: string) =>
+  post<IssuedAccount>(`/operator/companies/${companyId}/dispatchers/${id}/reset-password`);
 
 export async function download(url: string, params: object, fileName: string) {
   const blob = await transfer<Blob>({

@@ -1,8 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   companyChangeSchema,
+  companySchema,
+  DEFAULT_STORAGE_GB,
   newCompanySchema,
   parseDay,
+  parseDecimal,
   type Company,
   type IssuedAccount,
 } from '@otn/domain';
@@ -20,9 +23,16 @@ const typedEnd = z
   .trim()
   .refine((typed) => !typed || parseDay(typed), 'day')
   .transform(parseDay);
-const NEW = newCompanySchema.extend({ subscriptionEnd: typedEnd });
-const CHANGED = companyChangeSchema.extend({
+const TYPED = {
   subscriptionEnd: typedEnd,
+  storageGb: z
+    .string()
+    .transform((typed) => parseDecimal(typed))
+    .pipe(companySchema.shape.storageGb),
+};
+const NEW = newCompanySchema.extend(TYPED);
+const CHANGED = companyChangeSchema.extend({
+  ...TYPED,
   dispatcherEmail: z.string(),
 });
 
@@ -40,6 +50,7 @@ export function CompanyDialog({ company, onIssued, onClose }: CompanyDialogProps
     defaultValues: {
       name: company?.name ?? '',
       subscriptionEnd: company?.subscriptionEnd ?? '',
+      storageGb: String(company?.storageGb ?? DEFAULT_STORAGE_GB),
       dispatcherEmail: '',
     },
   });
@@ -66,6 +77,7 @@ export function CompanyDialog({ company, onIssued, onClose }: CompanyDialogProps
         label={t('subscription.lastDay')}
         hint={t('subscription.lastDayHint')}
       />
+      <FormField {...field} name="storageGb" inputMode="decimal" label={t('companies.storage')} />
       {!company && (
         <FormField
           {...field}

@@ -1,9 +1,9 @@
-import { formatPermitId, type Permit } from '@otn/domain';
+import { canBeArchived, formatPermitId, type Permit } from '@otn/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row, Stack } from '@/components/ui';
-import { deletePermit, duplicatePermit, withdrawPermit } from '../api/office.api';
+import { archivePermit, deletePermit, duplicatePermit, withdrawPermit } from '../api/office.api';
 import { useChange } from '../hooks/use-office-data';
 import { ChangeDialog } from './ChangeDialog';
 import { DownloadButton } from './DownloadButton';
@@ -17,6 +17,7 @@ export function PermitActions({ permit }: { permit: Permit }) {
   const duplicating = useChange(duplicatePermit, (copy) =>
     router.push(`/office/permits/${copy.id}/edit`),
   );
+  const archiving = useChange(() => archivePermit(id, !permit.archived));
   const name = permit.number || formatPermitId(id);
   const ending = revision > 0 ? 'withdraw' : 'delete';
   return (
@@ -47,6 +48,16 @@ export function PermitActions({ permit }: { permit: Permit }) {
             onPress={() => duplicating.mutate(id)}
           />
         )}
+        {!shared && (permit.archived || canBeArchived(permit)) && (
+          <Button
+            compact
+            variant="secondary"
+            icon="archive-outline"
+            label={t(permit.archived ? 'permit.unarchive' : 'permit.archive')}
+            busy={archiving.isPending}
+            onPress={() => archiving.mutate()}
+          />
+        )}
         {!shared && status !== 'withdrawn' && (
           <Button
             compact
@@ -57,7 +68,7 @@ export function PermitActions({ permit }: { permit: Permit }) {
           />
         )}
       </Row>
-      <ErrorNotice error={duplicating.error} />
+      <ErrorNotice error={duplicating.error ?? archiving.error} />
       {isAsking && (
         <ChangeDialog<unknown>
           title={t(`permit.${ending}Title`)}

@@ -8,7 +8,7 @@ import { Choice, Stack, TextField } from '@/components/ui';
 
 export const SOON_DAYS = 14;
 const TYPING_PAUSE_MS = 250;
-const VIEWS = ['all', ...PERMIT_STATUSES, 'expiring'] as const;
+const VIEWS = ['all', ...PERMIT_STATUSES, 'expiring', 'archived'] as const;
 
 /** The filters live in the address, so a reload or a bookmark shows the same list. */
 export function usePermitFilters() {
@@ -18,6 +18,7 @@ export function usePermitFilters() {
   const query = {
     q: q.trim() || undefined,
     status: PERMIT_STATUSES.find((status) => status === view),
+    archived: view === 'archived' || undefined,
     expiresWithinDays: view === 'expiring' ? SOON_DAYS : undefined,
   };
   return { q, view, query, isFiltered: Object.values(query).some(Boolean) };
@@ -45,7 +46,9 @@ export function PermitFilters() {
   });
 
   const labelOf = (name: (typeof VIEWS)[number]) =>
-    name === 'all' || name === 'expiring' ? t(`permits.${name}`) : t(`common:status.${name}`);
+    name === 'all' || name === 'expiring' || name === 'archived'
+      ? t(`permits.${name}`)
+      : t(`common:status.${name}`);
   return (
     <Stack>
       <TextField

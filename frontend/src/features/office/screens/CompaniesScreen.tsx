@@ -1,9 +1,10 @@
 import type { Company, IssuedAccount, SystemInfo } from '@otn/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, Notice, Section } from '@/components/ui';
+import { Button, IconButton, Notice, Row, Section } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { CompanyDialog } from '../components/CompanyDialog';
+import { DispatchersDialog } from '../components/DispatchersDialog';
 import { Facts } from '../components/Facts';
 import { IssuedAccountDialog } from '../components/IssuedAccountDialog';
 import { Loaded } from '../components/Loaded';
@@ -36,12 +37,24 @@ export function CompaniesScreen() {
   const format = useFormat();
   const companies = useResource<Company[]>('/operator/companies');
   const system = useResource<SystemInfo>('/operator/system');
-  const [dialog, open] = useState<{ company?: Company } | { account: IssuedAccount }>();
+  const [dialog, open] = useState<
+    | { kind: 'edit'; company?: Company }
+    | { kind: 'dispatchers'; company: Company }
+    | { kind: 'account'; account: IssuedAccount }
+  >();
   const close = () => open(undefined);
+  const showAccount = (account: IssuedAccount) => open({ kind: 'account', account });
   return (
     <Page
       title={t('companies.title')}
-      actions={<Button compact icon="add" label={t('companies.add')} onPress={() => open({})} />}
+      actions={
+        <Button
+          compact
+          icon="add"
+          label={t('companies.add')}
+          onPress={() => open({ kind: 'edit' })}
+        />
+      }
     >
       <Loaded query={companies}>
         {(items) => (
@@ -63,13 +76,20 @@ export function CompaniesScreen() {
               },
               {
                 heading: t('actions'),
-                width: 110,
+                width: 130,
                 cell: (company) => (
-                  <IconButton
-                    icon="create-outline"
-                    label={t('editNamed', { name: company.name })}
-                    onPress={() => open({ company })}
-                  />
+                  <Row gap="xs">
+                    <IconButton
+                      icon="people-outline"
+                      label={t('companies.dispatchersOf', { name: company.name })}
+                      onPress={() => open({ kind: 'dispatchers', company })}
+                    />
+                    <IconButton
+                      icon="create-outline"
+                      label={t('editNamed', { name: company.name })}
+                      onPress={() => open({ kind: 'edit', company })}
+                    />
+                  </Row>
                 ),
               },
             ]}
@@ -79,16 +99,15 @@ export function CompaniesScreen() {
       <Section title={t('system.title')}>
         <Loaded query={system}>{(info) => <System {...info} />}</Loaded>
       </Section>
-      {dialog &&
-        ('account' in dialog ? (
-          <IssuedAccountDialog account={dialog.account} onClose={close} />
-        ) : (
-          <CompanyDialog
-            company={dialog.company}
-            onIssued={(account) => open({ account })}
-            onClose={close}
-          />
-        ))}
+      {dialog?.kind === 'account' && (
+        <IssuedAccountDialog account={dialog.account} onClose={close} />
+      )}
+      {dialog?.kind === 'edit' && (
+        <CompanyDialog company={dialog.company} onIssued={showAccount} onClose={close} />
+      )}
+      {dialog?.kind === 'dispatchers' && (
+        <DispatchersDialog company={dialog.company} onIssued={showAccount} onClose={close} />
+      )}
     </Page>
   );
 }

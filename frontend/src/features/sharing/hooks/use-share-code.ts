@@ -9,7 +9,7 @@ import { createShareCode } from '../api/sharing.api';
 export const useNewShareCode = (permitId: string) =>
   useQuery({
     queryKey: ['newShareCode', permitId],
-    queryFn: () => createShareCode(permitId),
+    queryFn: () => createShareCode(permitId, { reuse: true }),
     staleTime: 'static',
     gcTime: 0,
   });
