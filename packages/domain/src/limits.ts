@@ -10,6 +10,8 @@ export const LIMITS = {
   /** Of all parts together. */
   routePoints: 200_000,
   viaPoints: 1_000,
+  /** Roads and junctions in one route's text. */
+  routeItems: 400,
   conditions: 5_000,
   conditionChars: 4_000,
   /** Of one condition. */

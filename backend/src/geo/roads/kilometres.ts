@@ -70,8 +70,8 @@ function roadOnFrom(
 
 /** A line along a road, lengthened at both ends, and how far its start moved. */
 function lengthened(network: Network, key: string, line: LatLon[]) {
-  const measured = measureRoute(line);
-  const [first, last] = [placeAt(measured, 1), placeAt(measured, routeLengthM(measured) - 1)];
+  const own = measureRoute(line);
+  const [first, last] = [placeAt(own, 1), placeAt(own, routeLengthM(own) - 1)];
   const before = roadOnFrom(network, key, line[0]!, first.headingDeg + 180, BEYOND_M).reverse();
   const after = roadOnFrom(network, key, line.at(-1)!, last.headingDeg, BEYOND_M);
   const road = measureRoute([...before, ...line, ...after]);
@@ -112,12 +112,21 @@ function scaleAlong(network: Network, key: string, line: LatLon[], startM: numbe
 }
 
 /** Each piece of the line on a road's own carriageway that has posts, with their scale. */
-export function scalesOn(survey: Survey, key: string): (Span & Scale)[] {
+function measureScales(survey: Survey, key: string): (Span & Scale)[] {
   const runs = survey.runs.filter(({ way }) => !way.ramp);
   return stretchesOn({ ...survey, runs }, [key]).flatMap(({ fromM, toM }) => {
     const scale = scaleAlong(survey.network, key, lineBetween(survey.route, fromM, toM), fromM);
     return scale ? { fromM, toM, posts: scale.posts, sign: scale.sign } : [];
   });
+}
+
+const measured = new WeakMap<Survey, Map<string, (Span & Scale)[]>>();
+
+/** A permit has many conditions on one road. */
+export function scalesOn(survey: Survey, key: string): (Span & Scale)[] {
+  const known = measured.get(survey) ?? new Map<string, (Span & Scale)[]>();
+  measured.set(survey, known.set(key, known.get(key) ?? measureScales(survey, key)));
+  return known.get(key)!;
 }
 
 export function chainageOfKm({ posts, sign }: Scale, km: number) {

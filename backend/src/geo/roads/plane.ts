@@ -1,6 +1,6 @@
 import type { LatLon } from '@otn/domain';
 
-const METRES_PER_DEGREE = 111_200;
+export const METRES_PER_DEGREE = 111_200;
 const RADIANS = Math.PI / 180;
 /** The index is read by cells of about 550 by 360 m. */
 const CELLS_PER_DEGREE = 200;

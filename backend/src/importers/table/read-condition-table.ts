@@ -78,9 +78,7 @@ export async function readConditionTable(
   const marker = columns.get('roadMarker');
   const taken = new Set([...columns.values()].filter((index) => index !== marker));
   const places = country.placeColumns(
-    headings.map((heading, index) =>
-      taken.has(index) ? '' : index === distance ? 'km' : String(heading),
-    ),
+    headings.map((heading, index) => (taken.has(index) ? '' : String(heading))),
   );
   function placeOf(cells: Cell[]) {
     const { placeWords, parts } = places.read(cells.map(String));

@@ -1,10 +1,13 @@
 import type { LatLon } from '@otn/domain';
-import { apartM, cellOf, cellsBeside, middleOfCell } from '../plane';
+import { apartM, cellOf, cellsBeside, METRES_PER_DEGREE, middleOfCell } from '../plane';
 
 /** Roads whose cells lie this many apart may still be joined by a ramp. */
 const MEETING_CELLS = 2;
 /** Targets are thinned to one in about 2 km. */
 const TARGETS_PER_DEGREE = 50;
+
+/** No street without a number is longer than this many cells, which is about 15 km. */
+const STREET_CELLS = 40;
 
 /** A place where the next road may be taken, and the least that is left to drive from there. */
 export interface Target extends LatLon {
@@ -34,7 +37,8 @@ function thinned(cells: Iterable<number>): LatLon[] {
 export function restFrom(place: LatLon, targets: readonly Target[]): number {
   let leastM = targets.length > 0 ? Infinity : 0;
   for (const target of targets) {
-    if (target.restM < leastM) leastM = Math.min(leastM, apartM(place, target) + target.restM);
+    if (target.restM + METRES_PER_DEGREE * Math.abs(target.lat - place.lat) >= leastM) continue;
+    leastM = Math.min(leastM, apartM(place, target) + target.restM);
   }
   return leastM;
 }
@@ -52,22 +56,44 @@ export interface Guide {
   meetsNext: boolean;
 }
 
+/** Those of some places that lie within one or two street lengths of one of the others, if any do. */
+function nearAny(places: LatLon[], others: LatLon[]): LatLon[] {
+  const squareOf = ({ lat, lon }: LatLon) =>
+    cellOf({ lat: lat / STREET_CELLS, lon: lon / STREET_CELLS });
+  const squares = new Set(others.flatMap((other) => cellsBeside(squareOf(other), 1)));
+  const near = places.filter((place) => squares.has(squareOf(place)));
+  return near.length > 0 ? near : places;
+}
+
 /**
  * For each step, where the next may begin. This keeps the search from following a long road the
  * wrong way, so that its cost grows with the route and not with the map.
  */
-export function guidesOf(steps: readonly { cells: Set<number> }[], end?: LatLon): Guide[] {
+export function guidesOf(
+  steps: readonly { cells: Set<number>; keys: Set<string> }[],
+  starts: LatLon[],
+  end?: LatLon,
+): Guide[] {
+  const changes = steps.slice(1).map((next, index) => {
+    const met = meeting(steps[index]!.cells, next.cells);
+    return { places: thinned(met.length > 0 ? met : next.cells), meetsNext: met.length > 0 };
+  });
+  // Every town has a high street. One is left near where it is entered, which rules out the rest.
+  const streets = [...changes.keys()].filter(
+    (index) => changes[index]!.meetsNext && !/\d/.test([...steps[index]!.keys].join()),
+  );
+  for (const index of streets) {
+    changes[index]!.places = nearAny(changes[index]!.places, changes[index - 1]?.places ?? starts);
+  }
+  for (const index of streets.filter((each) => each > 0).reverse()) {
+    changes[index - 1]!.places = nearAny(changes[index - 1]!.places, changes[index]!.places);
+  }
+
   const guides: Guide[] = [{ targets: end ? [{ ...end, restM: 0 }] : [], meetsNext: true }];
-  for (let index = steps.length - 2; index >= 0; index--) {
-    const next = steps[index + 1]!.cells;
-    const met = meeting(steps[index]!.cells, next);
+  for (const { places, meetsNext } of changes.reverse()) {
     const later = guides[0]!.targets;
-    guides.unshift({
-      targets: thinned(met.length > 0 ? met : next)
-        .map((place) => ({ ...place, restM: restFrom(place, later) }))
-        .sort((a, b) => a.restM - b.restM),
-      meetsNext: met.length > 0,
-    });
+    const targets = places.map((place) => ({ ...place, restM: restFrom(place, later) }));
+    guides.unshift({ targets: targets.sort((a, b) => a.restM - b.restM), meetsNext });
   }
   return guides;
 }

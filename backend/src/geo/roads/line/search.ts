@@ -29,6 +29,7 @@ const FREE_BEAM = 2_000;
 /** A stage that needs more has lost its way. */
 const MOST_VISITS = 200_000;
 const MOST_TARGETS = 48;
+const MOST_FIRST_CELLS = 150;
 /** With no position for the start, streets of its name are tried this much further away… */
 const NAMESAKE_M = 20_000;
 /** …and this share of the longer way is forgiven, since the text is as true of them. */
@@ -64,7 +65,10 @@ function firstVisits(
     const middle = middleOfCell(cell);
     return restFrom(middle, targets) + missCost(start, [middle, middle]);
   };
-  const cells = lowest(step.cells, promise, start.at ? BEAM : NAMESAKE_M);
+  const cells = lowest(step.cells, promise, start.at ? BEAM : NAMESAKE_M).slice(
+    0,
+    MOST_FIRST_CELLS,
+  );
   const ways = new Set(cells.flatMap((cell) => network.waysIn(cell)));
   return [...ways]
     .filter((way) => step.junctions.length > 0 || way.keys.some((key) => step.keys.has(key)))
@@ -193,7 +197,7 @@ function finish(network: Network, stage: Stage, entries: Visit[], end: EndHint):
  * at an earlier step.
  */
 export function searchSteps(network: Network, steps: Step[], start: EndHint, end: EndHint) {
-  const guides = guidesOf(steps, end.at);
+  const guides = guidesOf(steps, start.at ? [start.at] : start.towns, end.at);
   let visits = firstVisits(network, stageOf(steps, 0, guides[0]!), guides[0]!, start);
   for (let index = 0; visits.length > 0; index++) {
     const stage = stageOf(steps, index, guides[index]!);

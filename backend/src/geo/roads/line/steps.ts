@@ -1,4 +1,4 @@
-import type { RouteDoubt } from '@otn/domain';
+import { LIMITS, type RouteDoubt } from '@otn/domain';
 import { bestFitting, junctionsNamed, misfitOf, PLAIN_MISFIT, type Junction } from '../junctions';
 import { misspeltKeys } from '../misspelt';
 import { cellsAround } from '../plane';
@@ -38,7 +38,7 @@ const isKnown = (roads: Roads, item: Named): boolean =>
     roads.junctionNames().some((each) => item.junction!.misfit(each) <= PLAIN_MISFIT));
 
 /** Parts names that ran together, where the map knows the parts and not the whole. */
-export function separate(roads: Roads, item: Named): Named[] {
+function separate(roads: Roads, item: Named): Named[] {
   if (isKnown(roads, item)) return [item];
   const cuts = item.cuts?.() ?? [];
   const cut = cuts.find(({ head }) => isKnown(roads, head));
@@ -56,7 +56,7 @@ export function separate(roads: Roads, item: Named): Named[] {
 }
 
 /** The text's items, with the streets of the two addresses where it does not repeat them. */
-export function itemsOf(roads: Roads, { start, items, end }: RouteWords) {
+function itemsOf(roads: Roads, { start, items, end }: RouteWords) {
   const all = items.flatMap<Named | Manoeuvre>((item) =>
     item.kind === 'named' ? separate(roads, item) : item,
   );
@@ -146,7 +146,8 @@ function asideOf(roads: Roads, item: Named | Manoeuvre, towns: string[]): Aside[
 
 /** Holds a text against the map. `before` is what comes ahead of the first step. */
 export function findSteps(roads: Roads, words: RouteWords): { before: Aside[]; steps: Step[] } {
-  const items = itemsOf(roads, words);
+  const all = itemsOf(roads, words);
+  const items = all.length > LIMITS.routeItems ? [] : all;
   const named = items.filter((item) => item.kind === 'named');
   const first = named.map((item) => firstReading(roads, item));
   const readings: (Step | undefined)[] = [];

@@ -69,9 +69,10 @@ function byKilometre(
   survey: Survey,
   { road, km, lengthM = 0, kmMayBeLocal }: PlaceWords,
 ): Clue | undefined {
+  if (!km) return undefined;
   const numbers = road?.labels ?? survey.runs.flatMap(({ way }) => way.numbers);
-  const scales = [...new Set(numbers.map(labelKey))].flatMap((key) => scalesOn(survey, key));
-  if (!km || scales.length === 0) return undefined;
+  const scales = [...new Set(numbers)].flatMap((number) => scalesOn(survey, labelKey(number)));
+  if (scales.length === 0) return undefined;
   const hits = scales.flatMap((scale) => {
     const ends = km.map((each) => chainageOfKm(scale, each));
     const metres = ends.map(({ atM }) => atM);

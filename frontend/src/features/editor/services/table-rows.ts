@@ -27,12 +27,13 @@ export interface TakenRow {
 
 const PLACE_COLUMNS = ['chainageM', 'endChainageM', 'lat', 'lon', 'coordinates'];
 
-/** Metres and coordinates go before words, also where they could not be read. */
+/** A row with a figure that its words lack would pass for all of its road. */
 const goesByWords = (row: ConditionRow) =>
   !!row.text &&
   !!row.placeWords &&
   row.chainageM === undefined &&
   !row.position &&
+  row.placeWords.includes(row.roadMarker ?? '') &&
   !row.problems.some(({ column }) => PLACE_COLUMNS.includes(column));
 
 /** Each row on the parts that it names, or else on the one being edited. */
