@@ -1,4 +1,4 @@
-import type { LatLon } from '@otn/domain';
+import { projectOntoSegment, type LatLon } from '@otn/domain';
 
 export const METRES_PER_DEGREE = 111_200;
 const RADIANS = Math.PI / 180;
@@ -42,21 +42,14 @@ export interface Foot extends LatLon {
 
 /** Where a line of at least two points comes nearest to a place. */
 export function footOn(line: readonly LatLon[], place: LatLon): Foot {
-  const scale = eastM(place.lat);
-  let [index, bestShare, squareM] = [0, 0, Infinity];
+  const scale = { east: eastM(place.lat), north: METRES_PER_DEGREE };
+  let [index, share, offsetM] = [0, 0, Infinity];
   for (let at = 0; at < line.length - 1; at++) {
-    const from = line[at]!;
-    const to = line[at + 1]!;
-    const x = (place.lon - from.lon) * scale;
-    const y = (place.lat - from.lat) * METRES_PER_DEGREE;
-    const dx = (to.lon - from.lon) * scale;
-    const dy = (to.lat - from.lat) * METRES_PER_DEGREE;
-    const share = Math.min(1, Math.max(0, (x * dx + y * dy) / (dx * dx + dy * dy || 1)));
-    const square = (x - share * dx) ** 2 + (y - share * dy) ** 2;
-    if (square < squareM) [index, bestShare, squareM] = [at, share, square];
+    const foot = projectOntoSegment(place, line[at]!, line[at + 1]!, scale);
+    if (foot.offsetM < offsetM) [index, share, offsetM] = [at, foot.share, foot.offsetM];
   }
-  const { lat, lon } = between(line[index]!, line[index + 1]!, bestShare);
-  return { lat, lon, index, offsetM: Math.sqrt(squareM) };
+  const { lat, lon } = between(line[index]!, line[index + 1]!, share);
+  return { lat, lon, index, offsetM };
 }
 
 export const cellOf = ({ lat, lon }: LatLon): number =>
