@@ -95,6 +95,12 @@ export const documents = pgTable(
     personalTo: userId(),
     /** A permit PDF that no revision holds. */
     pending: boolean().notNull().default(false),
+    /** The one that a certificate or transfer record is about. */
+    revision: integer(),
+    /** An own file that share holders get too. */
+    shared: boolean().notNull().default(false),
+    /** Marked so by a person. */
+    superseded: boolean().notNull().default(false),
     addedAt: instant().notNull(),
   },
   (table) => [
