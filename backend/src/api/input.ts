@@ -1,39 +1,38 @@
-import type { FastifyInstance } from 'fastify';
-import * as z from 'zod';
-import { ApiError } from '../errors';
+import { promisify } from 'node:util';
+import type { FastifyInstance, FastifyRequest, FastifySchemaCompiler } from 'fastify';
+import type * as z from 'zod';
+import { checked, refuseTooManyValues } from '../checked-input';
 
-/** Above what the largest draft holds. Parsed, a value takes up to forty times its text. */
-const MAX_JSON_VALUES = 1_500_000;
-const ISSUES_NAMED = 5;
-
-function hasTooManyValues(text: string) {
-  const separator = /[,{[]/g;
-  for (let count = 0; separator.test(text); count++) if (count === MAX_JSON_VALUES) return true;
-  return false;
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The handler takes the body as text, and has it checked off the event loop. */
+    checksBodyItself?: boolean;
+  }
 }
 
 /** Reads and checks input in bounded time and memory, however wrong it is. */
 export function checkInput(app: FastifyInstance) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
+  app.addContentTypeParser(
     'application/json',
     { parseAs: 'string' },
-    (request, text, done) => {
+    async (request: FastifyRequest, text: string) => {
+      if (request.routeOptions.config.checksBodyItself) return text;
       // Some clients name the type on every request, with or without a body.
-      if (text === '') return done(null, undefined);
-      if (!hasTooManyValues(text)) return parseJson(request, text, done);
-      done(new ApiError(413, 'tooLarge', 'This body holds more values than any limit allows.'));
+      if (text === '') return undefined;
+      refuseTooManyValues(text);
+      return promisify(parseJson)(request, text);
     },
   );
-
-  // Otherwise zod reports on every item of a list, and a long wrong one would take gigabytes.
-  const stopAtFirstFault = { reportInput: false, abortEarly: true };
-  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
-    const { data, error } = schema.safeParse(input, stopAtFirstFault);
-    if (!error) return { value: data };
-    const faults = error.issues
-      .slice(0, ISSUES_NAMED)
-      .map(({ path, message }) => `${z.core.toDotPath([httpPart!, ...path])}: ${message}`);
-    return { error: new ApiError(400, 'invalid', faults.join('; ')) };
-  });
+  app.setValidatorCompiler(checkPart);
 }
+
+export const checkPart: FastifySchemaCompiler<z.ZodType> =
+  ({ schema, httpPart }) =>
+  (input) => {
+    try {
+      return { value: checked(schema, input, httpPart!) };
+    } catch (error) {
+      return { error: error as Error };
+    }
+  };

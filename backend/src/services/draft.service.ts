@@ -1,26 +1,22 @@
 import {
   emptyDraft,
-  LIMITS,
-  partDrafts,
-  partSummary,
   PERMIT_ID_ALPHABET,
   PERMIT_ID_LENGTH,
-  storedDraftSchema,
   type Contact,
-  type Draft,
   type PermitPart,
   type VersionedDraft,
 } from '@otn/domain';
-import { confirmationsAfter } from '@otn/domain/checking';
 import { and, eq, isNull, ne, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import { documents, drafts, permits } from '../db/schema/permits';
-import { ApiError, tooMany } from '../errors';
+import { ApiError } from '../errors';
+import { runTask } from '../workers/pool';
 import { audit } from './audit.service';
 import { announceChange } from './change.service';
 import { getCompany } from './company.service';
 import { withDispatcher } from './dispatch-phone.service';
 import { removeFileIfUnused } from './document.service';
+import prepareSave, { parseStored, summaryOf } from './draft-text.task';
 import { coverColumns, succeedParts, toPermit } from './permit-mapper';
 import { findOwnPermit, requireOwner, updatePermit, withPermit } from './permit.service';
 import { randomText } from './random-text';
@@ -32,15 +28,17 @@ type Attachment = Omit<typeof documents.$inferInsert, 'permitId'>;
 export const staleDraft = () =>
   new ApiError(409, 'conflict', 'Somebody else has saved this draft in the meantime.');
 
-/** What the list shows of a permit that has never been released. */
-const draftColumns = (id: string, draft: Draft, before: PermitPart[] = []) => ({
-  ...coverColumns(id, draft.cover),
-  parts: succeedParts(
-    before,
-    partDrafts(draft).map((part) => ({ ...partSummary(part), vehicleProfile: null })),
-  ),
-  conditionCount: draft.conditions.length,
-  permitDocumentId: draft.permitDocumentId,
+/** Checking this much text takes a few milliseconds, which is not worth a thread. */
+const SMALL_CHARS = 200_000;
+
+const draftColumns = (
+  id: string,
+  summary: ReturnType<typeof summaryOf>,
+  before: PermitPart[] = [],
+) => ({
+  ...summary,
+  ...coverColumns(id, summary.cover),
+  parts: succeedParts(before, summary.parts),
 });
 
 export const createDraft = (
@@ -56,7 +54,14 @@ export const createDraft = (
     const updatedAt = tx.clock.now();
     const [row] = await tx.db
       .insert(permits)
-      .values({ id, companyId, status: 'draft', contacts, updatedAt, ...draftColumns(id, draft) })
+      .values({
+        id,
+        companyId,
+        status: 'draft',
+        contacts,
+        updatedAt,
+        ...draftColumns(id, summaryOf(draft)),
+      })
       .returning();
     await tx.db.insert(drafts).values({ permitId: id, version: 1, body: JSON.stringify(draft) });
     for (const file of files) {
@@ -68,45 +73,43 @@ export const createDraft = (
     return toPermit({ ...row!, shared: false }, updatedAt);
   });
 
-export async function storedDraft({ db }: Context, permitId: string): Promise<VersionedDraft> {
-  const [row] = await db.select().from(drafts).where(eq(drafts.permitId, permitId));
-  return { version: row!.version, draft: storedDraftSchema.parse(JSON.parse(row!.body)) };
+const draftRow = async ({ db }: Context, permitId: string) =>
+  (await db.select().from(drafts).where(eq(drafts.permitId, permitId)))[0]!;
+
+export async function storedDraft(context: Context, permitId: string): Promise<VersionedDraft> {
+  const { version, body } = await draftRow(context, permitId);
+  return { version, draft: parseStored(body) };
 }
 
 export const readDraft = async (context: Context, caller: Caller, id: string) =>
   storedDraft(context, (await findOwnPermit(context, caller, id)).id);
 
-export function saveDraft(
-  context: Context,
-  caller: Caller,
-  id: string,
-  { version, draft }: VersionedDraft,
-) {
-  // Neighbouring legs both hold the point at which they meet.
-  const legs = draft.parts.flatMap(({ route }) => route.legs);
-  const pointCount = legs.reduce((sum, leg) => sum + leg.points.length - 1, draft.parts.length);
-  if (pointCount > LIMITS.routePoints) throw tooMany(LIMITS.routePoints, 'route points');
+/** @param sent a `VersionedDraft` as JSON, unchecked */
+export async function saveDraft(context: Context, caller: Caller, id: string, sent: string) {
+  const stored = await draftRow(context, (await findOwnPermit(context, caller, id)).id);
+  const at = context.clock.now().toISOString();
+  const saver = { userId: caller.id, name: caller.name || caller.email, at };
+  const saving = { sent, stored: stored.body, saver };
+  const prepared =
+    sent.length + stored.body.length < SMALL_CHARS
+      ? prepareSave(saving)
+      : await runTask<typeof prepareSave>('services/draft-text.task', saving);
+  if ('refusal' in prepared) {
+    const { status, code, message, details } = prepared.refusal;
+    throw new ApiError(status, code, message, details);
+  }
+  const { version, body, summary } = prepared;
+  if (version !== stored.version) throw staleDraft();
 
   return withPermit(context, caller, id, async (tx, permit) => {
-    requireOwner(permit);
-    const saver = {
-      userId: caller.id,
-      name: caller.name || caller.email,
-      at: tx.clock.now().toISOString(),
-    };
-    const confirmations = confirmationsAfter(
-      (await storedDraft(tx, permit.id)).draft,
-      draft,
-      saver,
-    );
     const [saved] = await tx.db
       .update(drafts)
-      .set({ version: version + 1, body: JSON.stringify({ ...draft, confirmations }) })
+      .set({ version: version + 1, body })
       .where(and(eq(drafts.permitId, permit.id), eq(drafts.version, version)))
       .returning({ version: drafts.version });
     if (!saved) throw staleDraft();
     if (permit.revision === 0) {
-      await updatePermit(tx, permit.id, draftColumns(permit.id, draft, permit.parts));
+      await updatePermit(tx, permit.id, draftColumns(permit.id, summary, permit.parts));
     }
     return saved;
   });

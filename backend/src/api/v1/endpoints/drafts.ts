@@ -10,6 +10,7 @@ import {
 } from '../../../services/draft.service';
 import { releaseDraft, withdrawPermit } from '../../../services/release.service';
 import { idParams, type Endpoints } from '../../endpoints';
+import { checkPart } from '../../input';
 
 export const draftEndpoints: Endpoints = async (api, { context }) => {
   const config = { access: 'dispatcher' } as const;
@@ -27,7 +28,9 @@ export const draftEndpoints: Endpoints = async (api, { context }) => {
   api.put(
     '/permits/:id/draft',
     {
-      config,
+      config: { ...config, checksBodyItself: true },
+      validatorCompiler: (part) =>
+        part.httpPart === 'body' ? () => true : checkPart(part as never),
       bodyLimit: LIMITS.routeFileBytes,
       schema: {
         params,
@@ -35,7 +38,7 @@ export const draftEndpoints: Endpoints = async (api, { context }) => {
         response: { 200: versionedDraftSchema.pick({ version: true }) },
       },
     },
-    ({ caller, params, body }) => saveDraft(context, caller, params.id, body),
+    ({ caller, params, body }) => saveDraft(context, caller, params.id, String(body)),
   );
 
   api.post(
