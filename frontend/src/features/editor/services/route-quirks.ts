@@ -15,6 +15,7 @@ const DOUBLED_FROM_M = 60;
 /** This many steps before and after a U-turn, the line is within that many metres of itself. */
 const U_TURNS = [
   { steps: 2, withinM: 15 },
+  { steps: 4, withinM: 30 },
   { steps: 8, withinM: 35 },
 ];
 /** A loop this short is the way round that a U-turn takes, as at a roundabout. */
