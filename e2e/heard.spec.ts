@@ -44,14 +44,14 @@ for (const kmh of [60, 80]) {
 
     const placeAt = (ms: number) => seconds[Math.round((ms - startMs) / 1000)]?.m;
     const said = await speech.utterances();
-    console.log(said.map((s) => `${Math.round(placeAt(s.atMs))} ${Math.round(placeAt(s.endMs))} ${s.text}`).join("\n")); // DEBUG
     for (const { text, chainageM } of conditions.filter(({ general }) => !general)) {
-      const words = text.match(/\p{L}{4,}|\d+/gu);
-      const index = said.findIndex(
-        (each) => each.endMs && each.language === 'de' && words.every((w) => each.text.includes(w)),
-      );
-      expect(placeAt(said[index]?.endMs) ?? Infinity, text).toBeLessThan(chainageM);
-      expect(placeAt(said[index].atMs), text).toBeGreaterThan(chainageM - 900);
+      const heard = said
+        .filter(
+          ({ atMs, endMs }) => placeAt(atMs) > chainageM - 1_000 && placeAt(endMs) < chainageM,
+        )
+        .flatMap((each) => (each.language === 'de' ? each.text.split(/[^\p{L}\d]+/u) : []));
+      // Abbreviations aside, which the voice reads in full.
+      expect(heard).toEqual(expect.arrayContaining(text.match(/\p{L}{3,}|\d+/gu)));
     }
     expect(said.map(({ text }) => text)).toContainEqual(
       expect.stringMatching(/^In \d+ metres, bridge\. Cross alone, at most 5 kilometres per hour/),

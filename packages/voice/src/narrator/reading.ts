@@ -1,5 +1,5 @@
 import type { Condition } from '@otn/domain';
-import { SHORTEST_PART_MS } from '../planner/fit';
+import { NEVER_SPLIT_MS, SHORTEST_PART_MS } from '../planner/fit';
 import type { PlannerOptions, Text } from '../planner/planner';
 import type { Ending, Phrase } from '../queue/message';
 import { officialPhrases, splitToFit } from '../wording/official-text';
@@ -90,7 +90,8 @@ export class Reading {
     const lengthMs = (text: string) => this.options.pace.durationMs({ ...phrase, text });
     const wholeMs = lengthMs(phrase.text);
     const fits = wholeMs <= room.ms;
-    if (!fits && (room.ms < SHORTEST_PART_MS || !room.mustUse())) return null;
+    const canSplit = wholeMs > NEVER_SPLIT_MS && room.ms >= SHORTEST_PART_MS;
+    if (!fits && !(canSplit && room.mustUse())) return null;
 
     // What is cut off again and again gets shorter each time, so that the text does move on.
     const atMostMs = Math.min(room.ms, this.cuts < 2 ? Infinity : wholeMs / 2);

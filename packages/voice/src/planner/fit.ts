@@ -14,6 +14,8 @@ export interface Job {
 
 /** A shorter part of a sentence is not worth saying. */
 export const SHORTEST_PART_MS = 2_000;
+/** A sentence of up to this length waits for a gap that holds it. */
+export const NEVER_SPLIT_MS = 5_500;
 /** What a gap loses because a sentence is split at a good place, not at the last possible one. */
 const SPLIT_LOSS_MS = 1_500;
 
@@ -42,11 +44,12 @@ export function latestStartMs(jobs: readonly Job[], taken: readonly Span[], spli
     atMs = Math.min(atMs, byMs);
     for (let p = phrasesMs.length - 1; p >= 0; p--) {
       let neededMs = phrasesMs[p]!;
+      const splits = splitting && p >= whole && neededMs > NEVER_SPLIT_MS;
       for (; span >= 0; span--) {
         const { fromMs, toMs } = taken[span]!;
         if (atMs - toMs >= neededMs) break;
         const usableMs = atMs - toMs - SPLIT_LOSS_MS;
-        if (splitting && p >= whole && usableMs >= SHORTEST_PART_MS) neededMs -= usableMs;
+        if (splits && usableMs >= SHORTEST_PART_MS) neededMs -= usableMs;
         atMs = Math.min(atMs, fromMs);
       }
       atMs -= neededMs;
