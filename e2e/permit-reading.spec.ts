@@ -29,13 +29,13 @@ async function upload(page: Page, permit = practicePermit()) {
 
 /** Presses one key for each item that is open. */
 async function confirmAll(page: Page) {
-  const [done, all] = /(\d+) of (\d+) checked/
-    .exec(await bar(page).innerText())!
-    .slice(1)
-    .map(Number);
-  for (let count = done! + 1; count <= all!; count++) {
+  async function openCount() {
+    const [, done, all] = /(\d+) of (\d+) checked/.exec(await bar(page).innerText())!;
+    return Number(all) - Number(done);
+  }
+  for (let open = await openCount(); open > 0; open--) {
     await page.keyboard.press('Enter');
-    await expect(bar(page)).toContainText(`${count} of ${all} checked`);
+    await expect.poll(openCount).toBe(open - 1);
   }
   await expect(page.getByText('All checked')).toBeVisible();
 }

@@ -16,7 +16,7 @@ import {
 
 test.use({ viewport: { width: 1440, height: 900 } });
 
-const GENERAL = 'Nur zwischen 22 und 6 Uhr fahren.';
+const GENERAL = 'Bei Nebel nicht fahren.';
 const BRIDGE = 'Brücke im Alleingang mit 30 km/h befahren.';
 const LANE = 'Rechten Fahrstreifen benutzen.';
 
@@ -108,9 +108,10 @@ test('from the PDF to the cab of another company, and back as a report', async (
   ]);
   await gps.drive(released.routePoints, { speedKmh: 50 });
   await expect(cab.getByRole('heading', { name: 'Trip finished' })).toBeVisible();
-  expect((await speech.texts()).join(' ')).toMatch(
-    /Nur zwischen.*Brücke im Alleingang.*Rechten Fahrstreifen/s,
-  );
+  // The transport sets off at once, so the briefing waits for a silence.
+  const heard = (await speech.texts()).join(' ');
+  expect(heard).toMatch(/Brücke im Alleingang.*Rechten Fahrstreifen/s);
+  expect(heard).toContain(GENERAL);
 
   await page.goto('/office/trips');
   await page.getByText('Turbine to the harbour').click();
