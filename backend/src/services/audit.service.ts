@@ -19,6 +19,7 @@ type AuditType =
   | 'permitArchived'
   | 'draftDeleted'
   | 'documentDeleted'
+  | 'documentMarked'
   | 'codeCreated'
   | 'codeRevoked'
   | 'codeRedeemed'

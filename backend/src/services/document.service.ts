@@ -1,11 +1,13 @@
 import {
   confirmsName,
+  DOCUMENT_MARKS,
   isProtected,
   LIMITS,
   type DocumentKind,
+  type DocumentMark,
   type PermitDocument,
 } from '@otn/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../context';
 import { documents } from '../db/schema/permits';
 import { ApiError, forbidden, notFound, tooMany } from '../errors';
@@ -16,11 +18,13 @@ import { storePermitPdf } from './permit-pdf';
 import {
   documentsVisibleTo,
   findPermit,
+  isOwnersDispatcher,
   requireOwner,
   updatePermit,
   withPermit,
 } from './permit.service';
 import { requireStorage } from './quota.service';
+import { findRevision } from './revision.service';
 import type { Caller } from './session.service';
 import { storeUpload, type Content } from './upload';
 
@@ -28,6 +32,16 @@ interface DocumentAddress {
   id: string;
   documentId: string;
 }
+
+interface NewDocument {
+  kind: Exclude<DocumentKind, 'transferRecord'>;
+  fileName: string;
+  /** Of a certificate. */
+  revision?: number;
+}
+
+const isDocument = (permitId: string, id: string) =>
+  and(eq(documents.permitId, permitId), eq(documents.id, id));
 
 async function visibleDocument({ db }: Context, caller: Caller, permit: HeldPermit, id: string) {
   const [row] = await db
@@ -44,12 +58,12 @@ export async function findDocument(context: Context, caller: Caller, address: Do
   return row;
 }
 
-/** Call it after the transaction. A failure only leaves a file that nothing points to. */
+/** Call it after the transaction. A file that a failure leaves behind is swept later. */
 export async function removeFileIfUnused({ db, files }: Context, fileKey: string) {
   await db
     .$count(documents, eq(documents.fileKey, fileKey))
     .then((uses) => (uses === 0 ? files.remove(fileKey) : undefined))
-    .catch(() => {});
+    .catch((error: unknown) => console.warn(`Could not remove ${fileKey}:`, error));
 }
 
 /** The same upload again is answered like the first. Nothing ever replaces a stored document. */
@@ -57,14 +71,15 @@ export async function addDocument(
   context: Context,
   caller: Caller,
   { id, documentId }: DocumentAddress,
-  { kind, fileName }: { kind: DocumentKind; fileName: string },
+  { kind, fileName, revision }: NewDocument,
   content: Content,
 ): Promise<PermitDocument> {
-  const { shared } = await findPermit(context, caller, id);
+  const held = await findPermit(context, caller, id);
   const isPermitPdf = kind === 'permit';
-  if (isPermitPdf && (shared || caller.role !== 'dispatcher')) {
-    throw forbidden("Only the owner's dispatcher may add a permit PDF.");
+  if ((isPermitPdf || kind === 'certificate') && !isOwnersDispatcher(caller, held)) {
+    throw forbidden("Only the owner's dispatcher may add a permit PDF or a certificate.");
   }
+  if (revision !== undefined) await findRevision(context, held, revision);
   const upload = isPermitPdf
     ? (await storePermitPdf(context.files, content, openWholePdf)).upload
     : await storeUpload(context.files, content, { pdfOnly: false });
@@ -72,7 +87,8 @@ export async function addDocument(
   return withPermit(context, caller, id, async (tx, permit) => {
     const earlier = await visibleDocument(tx, caller, permit, documentId);
     if (earlier?.md5 === upload.md5) return toDocument(earlier, permit, tx.clock.now());
-    if ((await tx.db.$count(documents, documentsVisibleTo(caller, permit))) >= LIMITS.documents) {
+    const isUpload = and(documentsVisibleTo(caller, permit), ne(documents.kind, 'transferRecord'));
+    if ((await tx.db.$count(documents, isUpload)) >= LIMITS.documents) {
       throw tooMany(LIMITS.documents, 'documents');
     }
     await requireStorage(tx, caller.companyId!, upload.sizeBytes);
@@ -84,7 +100,8 @@ export async function addDocument(
         permitId: permit.id,
         kind,
         fileName,
-        personalTo: shared ? caller.id : null,
+        revision,
+        personalTo: permit.shared ? caller.id : null,
         pending: isPermitPdf,
         addedAt: tx.clock.now(),
       })
@@ -103,6 +120,32 @@ export async function addDocument(
   );
 }
 
+/** Shares an own file with other companies, or sets aside a protected paper. Both can be undone. */
+export const markDocument = (
+  context: Context,
+  caller: Caller,
+  { id, documentId }: DocumentAddress,
+  mark: DocumentMark,
+) =>
+  withPermit(context, caller, id, async (tx, permit) => {
+    const row = await visibleDocument(tx, caller, permit, documentId);
+    if (!row) throw notFound('document');
+    if (row.personalTo === null) {
+      requireOwner(permit);
+      if ('superseded' in mark && caller.role !== 'dispatcher') {
+        throw forbidden('Only a dispatcher may mark a document as superseded.');
+      }
+    }
+    const allowed = DOCUMENT_MARKS[row.kind];
+    if (!allowed || !(allowed in mark)) {
+      throw new ApiError(400, 'invalid', 'This kind of document does not take this mark.');
+    }
+    await tx.db.update(documents).set(mark).where(isDocument(permit.id, documentId));
+    await audit(tx, caller, 'documentMarked', { permitId: permit.id, documentId, ...mark });
+    await updatePermit(tx, permit.id);
+    return toDocument({ ...row, ...mark }, permit, tx.clock.now());
+  });
+
 export async function deleteDocument(
   context: Context,
   caller: Caller,
@@ -114,15 +157,13 @@ export async function deleteDocument(
     if (!row) throw notFound('document');
     if (row.personalTo === null) requireOwner(permit);
     if (isProtected(row, permit.cover, tx.clock.now().getTime())) {
-      const message = 'Permit and exemption documents stay until the permit has expired.';
+      const message = 'Only own files can be deleted before the permit has expired.';
       throw new ApiError(409, 'protected', message);
     }
     if (!confirmsName(confirmName, row.fileName)) {
       throw new ApiError(422, 'confirmName', "Confirm with the document's name.");
     }
-    await tx.db
-      .delete(documents)
-      .where(and(eq(documents.permitId, permit.id), eq(documents.id, documentId)));
+    await tx.db.delete(documents).where(isDocument(permit.id, documentId));
     await audit(tx, caller, 'documentDeleted', { permitId: permit.id, fileName: row.fileName });
     await updatePermit(tx, permit.id);
     return row.fileKey;

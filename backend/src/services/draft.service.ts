@@ -115,14 +115,15 @@ export async function saveDraft(context: Context, caller: Caller, id: string, se
   });
 }
 
-/** Copies the draft, contacts and documents, but no superseded PDF, note, holder or trip. */
+/** Copies the draft, contacts and documents, but nothing superseded or of one revision, and no note, holder or trip. */
 export const duplicatePermit = (context: Context, caller: Caller, id: string) =>
   withPermit(context, caller, id, async (tx, permit) => {
     const { contacts } = requireOwner(permit);
     const { draft } = await storedDraft(tx, permit.id);
-    const isWanted = or(
-      ne(documents.kind, 'permit'),
-      eq(documents.id, draft.permitDocumentId ?? ''),
+    const isWanted = and(
+      or(ne(documents.kind, 'permit'), eq(documents.id, draft.permitDocumentId ?? '')),
+      isNull(documents.revision),
+      eq(documents.superseded, false),
     );
     const files = await tx.db
       .select()

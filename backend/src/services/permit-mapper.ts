@@ -59,8 +59,9 @@ export function toDocument(
   permit: HeldPermit,
   now: Date,
 ): PermitDocument {
-  const { id, permitId, kind, fileName, mimeType, sizeBytes, md5 } = row;
+  const { id, permitId, kind, fileName, mimeType, sizeBytes, md5, revision } = row;
   const isOtherPdf = kind === 'permit' && id !== permit.permitDocumentId;
+  const isOfOtherRevision = revision !== null && revision !== permit.revision;
   return {
     id,
     permitId,
@@ -71,7 +72,9 @@ export function toDocument(
     sizeBytes,
     md5,
     protected: isProtected(row, permit.cover, now.getTime()),
-    superseded: isOtherPdf && !row.pending,
+    superseded: row.superseded || isOfOtherRevision || (isOtherPdf && !row.pending),
+    revision: revision ?? undefined,
+    shared: kind === 'own' ? row.shared : undefined,
     unreleased: isOtherPdf && row.pending,
     personal: row.personalTo !== null,
     addedAt: row.addedAt.toISOString(),

@@ -1,5 +1,5 @@
 import { normalisePermitId, type PermitDetails } from '@otn/domain';
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, ne, or, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { documents, holders, permits } from '../db/schema/permits';
 import { forbidden, notFound } from '../errors';
@@ -27,6 +27,9 @@ export function requireOwner(permit: HeldPermit) {
   if (permit.shared) throw forbidden('Only the company that owns this permit may do this.');
   return permit;
 }
+
+export const isOwnersDispatcher = (caller: Caller, permit: HeldPermit) =>
+  caller.role === 'dispatcher' && !permit.shared;
 
 export const findOwnPermit = async (context: Context, caller: Caller, id: string) =>
   requireOwner(await findPermit(context, caller, id));
@@ -74,14 +77,23 @@ export async function updatePermit(
   return { ...row!, shared: false };
 }
 
-/** A PDF that was uploaded by mistake and replaced may be another customer's. It stays in the office. */
+/** What a cab needs. A PDF that was uploaded by mistake and replaced may be another customer's. */
+const leavesOffice = (permit: HeldPermit) =>
+  and(
+    or(eq(documents.pending, false), eq(documents.id, permit.permitDocumentId ?? '')),
+    or(ne(documents.kind, 'transferRecord'), eq(documents.revision, permit.revision)),
+  );
+
+const leavesCompany = or(ne(documents.kind, 'own'), eq(documents.shared, true));
+
 export const documentsVisibleTo = (caller: Caller, permit: HeldPermit) =>
   and(
     eq(documents.permitId, permit.id),
-    or(isNull(documents.personalTo), eq(documents.personalTo, caller.id)),
-    caller.role === 'dispatcher' && !permit.shared
-      ? undefined
-      : or(eq(documents.pending, false), eq(documents.id, permit.permitDocumentId ?? '')),
+    or(
+      eq(documents.personalTo, caller.id),
+      and(isNull(documents.personalTo), permit.shared ? leavesCompany : undefined),
+    ),
+    isOwnersDispatcher(caller, permit) ? undefined : leavesOffice(permit),
   );
 
 export async function detailsOf(

@@ -19,10 +19,11 @@ import { ApiError } from '../errors';
 import { audit } from './audit.service';
 import { readDraft, staleDraft } from './draft.service';
 import { coverColumns, succeedParts, toPermit, type HeldPermit } from './permit-mapper';
-import { requireOwner, updatePermit, withPermit } from './permit.service';
+import { findPermit, requireOwner, updatePermit, withPermit } from './permit.service';
 import { approvedParts, findRevision, notReleased, type ApprovedPart } from './revision.service';
 import type { Caller } from './session.service';
 import { rememberStructures } from './structure.service';
+import { storeTransferRecord } from './transfer-record.service';
 import { progressFromTrips } from './trip-record.service';
 
 const blocked = (blockers: ReleaseBlocker[]) =>
@@ -34,20 +35,15 @@ const isReleased = async (context: Context, permit: HeldPermit, version: number)
   permit.status !== 'withdrawn' &&
   (await findRevision(context, permit)).draftVersion === version;
 
-async function publishPermitPdf({ db }: Context, permitId: string, documentId: string) {
-  const [pdf] = await db
-    .update(documents)
-    .set({ pending: false })
-    .where(
-      and(
-        eq(documents.permitId, permitId),
-        eq(documents.id, documentId),
-        eq(documents.kind, 'permit'),
-      ),
-    )
-    .returning();
+const isPermitPdf = (permitId: string, documentId: string) =>
+  and(eq(documents.permitId, permitId), eq(documents.id, documentId), eq(documents.kind, 'permit'));
+
+function requirePdf<Row>([pdf]: Row[]): Row {
   if (!pdf) throw blocked([{ code: 'noPermitDocument' }]);
+  return pdf;
 }
+
+const nextRevision = (permit: HeldPermit) => Math.max(permit.revision, permit.revisionFloor) + 1;
 
 async function approve({ region }: Context, part: PartDraft): Promise<ApprovedPart> {
   const routePoints = measureDraft(part.route);
@@ -91,6 +87,11 @@ export async function releaseDraft(context: Context, caller: Caller, id: string,
   const blockers = releaseBlockers(draft);
   if (blockers.length > 0) throw blocked(blockers);
 
+  const before = await findPermit(context, caller, id);
+  if (await isReleased(context, before, version)) return toPermit(before, context.clock.now());
+  const isPdf = isPermitPdf(before.id, draft.permitDocumentId!);
+  const pdf = requirePdf(await context.db.select().from(documents).where(isPdf));
+
   const parts: ApprovedPart[] = [];
   for (const part of partDrafts(draft)) parts.push(await approve(context, part));
   const routes = parts.map(({ id: partId, route }) => ({ partId, route }));
@@ -98,36 +99,38 @@ export async function releaseDraft(context: Context, caller: Caller, id: string,
   // The file is whole before a row names it.
   const fileKey = `revisions/${randomUUID()}.json`;
   await context.files.put(fileKey, Buffer.from(JSON.stringify(file)));
+  const [revision, releasedAt] = [nextRevision(before), context.clock.now()];
+  const release = { revision, draft, parts, pdf, releasedAt };
+  const record = await storeTransferRecord(context, caller, release);
 
   const released = await withPermit(context, caller, id, async (tx, permit) => {
     const isDraftUnchanged = and(eq(drafts.permitId, permit.id), eq(drafts.version, version));
     if ((await tx.db.$count(drafts, isDraftUnchanged)) === 0) throw staleDraft();
     if (await isReleased(tx, permit, version)) return permit;
+    if (nextRevision(permit) !== revision) throw staleDraft();
 
-    await publishPermitPdf(tx, permit.id, draft.permitDocumentId!);
+    requirePdf(await tx.db.update(documents).set({ pending: false }).where(isPdf).returning());
+    await tx.db.insert(documents).values(record);
     const approved = {
-      revision: Math.max(permit.revision, permit.revisionFloor) + 1,
+      revision,
       cover: draft.cover,
       permitDocumentId: draft.permitDocumentId,
       parts: parts.map(({ route: _route, ...summary }) => summary),
     };
     const untouched = await untouchedParts(tx, permit, draft.cover, parts);
     const changedIn = Object.fromEntries(
-      parts.map(({ id }) => [
-        id,
-        untouched.includes(id) ? permit.changedIn[id]! : approved.revision,
-      ]),
+      parts.map(({ id }) => [id, untouched.includes(id) ? permit.changedIn[id]! : revision]),
     );
     await tx.db.insert(revisions).values({
       ...approved,
       permitId: permit.id,
       draftVersion: version,
       fileKey,
-      releasedAt: tx.clock.now(),
+      releasedAt,
       releasedBy: caller.id,
     });
     await rememberStructures(tx, caller, draft.conditions);
-    await audit(tx, caller, 'permitReleased', { permitId: permit.id, revision: approved.revision });
+    await audit(tx, caller, 'permitReleased', { permitId: permit.id, revision });
     return updatePermit(tx, permit.id, {
       ...approved,
       ...coverColumns(permit.id, draft.cover),

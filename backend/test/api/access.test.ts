@@ -82,6 +82,7 @@ const TABLE: Record<string, [keyof typeof EXPECTED, body?: () => unknown]> = {
   'PUT /permits/:id/contacts/:contactId': ['ownsPermit', () => unchanged(null)],
   'GET /permits/:id/documents/:documentId': ['hasPermit'],
   'PUT /permits/:id/documents/:documentId': ['hasPermit', () => pdfOfSize(100)],
+  'PATCH /permits/:id/documents/:documentId': ['ownsPermit', () => ({ shared: false })],
   'DELETE /permits/:id/documents/:documentId': ['ownsPermit'],
   'POST /permits/:id/documents/:documentId/reading': ['editsPermit'],
   'GET /permits/:id/draft': ['editsPermit'],

@@ -19,6 +19,7 @@ const partId = idSchema.default(FIRST_PART.id);
 const storedPermit = permitSchema.extend({
   changedIn: permitSchema.shape.changedIn.default({}),
   partCount: z.int().default(1),
+  revoked: z.boolean().optional(),
 });
 
 const detailsOfAnyFormat = permitDetailsSchema

@@ -3,6 +3,7 @@ import { getBundle, permitPath } from '@/api/permits.api';
 import { transfer } from '@/api/transfer';
 import { tidyPermit } from '@/data/files/cleanup.service';
 import { fetchFile } from '@/data/files/fetch-file.service';
+import { keepDocument } from '@/data/files/keep-document';
 import { corridorFile, documentFile, routePath, userFolder } from '@/data/files/paths';
 import { AppError, failureOf } from '@/lib/failure';
 import { readText, sizeOf, writeText } from '@/lib/files';
@@ -101,7 +102,12 @@ export async function downloadForOffline(permitId: string): Promise<void> {
   try {
     const copy = await download(permitId, reportOrStop);
     reportOrStop({ phase: 'preparing' });
+    // What the driver sent during the download is not in its list, and must not be tidied away.
+    const held = selectOfflineCopy(store.getState(), permitId)?.files ?? {};
     store.dispatch(copyCompleted({ permitId, copy }));
+    for (const document of store.getState().permits.details[permitId]?.documents ?? []) {
+      if (documentFile(document).path in held) keepDocument(document);
+    }
     await saved();
     await tidyPermit(permitId);
     report();

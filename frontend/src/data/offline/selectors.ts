@@ -1,6 +1,7 @@
 import { tripBlocker, type PartHead, type TripBlocker } from '@otn/domain';
 import type { RootState } from '@/store';
 import type { OfflineCopy } from '@/store/slices/offline.slice';
+import { selectUpload } from '@/store/slices/outbox.slice';
 
 /** The newest copy, or that of the given revision. */
 export const selectOfflineCopy = (
@@ -21,7 +22,7 @@ export function selectIsOfflineReady(state: RootState, permitId: string): boolea
   if (!copy || !details || copy.revision !== state.permits.byId?.[permitId]?.revision) return false;
   return (
     holdsParts(copy, details.parts) &&
-    details.documents.every(({ id }) => copy.documentIds.includes(id))
+    details.documents.every(({ id }) => copy.documentIds.includes(id) || selectUpload(state, id))
   );
 }
 

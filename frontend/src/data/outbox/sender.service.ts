@@ -1,3 +1,5 @@
+import type { PermitDetails } from '@otn/domain';
+import { keepDocument } from '@/data/files/keep-document';
 import { backoffMs } from '@/lib/backoff';
 import { failureOf, type Failure } from '@/lib/failure';
 import { setAlarm } from '@/lib/scheduler';
@@ -11,6 +13,13 @@ const isPassing = ({ code, status }: Failure) =>
   ['offline', 'cancelled', 'subscription'].includes(code) ||
   (status !== undefined && (status >= 500 || [401, 408, 429].includes(status)));
 
+/** The copy takes in an uploaded file, unless the server found it to be of another type. */
+function keepSentFile(item: OutboxItem, { documents }: PermitDetails) {
+  if (item.kind !== 'addDocument') return;
+  const stored = documents.find(({ id }) => id === item.document.id);
+  if (stored?.mimeType === item.document.mimeType) keepDocument(stored);
+}
+
 /** Sends what can be sent, and says whether anything has to be tried again. */
 async function sendAll(pending: () => OutboxItem[]): Promise<boolean> {
   const held = new Set<string>();
@@ -23,6 +32,8 @@ async function sendAll(pending: () => OutboxItem[]): Promise<boolean> {
     if (held.has(target)) continue;
     try {
       const details = await deliver(item);
+      const isWanted = pending().some((other) => other.id === id);
+      if (details && isWanted) keepSentFile(item, details);
       if (details) store.dispatch(detailsReceived(details));
       store.dispatch(itemRemoved(id));
     } catch (error) {

@@ -1,12 +1,22 @@
-import { isProtected, LIMITS, type DocumentKind, type PermitDocument } from '@otn/domain';
+import {
+  isProtected,
+  LIMITS,
+  type DocumentKind,
+  type DocumentMark,
+  type PermitDocument,
+} from '@otn/domain';
 import { randomUUID } from 'expo-crypto';
+import { api } from '@/api/client';
+import { permitPath } from '@/api/permits.api';
 import { fetchFile } from '@/data/files/fetch-file.service';
 import { documentFile } from '@/data/files/paths';
 import { discardEdit, queueEdit } from '@/data/outbox/queue.service';
 import { AppError } from '@/lib/failure';
 import { importFile, md5Of, removeFile, sizeOf, uriOf } from '@/lib/files';
 import { store } from '@/store';
+import { selectUpload } from '@/store/slices/outbox.slice';
 import { requireDetails } from './edits.service';
+import { refreshPermit } from './refresh.service';
 
 export interface PickedFile {
   uri: string;
@@ -17,7 +27,8 @@ export interface PickedFile {
 /** Keeps a copy on the device at once, and sends it when it can. */
 export async function addDocument(permitId: string, kind: DocumentKind, picked: PickedFile) {
   const { permit, documents } = requireDetails(permitId);
-  if (documents.length >= LIMITS.documents) throw new AppError('tooMany');
+  const uploads = documents.filter((each) => each.kind !== 'transferRecord');
+  if (uploads.length >= LIMITS.documents) throw new AppError('tooMany');
   const id = randomUUID();
   const document: PermitDocument = {
     id,
@@ -47,16 +58,19 @@ export async function addDocument(permitId: string, kind: DocumentKind, picked: 
 /** @param confirmName what the user typed, which the server checks too */
 export async function removeDocument(document: PermitDocument, confirmName: string) {
   const { permitId, id: documentId, fileName } = document;
-  const refusedUpload = store
-    .getState()
-    .outbox.edits.find(
-      (edit) => edit.kind === 'addDocument' && edit.document.id === documentId && edit.refusal,
-    );
-  if (refusedUpload) return discardEdit(refusedUpload.id);
-  if (isProtected(document, requireDetails(permitId).permit, Date.now())) {
-    throw new AppError('protected');
-  }
+  const upload = selectUpload(store.getState(), documentId);
+  const isLocked = isProtected(document, requireDetails(permitId).permit, Date.now());
+  if (!upload && isLocked) throw new AppError('protected');
+  if (upload) discardEdit(upload.id);
+  // An upload without an answer may have arrived all the same, so what can be deleted still is.
+  if (isLocked || upload?.refusal) return;
   await queueEdit({ kind: 'removeDocument', permitId, documentId, fileName, confirmName });
+}
+
+/** It needs a connection: who sees a paper must not wait in an outbox. */
+export async function markDocument({ permitId, id }: PermitDocument, mark: DocumentMark) {
+  await api.patch(`${permitPath(permitId)}/documents/${id}`, mark);
+  await refreshPermit(permitId);
 }
 
 /** A URI on the device, after fetching the file if it is not there yet. */

@@ -7,12 +7,12 @@ import { selectRunningTrip } from '@/store/slices/trip.slice';
 import { selectPermit } from './selectors';
 
 /** The server no longer gives this permit: it was deleted, or the share was revoked. */
-async function letGo(id: string) {
+export async function letGo(id: string) {
   const state = store.getState();
   const permit = selectPermit(state, id);
   if (permit && selectRunningTrip(state)?.permitId === id) {
-    // The trip keeps its route and papers, and the driver hears that the permit has changed.
-    store.dispatch(permitsReceived([{ ...permit, status: 'withdrawn' }]));
+    // The trip keeps its route and papers, and the driver is told. No other trip can start.
+    store.dispatch(permitsReceived([{ ...permit, status: 'withdrawn', revoked: true }]));
   } else {
     store.dispatch(permitsRemoved([id]));
     await removeOffline(id);
@@ -39,7 +39,10 @@ export async function refreshPermits() {
   const { offline, permits } = store.getState();
   const listedIds = new Set(listed.map(({ id }) => id));
   const isKept = (id: string) => id in offline.copies;
-  store.dispatch(permitsRemoved(knownIds.filter((id) => !listedIds.has(id) && !isKept(id))));
+  const goneIds = knownIds.filter((id) => !listedIds.has(id) && !isKept(id));
+  store.dispatch(permitsRemoved(goneIds));
+  // Papers that were only opened lie on the device too.
+  for (const id of goneIds) if (id in permits.details) await removeOffline(id);
   for (const id of Object.keys(offline.copies)) {
     const isCurrent = permits.details[id]?.updatedAt === permits.byId?.[id]?.updatedAt;
     if (listedIds.has(id) && isCurrent) continue;

@@ -1,10 +1,11 @@
-import { nextPart, type Permit, type PermitDetails } from '@otn/domain';
+import { nextPart, type PermitDetails } from '@otn/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { withUnsent } from '@/data/outbox/with-unsent';
 import type { RootState } from '@/store';
+import type { KnownPermit } from '@/store/slices/permits.slice';
 import { selectRunningTrip } from '@/store/slices/trip.slice';
 
-export const selectPermit = (state: RootState, id: string): Permit | undefined =>
+export const selectPermit = (state: RootState, id: string): KnownPermit | undefined =>
   state.permits.byId?.[id];
 
 function selectRunningPartId(state: RootState, id: string) {

@@ -3,12 +3,13 @@ import { checkSubscription } from '@/data/account/session.service';
 import { verifyCopies } from '@/data/files/cleanup.service';
 import { updateOfflineCopies } from '@/data/offline/download.service';
 import { sendOutbox } from '@/data/outbox/sender.service';
-import { refreshPermit, refreshPermits } from '@/data/permits/refresh.service';
+import { letGo, refreshPermit, refreshPermits } from '@/data/permits/refresh.service';
 import { selectPermit } from '@/data/permits/selectors';
 import { onChanceToConnect } from '@/lib/connection';
 import { logFailure } from '@/lib/log';
 import { repeatAlarm } from '@/lib/scheduler';
 import { store, watch, type RootState } from '@/store';
+import { selectLatestTrip } from '@/store/slices/trip.slice';
 import type { PushChannel } from './push-channel';
 
 const TICK_MS = 60_000;
@@ -20,8 +21,9 @@ const quietly = (work: Promise<unknown>) =>
   work.then(
     () => true,
     (error: unknown) => {
- logFailure('keep in step', error);
- return false;},
+      logFailure('keep in step', error);
+      return false;
+    },
   );
 
 /** Changes whenever a permit that is kept offline gets a new revision or other documents. */
@@ -29,6 +31,12 @@ const selectKeptContents = ({ offline, permits }: RootState) =>
   Object.keys(offline.copies)
     .map((id) => [permits.byId?.[id]?.revision, permits.details[id]?.documents.map((d) => d.id)])
     .join();
+
+/** A revoked permit's ID, once the trip that it was kept for has ended. */
+function selectRevokedAfterTrip(state: RootState) {
+  const trip = selectLatestTrip(state);
+  return trip?.endedAt && selectPermit(state, trip.permitId)?.revoked ? trip.permitId : undefined;
+}
 
 /** Keeps the device in step with the server while a user is signed in. Gives a way to stop. */
 export function startSync(push: PushChannel): () => void {
@@ -59,6 +67,7 @@ export function startSync(push: PushChannel): () => void {
       if (!isFetched && selectPermit(store.getState(), permitId)) isInStep = false;
     }),
     onChanceToConnect(() => void catchUp()),
+    watch(selectRevokedAfterTrip, (id) => id && void quietly(letGo(id))),
     watch(selectKeptContents, () => isInStep && void updateOfflineCopies()),
   ];
   void Promise.all([quietly(verifyCopies()), push.register()]).then(catchUp);

@@ -23,6 +23,13 @@ interface OfflineState {
 
 const initialState: OfflineState = { copies: {} };
 
+interface KeptDocument {
+  permitId: string;
+  id: string;
+  path: string;
+  sizeBytes: number;
+}
+
 export const offlineSlice = createSlice({
   name: 'offline',
   initialState,
@@ -34,6 +41,13 @@ export const offlineSlice = createSlice({
       const { permitId, copy } = payload;
       const others = state.copies[permitId]?.filter(({ revision }) => revision !== copy.revision);
       if (others) state.copies[permitId] = [copy, ...others];
+    },
+    /** A file that is on the device already, since it was added here, joins the newest copy. */
+    documentKept(state, { payload }: PayloadAction<KeptDocument>) {
+      const copy = state.copies[payload.permitId]?.[0];
+      if (!copy || copy.documentIds.includes(payload.id)) return;
+      copy.documentIds.push(payload.id);
+      copy.files[payload.path] = payload.sizeBytes;
     },
     copyDropped(state, { payload }: PayloadAction<{ permitId: string; revision: number }>) {
       const copies = state.copies[payload.permitId];
@@ -48,4 +62,5 @@ export const offlineSlice = createSlice({
   },
 });
 
-export const { copyWanted, copyCompleted, copyDropped, copiesRemoved } = offlineSlice.actions;
+export const { copyWanted, copyCompleted, documentKept, copyDropped, copiesRemoved } =
+  offlineSlice.actions;

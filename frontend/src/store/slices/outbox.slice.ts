@@ -96,3 +96,7 @@ export const outboxSlice = createSlice({
 
 export const { editQueued, recordQueued, itemRemoved, itemRefused, itemRetried } =
   outboxSlice.actions;
+
+/** The upload of a document that was added on this device, while it waits or stands refused. */
+export const selectUpload = (state: { outbox: OutboxState }, documentId: string) =>
+  state.outbox.edits.find((edit) => edit.kind === 'addDocument' && edit.document.id === documentId);

@@ -1,9 +1,12 @@
 import type { Permit, PermitDetails } from '@otn/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+/** `revoked` is the device's own note on a permit that it keeps only for the trip under way. */
+export type KnownPermit = Permit & { revoked?: boolean };
+
 interface PermitsState {
   /** The newest word on each permit. Null until the list has been loaded once. */
-  byId: Record<string, Permit> | null;
+  byId: Record<string, KnownPermit> | null;
   /** The rest of each permit that was opened or downloaded, as of `updatedAt`. */
   details: Record<
     string,
@@ -25,7 +28,7 @@ export const permitsSlice = createSlice({
   name: 'permits',
   initialState,
   reducers: {
-    permitsReceived(state, { payload }: PayloadAction<Permit[]>) {
+    permitsReceived(state, { payload }: PayloadAction<KnownPermit[]>) {
       state.byId ??= {};
       for (const permit of payload) keepNewer(state, permit);
     },

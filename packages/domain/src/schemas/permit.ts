@@ -79,7 +79,14 @@ export const typedPhoneSchema = z
   .pipe(contactSchema.shape.phone);
 export type Contact = z.infer<typeof contactSchema>;
 
-export const DOCUMENT_KINDS = ['permit', 'exemption70', 'own'] as const;
+/** In the order in which they are asked for at a check. */
+export const DOCUMENT_KINDS = [
+  'permit',
+  'certificate',
+  'exemption70',
+  'transferRecord',
+  'own',
+] as const;
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 export const documentSchema = z.object({
@@ -94,8 +101,12 @@ export const documentSchema = z.object({
   /** Hex. MD5 is what a phone's file system can compute without reading the file into memory. */
   md5: z.string(),
   protected: z.boolean(),
-  /** A permit PDF that a later revision replaced. */
+  /** Replaced by a later revision, or marked so by a person. */
   superseded: z.boolean(),
+  /** The one that a certificate or transfer record is about. */
+  revision: z.int().optional(),
+  /** Of an own file: share holders get it too. */
+  shared: z.boolean().optional(),
   /** A permit PDF that no revision holds. Only the owner's dispatchers are sent it. */
   unreleased: z.boolean().optional(),
   /** Added by a share holder, and seen by nobody else. */
@@ -103,6 +114,23 @@ export const documentSchema = z.object({
   addedAt: instantSchema,
 });
 export type PermitDocument = z.infer<typeof documentSchema>;
+
+/** The newest one that holds for the permit's present revision. */
+export const certificateOf = (documents: readonly PermitDocument[]) =>
+  documents.filter(({ kind, superseded }) => kind === 'certificate' && !superseded).at(-1);
+
+export const documentMarkSchema = z.union([
+  z.strictObject({ shared: z.boolean() }),
+  z.strictObject({ superseded: z.boolean() }),
+]);
+export type DocumentMark = z.infer<typeof documentMarkSchema>;
+
+/** The mark that a person can set on each kind. The others follow from the releases. */
+export const DOCUMENT_MARKS: Partial<Record<DocumentKind, 'shared' | 'superseded'>> = {
+  own: 'shared',
+  exemption70: 'superseded',
+  certificate: 'superseded',
+};
 
 /** Everything about a permit but its route: small, and open to change between revisions. */
 export const permitDetailsSchema = z.object({

@@ -1,16 +1,33 @@
-import { DOCUMENT_KINDS, documentSchema, idSchema, permitSchema } from '@otn/domain';
+import { documentMarkSchema, documentSchema, idSchema, permitSchema } from '@otn/domain';
 import * as z from 'zod';
-import { addDocument, deleteDocument, findDocument } from '../../../services/document.service';
+import {
+  addDocument,
+  deleteDocument,
+  findDocument,
+  markDocument,
+} from '../../../services/document.service';
 import { createDraftFromPdf, readStoredPermit } from '../../../services/permit-reading.service';
 import { idParams, type Endpoints } from '../../endpoints';
 import { acceptRawBodies, documentBody, fileNameSchema } from '../../raw-body';
 import { sendStoredFile } from '../../send-file';
 import { withProgress } from '../../with-progress';
 
-export const documentEndpoints: Endpoints = async (api, { context }) => {
-  const config = { access: 'member' } as const;
-  const path = '/permits/:id/documents/:documentId';
-  const params = idParams.extend({ documentId: idSchema });
+const newDocumentSchema = z
+  .object({
+    kind: documentSchema.shape.kind.exclude(['transferRecord']),
+    fileName: fileNameSchema,
+    revision: z.coerce.number().pipe(z.int32().positive()).optional(),
+  })
+  .refine(({ kind, revision }) => (kind === 'certificate') === (revision !== undefined), {
+    path: ['revision'],
+    error: 'A certificate names its revision, and no other kind does.',
+  });
+
+const config = { access: 'member' } as const;
+const path = '/permits/:id/documents/:documentId';
+const params = idParams.extend({ documentId: idSchema });
+
+const fileEndpoints: Endpoints = async (api, { context }) => {
   acceptRawBodies(api);
 
   api.post(
@@ -49,7 +66,7 @@ export const documentEndpoints: Endpoints = async (api, { context }) => {
       config,
       schema: {
         params,
-        querystring: z.object({ kind: z.enum(DOCUMENT_KINDS), fileName: fileNameSchema }),
+        querystring: newDocumentSchema,
         response: { 200: documentSchema },
       },
     },
@@ -68,5 +85,15 @@ export const documentEndpoints: Endpoints = async (api, { context }) => {
       await deleteDocument(context, caller, params, query.confirmName);
       return reply.status(204).send();
     },
+  );
+};
+
+export const documentEndpoints: Endpoints = async (api, { context }) => {
+  await api.register(fileEndpoints, { context });
+
+  api.patch(
+    path,
+    { config, schema: { params, body: documentMarkSchema, response: { 200: documentSchema } } },
+    ({ caller, params, body }) => markDocument(context, caller, params, body),
   );
 };

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Choice, Dialog, Notice, Stack } from '@/components/ui';
+import { selectPermit } from '@/data/permits';
 import { useErrorText } from '@/i18n';
+import { useAppSelector } from '@/store';
 import { useAddDocument } from '../hooks/use-documents';
 import { DOCUMENT_TYPES, pickFile, pickPhoto } from '../services/pick';
 
@@ -18,6 +20,7 @@ export function AddDocumentDialog({
   const { t } = useTranslation('documents');
   const errorText = useErrorText();
   const [kind, setKind] = useState<(typeof KINDS)[number]>('own');
+  const isReceived = useAppSelector((state) => selectPermit(state, permitId)?.shared);
   const add = useAddDocument(permitId, kind, onClose);
   const source = (pick: typeof pickPhoto) => ({
     disabled: add.isPending,
@@ -33,6 +36,7 @@ export function AddDocumentDialog({
         value={kind}
         onChange={setKind}
       />
+      {kind === 'own' && <Notice icon="eye-off" text={t(isReceived ? 'personal' : 'add.own')} />}
       {kind === 'exemption70' && <Notice icon="lock-closed" text={t('add.protected')} />}
       {add.error && <Notice tone="danger" text={errorText(add.error)} />}
       <Stack>

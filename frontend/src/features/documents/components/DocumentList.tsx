@@ -1,4 +1,10 @@
-import { DOCUMENT_KINDS, isProtected, type PermitDetails, type PermitDocument } from '@otn/domain';
+import {
+  DOCUMENT_KINDS,
+  DOCUMENT_MARKS,
+  isProtected,
+  type PermitDetails,
+  type PermitDocument,
+} from '@otn/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog, EmptyState, ListCard, Notice, Stack } from '@/components/ui';
@@ -23,13 +29,19 @@ export function DocumentList({ details: { permit, documents } }: { details: Perm
   // A dispatcher who drives must not show a permit at a check that is still being prepared.
   const sorted = documents
     .filter(({ unreleased }) => !unreleased)
+    .filter(({ kind, superseded }) => !(kind === 'transferRecord' && superseded))
     .sort((a, b) => rankOf(a) - rankOf(b) || b.addedAt.localeCompare(a.addedAt));
   const permitPdf = sorted.find(({ kind, superseded }) => kind === 'permit' && !superseded);
   const download = useSaveCopy();
   const stopDeleting = () => setDeleting(undefined);
 
   function refusalOf(document: PermitDocument) {
-    if (isProtected(document, permit, nowMs)) return t('remove.refused');
+    // What has not been sent can still be taken back.
+    if (document.remoteRef === '') return undefined;
+    if (isProtected(document, permit, nowMs)) {
+      const hint = DOCUMENT_MARKS[document.kind] ? ` ${t('remove.mistake')}` : '';
+      return t('remove.refused') + hint;
+    }
     return permit.shared && !document.personal ? t('remove.notYours') : undefined;
   }
   const refusal = deleting && refusalOf(deleting);
@@ -45,6 +57,7 @@ export function DocumentList({ details: { permit, documents } }: { details: Perm
             <DocumentRow
               key={document.id}
               document={document}
+              isReceived={permit.shared}
               isLocked={isProtected(document, permit, nowMs)}
               onDelete={() => setDeleting(document)}
             />

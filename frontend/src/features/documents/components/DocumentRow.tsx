@@ -3,19 +3,26 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Badge, IconButton, ListRow, Row } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { useAppSelector } from '@/store';
+import { selectUpload } from '@/store/slices/outbox.slice';
 import { PDF } from '../services/pick';
 
 interface DocumentRowProps {
   document: PermitDocument;
   isLocked: boolean;
+  /** The permit is another company's. */
+  isReceived: boolean;
   onDelete: () => void;
 }
 
-export function DocumentRow({ document, isLocked, onDelete }: DocumentRowProps) {
+export function DocumentRow({ document, isLocked, isReceived, onDelete }: DocumentRowProps) {
   const { t } = useTranslation('documents');
   const format = useFormat();
   const { id, permitId, kind, fileName, mimeType, sizeBytes, superseded, personal } = document;
-  const isWaiting = document.remoteRef === '';
+  const { revision, shared } = document;
+  const upload = useAppSelector((state) => selectUpload(state, id));
+  const isCompanys = kind === 'own' && !isReceived;
+  const edition = revision && t('revision', { revision });
   const type = mimeType.slice(mimeType.indexOf('/') + 1).toUpperCase();
 
   return (
@@ -23,7 +30,9 @@ export function DocumentRow({ document, isLocked, onDelete }: DocumentRowProps) 
       icon={mimeType === PDF ? 'document-text' : 'image'}
       tone={superseded ? 'neutral' : 'accent'}
       title={fileName}
-      subtitle={[t(`kind.${kind}`), type, format.bytes(sizeBytes)].join(' · ')}
+      subtitle={[t(`kind.${kind}`), edition, type, format.bytes(sizeBytes)]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={() => router.push(`/permits/${permitId}/document/${id}`)}
       trailing={
         <IconButton
@@ -34,11 +43,13 @@ export function DocumentRow({ document, isLocked, onDelete }: DocumentRowProps) 
         />
       }
     >
-      {(isLocked || superseded || isWaiting || personal) && (
+      {(isLocked || superseded || upload || personal || isCompanys) && (
         <Row wrap gap="xs">
           {superseded && <Badge tone="warning" icon="time" label={t('superseded')} />}
           {isLocked && <Badge tone="accent" icon="lock-closed" label={t('protected')} />}
-          {isWaiting && <Badge icon="cloud-upload-outline" label={t('waiting')} />}
+          {upload && !upload.refusal && <Badge icon="cloud-upload-outline" label={t('waiting')} />}
+          {upload?.refusal && <Badge tone="danger" icon="close" label={t('refused')} />}
+          {isCompanys && <Badge icon="people" label={t(shared ? 'shared' : 'companyOnly')} />}
           {personal && <Badge icon="person" label={t('personal')} />}
         </Row>
       )}

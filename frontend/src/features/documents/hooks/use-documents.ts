@@ -1,6 +1,12 @@
-import type { PermitDocument } from '@otn/domain';
+import type { DocumentMark, PermitDocument } from '@otn/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { addDocument, openDocument, removeDocument, type PickedFile } from '@/data/permits';
+import {
+  addDocument,
+  markDocument,
+  openDocument,
+  removeDocument,
+  type PickedFile,
+} from '@/data/permits';
 import { openInOtherApp, saveCopy } from '../services/hand-over';
 
 /** Where a document's file is on the device. It is fetched first if need be. */
@@ -31,6 +37,9 @@ export const useRemoveDocument = (
   typedName: string,
   onSuccess: () => void,
 ) => useMutation({ mutationFn: () => removeDocument(document, typedName), onSuccess });
+
+export const useMarkDocument = (document: PermitDocument) =>
+  useMutation({ mutationFn: (mark: DocumentMark) => markDocument(document, mark) });
 
 export const useSaveCopy = () =>
   useMutation({

@@ -1,4 +1,4 @@
-import type { PermitDocument } from '@otn/domain';
+import type { Permit, PermitDocument } from '@otn/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { lazy, Suspense, useState } from 'react';
@@ -21,6 +21,7 @@ import { usePermitDetails } from '@/features/permits';
 import { useErrorText } from '@/i18n';
 import { AppError, failureOf } from '@/lib/failure';
 import { makeStyles } from '@/theme';
+import { DocumentMark } from '../components/DocumentMark';
 import { PdfView } from '../components/PdfView';
 import { useDocumentUri, useOpenInOtherApp } from '../hooks/use-documents';
 import { PDF } from '../services/pick';
@@ -31,7 +32,7 @@ export function DocumentScreen() {
   const { id, documentId } = useLocalSearchParams<{ id: string; documentId: string }>();
   const { details, error, retry } = usePermitDetails(id);
   const document = details?.documents.find((other) => other.id === documentId);
-  if (document) return <Viewer document={document} />;
+  if (details && document) return <Viewer document={document} permit={details.permit} />;
 
   const failure = details ? new AppError('notFound') : error;
   return (
@@ -41,7 +42,7 @@ export function DocumentScreen() {
   );
 }
 
-function Viewer({ document }: { document: PermitDocument }) {
+function Viewer({ document, permit }: { document: PermitDocument; permit: Permit }) {
   const { t } = useTranslation(['documents', 'common']);
   const errorText = useErrorText();
   const styles = useStyles();
@@ -77,12 +78,16 @@ function Viewer({ document }: { document: PermitDocument }) {
             onBack={goBack}
             actions={actions}
           />
+          <DocumentMark document={document} permit={permit} />
           {handOver.error && <Notice tone="danger" text={errorText(handOver.error)} />}
         </Stack>
       )}
       {document.superseded && (
         <View style={styles.bar}>
-          <Notice tone="warning" text={t('supersededText')} />
+          <Notice
+            tone="warning"
+            text={t(document.kind === 'permit' ? 'supersededText' : 'setAsideText')}
+          />
         </View>
       )}
       <View style={[styles.content, !isFullScreen && styles.column]}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, ErrorState, Fact, Loading, Notice } from '@/components/ui';
 import { selectOfflineCopy } from '@/data/offline';
 import { selectPermit } from '@/data/permits';
+import { CertificateButton } from '@/features/documents/components/CertificateButton';
 import { OfflineCard } from '@/features/offline/components/OfflineCard';
 import { useApprovedRoute } from '@/features/permits';
 import { RevisionChanges } from '@/features/trip/components/RevisionChanges';
@@ -103,6 +104,7 @@ export function PermitBanners({ trip, stored }: Props) {
           onPress={() => trip.brief()}
         />
       )}
+      {isStanding(view) && <CertificateButton permitId={stored.permitId} />}
       {showsChanges && (
         <RevisionDialog trip={trip} stored={stored} onClose={() => setShowsChanges(false)} />
       )}

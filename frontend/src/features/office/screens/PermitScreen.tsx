@@ -6,6 +6,7 @@ import { Button, Notice, Row, Section, Text } from '@/components/ui';
 import { StatusBadge } from '@/features/permits';
 import { useFormat } from '@/i18n';
 import { BackLink } from '../components/BackLink';
+import { Evidence } from '../components/Evidence';
 import { Facts } from '../components/Facts';
 import { Loaded } from '../components/Loaded';
 import { Page } from '../components/Page';
@@ -26,10 +27,10 @@ function UnreleasedNotice({ permitId }: { permitId: string }) {
   return newest?.editedSince ? <Notice tone="warning" text={t('permit.unreleased')} /> : null;
 }
 
-function Revisions({ permitId }: { permitId: string }) {
-  const { t } = useTranslation('office');
+function Revisions({ details }: { details: PermitDetails }) {
+  const { t } = useTranslation(['office', 'documents']);
   const format = useFormat();
-  const revisions = useRevisions(permitId);
+  const revisions = useRevisions(details.permit.id);
   return (
     <Section title={t('permit.revisions')}>
       <Loaded query={revisions}>
@@ -39,9 +40,17 @@ function Revisions({ permitId }: { permitId: string }) {
             items={items}
             keyOf={({ revision }) => String(revision)}
             columns={[
-              { heading: t('permit.revision'), width: 140, cell: (item) => String(item.revision) },
-              { heading: t('permit.releasedAt'), cell: (item) => format.dateTime(item.releasedAt) },
-              { heading: t('permit.releasedBy'), cell: (item) => item.releasedBy },
+              { heading: t('permit.revision'), width: 100, cell: (item) => String(item.revision) },
+              {
+                heading: t('permit.releasedAt'),
+                width: 180,
+                cell: (item) => format.dateTime(item.releasedAt),
+              },
+              { heading: t('permit.releasedBy'), width: 200, cell: (item) => item.releasedBy },
+              {
+                heading: t('documents:certificate.evidence'),
+                cell: (item) => <Evidence details={details} revision={item.revision} />,
+              },
             ]}
           />
         )}
@@ -89,7 +98,7 @@ function Overview(details: PermitDetails) {
           />
         </Section>
       )}
-      {isReleased && !permit.shared && <Revisions permitId={permit.id} />}
+      {isReleased && !permit.shared && <Revisions details={details} />}
     </>
   );
 }

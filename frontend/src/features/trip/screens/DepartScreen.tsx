@@ -24,6 +24,7 @@ import { selectRunningTrip } from '@/store/slices/trip.slice';
 import { BackToTripButton } from '../components/BackToTripButton';
 import { Briefing } from '../components/Briefing';
 import { Check } from '../components/Check';
+import { CoDriverCheck } from '../components/CoDriverCheck';
 import { BatteryCheck, LocationCheck, NoticesCheck } from '../components/DeviceChecks';
 import { DrivingTimeCheck } from '../components/DrivingTimeCheck';
 import { LocationDialog } from '../components/LocationDialog';
@@ -102,6 +103,7 @@ export function DepartScreen({ permitId, part }: { permitId: string; part?: stri
           {route && !isInvalid && (
             <DrivingTimeCheck route={route} timeZone={permit.timeZone} nowMs={nowMs} />
           )}
+          <CoDriverCheck details={details} conditions={conditions} />
           <SoundCheck conditions={conditions} />
           <VoicesCheck conditions={conditions} />
           <LocationCheck access={access} onChanged={askAgain} />

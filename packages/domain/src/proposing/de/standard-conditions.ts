@@ -53,9 +53,12 @@ const CITING_WORDS =
   /\b(?:auflagen?|rgst|1992|2013|nr|ziffer|siehe|gem(?:aess)?|nach|der|die|es|gilt|gelten|ist|sind|zu|beachten|einzuhalten|und|sowie|fahrzeit(?:en)?)\b/g;
 
 /** With words of its own beside it, a number may be the permit's own count, so the words decide. */
-export function citedRules(text: string): Rule[] {
+export function citedNumbers(text: string): string[] {
   const numbers = text.replace(CITING_WORDS, ' ');
   if (!CITES.test(text) || /\p{L}|\d[.,]\d/u.test(numbers.replace(/(\d\d),(?=\d\d)/g, '$1 ')))
     return [];
-  return (numbers.match(/\d+/g) ?? []).flatMap((number) => RGST[number] ?? []);
+  return numbers.match(/\d+/g) ?? [];
 }
+
+export const citedRules = (text: string): Rule[] =>
+  citedNumbers(text).flatMap((number) => RGST[number] ?? []);

@@ -1,0 +1,1 @@
+export { transferRecordPdf as default } from './transfer-record';

@@ -1,0 +1,100 @@
+import {
+  formatPermitId,
+  type Condition,
+  type Confirmation,
+  type CoverSheet,
+  type PartSummary,
+} from '@otn/domain';
+import { formatsFor } from './formats';
+import { fill, labelsFor, partTitle, type Labels } from './labels';
+import { Paper } from './paper';
+import { ruleLines } from './rule-lines';
+
+/** Some 150 pages. All words of a permit at the limits would keep its release waiting for minutes. */
+const QUOTED_CHARS = 500_000;
+
+export interface TransferRecord {
+  permitId: string;
+  revision: number;
+  cover: CoverSheet;
+  pdf: { fileName: string; sha256: string };
+  released: Pick<Confirmation, 'name' | 'at'>;
+  software: string;
+  map: { name: string; id: string; builtAt: string };
+  parts: (PartSummary & { conditions: Condition[] })[];
+  confirmations: Record<string, Confirmation>;
+  language: string;
+}
+
+function writeConditions(
+  paper: Paper,
+  { parts, confirmations, cover }: TransferRecord,
+  labels: Labels,
+) {
+  const format = formatsFor(labels, cover.timeZone);
+  const all = parts.flatMap(({ conditions }) => conditions);
+  const isShortened = all.reduce((sum, { text }) => sum + text.length, 0) > QUOTED_CHARS;
+  const mostChars = isShortened ? Math.floor(QUOTED_CHARS / all.length) : Infinity;
+  if (isShortened) paper.paragraph(labels.transfer.shortened);
+
+  function row(condition: Condition) {
+    const { id, text, general, sourcePage } = condition;
+    const confirmed = confirmations[id];
+    return [
+      String(sourcePage ?? '–'),
+      text.length > mostChars ? `${text.slice(0, mostChars)} […]` : text,
+      general ? labels.general : `${format.place(condition)}\n${format.position(condition)}`,
+      ruleLines(condition, labels)
+        .map((line) => line.text)
+        .join('\n'),
+      confirmed ? `${confirmed.name}\n${format.time(confirmed.at)}` : labels.transfer.withRelease,
+    ];
+  }
+
+  for (const part of parts) {
+    paper.heading(`${partTitle(part, labels)} · ${format.number(part.lengthM / 1000)} km`);
+    paper.table(
+      [
+        { heading: labels.sourcePage, width: 50 },
+        { heading: labels.text },
+        { heading: labels.fromStart, width: 115 },
+        { heading: labels.rulesHeading, width: 150 },
+        { heading: labels.transfer.confirmed, width: 130 },
+      ],
+      part.conditions.map(row),
+      labels.noConditions,
+    );
+  }
+}
+
+/** What one release took over from the permit, for whoever signs the function certificate. */
+export async function transferRecordPdf(record: TransferRecord) {
+  const { cover, revision, pdf, released, map } = record;
+  const labels = labelsFor(record.language);
+  const { transfer } = labels;
+  const format = formatsFor(labels, cover.timeZone);
+  const edition = `${cover.number} · ${labels.revision} ${revision}`;
+  const paper = new Paper(
+    `${transfer.title} ${edition}`,
+    (page, pages) => [labels.page(page, pages), transfer.title, edition].join(' · '),
+    'landscape',
+  );
+
+  paper.title(transfer.title, cover.title);
+  paper.paragraph(transfer.notACertificate);
+  paper.facts([
+    [labels.number, cover.number],
+    [labels.authority, cover.authority],
+    [labels.haulier, cover.haulier],
+    [labels.validity, `${format.day(cover.validFrom)} – ${format.day(cover.validTo)}`],
+    [transfer.pdf, `${pdf.fileName}\nSHA-256 ${pdf.sha256}`],
+    [labels.permitId, formatPermitId(record.permitId)],
+    [labels.revision, String(revision)],
+    [transfer.released, fill(transfer.releasedBy, { ...released, at: format.time(released.at) })],
+    [labels.timeZone, cover.timeZone],
+    [transfer.map, fill(transfer.mapBuilt, { ...map, at: format.time(map.builtAt) })],
+    [transfer.software, record.software],
+  ]);
+  writeConditions(paper, record, labels);
+  return { fileName: `${transfer.title} ${revision}.pdf`, bytes: await paper.finish() };
+}
