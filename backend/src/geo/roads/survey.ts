@@ -85,8 +85,8 @@ export function surveyLine(
     ({ chainageM }, index) =>
       Math.floor(chainageM / 500) !== Math.floor((route[index + 1]?.chainageM ?? -1) / 500),
   );
-  // Moving an end along its street, or mending a spelling, moves nothing else.
-  const unsure = doubts.filter(({ code }) => !['start', 'end', 'spelling'].includes(code));
+  // Mending a spelling moves nothing.
+  const unsure = doubts.filter(({ code }) => code !== 'spelling');
   const cells = cellsAlong([...route.slice(0, 1), ...waymarks], JUNCTION_REACH_M);
   return {
     network,

@@ -18,7 +18,7 @@ import { findSteps } from './steps';
 
 /** A yard's coordinates lie beside its street. */
 const END_REACH_M = 150;
-/** How much of the line is marked where an end's place on its street is not known. */
+/** An end whose place is not known has its street marked, and at least this much. */
 const END_DOUBT_M = 50;
 
 const hintOf = (roads: Roads, { at, town }: RouteEnd): EndHint => ({
@@ -76,9 +76,11 @@ export function findLine(roads: Roads, words: RouteWords): LineFromWords {
   const doubts = doubtsOf(line, found, end.at ? [] : otherEnds, start.at !== undefined);
   const isMissed = ({ at }: EndHint, point: LatLon) => !at || apartM(at, point) > END_REACH_M;
   if (isMissed(start, points[0]!)) {
-    doubts.push({ code: 'start', fromM: 0, toM: END_DOUBT_M, words: steps[0]!.item.words });
+    const toM = Math.max(END_DOUBT_M, line.findLast(({ visit }) => visit.step === 0)?.toM ?? 0);
+    doubts.push({ code: 'start', fromM: 0, toM, words: steps[0]!.item.words });
   }
-  const atEnd = { fromM: lengthM - END_DOUBT_M, toM: lengthM };
+  const lastStreetM = line.find(({ visit }) => visit.step === last!.step)!.fromM;
+  const atEnd = { fromM: Math.min(lastStreetM, lengthM - END_DOUBT_M), toM: lengthM };
   if (unreached) doubts.push({ ...noLine(unreached.item.words), ...atEnd });
   else if (isMissed(end, points.at(-1)!)) {
     doubts.push({ code: 'end', ...atEnd, words: steps.at(-1)!.item.words });
