@@ -79,6 +79,8 @@ function sight(route: GuidedRoute, reading: Reading, place: Place, prior: Prior)
   }
   let [since, fromM] = [t, place.m];
   for (const rival of rivals) {
+    // The far arm of a loop, followed backwards, meets the lead at its tip and must not replace it.
+    if (heir && rival.motion.v < 0) continue;
     const rivalDoubt = rival.doubt + stepDoubt(rival.motion, reading, place, angles, unseenS);
     // Against a fresh start, a track keeps its history even where the two are doubted alike.
     if (rivalDoubt === Infinity || (from && rivalDoubt >= doubt)) continue;
