@@ -65,7 +65,7 @@ export function DriveLayout(props: DriveLayoutProps) {
   const { density, ...fitted } = useFittingDensity(height - belowCardsPx, mapPx);
 
   const { position, headingDeg, speedKmh, estimated, status, leftAt } = view;
-  const guiding = status === 'onRoute' && !view.wrongWay && !view.paused;
+  const guiding = status === 'onRoute' && !view.wrongWay && !view.wrongTurn && !view.paused;
   const turn = guiding && view.turn;
   const hasConditions = plan.conditions?.some(({ general }) => !general);
 
