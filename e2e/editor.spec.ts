@@ -138,6 +138,7 @@ test('a table from German Excel is previewed, and the rehearsal names a text tha
   await page.getByTestId('draft-condition').filter({ hasText: 'Needs a place' }).click();
   await expect(page).toHaveURL(/condition=/);
   await expect(page.getByText('Marker: km 43,2')).toBeVisible();
+  await page.getByLabel('Speed limit', { exact: true }).clear();
   await page.getByLabel('Speed limit', { exact: true }).pressSequentially('7,5 km/h');
   await page.getByLabel('Announce ahead').clear();
   await page.keyboard.type('1.000');
@@ -153,7 +154,7 @@ test('a table from German Excel is previewed, and the rehearsal names a text tha
   await expect(page.getByRole('button', { name: /^Ends \d+\sm past its place/ })).toContainText(
     'Die Gegenfahrbahn',
   );
-  await button(page, 'Listen to the simulation').nth(1).click();
+  await page.getByRole('button', { name: 'Listen to the simulation' }).nth(1).click();
   await expect(page.getByTestId('next-condition')).toBeVisible();
 });
 
