@@ -6,8 +6,6 @@ export default defineConfig({
   timeout: 300_000,
   expect: { timeout: 20_000 },
   workers: 2,
-  // Maps are drawn without a GPU there, so a busy moment can time a step out. A retry is reported.
-  retries: process.env.CI ? 2 : 0,
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   use: {

@@ -106,7 +106,12 @@ export const handleLayers = ({
     },
     paint: { 'text-color': label, 'text-halo-color': halo, 'text-halo-width': 1.5 },
   },
-  ...pin(HANDLES, 'bridge', 'bridge', { radius: 4, fill: onPin, edge: waterLabel, ink: onPin }),
+  ...pin(HANDLES, 'route-bridge', 'bridge', {
+    radius: 4,
+    fill: onPin,
+    edge: waterLabel,
+    ink: onPin,
+  }),
   ...pin(HANDLES, 'stretch-end', 'end', {
     radius: 8,
     fill: marker,

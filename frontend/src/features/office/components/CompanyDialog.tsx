@@ -9,10 +9,11 @@ import {
   type Company,
   type IssuedAccount,
 } from '@otn/domain';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { ConfirmDialog, FormField } from '@/components/ui';
+import { DayPicker } from '@/components/ui/DayPicker';
 import { changeCompany, createCompany } from '../api/office.api';
 import { useChange } from '../hooks/use-office-data';
 import { ErrorNotice } from './Loaded';
@@ -45,7 +46,7 @@ interface CompanyDialogProps {
 
 export function CompanyDialog({ company, onIssued, onClose }: CompanyDialogProps) {
   const { t } = useTranslation('office');
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(company ? CHANGED : NEW),
     defaultValues: {
       name: company?.name ?? '',
@@ -54,6 +55,7 @@ export function CompanyDialog({ company, onIssued, onClose }: CompanyDialogProps
       dispatcherEmail: '',
     },
   });
+  const lastDay = parseDay(useWatch({ control, name: 'subscriptionEnd' }));
   const saving = useChange(({ dispatcherEmail, ...change }: z.infer<typeof NEW>) =>
     company
       ? changeCompany(company.id, change).then(onClose)
@@ -73,7 +75,9 @@ export function CompanyDialog({ company, onIssued, onClose }: CompanyDialogProps
       <FormField
         {...field}
         name="subscriptionEnd"
-        icon="calendar-outline"
+        trailing={
+          <DayPicker value={lastDay} onChange={(day) => setValue('subscriptionEnd', day)} />
+        }
         label={t('subscription.lastDay')}
         hint={t('subscription.lastDayHint')}
       />
