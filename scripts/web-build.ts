@@ -11,6 +11,7 @@ import {
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { createCanvas, loadImage } from '@napi-rs/canvas';
 import { generateSW } from 'workbox-build';
 import { EXPO } from './expo';
 import { writeMapAssets } from './map-assets';
@@ -36,6 +37,34 @@ function exportApp() {
   rmSync(out, { recursive: true, force: true });
   mkdirSync(join(root, 'dist'), { recursive: true });
   renameSync(join(root, 'frontend/dist'), out);
+}
+
+/**
+ * Expo gathers what any two screens share in one chunk, and has the page load it at once. Signing in
+ * needs none of it, so the page only names it, for `providers/chunk-loader.ts`.
+ */
+function deferSharedChunk() {
+  const page = join(out, 'index.html');
+  const html = readFileSync(page, 'utf8');
+  const [tag, path] = /<script src="([^"]*__common[^"]*)"[^>]*><\/script>/.exec(html) ?? [];
+  if (!tag) throw new Error('The page has no shared chunk.');
+  writeFileSync(page, html.replace(tag, '').replace('<body', `<body data-shared-chunk="${path}"`));
+}
+
+/** The sizes that `manifest.webmanifest` names. */
+async function writeIcons() {
+  const icon = await loadImage(join(root, 'frontend/assets/icon.png'));
+  for (const px of [192, 512]) {
+    const canvas = createCanvas(px, px);
+    Object.assign(canvas.getContext('2d'), { imageSmoothingQuality: 'high' }).drawImage(
+      icon,
+      0,
+      0,
+      px,
+      px,
+    );
+    writeFileSync(join(out, `icon-${px}.png`), await canvas.encode('png'));
+  }
 }
 
 async function writeServiceWorker() {
@@ -65,6 +94,8 @@ async function compress(path: string) {
 
 console.log('Building the website…');
 exportApp();
+deferSharedChunk();
+await writeIcons();
 for (const [name, source] of Object.entries(VENDOR)) {
   cpSync(join(root, 'node_modules', source), join(out, 'vendor', name), { recursive: true });
 }

@@ -5,6 +5,7 @@ import { backoffMs } from '@/lib/backoff';
 import { onChanceToConnect } from '@/lib/connection';
 import { observable } from '@/lib/observable';
 import { setAlarm } from '@/lib/scheduler';
+import { store } from '@/store';
 
 type LoadChunk = (path: string) => Promise<void>;
 
@@ -46,6 +47,27 @@ const untilLoaded =
     }
   };
 
+const isSignedIn = () => !!store.getState().account.user;
+
+const nextSignIn = () =>
+  new Promise<void>((resolve) => {
+    const stop = store.subscribe(() => {
+      if (!isSignedIn()) return;
+      stop();
+      resolve();
+    });
+  });
+
+/** Any screen may need what the screens share. Signed out, only texts are loaded, which do not. */
+const withSharedChunk =
+  (load: LoadChunk): LoadChunk =>
+  async (path) => {
+    // The router asks for every layout as it starts, long before it shows one.
+    if (path.includes('/_layout-') && !isSignedIn()) await nextSignIn();
+    const shared = isSignedIn() && document.body.dataset.sharedChunk;
+    await Promise.all([load(path), shared && load(shared)]);
+  };
+
 /** Metro calls this for every `import()` of a chunk. */
 const metro = globalThis as unknown as { __loadBundleAsync: LoadChunk };
-metro.__loadBundleAsync = untilLoaded(metro.__loadBundleAsync);
+metro.__loadBundleAsync = untilLoaded(withSharedChunk(metro.__loadBundleAsync));
