@@ -52,7 +52,8 @@ export async function installGps(page: Page, { realMs = 8, burst = 1 } = {}) {
     });
 
     const watchers = new Map();
-    let lastWatchId = 0;
+    // As in WebKit, the numbers are not the ones that a library would count by itself.
+    let lastWatchId = 100;
     const asking = [];
     const latest = () => ({ coords: JSON.parse(sessionStorage.gpsCoords), timestamp: now() });
     Object.assign(navigator.geolocation, {

@@ -17,15 +17,18 @@ async function put(path: string, offset: number, part: Blob) {
   forgetUrl(path);
   // Without this, the browser may clear the files when the disk runs low.
   void navigator.storage?.persist();
-  await set([path, offset], part, parts).catch((error: unknown) => {
-    throw new AppError('storageFull', { cause: error });
-  });
+  await set([path, offset], part, parts)
+    // A private window of Safari stores bytes, but no blobs.
+    .catch(async () => set([path, offset], await part.arrayBuffer(), parts))
+    .catch((error: unknown) => {
+      throw new AppError('storageFull', { cause: error });
+    });
 }
 
 /** Null where there is no such file. */
 export async function readBlob(path: string): Promise<Blob | null> {
   const blobs = await parts('readonly', (store) =>
-    promisifyRequest(store.getAll(partsOf(path)) as IDBRequest<Blob[]>),
+    promisifyRequest(store.getAll(partsOf(path)) as IDBRequest<BlobPart[]>),
   );
   return blobs.length > 0 ? new Blob(blobs) : null;
 }

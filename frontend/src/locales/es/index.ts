@@ -1,6 +1,7 @@
 import rules from '@otn/domain/locales/es.json';
 import speech from '@otn/voice/locales/es.json';
 import auth from './auth.json';
+import browser from './browser.json';
 import common from './common.json';
 import conditions from './conditions.json';
 import contacts from './contacts.json';
@@ -21,6 +22,7 @@ import warnings from './warnings.json';
 
 export default {
   auth,
+  browser,
   common,
   conditions,
   contacts,

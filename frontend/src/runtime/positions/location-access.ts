@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { logged } from '@/lib/log';
+import { askToAllow, isAllowed } from './permission';
 import { askToNotify } from './watchdog';
 
 /** `off`: allowed, but the device's location is switched off. */
@@ -13,7 +14,7 @@ export const allowsGuidance = (access: LocationAccess) =>
 export const CAN_GUIDE_LOCKED = Platform.OS !== 'web';
 
 export async function checkLocationAccess(): Promise<LocationAccess> {
-  if (!(await Location.getForegroundPermissionsAsync()).granted) return 'denied';
+  if (!(await isAllowed())) return 'denied';
   if (!(await Location.hasServicesEnabledAsync())) return 'off';
   if (!CAN_GUIDE_LOCKED) return 'whileUsing';
   return (await Location.getBackgroundPermissionsAsync()).granted ? 'always' : 'whileUsing';
@@ -21,7 +22,6 @@ export async function checkLocationAccess(): Promise<LocationAccess> {
 
 /** Asks for "while using", which all guidance needs. */
 export async function askLocationAccess(): Promise<LocationAccess> {
-  if ((await Location.requestForegroundPermissionsAsync()).granted)
-    await askToNotify().catch(logged('ask to show notices'));
+  if (await askToAllow()) await askToNotify().catch(logged('ask to show notices'));
   return checkLocationAccess();
 }

@@ -1,15 +1,18 @@
-import * as Location from 'expo-location';
+import type { LocationObject } from 'expo-location';
 
-const OPTIONS = { accuracy: Location.Accuracy.BestForNavigation, enableHighAccuracy: true };
+let watchId: number | undefined;
 
-let watcher: Location.LocationSubscription | undefined;
-
-/** A page gets positions only while it is open. */
-export async function startReceiver(onLocation: (location: Location.LocationObject) => void) {
-  watcher ??= await Location.watchPositionAsync(OPTIONS, onLocation);
+/**
+ * A page gets positions only while it is in view. expo-location's watcher is not used: it takes the
+ * browser's number for a watch to be its own, and drops every position where the two differ.
+ */
+export async function startReceiver(onLocation: (location: LocationObject) => void) {
+  // A watch that was refused stays dead, also once location is allowed again.
+  await stopReceiver();
+  watchId = navigator.geolocation.watchPosition(onLocation, null, { enableHighAccuracy: true });
 }
 
 export async function stopReceiver() {
-  watcher?.remove();
-  watcher = undefined;
+  if (watchId !== undefined) navigator.geolocation.clearWatch(watchId);
+  watchId = undefined;
 }

@@ -2,22 +2,37 @@ import { Asset } from 'expo-asset';
 import silenceFile from '@assets/sounds/silence.wav';
 import toneFile from '@assets/sounds/tone.wav';
 import { logged } from '@/lib/log';
+import { onFirstTap } from './first-tap.web';
 
 const soundOf = (file: number) => new Audio(Asset.fromModule(file).uri);
 
 /** A browser refuses sound until the page has been touched. The card still shows. */
 const play = (sound: HTMLAudioElement) => void sound.play().catch(logged('play a sound'));
 
-let silence: HTMLAudioElement | undefined;
+let sounds: Record<'silence' | 'tone', HTMLAudioElement> | undefined;
+const getSounds = () =>
+  (sounds ??= {
+    silence: Object.assign(soundOf(silenceFile), { loop: true }),
+    tone: soundOf(toneFile),
+  });
+
+// Other browsers take any tap as leave to be heard. WebKit, which is every browser on iOS, drops all
+// speech until one utterance has begun inside a tap, and wants the same of each audio element.
+onFirstTap(() => {
+  if (!navigator.vendor.startsWith('Apple')) return;
+  window.speechSynthesis?.speak(new SpeechSynthesisUtterance(''));
+  for (const sound of Object.values(getSounds())) sound.load();
+});
 
 /** A loop of silence has a Bluetooth speaker awake before the first word. */
 export async function setTalking(talking: boolean) {
-  silence ??= Object.assign(soundOf(silenceFile), { loop: true });
+  const { silence } = getSounds();
   if (talking) play(silence);
   else silence.pause();
 }
 
-export const playTone = (volume: number) => play(Object.assign(soundOf(toneFile), { volume }));
+export const playTone = (volume: number) =>
+  play(Object.assign(getSounds().tone, { volume, currentTime: 0 }));
 
 /** A page's timers keep running, and it cannot learn of a call. */
 export const setBeating = (_beating: boolean) => {};

@@ -2,8 +2,9 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId } from 'react';
 import { AppState } from 'react-native';
 import { logged } from '@/lib/log';
+import { needsTap } from '@/runtime/speech/first-tap';
 
-/** A browser may refuse the lock, and drops it whenever the page is hidden. */
+/** A browser may refuse the lock until it has been touched, and drops it whenever the page is hidden. */
 export function useScreenAwake() {
   const tag = useId();
   useEffect(() => {
@@ -13,7 +14,9 @@ export function useScreenAwake() {
     const returns = AppState.addEventListener('change', (state) => {
       if (state === 'active') void keepAwake();
     });
+    const stopAwaitingTap = needsTap.subscribe(keepAwake);
     return () => {
+      stopAwaitingTap();
       returns.remove();
       deactivateKeepAwake(tag).catch(refused);
     };

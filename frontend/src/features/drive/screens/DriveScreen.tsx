@@ -8,6 +8,7 @@ import { useObservable } from '@/lib/use-observable';
 import { abandonTrip, activeTrip } from '@/runtime/trip/trips';
 import { useAppSelector } from '@/store';
 import { selectLatestTrip, type StoredTrip } from '@/store/slices/trip.slice';
+import { BrowserBanners } from '../components/BrowserBanners';
 import { CallDispatcher } from '../components/CallDispatcher';
 import { DriveLayout } from '../components/DriveLayout';
 import { ArrivalRow, TimeBanner } from '../components/DrivingTimes';
@@ -63,6 +64,7 @@ function RunningTrip({ stored }: { stored: StoredTrip }) {
       banners={
         <>
           <LocationBanner />
+          <BrowserBanners />
           <PermitBanners trip={trip} stored={stored} />
           <TimeBanner watch={trip.times} />
         </>

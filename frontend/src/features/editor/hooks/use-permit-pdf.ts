@@ -1,17 +1,28 @@
 import { type Draft, findPassages, lettersOf, type PermitDetails } from '@otn/domain';
 import { useQuery } from '@tanstack/react-query';
-import type { PDFDocumentProxy } from 'pdfjs-dist';
+import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { useMemo, useState } from 'react';
 import { openDocument } from '@/data/permits';
 import { logged } from '@/lib/log';
 import type { PdfPlace } from '@/features/documents/components/PdfView.types';
 import { guessLanguage } from '../services/language';
 
+type TextContent = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
+
+/** `getTextContent` fails in WebKit, whose streams are not async-iterable. */
+async function readText(page: PDFPageProxy) {
+  const reader = (page.streamTextContent() as ReadableStream<TextContent>).getReader();
+  const items: TextContent['items'] = [];
+  for (let part = await reader.read(); !part.done; part = await reader.read()) {
+    items.push(...part.value.items);
+  }
+  return items.map((item) => ('str' in item ? item.str : '')).join(' ');
+}
+
 async function readPages(pdf: PDFDocumentProxy) {
   const texts: string[] = [];
   for (let number = 1; number <= pdf.numPages; number++) {
-    const { items } = await (await pdf.getPage(number)).getTextContent();
-    texts.push(items.map((item) => ('str' in item ? item.str : '')).join(' '));
+    texts.push(await readText(await pdf.getPage(number)));
   }
   return { letters: texts.map(lettersOf), language: guessLanguage(texts.join(' ')) };
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, goBack, Row } from '@/components/ui';
 import { Banner } from '@/features/drive/components/Banner';
+import { BrowserBanners } from '@/features/drive/components/BrowserBanners';
 import { DriveLayout } from '@/features/drive/components/DriveLayout';
 import { HoldButton } from '@/features/drive/components/HoldButton';
 import { JoinBanner } from '@/features/drive/components/JoinBanner';
@@ -31,6 +32,7 @@ function Guiding({ navigation }: { navigation: Navigation }) {
   const banners = (
     <>
       <LocationBanner />
+      <BrowserBanners />
       {status === 'finished' ? (
         <Banner tone="accent" icon="flag" title={t('drive:status.finished')} text={goal.label} />
       ) : (

@@ -5,15 +5,17 @@ import { bytesOf, selectIsOfflineReady, selectOfflineCopy } from '@/data/offline
 import { useErrorText, useFormat } from '@/i18n';
 import { AppError } from '@/lib/failure';
 import { useAppSelector } from '@/store';
+import { useMayBeCleared } from '../hooks/use-may-be-cleared';
 
 /** Download for offline, for a released permit: its button, its progress and its result. */
 export function OfflineCard({ permitId }: { permitId: string }) {
-  const { t } = useTranslation('offline');
+  const { t } = useTranslation(['offline', 'browser']);
   const format = useFormat();
   const errorText = useErrorText();
   const copy = useAppSelector((state) => selectOfflineCopy(state, permitId));
   const isReady = useAppSelector((state) => selectIsOfflineReady(state, permitId));
   const transfer = useAppSelector((state) => state.transfers[permitId]);
+  const mayBeCleared = useMayBeCleared(isReady);
   const isBusy = !isReady && transfer !== undefined && transfer.phase !== 'failed';
   const state = isReady ? 'ready' : isBusy ? 'loading' : copy ? 'outdated' : 'missing';
   const progress = transfer?.phase === 'loading' ? transfer : undefined;
@@ -56,6 +58,7 @@ export function OfflineCard({ permitId }: { permitId: string }) {
       {uncovered?.length ? (
         <Notice tone="warning" text={t('uncovered', { parts: uncovered.join('; ') })} />
       ) : null}
+      {isReady && mayBeCleared && <Notice tone="neutral" text={t('browser:mayBeCleared')} />}
       {!isReady && !isBusy && (
         <Button
           variant="soft"

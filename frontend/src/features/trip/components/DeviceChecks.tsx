@@ -16,7 +16,7 @@ interface LocationCheckProps {
 }
 
 export function LocationCheck({ access, onChanged }: LocationCheckProps) {
-  const { t } = useTranslation('drive');
+  const { t } = useTranslation(['drive', 'browser']);
   const check = { icon: 'locate', title: t('depart.location.title') } as const;
   async function allowAlways() {
     const { granted, canAskAgain } = await requestBackgroundPermissionsAsync();
@@ -29,7 +29,13 @@ export function LocationCheck({ access, onChanged }: LocationCheckProps) {
   if (access !== 'whileUsing')
     return <Check {...check} result="blocked" text={t(`location.${access}`)} />;
   if (!CAN_GUIDE_LOCKED)
-    return <Check {...check} result="warning" text={t('depart.location.browser')} />;
+    return (
+      <Check
+        {...check}
+        result="warning"
+        text={`${t('depart.location.browser')} ${t('browser:keepScreenOn')}`}
+      />
+    );
   return (
     <Check {...check} result="warning" text={t('depart.location.whileUsing')}>
       <Button
