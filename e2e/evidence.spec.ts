@@ -1,12 +1,15 @@
-import { pdfFile } from './support/sample-files';
+import { fixAt, installGps } from './support/gps';
 import { restate } from './support/rules';
+import { pdfFile } from './support/sample-files';
 import { button, DISPATCHER, downloadForOffline, expect, signIn, test } from './support/test';
 
 test('a certificate goes from the office into the cab, and holds for its revision', async ({
   page,
   server,
 }) => {
-  const { id } = (await server.demoBundle()).permit;
+  const gps = await installGps(page);
+  const { permit, routePoints } = await server.demoBundle();
+  const { id } = permit;
   const office = await server.as(DISPATCHER);
   const { version, draft } = await office('GET', `/permits/${id}/draft`);
   const general = draft.conditions.find((each) => each.general);
@@ -32,8 +35,10 @@ test('a certificate goes from the office into the cab, and holds for its revisio
   await page.goto(`/permits/${id}/depart`);
   await expect(page.getByText('A certificate for revision 2 is on this device')).toBeVisible();
 
-  await page.goto(`/permits/${id}/documents`);
-  await page.getByText('Bescheinigung.pdf').click();
+  await button(page, 'Start guidance').click();
+  await expect(page.getByTestId('trip-status')).toBeVisible();
+  await gps.stand(fixAt(routePoints, 0), 3);
+  await button(page, 'Show certificate').click();
   await expect(page.getByText('Blatt 1')).toBeAttached();
   await page.getByRole('switch', { name: 'Mark as superseded' }).click();
   await expect(page.getByText('Do not show it at a check.')).toBeVisible();

@@ -68,7 +68,7 @@ test('a PDF that 0.1.0 stored but never released is kept from drivers', async ()
     from documents join revisions using (permit_id) where id = permit_document_id limit 1`);
   await migrate(db);
   const { rows } = await db.execute(sql`select documents.id from documents
-    join permits on permits.id = permit_id where pending and revision > 0`);
+    join permits on permits.id = permit_id where pending and permits.revision > 0`);
   expect(rows).toEqual([{ id: 'mistake' }]);
 });
 

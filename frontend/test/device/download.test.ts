@@ -18,7 +18,9 @@ async function checkedCopy(app: any, device: any) {
   if (!copy) return undefined;
   const { documents, parts } = app.selectPermitDetails(app.state(), fleet.permitId);
   const sums = Object.keys(copy.files).map((path) => md5(device.files.get(path)));
-  expect(sums).toEqual(expect.arrayContaining(documents.map((document: any) => document.md5)));
+  // A later revision's transfer record comes with that revision.
+  const due = documents.filter(({ revision = 0 }: any) => revision <= copy.revision);
+  expect(sums).toEqual(expect.arrayContaining(due.map((document: any) => document.md5)));
   expect(copy.corridorPath).toContain(md5(device.files.get(copy.corridorPath)));
   app.life.requests.length = 0;
   for (const { id } of parts) {
