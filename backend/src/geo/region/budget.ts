@@ -20,7 +20,7 @@ interface Build {
 const MB = 1e6;
 
 /** Bytes of disk at the peak, for each byte of the extract. */
-const DISK = { read: 5, index: 1.5, map: 3, graph: 6 };
+const DISK = { read: 3, index: 1.5, map: 2, graph: 5 };
 const BASE_MEMORY = 400 * MB;
 const THREAD_MEMORY = 350 * MB;
 /** Bytes of memory in Valhalla's builder, for each byte of the extract. */

@@ -3,16 +3,16 @@ const WEIGHTS = {
   survey: 1,
   nodes: 10,
   members: 1,
-  ways: 20,
-  relations: 3,
+  ways: 26,
+  relations: 1,
   roadNodes: 5,
-  findings: 4,
+  findings: 7,
   pieces: 2,
   places: 2,
-  roads: 6,
-  cells: 18,
+  roads: 4,
+  cells: 27,
   tiles: 1,
-  graph: 35,
+  graph: 20,
 };
 
 export type Step = keyof typeof WEIGHTS;
