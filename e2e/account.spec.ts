@@ -90,9 +90,10 @@ test('settings last, storage is freed, and the next user sees nothing', async ({
   await page.getByRole('button', { name: 'Language' }).click();
   await page.getByRole('radio', { name: 'Deutsch' }).click();
   await page.getByRole('button', { name: 'Abmelden' }).click();
-  await page.getByLabel('E-mail').fill(ESCORT);
-  await page.getByLabel('Password').fill('demo-password');
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  // Sign-in keeps the language, and the next user gets their own.
+  await page.getByLabel('E-Mail').fill(ESCORT);
+  await page.getByLabel('Passwort').fill('demo-password');
+  await page.getByRole('button', { name: 'Anmelden' }).click();
   await expect(page.getByText('No permits yet')).toBeVisible();
   await expect(page.getByText(DEMO)).toHaveCount(0);
 });

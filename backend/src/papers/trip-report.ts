@@ -60,6 +60,7 @@ export function tripReportPdf({ trip, events, conditions, timeZone, language }: 
   const labels = labelsFor(language);
   const format = formatsFor(labels, timeZone);
   const summary = summariseTrip(events, conditions);
+  const { joined } = summary;
   const heardAt = (beforeM: number) =>
     `${format.metres(Math.abs(beforeM))} ${beforeM < 0 ? labels.after : labels.before}`;
   const name = trip.permitTitle || trip.permitNumber;
@@ -78,6 +79,7 @@ export function tripReportPdf({ trip, events, conditions, timeZone, language }: 
     [labels.state, trip.endedEarly ? labels.endedEarly : labels.states[trip.state]],
     [labels.started, format.time(trip.startedAt)],
     [labels.ended, format.time(trip.endedAt)],
+    [labels.joined, joined ? `${format.metres(joined.chainageM)} · ${format.time(joined.at)}` : ''],
     [labels.timeZone, timeZone],
     [labels.progress, `${format.metres(trip.progressM)} / ${format.metres(trip.lengthM)}`],
     [labels.spokenCount, labels.outOf(summary.counts.spoken, summary.conditions.length)],

@@ -1,6 +1,6 @@
-import { isDeepStrictEqual } from 'node:util';
 import { TZDate } from '@date-fns/tz';
 import {
+  carriedEdit,
   findPart,
   isProtected,
   mainParts,
@@ -48,10 +48,13 @@ export function requirePart<Part extends PartHead>(parts: Part[], wanted?: strin
 /** A permit's new parts, with what drivers have entered and driven on those that it had. */
 export const succeedParts = (before: PermitPart[], parts: PartSummary[]): PermitPart[] =>
   parts.map((part) => {
-    const { vehicleEdit = null, driven = false } = before.find(({ id }) => id === part.id) ?? {};
-    // A driver's values that have now been approved are no longer a difference to show.
-    const isApproved = isDeepStrictEqual(vehicleEdit, part.vehicleProfile);
-    return { ...part, vehicleEdit: isApproved ? null : vehicleEdit, driven };
+    const old = before.find(({ id }) => id === part.id);
+    const { vehicleEdit = null, vehicleProfile, driven = false } = old ?? {};
+    return {
+      ...part,
+      vehicleEdit: carriedEdit(vehicleEdit, vehicleProfile, part.vehicleProfile),
+      driven,
+    };
   });
 
 export function toDocument(

@@ -7,7 +7,7 @@ import {
   type TripRecord,
   type TripState,
 } from '@otn/domain';
-import { and, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, not, or, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { holders, permits, revisions } from '../db/schema/permits';
 import { tripEvents, trips } from '../db/schema/trips';
@@ -72,13 +72,16 @@ async function drivenPermit({ db }: Context, caller: Caller, record: TripRecord)
 /** How a record changes a stored trip. `excluded` is the record. */
 function mergeOf({ state, version }: TripRecord) {
   // An ended trip outranks a running one, and then the version decides.
-  const isNewer = sql`(${hasEnded(state)}::boolean, ${version}::integer) >= (${isEnded}, ${trips.version})`;
+  const outranks = sql`(${hasEnded(state)}::boolean, ${version}::integer) >= (${isEnded}, ${trips.version})`;
+  // The office only guessed that a silent trip was over. The device knows.
+  const isNewer = sql`(${outranks} or (${trips.closedByOffice} and ${version}::integer > ${trips.version}))`;
   const newest = (name: string) =>
     sql`case when ${isNewer} then excluded.${sql.raw(name)} else trips.${sql.raw(name)} end`;
   return {
     revision: newest('revision'),
     state: newest('state'),
     endedEarly: newest('ended_early'),
+    closedByOffice: newest('closed_by_office'),
     endedAt: newest('ended_at'),
     progressM: newest('progress_m'),
     position: newest('position'),
@@ -132,3 +135,22 @@ export async function recordTrip(context: Context, caller: Caller, record: TripR
     await inTransaction(context, (tx) => updateProgress(tx, permitId));
   }
 }
+
+/** Ends a trip whose device no longer reports, as of its last contact. An ended one stays as it is. */
+export const closeTrip = (context: Context, caller: Caller, id: string) =>
+  inTransaction(context, async (tx) => {
+    const isThisTrip = and(eq(trips.id, id), eq(trips.companyId, caller.companyId!));
+    const [trip] = await tx.db.select().from(trips).where(isThisTrip);
+    if (!trip) throw notFound('trip');
+    const hasBegun = trip.state !== 'toStart';
+    await tx.db
+      .update(trips)
+      .set({
+        state: hasBegun ? 'finished' : 'aborted',
+        endedEarly: hasBegun,
+        endedAt: trip.lastContactAt,
+        closedByOffice: true,
+      })
+      .where(and(isThisTrip, not(isEnded)));
+    await updateProgress(tx, trip.permitId);
+  });

@@ -99,6 +99,7 @@ const TABLE: Record<string, [keyof typeof EXPECTED, body?: () => unknown]> = {
   'POST /trips': ['drivesPermit', () => tripRecord(permitId, { mode: 'escort' })],
   'GET /trips': ['dispatcher'],
   'GET /trips/:id': ['ownDispatcher'],
+  'POST /trips/:id/close': ['ownDispatcher'],
   'GET /trips/:id/report.pdf': ['ownDispatcher'],
   'GET /trips/:id/report.csv': ['ownDispatcher'],
   'GET /push': ['member'],

@@ -1,9 +1,13 @@
-import type { Tokens } from '@otn/domain';
+import { tokensSchema, userSchema, type Tokens } from '@otn/domain';
 import { CanceledError, create, isAxiosError, type AxiosResponse } from 'axios';
+import { shallowEqual } from 'react-redux';
+import type { ZodType } from 'zod';
 import { API_PATH, API_URL } from '@/config/env';
 import { failureOf } from '@/lib/failure';
-import { sessionRefused, subscriptionRefused } from '@/store/slices/account.slice';
+import { logged } from '@/lib/log';
+import { sessionRefused, subscriptionRefused, userChanged } from '@/store/slices/account.slice';
 import { store } from '@/store/store';
+import { bodyOf, refuseLoginPages } from './answers';
 import { readTokens, saveTokens } from './tokens';
 
 export { failureOf } from '@/lib/failure';
@@ -22,6 +26,7 @@ const options = { baseURL: API_URL, allowAbsoluteUrls: false, timeout: TIMEOUT_M
 /** For the calls that come before a session, or keep one alive. */
 export const openApi = create(options);
 export const api = create(options);
+[openApi, api].forEach(refuseLoginPages);
 
 /** A path that the server gave, such as a `remoteRef`, as `api` takes it. */
 export const apiPathOf = (reference: string) =>
@@ -39,17 +44,23 @@ async function renewTokens() {
   const userId = currentUserId();
   const refreshToken = (await readTokens())?.refreshToken;
   try {
-    const { data } = await openApi.post<Tokens>('/auth/refresh', {
+    const answer = await openApi.post('/auth/refresh', {
       refreshToken: refreshToken ?? '',
     });
     assertSameUser(userId);
-    await saveTokens(data);
+    await saveTokens(bodyOf(tokensSchema, answer));
   } catch (error) {
     assertSameUser(userId);
     // Only a refusal signs out. A network failure never does.
     if (failureOf(error).status === 401) store.dispatch(sessionRefused());
     throw error;
   }
+}
+
+/** A dispatcher may change a user's name or role while they are signed in. */
+export async function refreshUser() {
+  const user = bodyOf(userSchema, await api.get('/me'));
+  if (!shallowEqual(user, store.getState().account.user)) store.dispatch(userChanged(user));
 }
 
 let renewal: Promise<void> | undefined;
@@ -72,6 +83,7 @@ api.interceptors.response.use(
     assertSameUser(config.userId);
     const { status, code } = failureOf(error);
     if (status === 403 && code === 'subscription') store.dispatch(subscriptionRefused());
+    if (status === 403 && code === 'forbidden') refreshUser().catch(logged('check the role'));
     if (status !== 401 || config.isRetry) throw error;
     const isRenewedAlready = bearer(await readTokens()) !== config.headers.Authorization;
     if (!isRenewedAlready) await (renewal ??= renewTokens().finally(() => (renewal = undefined)));
@@ -85,24 +97,29 @@ export function nextPageOf(response: AxiosResponse): string | undefined {
   return next && apiPathOf(next);
 }
 
-/** Follows a list's pages to its end, or until it holds `atMost` items. */
 /** The pages of the last list. The server sends one again only if it has changed. */
 let knownPages = new Map<string, AxiosResponse>();
 
-async function getPage<Item>(path: string): Promise<AxiosResponse<Item[]>> {
+async function getPage<Item>(path: string, schema: ZodType<Item>): Promise<AxiosResponse<Item[]>> {
   const known = knownPages.get(path);
   const response = await api.get<Item[]>(path, {
     headers: { 'If-None-Match': known?.headers.etag },
     validateStatus: (status) => status === 200 || (status === 304 && !!known),
   });
-  return response.status === 304 ? { ...response, data: known!.data } : response;
+  const data = response.status === 304 ? known!.data : bodyOf(schema.array(), response);
+  return { ...response, data };
 }
 
-export async function getAllPages<Item>(path: string, atMost = Infinity): Promise<Item[]> {
+/** Follows a list's pages to its end, or until it holds `atMost` items. */
+export async function getAllPages<Item>(
+  path: string,
+  schema: ZodType<Item>,
+  atMost = Infinity,
+): Promise<Item[]> {
   const items: Item[] = [];
   const pages = new Map<string, AxiosResponse>();
   for (let next: string | undefined = path; next && items.length < atMost;) {
-    const response: AxiosResponse<Item[]> = await getPage<Item>(next);
+    const response: AxiosResponse<Item[]> = await getPage(next, schema);
     pages.set(next, response);
     items.push(...response.data);
     next = nextPageOf(response);

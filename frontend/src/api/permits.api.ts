@@ -1,11 +1,12 @@
 import {
   bundleSchema,
   isNewerFormat,
+  permitDetailsSchema,
+  permitSchema,
   REVISION_FORMAT,
   type Bundle,
-  type Permit,
-  type PermitDetails,
 } from '@otn/domain';
+import { bodyOf } from './answers';
 import { api, getAllPages } from './client';
 import { transfer } from './transfer';
 import { AppError } from '@/lib/failure';
@@ -15,12 +16,13 @@ export const LISTED_PERMITS = 500;
 
 export const permitPath = (id: string) => `/permits/${encodeURIComponent(id)}`;
 
-export const getPermits = () => getAllPages<Permit>('/permits?limit=100', LISTED_PERMITS);
+export const getPermits = () => getAllPages('/permits?limit=100', permitSchema, LISTED_PERMITS);
 
 export const searchPermits = async (q: string) =>
-  (await api.get<Permit[]>('/permits', { params: { q } })).data;
+  bodyOf(permitSchema.array(), await api.get('/permits', { params: { q } }));
 
-export const getDetails = async (id: string) => (await api.get<PermitDetails>(permitPath(id))).data;
+export const getDetails = async (id: string) =>
+  bodyOf(permitDetailsSchema, await api.get(permitPath(id)));
 
 /** An app that guided on a newer format would silently leave out what it does not know. */
 export async function getBundle(id: string, part?: string): Promise<Bundle> {

@@ -1,6 +1,7 @@
-import type { RouteRequest, TruckRoute } from '@otn/domain';
+import { truckRouteSchema, type RouteRequest } from '@otn/domain';
+import { bodyOf } from './answers';
 import { api } from './client';
 
 export async function requestRoute(request: RouteRequest) {
-  return (await api.post<TruckRoute>('/route', request)).data;
+  return bodyOf(truckRouteSchema, await api.post('/route', request));
 }

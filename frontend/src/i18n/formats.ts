@@ -2,16 +2,18 @@ import { METRES_PER_MILE, METRES_PER_YARD, type Units } from '@otn/domain';
 
 const BYTES_PER_MB = 1_000_000;
 
-function createFormats(language: string, units: Units) {
+/** @param timeZone of times of day, by default the device's */
+function createFormats(language: string, units: Units, timeZone?: string) {
   // English here is Europe's: the day before the month, and a 24-hour clock.
   const locale = language === 'en' ? 'en-GB' : language;
   const numbers = [0, 1, 2, 3].map(
     (maximumFractionDigits) => new Intl.NumberFormat(locale, { maximumFractionDigits }),
   );
   const date = { day: 'numeric', month: 'short', year: 'numeric' } as const;
-  const clock = { hour: '2-digit', minute: '2-digit' } as const;
+  const clock = { hour: '2-digit', minute: '2-digit', timeZone } as const;
   const days = new Intl.DateTimeFormat(locale, { ...date, timeZone: 'UTC' });
   const times = new Intl.DateTimeFormat(locale, clock);
+  const dates = new Intl.DateTimeFormat(locale, { ...date, timeZone });
   const moments = new Intl.DateTimeFormat(locale, { ...date, ...clock });
 
   const number = (value: number, decimals: 0 | 1 | 2 | 3 = 0) => numbers[decimals]!.format(value);
@@ -38,7 +40,12 @@ function createFormats(language: string, units: Units) {
     distance,
     speed: (kmh: number) =>
       units === 'metric' ? withUnit(kmh, 'km/h') : withUnit((kmh * 1000) / METRES_PER_MILE, 'mph'),
-    /** Chainages and dimensions, which stay metric as the permit states them. */
+    /** How far along a route a place is, more finely than a way to drive. */
+    place: (chainageM: number) =>
+      units === 'metric'
+        ? withUnit(chainageM, 'm')
+        : withUnit(chainageM / METRES_PER_MILE, 'mi', 2),
+    /** Dimensions, which stay metric as the permit and road signs state them. */
     metres: (metres: number, decimals?: 0 | 1 | 2 | 3) => withUnit(metres, 'm', decimals),
     tonnes: (tonnes: number) => withUnit(tonnes, 't', 3),
     bytes: (bytes: number) =>
@@ -51,6 +58,11 @@ function createFormats(language: string, units: Units) {
     validity: ({ validFrom, validTo }: Record<'validFrom' | 'validTo', string | null>) =>
       validFrom && validTo ? `${day(validFrom)} – ${day(validTo)}` : '',
     time: (at: string | number) => times.format(new Date(at)),
+    /** With its date only where that is not the date of `since`. */
+    timeSince(at: string, since: string) {
+      const [moment, first] = [new Date(at), new Date(since)];
+      return (dates.format(moment) === dates.format(first) ? times : moments).format(moment);
+    },
     dateTime: (at: string | number) => moments.format(new Date(at)),
   };
 }
@@ -59,5 +71,5 @@ export type Formats = ReturnType<typeof createFormats>;
 
 const made: Record<string, Formats> = {};
 
-export const formatsFor = (language: string, units: Units): Formats =>
-  (made[`${language} ${units}`] ??= createFormats(language, units));
+export const formatsFor = (language: string, units: Units, timeZone?: string): Formats =>
+  (made[`${language} ${units} ${timeZone}`] ??= createFormats(language, units, timeZone));

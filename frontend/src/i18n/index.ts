@@ -10,10 +10,13 @@ export * from './languages';
 
 export const UnitsContext = createContext<Units>('metric');
 
+/** A trip's record is shown in its permit's zone, as its files are. */
+export const TimeZoneContext = createContext<string | undefined>(undefined);
+
 export function useFormat(): Formats {
   const { i18n } = useTranslation();
   const units = use(UnitsContext);
-  return formatsFor(i18n.language, units);
+  return formatsFor(i18n.language, units, use(TimeZoneContext));
 }
 
 /** Words any thrown error by its code. */

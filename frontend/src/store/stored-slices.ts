@@ -1,10 +1,10 @@
 import {
-  conditionSchema,
   FIRST_PART,
   idSchema,
-  partHeadSchema,
+  partSummarySchema,
   permitDetailsSchema,
   permitSchema,
+  revisedConditionSchema,
   tripEventSchema,
   tripModeSchema,
   userSchema,
@@ -54,7 +54,9 @@ const permits = z
 
 const copy = z.looseObject({
   revision: z.int(),
-  parts: z.array(partHeadSchema).default([FIRST_PART]),
+  parts: z
+    .array(partSummarySchema.partial({ lengthM: true, vehicleProfile: true }))
+    .default([FIRST_PART]),
   corridorPath: z.string(),
   uncovered: z.array(z.looseObject({ partId })),
   documentIds: z.array(z.string()),
@@ -74,7 +76,7 @@ const trip = z.looseObject({
     .transform((state) => upgradeGuidance(state as unknown as GuidanceState)),
   events: z.array(tripEventSchema),
   announcedIds: z.array(idSchema),
-  conditions: z.array(conditionSchema),
+  conditions: z.array(revisedConditionSchema),
 });
 
 /** The content of an unsent item is for the server to judge, whose refusal the user is shown. */

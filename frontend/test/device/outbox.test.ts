@@ -106,6 +106,24 @@ test.each([
   expect([(await onServer()).permit.notes, shown(app).permit.notes]).toEqual([notes, notes]);
 });
 
+test.each([
+  ['retryItem', 'third from the cab'],
+  ['discardEdit', 'from the office'],
+])('a conflict covers the edits made after it: %s', async (decide, notes) => {
+  await officeWritesNotes('before');
+  const { app } = await fleet.signedInPhone();
+  await officeWritesNotes('from the office');
+  for (const which of ['first', 'second', 'third']) {
+    await app.saveNotes(fleet.permitId, `${which} from the cab`);
+    await app.sendOutbox();
+  }
+  const [item] = waiting(app);
+  expect(app.withLaterEdits(item, waiting(app)).at(-1).value).toBe('third from the cab');
+  app[decide](item.id);
+  await app.sendOutbox();
+  expect([(await onServer()).permit.notes, waiting(app)]).toEqual([notes, []]);
+});
+
 test('a refused item neither blocks the rest nor vanishes, not even when storage is freed', async () => {
   const { device, app } = await fleet.signedInPhone();
   await app.addDocument(fleet.permitId, 'own', pick(device, Buffer.from('not a document')));

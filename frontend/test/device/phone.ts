@@ -34,6 +34,8 @@ export async function boot(
     killAt,
     cutAt: Infinity,
     isStorageFull: false,
+    /** What a Wi-Fi's login page answers in the server's place. */
+    portal: undefined as Awaited<ReturnType<typeof exchange>> | undefined,
     requests: [] as { method: string; url: string; range?: string }[],
     get isDead() {
       return this.steps >= this.killAt;
@@ -95,12 +97,8 @@ export async function boot(
     life.requests.push({ method, url, range: config.headers.get('Range') });
     if (config.data === undefined) config.headers.delete('Content-Type');
     const body = config.data?.uri ? device.files.get(disk.keyOf(config.data.uri)) : config.data;
-    const { status, headers, bytes } = await exchange(
-      serverUrl + url,
-      method,
-      config.headers.toJSON(),
-      body,
-    );
+    const { status, headers, bytes } =
+      life.portal ?? (await exchange(serverUrl + url, method, config.headers.toJSON(), body));
     overTheAir();
     const isBinary = config.responseType === 'arraybuffer';
     const response = {

@@ -1,4 +1,4 @@
-import { DRIVER, setUpFleet, startTrip } from './fleet';
+import { DRIVER, setUpFleet, startTrip, tripRecord } from './fleet';
 import { officeCaller } from './network';
 import { newDevice } from './phone';
 
@@ -113,4 +113,85 @@ test('a 403 for the subscription blocks the app until it is renewed', async () =
   expect(gateOf(app)).toBe('lapsed');
   await operator('PUT', path, { name: 'Demo', subscriptionEnd: '2099-01-01' });
   expect(await checkAt(app, Date.now())).toBe('open');
+});
+
+test.each([
+  [200, 'text/html', '<h1>Welcome to the truck stop</h1>'],
+  [200, 'application/json', '{"login":"required"}'],
+  [401, 'text/html', '<h1>Log in</h1>'],
+  [403, 'text/html; charset=utf-8', '<h1>Log in</h1>'],
+  [511, 'text/html', '<h1>Log in</h1>'],
+])("a Wi-Fi's login page (%i %s) is no connection", async (status, type, page) => {
+  const { app } = await fleet.signedInPhone();
+  const { account, permits } = app.state();
+  app.life.portal = { status, headers: { 'content-type': type }, bytes: Buffer.from(page) };
+  const calls = [
+    () => app.checkSubscription({ always: true }),
+    () => app.refreshPermit(fleet.permitId),
+    () => app.signIn(DRIVER),
+    app.refreshPermits,
+    app.refreshUser,
+  ];
+  for (const call of calls) {
+    expect(await call().catch((error) => app.failureOf(error).code)).toBe('offline');
+  }
+  app.queueTripRecord(tripRecord(fleet.permitId, `portal-${status}-${type.length}`, 1, [0]));
+  await app.saveNotes(fleet.permitId, `behind ${status} ${type}`);
+  await app.sendOutbox();
+  const unsent = () => Object.values<any>(app.state().outbox).flat();
+  expect(unsent().map(({ refusal }) => refusal)).toEqual([undefined, undefined]);
+  expect([gateOf(app), app.state().account.user]).toEqual(['open', account.user]);
+  expect(app.state().permits).toBe(permits);
+
+  app.life.portal = undefined;
+  await app.sendOutbox();
+  expect(unsent()).toEqual([]);
+});
+
+test('sign-in keeps the language, also over a restart', async () => {
+  const { device, app } = await fleet.signedInPhone();
+  app.store.dispatch({ type: 'settings/settingsChanged', payload: { language: 'pl' } });
+  await app.signOut();
+  const restarted = await fleet.boot(device);
+  expect(require('@/data/account/language').selectLanguage(restarted.state())).toBe('pl');
+});
+
+async function newColleague(email: string, role: string) {
+  const { user, password } = await fleet.office('POST', '/company/users', {
+    email,
+    name: '',
+    role,
+  });
+  const { app } = await fleet.signedInPhone({ email, password });
+  return { app, password, path: `/company/users/${user.id}` };
+}
+
+test('a changed role reaches an open session with the first refusal', async () => {
+  const { app, path } = await newColleague('demoted@demo.example', 'dispatcher');
+  await fleet.office('PATCH', path, { role: 'driver' });
+  const changed = new Promise((resolve) => app.store.subscribe(resolve));
+  await expect(app.api.get('/trips')).rejects.toThrow();
+  await changed;
+  expect(app.state().account.user.role).toBe('driver');
+});
+
+test('a driver changes the password and stays signed in', async () => {
+  const { app, password } = await newColleague('changer@demo.example', 'driver');
+  await app.changePassword({ currentPassword: password, newPassword: 'a longer password' });
+  await app.refreshPermits();
+  expect(gateOf(app)).toBe('open');
+  await app.signIn({ email: 'changer@demo.example', password: 'a longer password' });
+});
+
+test('after a reset in mid-trip, the new password brings the trip back in contact', async () => {
+  const { app, path } = await newColleague('reset@demo.example', 'driver');
+  startTrip(app, fleet.permitId);
+  const { password } = await fleet.office('POST', `${path}/reset-password`);
+  app.queueTripRecord(tripRecord(fleet.permitId, 'cut-off', 1, [0]));
+  await app.sendOutbox();
+  expect(app.state().account.isRefused).toBe(true);
+  await app.signInAgain(password);
+  await app.sendOutbox();
+  expect([app.state().account.isRefused, app.state().trip.latest.id]).toEqual([false, 'running']);
+  expect((await fleet.office('GET', '/trips/cut-off')).events).toHaveLength(1);
 });

@@ -25,7 +25,6 @@ async function navigate(route, goal = {}) {
   const started = startNavigation({
     label: 'Depot',
     to: route.routePoints[1],
-    options: {},
     ...goal,
   });
   await phone.wait(100);
@@ -68,6 +67,39 @@ test('parked beside the road, the server is asked once and not again', async () 
   expect(phone.texts()).not.toContain('Follow the new route.');
 });
 
+function correctHeight(heightM) {
+  const { store } = phone.app;
+  const truck = { ...store.getState().settings.truck, heightM };
+  store.dispatch({ type: 'settings/settingsChanged', payload: { truck } });
+  return phone.wait(5_000);
+}
+const navigation = () => require('@/runtime/navigation/navigation').activeNavigation.get();
+
+test('a corrected height gets a new way at once, also at standstill', async () => {
+  await navigate(way(0, 3_000));
+  requestRoute.mockResolvedValue(way(0, 5_000));
+  await correctHeight(4.3);
+  expect(requestRoute.mock.calls.map(([{ options }]) => options.heightM)).toEqual([4, 4.3]);
+  expect(navigation().status.get().vehicle.heightM).toBe(4.3);
+  expect(navigation().guidance.view().remainingM).toBeGreaterThan(4_900);
+});
+
+test('with no way for a corrected height, the old one is not guided on', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  await navigate(way(0, 3_000));
+  requestRoute.mockRejectedValue(new Error('no way'));
+  await correctHeight(4.3);
+  expect(navigation()).toBeNull();
+  expect(phone.texts().join()).toContain('No way was found for the changed vehicle.');
+});
+
+test('a height of 0.4 m is taken for a slip', () => {
+  const { draftOf, optionsOf } = require('@/features/navigation/services/route-options');
+  const draft = draftOf(phone.app.store.getState().settings.truck);
+  expect(optionsOf(draft)).toBeDefined();
+  expect(optionsOf({ ...draft, heightM: 0.4 })).toBeUndefined();
+});
+
 test('a way of no length ends at once', async () => {
   await navigate(way(0, 0));
   await phone.stand(0, 5);
@@ -82,7 +114,7 @@ test('signing out ends navigation and lets go of the receiver', async () => {
 });
 
 test("a transport is routed by the larger of the approved and the driver's figures", () => {
-  const { transportOptions } = require('@/features/navigation/services/route-options');
+  const { transportOptions } = require('@/runtime/navigation/routed-vehicle');
   const approved = { lengthM: 20, widthM: 3, heightM: 4, totalWeightT: 38, axles: [{ loadT: 9 }] };
   const edited = { ...approved, widthM: 2.8, heightM: 4.3, axles: [{ loadT: 11 }] };
   const avoid = { avoidMotorways: false, avoidTolls: true };

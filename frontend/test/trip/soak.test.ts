@@ -17,7 +17,8 @@ const conditions = Array.from({ length: 120 }, (_, i) => {
 });
 
 /** Enough of a server for the outbox, sync and push. A question to push waits for news. */
-function office(held: () => any) {
+function office(state: () => any) {
+  const [held, account] = [() => state().permits, () => state().account];
   const server = { isReachable: true, records: [], waiting: [], change: {} };
   const permit = () => ({ ...held().byId[PERMIT_ID], ...server.change });
   const answers = {
@@ -27,7 +28,11 @@ function office(held: () => any) {
         ? new Promise((resolve, reject) => (server.waiting = [resolve, reject]))
         : { cursor: 1, messages: [] },
     '/permits?limit=100': () => [permit()],
-    [`/permits/${PERMIT_ID}`]: () => ({ ...held().details[PERMIT_ID], permit: permit() }),
+    [`/permits/${PERMIT_ID}`]: () => ({
+      ...held().details[PERMIT_ID],
+      ...{ permit: permit(), partId: 'main', vehicleProfile: null, vehicleEdit: null },
+    }),
+    '/me': () => account().user,
   };
   const offline = (config) =>
     new (require('axios').AxiosError)('Network Error', 'ERR_NETWORK', config);
@@ -35,7 +40,7 @@ function office(held: () => any) {
     if (!server.isReachable) throw offline(config);
     const answer = answers[config.url];
     const data = await Promise.resolve(answer(config)).catch(() => Promise.reject(offline(config)));
-    return { status: 200, headers: {}, config, data };
+    return { status: config.url === '/trips' ? 204 : 200, headers: {}, config, data };
   }
   return Object.assign(server, { adapter });
 }
@@ -54,7 +59,7 @@ afterEach(() => jest.useRealTimers());
 test('ten hours on a locked Android phone', async () => {
   jest.spyOn(console, 'debug').mockImplementation(() => {});
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
-  const server = office(() => phone.app.store.getState().permits);
+  const server = office(() => phone.app.store.getState());
   const phone = androidPhone(server.adapter);
   await phone.depart({ routePoints, conditions, maneuvers: [], roads: [] });
   phone.lock();
@@ -76,7 +81,7 @@ test('ten hours on a locked Android phone', async () => {
     [at(6, 1_200)]: () => (server.isReachable = true),
     [at(6, 1_400)]: () => {
       server.change = { status: 'withdrawn' };
-      server.waiting[0]({ cursor: 2, messages: [{ permitId: PERMIT_ID }] });
+      server.waiting[0]({ cursor: 2, messages: [{ type: 'permitChanged', permitId: PERMIT_ID }] });
     },
     [at(7)]: phone.swipeAway,
     [at(8, 100)]: phone.kill,

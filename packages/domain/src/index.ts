@@ -11,6 +11,7 @@ export * from './rules/permit-search';
 export * from './rules/phone';
 export * from './rules/share';
 export * from './rules/validity';
+export * from './rules/vehicle-edit';
 export * from './schemas/account';
 export * from './schemas/checks';
 export * from './schemas/common';

@@ -35,6 +35,8 @@ export const trips = pgTable(
     mode: text().$type<TripMode>().notNull(),
     state: text().$type<TripState>().notNull(),
     endedEarly: boolean().notNull().default(false),
+    /** Ended by a dispatcher, for want of word from its device. */
+    closedByOffice: boolean().notNull().default(false),
     startedAt: instant().notNull(),
     endedAt: instant(),
     announcedConditionIds: json().$type<string[]>().notNull(),

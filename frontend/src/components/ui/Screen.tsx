@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { SafeAreaView, type Edge, type Edges } from 'react-native-safe-area-context';
 import { makeStyles, useLayout } from '@/theme';
 import { IconButton } from './Button';
 import { Row, Stack } from './Stack';
@@ -40,6 +40,12 @@ export function Header({ title, eyebrow, onBack, actions }: HeaderProps) {
   );
 }
 
+/** In a browser, an edge that is left out of the list is kept clear all the same. */
+const onlyThese = (edges: Edge[]): Edges => ({
+  ...{ top: 'off', right: 'off', bottom: 'off', left: 'off' },
+  ...Object.fromEntries(edges.map((edge) => [edge, 'additive'])),
+});
+
 interface ScreenProps extends Partial<HeaderProps> {
   /** False where the content scrolls by itself, as a long list or a map does. */
   scroll?: boolean;
@@ -59,7 +65,7 @@ export function Screen(props: ScreenProps) {
   const scrollsFooter = scroll && isShort;
   const column = [styles.column, isWide && styles.wide, narrow && styles.narrow];
   return (
-    <SafeAreaView edges={edges} style={styles.page}>
+    <SafeAreaView edges={edges && onlyThese(edges)} style={styles.page}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && (
           <View style={[column, styles.header, isShort && styles.lowHeader]}>

@@ -1,4 +1,9 @@
-import { numberedRouteSchema, partHeadSchema, type Bundle, type CorridorInfo } from '@otn/domain';
+import {
+  numberedRouteSchema,
+  partSummarySchema,
+  type Bundle,
+  type CorridorInfo,
+} from '@otn/domain';
 import { getBundle, permitPath } from '@/api/permits.api';
 import { transfer } from '@/api/transfer';
 import { tidyPermit } from '@/data/files/cleanup.service';
@@ -45,7 +50,7 @@ async function storeRoutes(permitId: string) {
   const routes = await Promise.all(
     paths.map(async (path) => ({ path, sizeBytes: (await sizeOf(path)) ?? 0 })),
   );
-  return { revision, parts: partHeadSchema.array().parse(parts), documents, routes };
+  return { revision, parts: partSummarySchema.array().parse(parts), documents, routes };
 }
 
 const sizeOfAll = (files: { sizeBytes: number }[]) =>

@@ -1,4 +1,5 @@
-import type { PermitDetails } from '@otn/domain';
+import { carriedEdit, permitDetailsSchema, type PermitDetails } from '@otn/domain';
+import { assertTaken, bodyOf } from '@/api/answers';
 import { api, failureOf } from '@/api/client';
 import { getDetails, permitPath } from '@/api/permits.api';
 import { upload } from '@/api/transfer';
@@ -26,12 +27,15 @@ export function targetOf(item: OutboxItem): string {
   }
 }
 
+const putEdit = async (url: string, value: unknown, base: unknown) =>
+  bodyOf(permitDetailsSchema, await api.put(url, { value, base }));
+
 /** Sends an item, which is safe to do twice. Gives the permit as it then stands, if it changed. */
 export async function deliver(item: OutboxItem): Promise<PermitDetails | undefined> {
   const url = targetOf(item);
   switch (item.kind) {
     case 'trip':
-      await api.post('/trips', item.record);
+      assertTaken(await api.post('/trips', item.record));
       return undefined;
     case 'addDocument': {
       const { kind, fileName, mimeType } = item.document;
@@ -44,7 +48,13 @@ export async function deliver(item: OutboxItem): Promise<PermitDetails | undefin
         if (failureOf(error).status !== 404) throw error;
       });
       return getDetails(item.permitId);
+    case 'vehicleEdit': {
+      // A revision may have come while the edit was waiting.
+      const { parts } = await getDetails(item.permitId);
+      const approved = parts.find(({ id }) => id === item.partId)?.vehicleProfile;
+      return putEdit(url, carriedEdit(item.value, item.approved, approved), item.base);
+    }
     default:
-      return (await api.put<PermitDetails>(url, { value: item.value, base: item.base })).data;
+      return putEdit(url, item.value, item.base);
   }
 }

@@ -1,7 +1,15 @@
 import type { TripRecord } from '@otn/domain';
 import { nanoid } from '@reduxjs/toolkit';
 import { saved, store } from '@/store';
-import { editQueued, itemRemoved, itemRetried, recordQueued, type Edit } from '@/store/slices/outbox.slice';
+import {
+  editQueued,
+  itemRemoved,
+  itemRetried,
+  recordQueued,
+  type Edit,
+  type OutboxItem,
+} from '@/store/slices/outbox.slice';
+import { targetOf } from './deliver.service';
 import { sendEdits, sendOutbox, sendRecords } from './sender.service';
 
 /** Resolves once the edit would survive a kill. If it cannot be stored, it is not taken. */
@@ -29,7 +37,17 @@ export function retryItem(id: string) {
   void sendOutbox();
 }
 
+/** A refused item, and after a conflict the later edits of the same thing that wait behind it. */
+export function withLaterEdits(item: OutboxItem, edits: OutboxItem[]): OutboxItem[] {
+  if (item.refusal?.code !== 'conflict') return [item];
+  return edits.filter((edit) => targetOf(edit) === targetOf(item));
+}
+
 export function discardEdit(id: string) {
-  store.dispatch(itemRemoved(id));
+  const { edits, records } = store.getState().outbox;
+  const item = [...edits, ...records].find((each) => each.id === id);
+  for (const dropped of item ? withLaterEdits(item, edits) : []) {
+    store.dispatch(itemRemoved(dropped.id));
+  }
   void sendEdits();
 }

@@ -1,4 +1,4 @@
-import type { PermitDetails } from '@otn/domain';
+import { carriedEdit, type PermitDetails } from '@otn/domain';
 import type { QueuedEdit } from '@/store/slices/outbox.slice';
 
 type Editable = Pick<PermitDetails, 'permit' | 'parts' | 'contacts' | 'documents'>;
@@ -16,7 +16,9 @@ function apply(details: Editable, edit: QueuedEdit): Editable {
       return { ...details, permit: { ...details.permit, notes: edit.value } };
     case 'vehicleEdit': {
       const parts = details.parts.map((part) =>
-        part.id === edit.partId ? { ...part, vehicleEdit: edit.value } : part,
+        part.id === edit.partId
+          ? { ...part, vehicleEdit: carriedEdit(edit.value, edit.approved, part.vehicleProfile) }
+          : part,
       );
       return { ...details, parts };
     }

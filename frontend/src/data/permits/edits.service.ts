@@ -19,11 +19,14 @@ export const saveNotes = (
   base = requireDetails(permitId).permit.notes,
 ) => queueEdit({ kind: 'notes', permitId, value, base });
 
-export const saveVehicleEdit = (
+export function saveVehicleEdit(
   permitId: string,
   partId: string,
   change: Record<'value' | 'base', VehicleProfile | null>,
-) => queueEdit({ kind: 'vehicleEdit', permitId, partId, ...change });
+) {
+  const approved = selectPermitDetails(store.getState(), permitId, partId)?.vehicleProfile;
+  return queueEdit({ kind: 'vehicleEdit', permitId, partId, approved, ...change });
+}
 
 const storedContact = (permitId: string, contactId: string) =>
   requireDetails(permitId).contacts.find(({ id }) => id === contactId) ?? null;

@@ -1,3 +1,4 @@
+import { refreshUser } from '@/api/client';
 import { selectGate } from '@/data/account/gate';
 import { checkSubscription } from '@/data/account/session.service';
 import { verifyCopies } from '@/data/files/cleanup.service';
@@ -48,7 +49,7 @@ export function startSync(push: PushChannel): () => void {
     await quietly(checkSubscription());
     if (selectGate(store.getState()) !== 'open') return;
     isInStep = await quietly(refreshPermits());
-    if (isInStep) await updateOfflineCopies();
+    if (isInStep) await Promise.all([quietly(refreshUser()), updateOfflineCopies()]);
   }
 
   async function tick() {

@@ -2,7 +2,7 @@ import {
   distanceM,
   type LatLon,
   type RouteRequest,
-  type TripMode,
+  type RouteOptions,
   type TruckRoute,
 } from '@otn/domain';
 import type { GuidanceOptions, GuidanceView } from '@otn/guidance';
@@ -10,23 +10,28 @@ import { requestRoute } from '@/api/route.api';
 import { selectGate } from '@/data/account/gate';
 import { i18n } from '@/i18n/instance';
 import { failureOf } from '@/lib/failure';
+import { logged } from '@/lib/log';
 import { observable } from '@/lib/observable';
 import { followPositions } from '@/runtime/positions/positions';
-import { currentWording } from '@/runtime/speech/current-wording';
-import { voice } from '@/runtime/speech/voice';
+import { sayText } from '@/runtime/speech/say-text';
 import { LiveGuidance } from '@/runtime/trip/live-guidance';
 import { startTrip, type StartBlocker } from '@/runtime/trip/trips';
-import { store } from '@/store';
+import { store, watch } from '@/store';
 import { selectRunningTrip } from '@/store/slices/trip.slice';
 import { watchApproach } from './approach';
+import { selectRoutedVehicle, type TripAhead } from './routed-vehicle';
 
-export interface Goal extends Omit<RouteRequest, 'from'> {
+export interface Goal extends Pick<RouteRequest, 'to'> {
   label: string;
   /** The trip that takes over at the destination. */
-  trip?: { permitId: string; partId: string; mode: TripMode };
+  trip?: TripAhead;
 }
 
 export interface NavigationStatus {
+  /** What the way was worked out for. */
+  vehicle: RouteOptions;
+  /** The vehicle has changed and no way was found for it, which ends the navigation. */
+  isUnfit?: boolean;
   /** Why the latest search for a new route failed. The old route stays. */
   rerouteError?: unknown;
   /** Why the permit trip could not take over. */
@@ -48,20 +53,24 @@ export const activeNavigation = observable<Navigation | null>(null);
 /** Guidance on a routed way. Unlike a permit's route, it is replaced when the vehicle leaves it. */
 export class Navigation {
   readonly guidance: LiveGuidance;
-  readonly status = observable<NavigationStatus>({});
+  readonly status;
+  /** Where the vehicle was when the server last answered. */
+  private answeredAt: LatLon;
   private askedAtMs = Date.now();
   /** The last one while moving: a truck that has stopped to wait still cannot turn round. */
   private headingDeg?: number;
   private isAsking = false;
   private hasTriedHandover = false;
   private unwatch?: () => void;
+  private unwatchVehicle?: () => void;
 
   constructor(
     readonly goal: Goal,
     route: TruckRoute,
-    /** Where the vehicle was when the server last answered. */
-    private answeredAt: LatLon,
+    { from, options }: Omit<RouteRequest, 'to'>,
   ) {
+    this.answeredAt = from;
+    this.status = observable<NavigationStatus>({ vehicle: options });
     this.guidance = new LiveGuidance(route, { kind: 'free', onStep: () => this.review() });
   }
 
@@ -69,6 +78,10 @@ export class Navigation {
     activeNavigation.get()?.end();
     activeNavigation.set(this);
     this.guidance.start();
+    this.unwatchVehicle = watch(
+      () => JSON.stringify(this.vehicleNow()),
+      () => void this.fitVehicle(),
+    );
     if (this.goal.trip) {
       this.unwatch = watchApproach(this.goal.trip, {
         view: () => this.guidance.view(),
@@ -84,6 +97,7 @@ export class Navigation {
   }
 
   end() {
+    this.unwatchVehicle?.();
     this.unwatch?.();
     this.guidance.stop();
     this.guidance.narrator.hush();
@@ -103,6 +117,30 @@ export class Navigation {
       this.report({ rerouteError: undefined });
   }
 
+  private vehicleNow() {
+    return selectRoutedVehicle(store.getState(), this.goal.trip) ?? this.status.get().vehicle;
+  }
+
+  private isWanted(options: RouteOptions) {
+    return activeNavigation.get() === this && isSame(options, this.vehicleNow());
+  }
+
+  /** A way for other dimensions may lead under a low bridge, so it is replaced or given up. */
+  private async fitVehicle() {
+    const options = this.vehicleNow();
+    if (isSame(options, this.status.get().vehicle)) return;
+    const { lat, lon } = this.guidance.view().position ?? this.answeredAt;
+    const from = { lat, lon, headingDeg: this.headingDeg };
+    const route = await requestRoute({ from, to: this.goal.to, options }).catch(
+      logged('find a way for the changed vehicle'),
+    );
+    if (!this.isWanted(options)) return;
+    this.report({ vehicle: options, rerouteError: undefined, isUnfit: !route });
+    if (route) this.guidance.changePlan(route);
+    else this.end();
+    this.say(route ? 'newRoute' : 'unfit');
+  }
+
   private needsNewRoute(view: GuidanceView) {
     if (!isLost(view) || !view.position || view.gpsWeak || this.isAsking) return false;
     const isDue = Date.now() - this.askedAtMs >= REROUTE_EVERY_MS;
@@ -110,13 +148,13 @@ export class Navigation {
   }
 
   private async reroute({ lat, lon }: LatLon) {
-    const { to, options } = this.goal;
+    const { vehicle: options } = this.status.get();
     const from = { lat, lon, headingDeg: this.headingDeg };
-    const isStillLost = () => activeNavigation.get() === this && isLost(this.guidance.view());
+    const isStillLost = () => this.isWanted(options) && isLost(this.guidance.view());
     this.isAsking = true;
     this.askedAtMs = Date.now();
     try {
-      const route = await requestRoute({ from, to, options });
+      const route = await requestRoute({ from, to: this.goal.to, options });
       this.answeredAt = from;
       if (!isStillLost()) return;
       this.report({ rerouteError: undefined });
@@ -152,15 +190,16 @@ export class Navigation {
     release();
   }
 
-  private report(changes: NavigationStatus) {
+  private report(changes: Partial<NavigationStatus>) {
     this.status.set({ ...this.status.get(), ...changes });
   }
 
-  private say(remark: 'newRoute' | 'noNewRoute' | 'tripNotStarted') {
-    const text = i18n.t(`navigation:spoken.${remark}`);
-    voice.say({ rank: 'first', next: () => currentWording().phrase(text) });
+  private say(remark: 'newRoute' | 'noNewRoute' | 'tripNotStarted' | 'unfit') {
+    sayText(i18n.t(`navigation:spoken.${remark}`));
   }
 }
+
+const isSame = (a: RouteOptions, b: RouteOptions) => JSON.stringify(a) === JSON.stringify(b);
 
 const isLost = ({ status, wrongWay }: GuidanceView) =>
   status === 'deviated' || status === 'toStart' || wrongWay;

@@ -3,7 +3,9 @@ import { requestRoute } from '@/api/route.api';
 import { AppError } from '@/lib/failure';
 import { setAlarm } from '@/lib/scheduler';
 import { followPositions } from '@/runtime/positions/positions';
+import { store } from '@/store';
 import { HEADING_FROM_KMH, Navigation, type Goal } from './navigation';
+import { selectRoutedVehicle } from './routed-vehicle';
 
 const FIRST_FIX_MS = 30_000;
 const KMH_PER_MPS = 3.6;
@@ -22,8 +24,10 @@ export async function startNavigation(goal: Goal) {
     const headingDeg = fix.headingDeg ?? -1;
     const isHeaded = headingDeg >= 0 && (speedMps ?? 0) * KMH_PER_MPS >= HEADING_FROM_KMH;
     const from = { lat, lon, headingDeg: isHeaded ? headingDeg : undefined };
-    const route = await requestRoute({ from, to: goal.to, options: goal.options });
-    new Navigation(goal, route, from).start();
+    const options = selectRoutedVehicle(store.getState(), goal.trip);
+    if (!options) throw new AppError('notFound');
+    const route = await requestRoute({ from, to: goal.to, options });
+    new Navigation(goal, route, { from, options }).start();
   } finally {
     cancelAlarm();
     release();

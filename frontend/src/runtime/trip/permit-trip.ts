@@ -1,9 +1,17 @@
-import { isShortOfEnd, routeLengthM, type ApprovedRoute, type Condition } from '@otn/domain';
+import {
+  isShortOfEnd,
+  routeLengthM,
+  withNewestRevision,
+  type ApprovedRoute,
+  type Condition,
+} from '@otn/domain';
 import type { GuidanceEvent, GuidanceInput } from '@otn/guidance';
 import type { Hearing } from '@otn/voice';
 import { refreshPermits, selectPermit, selectVehicleLengthM } from '@/data/permits';
+import { i18n } from '@/i18n/instance';
 import { vibrateAlarm } from '@/lib/haptics';
 import { logged } from '@/lib/log';
+import { sayText } from '@/runtime/speech/say-text';
 import { store } from '@/store';
 import type { StoredTrip } from '@/store/slices/trip.slice';
 import { LiveGuidance } from './live-guidance';
@@ -32,6 +40,7 @@ export class PermitTrip {
   readonly times: TimeWatch;
   private readonly journal: TripJournal;
   private readonly recording: Recording;
+  private wasCutOff = false;
 
   constructor(
     trip: StoredTrip,
@@ -71,14 +80,20 @@ export class PermitTrip {
 
   takeRevision(revision: number, route: ApprovedRoute) {
     const changed = revisionChanges(this.route, route).conditions.map((c) => c.condition.id);
+    const conditions = this.conditionsSoFar();
     this.route = route;
     // Before what the new route announces, and stored only with the state that it gives.
-    this.journal.note([this.entry({ type: 'revisionTaken', revision })], { revision });
+    this.journal.note([this.entry({ type: 'revisionTaken', revision })], { revision, conditions });
     const { permitId, partId, announcedIds } = this.journal.trip;
     this.guidance.changePlan(route, selectVehicleLengthM(store.getState(), permitId, partId));
     this.recording.keepRoute(route, this.guidance.state.vehicleLengthM);
     this.guidance.narrator.tell('revisionTaken', 'first');
     this.brief(({ id }) => changed.includes(id) || !announcedIds.includes(id));
+  }
+
+  private conditionsSoFar() {
+    const { revision, conditions } = this.journal.trip;
+    return withNewestRevision(conditions, { revision, conditions: this.route.conditions });
   }
 
   private entry(entry: Omit<Entry, 'at'>): Entry {
@@ -109,6 +124,7 @@ export class PermitTrip {
     if (this.journal.trip.endedAt) return;
     this.watchPermit();
     this.watchTimes();
+    this.watchSession();
   }
 
   private giveWay() {
@@ -127,7 +143,7 @@ export class PermitTrip {
         this.journal.trip.endedEarly ||
         (events.some(isFinishByHand) &&
           isShortOfEnd(this.guidance.state.progressM, routeLengthM(this.route.routePoints)));
-      this.journal.write(entries, { endedAt, endedEarly, conditions: this.route.conditions });
+      this.journal.write(entries, { endedAt, endedEarly, conditions: this.conditionsSoFar() });
     } else if (events.length > 0) {
       // Turns and warnings leave no entry, but must not be said again after a restart either.
       this.journal.write(entries);
@@ -150,6 +166,13 @@ export class PermitTrip {
     if (!warning) return;
     this.journal.write([this.entry({ ...warning, position: view.position ?? undefined })]);
     this.guidance.narrator.tell(warningWords(warning), 'notice', 'drivingTime');
+  }
+
+  /** Without a session no withdrawal arrives, and silence would pass for all being well. */
+  private watchSession() {
+    const { isRefused } = store.getState().account;
+    if (isRefused && !this.wasCutOff) sayText(i18n.t('warnings:cutOff.spoken'));
+    this.wasCutOff = isRefused;
   }
 
   /** Says each change to the permit once. */

@@ -9,6 +9,8 @@ export interface AccountState {
   clockMs: number;
   /** The server refused the refresh token. The user is signed out once no trip is running. */
   isRefused: boolean;
+  /** While nobody is signed in: the language that was in use last. */
+  signInLanguage?: string;
 }
 
 const initialState: AccountState = {
@@ -41,11 +43,21 @@ export const accountSlice = createSlice({
     sessionRefused(state) {
       state.isRefused = true;
     },
+    sessionRenewed(state, { payload }: PayloadAction<User>) {
+      state.user = payload;
+      state.isRefused = false;
+    },
     userChanged(state, { payload }: PayloadAction<User>) {
       state.user = payload;
     },
   },
 });
 
-export const { subscriptionChecked, subscriptionRefused, clockRead, sessionRefused, userChanged } =
-  accountSlice.actions;
+export const {
+  subscriptionChecked,
+  subscriptionRefused,
+  clockRead,
+  sessionRefused,
+  sessionRenewed,
+  userChanged,
+} = accountSlice.actions;

@@ -1,11 +1,12 @@
-import type { CorridorInfo, PartHead } from '@otn/domain';
+import type { CorridorInfo, PartHead, PartSummary } from '@otn/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** A revision that the device holds whole. It is recorded only after every file was checked. */
 export interface OfflineCopy {
   revision: number;
   /** Each has its route in a file. */
-  parts: PartHead[];
+  /** With the vehicles as approved then, to show what a revision changes. Format 1 kept none. */
+  parts: (PartHead & Partial<PartSummary>)[];
   corridorPath: string;
   uncovered: CorridorInfo['uncovered'];
   documentIds: string[];

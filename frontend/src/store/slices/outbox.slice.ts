@@ -14,7 +14,12 @@ interface Change<Value> {
 
 export type Edit = { permitId: string } & (
   | ({ kind: 'notes' } & Change<string>)
-  | ({ kind: 'vehicleEdit'; partId: string } & Change<VehicleProfile | null>)
+  | ({
+      kind: 'vehicleEdit';
+      partId: string;
+      /** The vehicle that was approved when the edit was made. */
+      approved?: VehicleProfile | null;
+    } & Change<VehicleProfile | null>)
   | ({ kind: 'contact'; contactId: string } & Change<Contact | null>)
   | { kind: 'addDocument'; document: PermitDocument }
   | { kind: 'removeDocument'; documentId: string; fileName: string; confirmName: string }

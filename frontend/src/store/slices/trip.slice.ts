@@ -1,4 +1,4 @@
-import type { Condition, TripEvent, TripMode } from '@otn/domain';
+import type { RevisedCondition, TripEvent, TripMode } from '@otn/domain';
 import type { GuidanceState } from '@otn/guidance';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
@@ -25,8 +25,8 @@ export interface StoredTrip {
   toldOf: string | null;
   /** After a long rest the briefing is on offer up to this chainage. */
   briefingUntilM: number | null;
-  /** Kept at the end for the summary, since the revision's file may then be replaced. */
-  conditions: Condition[];
+  /** Those of each revision once it is left, for the summary, since its file may then be replaced. */
+  conditions: RevisedCondition[];
 }
 
 interface TripState {

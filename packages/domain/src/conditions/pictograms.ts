@@ -25,6 +25,8 @@ export interface Pictogram {
   inset?: Shape[];
   /** Centred, with its baseline at `y`. */
   figure?: { text: string; y: number; size: number; fill: string };
+  /** Under the figure, where that is not in the unit of the road's own signs. */
+  unit?: Pictogram['figure'];
 }
 
 export const INSET = { x: 7.2, y: 11.5, scale: 0.7 };
@@ -147,6 +149,9 @@ export function pictogramOf(rule: Rule, locale: string, units: Units = 'metric')
   const figure = value ? figureText(locale, value) : '';
   switch (rule.kind) {
     case 'speedLimit': {
+      if (units === 'imperial') {
+        return { shapes: ring(), figure: inked(figure, 26, 20), unit: inked('mph', 35.5, 11) };
+      }
       const size = [27, 22][figure.length - 1] ?? 16;
       return { shapes: ring(), figure: inked(figure, 24 + 0.36 * size, size) };
     }

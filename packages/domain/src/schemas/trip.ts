@@ -92,6 +92,7 @@ export type TripRecord = z.infer<typeof tripRecordSchema>;
 
 export const tripOverviewSchema = tripSchema.omit({ announcedConditionIds: true }).extend({
   endedEarly: z.boolean(),
+  closedByOffice: z.boolean(),
   partId: idSchema,
   /** Null where the permit has no other part. */
   part: partHeadSchema.nullable(),

@@ -1,12 +1,14 @@
+import * as z from 'zod';
 import { rulesKey } from '../conditions/rule-list';
 import { distanceM } from '../geometry/chainage';
-import type { Condition } from '../schemas/route';
+import { conditionSchema, type Condition } from '../schemas/route';
 
 /** On a trip over several revisions, one ID has a version for each revision that changed it. */
-export interface RevisedCondition extends Condition {
+export const revisedConditionSchema = conditionSchema.extend({
   /** The first of the trip's revisions that states it so. */
-  revision?: number;
-}
+  revision: z.int().optional(),
+});
+export type RevisedCondition = z.infer<typeof revisedConditionSchema>;
 
 const SAME_PLACE_M = 1;
 
@@ -40,3 +42,13 @@ export function revisedConditions(
   }
   return versions;
 }
+
+/** Adds a trip's newest revision to the versions of its earlier ones. */
+export const withNewestRevision = (
+  versions: readonly RevisedCondition[],
+  newest: { revision: number; conditions: readonly Condition[] },
+) =>
+  revisedConditions([
+    newest,
+    ...versions.map((version) => ({ revision: version.revision ?? 0, conditions: [version] })),
+  ]);

@@ -7,6 +7,9 @@ import { asksTheSame, type RevisedCondition } from './revised-conditions';
 /** Words that end further past their place than this were late. A place is no more exact. */
 export const LATE_AFTER_M = 5;
 
+/** Guidance may need this far to be sure of a vehicle that set off from the start. */
+const AT_THE_START_M = 200;
+
 type Delivery = NonNullable<TripEvent['delivery']>;
 
 /** When and where a condition's official words were first heard to their end. */
@@ -58,6 +61,8 @@ export interface Deviation {
 export interface TripSummary {
   /** In the order of the conditions given. */
   conditions: ConditionOutcome[];
+  /** When and where the route was joined, if that was not at its start. */
+  joined: { at: string; chainageM: number } | null;
   deviations: Deviation[];
   timeWarnings: RecordedTimeWarning[];
   counts: Record<'announced' | 'spoken' | 'late' | 'missed' | 'overspeed' | 'offRoute', number>;
@@ -139,6 +144,11 @@ function deviationsOf(events: readonly TripEvent[]): Deviation[] {
   return deviations;
 }
 
+function joinedOf(events: readonly TripEvent[]) {
+  const { at, chainageM = 0 } = events.find(({ type }) => type === 'joined') ?? {};
+  return at && chainageM > AT_THE_START_M ? { at, chainageM } : null;
+}
+
 /** An event counts for the version that was in force, so a report quotes what the driver was told. */
 function outcomesOf(events: readonly TripEvent[], conditions: readonly RevisedCondition[]) {
   const byId = new Map<string, { versions: RevisedCondition[]; entries: ConditionOutcome[] }>();
@@ -177,6 +187,7 @@ export function summariseTrip(
   const deviations = deviationsOf(ordered);
   return {
     conditions: outcomes,
+    joined: joinedOf(ordered),
     deviations,
     timeWarnings: recordedTimeWarnings(ordered),
     counts: {

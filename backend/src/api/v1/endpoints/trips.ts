@@ -1,11 +1,11 @@
 import {
-  conditionSchema,
+  revisedConditionSchema,
   tripEventSchema,
   tripOverviewSchema,
   tripRecordSchema,
 } from '@otn/domain';
 import * as z from 'zod';
-import { recordTrip } from '../../../services/trip-record.service';
+import { closeTrip, recordTrip } from '../../../services/trip-record.service';
 import { listTrips, tripReport } from '../../../services/trip.service';
 import { idParams, type Endpoints } from '../../endpoints';
 import { paged, pageQuery } from '../../paging';
@@ -21,7 +21,7 @@ const listQuery = pageQuery.extend({
 const reportSchema = z.object({
   trip: tripOverviewSchema,
   events: tripEventSchema.array(),
-  conditions: conditionSchema.array(),
+  conditions: revisedConditionSchema.array(),
   timeZone: z.string(),
 });
 
@@ -42,6 +42,15 @@ export const tripEndpoints: Endpoints = async (api, { context }) => {
     '/trips',
     { config, schema: { querystring: listQuery, response: { 200: tripOverviewSchema.array() } } },
     async ({ caller, query }, reply) => paged(reply, await listTrips(context, caller, query)),
+  );
+
+  api.post(
+    '/trips/:id/close',
+    { config, schema: { params: idParams } },
+    async ({ caller, params }, reply) => {
+      await closeTrip(context, caller, params.id);
+      return reply.status(204).send();
+    },
   );
 
   api.get(

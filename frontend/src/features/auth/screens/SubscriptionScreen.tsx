@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen } from '@/components/ui';
+import { Button, EmptyState, Notice, Screen } from '@/components/ui';
+import { useErrorText } from '@/i18n';
 import { SignOutButton } from '../components/SignOutButton';
+import { useCheckSubscription } from '../hooks/use-session';
 
 /** It goes away by itself once a check finds the subscription active. */
 export function SubscriptionScreen({ reason }: { reason: 'lapsed' | 'unconfirmed' }) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'common']);
+  const errorText = useErrorText();
+  const check = useCheckSubscription();
   return (
     <Screen narrow>
       <EmptyState
@@ -13,6 +17,8 @@ export function SubscriptionScreen({ reason }: { reason: 'lapsed' | 'unconfirmed
         title={t('subscription.title')}
         text={t(`subscription.${reason}`)}
       >
+        {check.error && <Notice tone="danger" text={errorText(check.error)} />}
+        <Button label={t('common:retry')} busy={check.isPending} onPress={() => check.mutate()} />
         <SignOutButton />
       </EmptyState>
     </Screen>

@@ -18,7 +18,7 @@ interface ConditionCardProps {
 /** A condition's place, category, rules and the authority's own words. */
 export function ConditionCard({ condition, onPress, trailing, children }: ConditionCardProps) {
   const { t } = useTranslation('conditions');
-  const { metres } = useFormat();
+  const { place } = useFormat();
   const { general, chainageM, endChainageM, category, text } = condition;
   const stretch = endChainageM === undefined ? [chainageM] : [chainageM, endChainageM];
   const rules = rulesOf(condition);
@@ -32,7 +32,7 @@ export function ConditionCard({ condition, onPress, trailing, children }: Condit
           <Stack grow gap="xs">
             <Text variant="label">{t(`category.${category}`)}</Text>
             <Text variant="strong">
-              {general ? t('general') : stretch.map((atM) => metres(atM)).join(' – ')}
+              {general ? t('general') : stretch.map((atM) => place(atM)).join(' – ')}
             </Text>
           </Stack>
           {trailing}

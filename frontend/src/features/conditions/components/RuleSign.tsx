@@ -28,7 +28,7 @@ export function RuleSign({ rule, size = 44, captioned }: RuleSignProps) {
   const { font } = useTheme();
   const { units, locale } = useFormat();
   const textOf = useRuleText();
-  const { shapes, inset, figure } = rule ? pictogramOf(rule, locale, units) : WORDS_PICTOGRAM;
+  const { shapes, inset, figure, unit } = rule ? pictogramOf(rule, locale, units) : WORDS_PICTOGRAM;
   return (
     <View {...(captioned ? { 'aria-hidden': true } : { role: 'img', 'aria-label': textOf(rule) })}>
       <Svg width={size} height={size} viewBox={`0 0 ${PICTOGRAM_GRID} ${PICTOGRAM_GRID}`}>
@@ -36,17 +36,21 @@ export function RuleSign({ rule, size = 44, captioned }: RuleSignProps) {
           {paths(shapes)}
           <G transform={`translate(${INSET.x} ${INSET.y}) scale(${INSET.scale})`}>{paths(inset)}</G>
         </G>
-        {figure && (
-          <Text
-            x={PICTOGRAM_GRID / 2}
-            y={figure.y}
-            textAnchor="middle"
-            fontFamily={font.heavy}
-            fontSize={figure.size}
-            fill={figure.fill}
-          >
-            {figure.text}
-          </Text>
+        {[figure, unit].map(
+          (words) =>
+            words && (
+              <Text
+                key={words.y}
+                x={PICTOGRAM_GRID / 2}
+                y={words.y}
+                textAnchor="middle"
+                fontFamily={font.heavy}
+                fontSize={words.size}
+                fill={words.fill}
+              >
+                {words.text}
+              </Text>
+            ),
         )}
       </Svg>
     </View>

@@ -6,7 +6,7 @@ import { useFormat } from '@/i18n';
 /** What a trip was warned of about its driving times. Nothing if it kept them. */
 export function TimeWarningList({ warnings }: { warnings: readonly RecordedTimeWarning[] }) {
   const { t } = useTranslation('times');
-  const { dateTime, metres } = useFormat();
+  const { dateTime, place } = useFormat();
   if (warnings.length === 0) return null;
   return (
     <Section title={t('title')}>
@@ -17,7 +17,7 @@ export function TimeWarningList({ warnings }: { warnings: readonly RecordedTimeW
             icon="time"
             tone={kind === 'driving' ? 'danger' : 'warning'}
             title={t(`warned.${kind}`, { minutes: minutesLeft })}
-            subtitle={`${dateTime(at)} · ${metres(chainageM)}`}
+            subtitle={`${dateTime(at)} · ${place(chainageM)}`}
           />
         ))}
       </ListCard>

@@ -59,7 +59,7 @@ export function Dashboard({ view, label, children }: DashboardProps) {
             {t(pill === 'wrongWay' || pill === 'wrongTurn' ? ALARMS[pill].title : `status.${pill}`)}
           </GlanceText>
         </Row>
-        <GlanceText size={15} tone="neutral" numberOfLines={1}>
+        <GlanceText size={15} tone="neutral" numberOfLines={1} style={{ flexShrink: 1 }}>
           {label}
         </GlanceText>
         {restArea && (

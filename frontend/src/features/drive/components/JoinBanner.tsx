@@ -6,13 +6,13 @@ import { Banner } from './Banner';
 /** The offer to begin the trip in mid-route. */
 export function JoinBanner({ atM, onJoin }: { atM: number; onJoin: () => void }) {
   const { t } = useTranslation('drive');
-  const { metres } = useFormat();
+  const { place } = useFormat();
   return (
     <Banner
       tone="warning"
       icon="enter"
       title={t('join.title')}
-      text={t('join.text', { place: metres(atM) })}
+      text={t('join.text', { place: place(atM) })}
     >
       <Button label={t('join.here')} onPress={onJoin} />
     </Banner>

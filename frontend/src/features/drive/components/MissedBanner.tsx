@@ -16,7 +16,7 @@ interface Props {
 /** Names what the vehicle has just bypassed, or passed unannounced. */
 export function MissedBanner({ events, conditions, chainageM }: Props) {
   const { t } = useTranslation(['warnings', 'conditions']);
-  const { metres } = useFormat();
+  const { place } = useFormat();
   const room = useDensity().tight ? 1 : 3;
   const misses = events.filter(({ type }) => type === 'missed');
   const missed = misses
@@ -29,7 +29,7 @@ export function MissedBanner({ events, conditions, chainageM }: Props) {
   const lines = missed
     .slice(-room)
     .map(
-      ({ category, chainageM: atM }) => `${t(`conditions:category.${category}`)} · ${metres(atM)}`,
+      ({ category, chainageM: atM }) => `${t(`conditions:category.${category}`)} · ${place(atM)}`,
     );
   if (missed.length > room) lines.push(t('missedMore', { count: missed.length - room }));
   return (

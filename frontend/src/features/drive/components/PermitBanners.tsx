@@ -7,6 +7,8 @@ import { CertificateButton } from '@/features/documents/components/CertificateBu
 import { OfflineCard } from '@/features/offline/components/OfflineCard';
 import { useApprovedRoute } from '@/features/permits';
 import { RevisionChanges } from '@/features/trip/components/RevisionChanges';
+import { VehicleChanges } from '@/features/trip/components/VehicleChanges';
+import { useRevisedVehicle } from '@/features/trip/hooks/use-revised-vehicle';
 import { useFormat } from '@/i18n';
 import { useObservable } from '@/lib/use-observable';
 import type { PermitTrip } from '@/runtime/trip/permit-trip';
@@ -41,6 +43,7 @@ function RevisionDialog({ trip, stored, onClose }: Props & { onClose: () => void
     error,
     refetch,
   } = useApprovedRoute(stored.permitId, isGone ? undefined : stored.partId, revision);
+  const vehicles = useRevisedVehicle(stored.permitId, stored.partId, stored.revision);
   return (
     <ConfirmDialog
       title={t('changes.title', { revision })}
@@ -53,6 +56,7 @@ function RevisionDialog({ trip, stored, onClose }: Props & { onClose: () => void
       onClose={onClose}
     >
       {!isStored && <OfflineCard permitId={stored.permitId} />}
+      {route && <VehicleChanges {...vehicles} />}
       {route && <RevisionChanges before={trip.route} after={route} />}
       {isGone && <Notice tone="danger" text={t('permit:parts.gone')} />}
       {!route && !isGone && (error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />)}

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 import { Button, EmptyState, ErrorState, Loading, Row, Screen } from '@/components/ui';
 import { selectOfflineCopy } from '@/data/offline';
+import { useDrivenPart } from '@/features/trip/hooks/use-driven-part';
 import { useObservable } from '@/lib/use-observable';
 import { abandonTrip, activeTrip } from '@/runtime/trip/trips';
 import { useAppSelector } from '@/store';
 import { selectLatestTrip, type StoredTrip } from '@/store/slices/trip.slice';
 import { BrowserBanners } from '../components/BrowserBanners';
 import { CallDispatcher } from '../components/CallDispatcher';
+import { CutOffBanner } from '../components/CutOffBanner';
 import { DriveLayout } from '../components/DriveLayout';
 import { ArrivalRow, TimeBanner } from '../components/DrivingTimes';
 import { HoldButton } from '../components/HoldButton';
@@ -25,6 +27,7 @@ function RunningTrip({ stored }: { stored: StoredTrip }) {
   const corridorPath = useAppSelector(
     (state) => selectOfflineCopy(state, permitId, revision)?.corridorPath,
   );
+  const part = useDrivenPart(stored);
   const resumed = useResumedTrip(id);
   useFocusEffect(
     useCallback(() => {
@@ -60,12 +63,13 @@ function RunningTrip({ stored }: { stored: StoredTrip }) {
     <DriveLayout
       scene={trip.guidance.scene}
       corridorPath={corridorPath}
-      label={mode === 'escort' ? t('mode.escort') : undefined}
+      label={[mode === 'escort' && t('mode.escort'), part].filter(Boolean).join(' · ')}
       banners={
         <>
           <LocationBanner />
           <BrowserBanners />
           <PermitBanners trip={trip} stored={stored} />
+          <CutOffBanner trip={trip} />
           <TimeBanner watch={trip.times} />
         </>
       }

@@ -5,6 +5,8 @@ import { refreshPermits } from '@/data/permits/refresh.service';
 import { useNow } from '@/lib/use-now';
 import { useAppSelector } from '@/store';
 
+const RETRY_EVERY_MS = 5_000;
+
 /** What can be driven stands first, and within that what is on the device. */
 const RANKS: Record<PermitStatus, number> = {
   inTrip: 0,
@@ -25,6 +27,8 @@ export function usePermitList(search: string) {
   const refresh = useQuery({
     queryKey: ['permit-list-refresh'],
     queryFn: () => refreshPermits().then(() => null),
+    // A connection can come back with no word from the system.
+    refetchInterval: ({ state }) => state.error !== null && RETRY_EVERY_MS,
   });
   const older = useQuery({
     queryKey: ['permit-search', words],

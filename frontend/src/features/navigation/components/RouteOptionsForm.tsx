@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row, Stack, Toggle } from '@/components/ui';
 import { MeasureField } from '@/features/vehicle/components/MeasureField';
-import { measuresSchema, type Avoidances, type OptionsDraft } from '../services/route-options';
+import type { Avoidances } from '@/runtime/navigation/routed-vehicle';
+import { measuresSchema, type OptionsDraft } from '../services/route-options';
 
 interface Props<Value> {
   value: Value;

@@ -9,9 +9,13 @@ interface VehicleRowProps {
   onPress?: () => void;
 }
 
-export function VehicleRow({ vehicle, ...row }: VehicleRowProps) {
+export function useVehicleSize() {
   const { number, metres, tonnes } = useFormat();
-  const { lengthM, widthM, heightM, totalWeightT } = vehicle;
-  const size = `${number(lengthM, 2)} × ${number(widthM, 2)} × ${metres(heightM, 2)}`;
-  return <ListRow {...row} subtitle={`${size} · ${tonnes(totalWeightT)}`} />;
+  return ({ lengthM, widthM, heightM, totalWeightT }: RouteOptions) =>
+    `${number(lengthM, 2)} × ${number(widthM, 2)} × ${metres(heightM, 2)} · ${tonnes(totalWeightT)}`;
+}
+
+export function VehicleRow({ vehicle, ...row }: VehicleRowProps) {
+  const sizeOf = useVehicleSize();
+  return <ListRow {...row} subtitle={sizeOf(vehicle)} />;
 }

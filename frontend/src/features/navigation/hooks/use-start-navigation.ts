@@ -1,15 +1,15 @@
-import type { Place, RouteOptions } from '@otn/domain';
+import type { Place } from '@otn/domain';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { startNavigation } from '@/runtime/navigation/start-navigation';
 import { allowsGuidance, askLocationAccess } from '@/runtime/positions/location-access';
 
 /** Asks for location access, and sets off if it is given. The data is the answer. */
-export const useNavigateToPlace = (options: RouteOptions | null | undefined) =>
+export const useNavigateToPlace = () =>
   useMutation({
     async mutationFn({ label, ...to }: Place) {
       const access = await askLocationAccess();
-      if (allowsGuidance(access)) await startNavigation({ label, to, options: options! });
+      if (allowsGuidance(access)) await startNavigation({ label, to });
       return access;
     },
     onSuccess: (access) => allowsGuidance(access) && router.push('/navigation'),

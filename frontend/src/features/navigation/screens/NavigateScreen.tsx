@@ -37,7 +37,7 @@ export function NavigateScreen() {
   const options = optionsOf(draft);
   const isTooHeavy = (draft.totalWeightT ?? 0) > MAX_ROUTED_WEIGHT_T;
 
-  const start = useNavigateToPlace(options);
+  const start = useNavigateToPlace();
   const go = () => start.mutate(destination!);
   const choose = (place: Place | undefined) => {
     start.reset();
@@ -62,7 +62,7 @@ export function NavigateScreen() {
       )}
       {!isTooHeavy && !options && <Notice tone="warning" text={t('incomplete')} />}
       {start.error && <Notice tone="danger" text={errorText(start.error)} />}
-      <ResumeButton />
+      {options && <ResumeButton />}
       <Button
         icon="navigate"
         label={t('start')}

@@ -1,7 +1,7 @@
 import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, goBack, Row } from '@/components/ui';
+import { Button, EmptyState, goBack, Row, Screen } from '@/components/ui';
 import { Banner } from '@/features/drive/components/Banner';
 import { BrowserBanners } from '@/features/drive/components/BrowserBanners';
 import { DriveLayout } from '@/features/drive/components/DriveLayout';
@@ -13,12 +13,14 @@ import { useObservable } from '@/lib/use-observable';
 import { activeNavigation, type Navigation } from '@/runtime/navigation/navigation';
 import { useAppSelector } from '@/store';
 import { selectRunningTrip } from '@/store/slices/trip.slice';
+import { useVehicleSize } from '../components/VehicleRow';
 
 function Guiding({ navigation }: { navigation: Navigation }) {
   const { t } = useTranslation(['navigation', 'drive', 'common', 'permit', 'errors']);
   const errorText = useErrorText();
+  const sizeOf = useVehicleSize();
   const { guidance, goal } = navigation;
-  const { rerouteError, blocker, joinAtM } = useObservable(navigation.status);
+  const { vehicle, isUnfit, rerouteError, blocker, joinAtM } = useObservable(navigation.status);
   const { status, position } = useObservable(guidance.scene).view;
   const leave = () => {
     navigation.end();
@@ -28,6 +30,14 @@ function Guiding({ navigation }: { navigation: Navigation }) {
     navigation.end();
     router.replace(`/permits/${goal.trip?.permitId}/depart?part=${goal.trip?.partId}`);
   };
+
+  if (isUnfit) {
+    return (
+      <Screen narrow footer={<Button label={t('common:close')} onPress={goBack} />}>
+        <EmptyState icon="warning" tone="danger" title={t('unfit')} text={sizeOf(vehicle)} />
+      </Screen>
+    );
+  }
 
   const banners = (
     <>
@@ -40,7 +50,7 @@ function Guiding({ navigation }: { navigation: Navigation }) {
           tone="accent"
           icon="information-circle"
           title={t('notApproved')}
-          text={goal.label}
+          text={`${goal.label}\n${sizeOf(vehicle)}`}
         />
       )}
       {status === 'toStart' && position && (

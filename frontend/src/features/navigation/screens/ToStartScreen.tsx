@@ -24,6 +24,7 @@ import { usePartToDrive } from '@/features/trip/hooks/use-part-to-drive';
 import { useStartTrip } from '@/features/trip/hooks/use-start-trip';
 import { useErrorText } from '@/i18n';
 import { useNow } from '@/lib/use-now';
+import { transportOptions } from '@/runtime/navigation/routed-vehicle';
 import { allowsGuidance } from '@/runtime/positions/location-access';
 import { selectStartBlocker } from '@/runtime/trip/trips';
 import { useAppSelector } from '@/store';
@@ -35,7 +36,6 @@ import { AvoidToggles } from '../components/RouteOptionsForm';
 import { StartPointer } from '../components/StartPointer';
 import { VehicleRow } from '../components/VehicleRow';
 import { useNavigateToStart } from '../hooks/use-start-navigation';
-import { transportOptions } from '../services/route-options';
 
 /** The way to a permit's start: routed up to 40 t, and above that by distance and direction. */
 export function ToStartScreen() {
@@ -94,7 +94,7 @@ export function ToStartScreen() {
           label={t('start')}
           disabled={!isLocated || blocker === 'otherTrip'}
           busy={navigate.isPending}
-          onPress={() => navigate.mutate({ label, to, options, trip: { permitId, partId, mode } })}
+          onPress={() => navigate.mutate({ label, to, trip: { permitId, partId, mode } })}
         />
       )}
       {(!isRouted || navigate.error) && (

@@ -1,14 +1,20 @@
-import { axleSchema, dimensionsSchema, type RouteOptions, type VehicleProfile } from '@otn/domain';
+import { axleSchema, dimensionsSchema, type RouteOptions } from '@otn/domain';
+import { heaviestT, type Avoidances } from '@/runtime/navigation/routed-vehicle';
 
-/** The figures that routing heeds, each with its rule. */
-export const measuresSchema = dimensionsSchema.extend({ axleLoadT: axleSchema.shape.loadT });
+const { lengthM, widthM, heightM, totalWeightT } = dimensionsSchema.shape;
+
+/** The figures that routing heeds. Less than a small car's is a slip, which would pass any limit. */
+export const measuresSchema = dimensionsSchema.extend({
+  lengthM: lengthM.min(2.5, 'tooSmall'),
+  widthM: widthM.min(1.4, 'tooSmall'),
+  heightM: heightM.min(1.3, 'tooSmall'),
+  totalWeightT: totalWeightT.min(0.7, 'tooSmall'),
+  axleLoadT: axleSchema.shape.loadT.min(0.35, 'tooSmall'),
+});
 
 type Measure = keyof typeof measuresSchema.shape;
-export type Avoidances = Pick<RouteOptions, 'avoidMotorways' | 'avoidTolls'>;
 /** Route options while they are typed. A missing or faulty figure is undefined. */
 export type OptionsDraft = Partial<Record<Measure, number>> & Avoidances;
-
-const heaviestT = (axles: { loadT: number }[]) => Math.max(...axles.map(({ loadT }) => loadT));
 
 export const draftOf = ({ axles, ...options }: RouteOptions): OptionsDraft => ({
   ...options,
@@ -24,22 +30,4 @@ export function optionsOf({
   if (!data) return undefined;
   const { axleLoadT, ...dimensions } = data;
   return { ...dimensions, axles: [{ loadT: axleLoadT }], avoidMotorways, avoidTolls };
-}
-
-/** Where the approved figures and the driver's own differ, the larger keeps the load safe. */
-export function transportOptions(
-  profiles: VehicleProfile[],
-  { avoidMotorways, avoidTolls }: Avoidances,
-): RouteOptions {
-  const largest = (measure: Exclude<Measure, 'axleLoadT'>) =>
-    Math.max(...profiles.map((profile) => profile[measure]));
-  return {
-    lengthM: largest('lengthM'),
-    widthM: largest('widthM'),
-    heightM: largest('heightM'),
-    totalWeightT: largest('totalWeightT'),
-    axles: profiles.map(({ axles }) => axles).sort((a, b) => heaviestT(b) - heaviestT(a))[0] ?? [],
-    avoidMotorways,
-    avoidTolls,
-  };
 }

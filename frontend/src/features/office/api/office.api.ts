@@ -1,15 +1,6 @@
-import type {
-  ApprovedRoute,
-  Company,
-  IssuedAccount,
-  NewUser,
-  Permit,
-  Tokens,
-  User,
-} from '@otn/domain';
+import type { ApprovedRoute, Company, IssuedAccount, NewUser, Permit, User } from '@otn/domain';
 import { api } from '@/api/client';
 import type { PermitProgress } from '@/api/reading';
-import { saveTokens } from '@/api/tokens';
 import { transfer } from '@/api/transfer';
 import { uploadPermitPdf } from '@/features/documents/api/upload.api';
 import { saveCopy } from '@/features/documents/services/hand-over';
@@ -57,9 +48,7 @@ export const removeUser = (id: string) => api.delete(`/company/users/${id}`);
 export const resetPassword = (id: string) =>
   post<IssuedAccount>(`/company/users/${id}/reset-password`);
 
-/** The change ends every session, so this one goes on with the tokens of the answer. */
-export const changePassword = async (change: { currentPassword: string; newPassword: string }) =>
-  saveTokens(await post<Tokens>('/me/password', change));
+export const closeTrip = (id: string) => api.post(`/trips/${encodeURIComponent(id)}/close`);
 
 type CompanyChange = Pick<Company, 'name' | 'subscriptionEnd' | 'storageGb'>;
 export const createCompany = (company: CompanyChange & { dispatcherEmail: string }) =>

@@ -17,6 +17,7 @@ export function ChangeDialog<Result>({ change, onDone, ...dialog }: ChangeDialog
   const { mutate, isPending, error } = useChange(change, onDone ?? dialog.onClose);
   return (
     <ConfirmDialog destructive {...dialog} onConfirm={mutate} busy={isPending}>
+      {dialog.children}
       <ErrorNotice error={error} />
     </ConfirmDialog>
   );

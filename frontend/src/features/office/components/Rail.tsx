@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Icon, IconChip, Row, Stack, Text, Touchable, type IconName } from '@/components/ui';
+import { PasswordDialog } from '@/features/auth/components/PasswordDialog';
 import { signOut } from '@/data/account/session.service';
 import { makeStyles, useLayout } from '@/theme';
 import { useChange } from '../hooks/use-office-data';
 import { ErrorNotice } from './Loaded';
-import { PasswordDialog } from './PasswordDialog';
 
 /** In a narrower window the rail shows only its icons, and leaves the room to the tables. */
 const LABELS_FROM_PX = 1100;
@@ -93,7 +93,7 @@ export function Rail({ user }: { user: User }) {
       {!isOperator && <RailItem icon="phone-portrait-outline" label={t('rail.drivers')} href="/" />}
       <RailItem
         icon="key-outline"
-        label={t('password.change')}
+        label={t('passwordChange.change', { ns: 'auth' })}
         onPress={() => setChangingPassword(true)}
       />
       <RailItem icon="log-out-outline" label={t('rail.signOut')} onPress={() => leaving.mutate()} />

@@ -1,5 +1,4 @@
 import type { ConditionOutcome, Deviation } from '@otn/domain';
-import { isSameDay } from 'date-fns/isSameDay';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Section, Text } from '@/components/ui';
@@ -23,7 +22,7 @@ export function DeviationTable({ deviations }: { deviations: Deviation[] }) {
   const moment = (at: string, chainageM: number | null) => (
     <TwoLines
       main={format.dateTime(at)}
-      detail={chainageM !== null && t('report.at', { place: format.metres(chainageM) })}
+      detail={chainageM !== null && t('report.at', { place: format.place(chainageM) })}
     />
   );
   return (
@@ -70,7 +69,7 @@ export function OutcomeTable({
   const whereHeard = useWhereHeard();
   const [shown, setShown] = useState(ROWS_AT_ONCE);
   // A trip can last for days.
-  const when = (at: string) => (isSameDay(at, startedAt) ? format.time(at) : format.dateTime(at));
+  const when = (at: string) => format.timeSince(at, startedAt);
   return (
     <Section title={t('papers:conditions')}>
       <Table
@@ -82,7 +81,7 @@ export function OutcomeTable({
             heading: t('papers:fromStart'),
             width: 110,
             cell: ({ condition }) =>
-              condition.general ? t('papers:general') : format.metres(condition.chainageM),
+              condition.general ? t('papers:general') : format.place(condition.chainageM),
           },
           { heading: t('papers:text'), cell: ({ condition }) => condition.text },
           {

@@ -25,8 +25,13 @@ const LOOKS: Record<TripState, { tone: Tone; icon: IconName }> = {
 
 export const isRunning = ({ state }: TripOverview) => state !== 'finished' && state !== 'aborted';
 
-export function TripStateBadge({ trip: { state, endedEarly } }: { trip: TripOverview }) {
+export const isSilent = (trip: TripOverview, nowMs: number) =>
+  isRunning(trip) && nowMs - Date.parse(trip.lastContactAt) > SILENT_AFTER_MS;
+
+export function TripStateBadge({ trip }: { trip: TripOverview }) {
   const { t } = useTranslation(['office', 'common', 'papers']);
+  const { state, endedEarly, closedByOffice } = trip;
+  if (closedByOffice) return <Badge tone="warning" icon="stop-circle" label={t('trips.closed')} />;
   if (endedEarly) return <Badge tone="warning" icon="stop-circle" label={t('common:endedEarly')} />;
   return <Badge label={t(`papers:states.${state}`)} {...LOOKS[state]} />;
 }
@@ -95,9 +100,7 @@ export function TripList({ filters, empty }: { filters: object; empty: ReactNode
           cell: (trip) => (
             <>
               <Text variant="small">{format.dateTime(trip.lastContactAt)}</Text>
-              {isRunning(trip) &&
-                nowMs - Date.parse(trip.lastContactAt) > SILENT_AFTER_MS &&
-                warning(t('trips.silent'))}
+              {isSilent(trip, nowMs) && warning(t('trips.silent'))}
             </>
           ),
         },

@@ -1,7 +1,17 @@
-import type { Company, IssuedAccount, User } from '@otn/domain';
+import type { Company, IssuedAccount, TripOverview, User } from '@otn/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, IconButton, IconChip, Row, Section, Stack, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  IconButton,
+  IconChip,
+  Notice,
+  Row,
+  Section,
+  Stack,
+  Text,
+} from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { useAppSelector } from '@/store';
 import { removeUser, resetPassword } from '../api/office.api';
@@ -43,6 +53,14 @@ function Subscription({ company }: { company: Company }) {
       </Row>
     </Card>
   );
+}
+
+/** Ending a user's sessions also cuts off the trip that they are on. */
+function OnTheRoadWarning({ user }: { user: User }) {
+  const { t } = useTranslation('office');
+  const running = useResource<TripOverview[]>('/trips?running=true&limit=500').data;
+  if (!running?.some(({ userId }) => userId === user.id)) return null;
+  return <Notice tone="warning" text={t('users.onTheRoad', nameOf(user))} />;
 }
 
 export function CompanyScreen() {
@@ -130,7 +148,9 @@ export function CompanyScreen() {
           change={() => resetPassword(dialog.user.id)}
           onDone={showAccount}
           onClose={close}
-        />
+        >
+          <OnTheRoadWarning user={dialog.user} />
+        </ChangeDialog>
       )}
       {dialog?.kind === 'remove' && (
         <ChangeDialog
@@ -139,7 +159,9 @@ export function CompanyScreen() {
           confirmLabel={t('users.remove')}
           change={() => removeUser(dialog.user.id)}
           onClose={close}
-        />
+        >
+          <OnTheRoadWarning user={dialog.user} />
+        </ChangeDialog>
       )}
       {dialog?.kind === 'issued' && (
         <IssuedAccountDialog account={dialog.account} onClose={close} />

@@ -8,6 +8,7 @@ import { useFormat } from '@/i18n';
 import { BackLink } from '../components/BackLink';
 import { Evidence } from '../components/Evidence';
 import { Facts } from '../components/Facts';
+import { FromTheCab } from '../components/FromTheCab';
 import { Loaded } from '../components/Loaded';
 import { Page } from '../components/Page';
 import { PartOverview, useVehicleWords } from '../components/PartOverview';
@@ -15,7 +16,7 @@ import { PermitActions } from '../components/PermitActions';
 import { ShareDialog } from '../components/ShareDialog';
 import { Table } from '../components/Table';
 import { TripList } from '../components/TripList';
-import { useResource } from '../hooks/use-office-data';
+import { LIVE, useResource } from '../hooks/use-office-data';
 import { usePermitWords } from '../hooks/use-permit-words';
 
 const useRevisions = (permitId: string) =>
@@ -89,6 +90,7 @@ function Overview(details: PermitDetails) {
           [t('permit.vehicle'), vehicleWords(vehicleProfile)],
         ]}
       />
+      <FromTheCab {...details} />
       {isReleased && <PartOverview {...details} />}
       {isReleased && (
         <Section title={t('trips.title')}>
@@ -107,7 +109,7 @@ export function PermitScreen() {
   const { t } = useTranslation('office');
   const { id, share } = useLocalSearchParams<{ id: string; share?: string }>();
   const { nameOf } = usePermitWords();
-  const details = useResource<PermitDetails>(permitPath(id));
+  const details = useResource<PermitDetails>(permitPath(id), LIVE);
   const permit = details.data?.permit;
   const isOwn = permit && !permit.shared;
   const canShare = isOwn && permit.revision > 0 && permit.status !== 'withdrawn';

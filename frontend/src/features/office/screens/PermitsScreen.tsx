@@ -16,13 +16,13 @@ import { Page } from '../components/Page';
 import { PermitFilters, usePermitFilters } from '../components/PermitFilters';
 import { PermitTable } from '../components/PermitTable';
 import { ShowMore } from '../components/ShowMore';
-import { useChange, usePagedList } from '../hooks/use-office-data';
+import { LIVE, useChange, usePagedList } from '../hooks/use-office-data';
 
 export function PermitsScreen() {
   const { t } = useTranslation('office');
   const styles = useStyles();
   const { query, isFiltered } = usePermitFilters();
-  const list = usePagedList<Permit>('/permits', query);
+  const list = usePagedList<Permit>('/permits', query, LIVE);
   const [progress, setProgress] = useState<PermitProgress>();
   const creating = useChange(
     async (pdf: File | null) => {

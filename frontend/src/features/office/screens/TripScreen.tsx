@@ -8,7 +8,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Notice, Row, Text } from '@/components/ui';
 import { TimeWarningList } from '@/features/conditions/components/TimeWarningList';
-import { useFormat } from '@/i18n';
+import { RecordNotes } from '@/features/trip/components/RecordNotes';
+import { TimeZoneContext, useFormat } from '@/i18n';
 import { usePartTitle } from '@/i18n/part-title';
 import { BackLink } from '../components/BackLink';
 import { DownloadButton } from '../components/DownloadButton';
@@ -17,6 +18,7 @@ import { Loaded } from '../components/Loaded';
 import { Page } from '../components/Page';
 import { DeviationTable, OutcomeTable } from '../components/ReportTables';
 import { RoutePreview } from '../components/RoutePreview';
+import { SilentTrip } from '../components/SilentTrip';
 import { isRunning, TripStateBadge } from '../components/TripList';
 import { LIVE, useResource } from '../hooks/use-office-data';
 import { usePermitWords } from '../hooks/use-permit-words';
@@ -25,6 +27,7 @@ interface TripDetails {
   trip: TripOverview;
   events: TripEvent[];
   conditions: RevisedCondition[];
+  timeZone: string;
 }
 
 function Report({ trip, events, conditions }: TripDetails) {
@@ -35,6 +38,7 @@ function Report({ trip, events, conditions }: TripDetails) {
   return (
     <>
       {trip.part && <Text variant="strong">{titleOf(trip.part)}</Text>}
+      <SilentTrip trip={trip} />
       {isRunning(trip) && trip.outdated && (
         <Notice
           tone="warning"
@@ -56,18 +60,17 @@ function Report({ trip, events, conditions }: TripDetails) {
           [t('papers:spokenCount'), `${summary.counts.spoken} / ${summary.conditions.length}`],
           [t('papers:lateCount'), String(summary.counts.late)],
           [t('papers:missedCount'), String(summary.counts.missed)],
-          [t('papers:deviations'), String(trip.deviationCount)],
+          [t('papers:deviations'), String(summary.counts.offRoute)],
         ]}
       />
-      {isRunning(trip) && (
-        <RoutePreview
-          permitId={trip.permitId}
-          revision={trip.revision}
-          partId={trip.partId}
-          isSuperseded={trip.revision < trip.latestRevision}
-          vehicleAt={trip.position}
-        />
-      )}
+      <RecordNotes joined={summary.joined} />
+      <RoutePreview
+        permitId={trip.permitId}
+        revision={trip.revision}
+        partId={trip.partId}
+        isSuperseded={trip.revision < trip.latestRevision}
+        vehicleAt={trip.position}
+      />
       <DeviationTable deviations={summary.deviations} />
       <TimeWarningList warnings={summary.timeWarnings} />
       <OutcomeTable outcomes={summary.conditions} startedAt={trip.startedAt} />
@@ -105,7 +108,13 @@ export function TripScreen() {
       above={<BackLink href="/office/trips" label={t('trips.title')} />}
       actions={actions}
     >
-      <Loaded query={details}>{(data) => <Report {...data} />}</Loaded>
+      <Loaded query={details}>
+        {(data) => (
+          <TimeZoneContext value={data.timeZone}>
+            <Report {...data} />
+          </TimeZoneContext>
+        )}
+      </Loaded>
     </Page>
   );
 }

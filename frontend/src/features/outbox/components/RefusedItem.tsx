@@ -2,7 +2,7 @@ import type { Contact, VehicleProfile } from '@otn/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ConfirmDialog, Fact, Notice, Row } from '@/components/ui';
-import { discardEdit, retryItem } from '@/data/outbox/queue.service';
+import { discardEdit, retryItem, withLaterEdits } from '@/data/outbox/queue.service';
 import { selectPermit } from '@/data/permits/selectors';
 import { useErrorText, useFormat, type Formats } from '@/i18n';
 import { AppError } from '@/lib/failure';
@@ -33,6 +33,7 @@ export function RefusedItem({ item }: { item: OutboxItem }) {
   const format = useFormat();
   const errorText = useErrorText();
   const title = useAppSelector((state) => selectPermit(state, item.permitId)?.title);
+  const latest = useAppSelector((state) => withLaterEdits(item, state.outbox.edits).at(-1));
   const [isAsking, setAsking] = useState(false);
   const { code, current } = item.refusal!;
   const isConflict = code === 'conflict';
@@ -47,7 +48,7 @@ export function RefusedItem({ item }: { item: OutboxItem }) {
             : t('outbox.refused', { reason: errorText(new AppError(code)) })
         }
       />
-      <Fact label={t('outbox.yours')} value={contentOf(item, format)} />
+      <Fact label={t('outbox.yours')} value={contentOf(latest ?? item, format)} />
       {isConflict && (
         <Fact
           label={t('outbox.theirs')}

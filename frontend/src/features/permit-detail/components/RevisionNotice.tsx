@@ -5,6 +5,8 @@ import { Button, ConfirmDialog, ErrorState, Loading, Notice, Section } from '@/c
 import { dropOlderRevisions, selectOfflineCopy } from '@/data/offline';
 import { useApprovedRoute, usePartWords } from '@/features/permits';
 import { RevisionChanges } from '@/features/trip/components/RevisionChanges';
+import { VehicleChanges } from '@/features/trip/components/VehicleChanges';
+import { useRevisedVehicle } from '@/features/trip/hooks/use-revised-vehicle';
 import { useAppSelector } from '@/store';
 import { selectRunningTrip } from '@/store/slices/trip.slice';
 import { useShownPermit } from '../hooks/use-shown-permit';
@@ -39,8 +41,16 @@ function RouteChanges({ part, known }: { part: PartHead; known: number }) {
   const { permit } = useShownPermit();
   const before = useApprovedRoute(permit.id, part.id, known);
   const after = useApprovedRoute(permit.id, part.id, permit.revision);
+  const vehicles = useRevisedVehicle(permit.id, part.id, known);
   const error = before.error ?? after.error;
-  if (before.data && after.data) return <RevisionChanges before={before.data} after={after.data} />;
+  if (before.data && after.data) {
+    return (
+      <>
+        <VehicleChanges {...vehicles} />
+        <RevisionChanges before={before.data} after={after.data} />
+      </>
+    );
+  }
   return error ? <ErrorState error={error} onRetry={after.refetch} /> : <Loading />;
 }
 

@@ -56,7 +56,7 @@ function MapAndSections({ route }: { route: ApprovedRoute }) {
           data={route.roads}
           extraData={focus}
           ListHeaderComponent={
-            condition && <Notice title={format.metres(condition.chainageM)} text={condition.text} />
+            condition && <Notice title={format.place(condition.chainageM)} text={condition.text} />
           }
           ListEmptyComponent={<Notice tone="neutral" text={t('route.noSections')} />}
           renderItem={({ item }) => (
@@ -67,7 +67,7 @@ function MapAndSections({ route }: { route: ApprovedRoute }) {
               <Stack grow gap="xs">
                 <Text variant="strong">{item.name || t('route.unnamed')}</Text>
                 <Text variant="small" tone={item === focus ? 'accent' : 'neutral'}>
-                  {t('route.from', { distance: format.metres(item.fromM) })}
+                  {t('route.from', { distance: format.place(item.fromM) })}
                 </Text>
               </Stack>
               <Text variant="smallStrong">{format.distance(item.toM - item.fromM)}</Text>

@@ -6,6 +6,7 @@ import { EscortVehicleRow } from '@/features/navigation/components/EscortVehicle
 import { useAppSelector } from '@/store';
 import { useSettings } from '@/store/use-settings';
 import { LanguageRow } from '../components/LanguageRow';
+import { PasswordRow } from '../components/PasswordRow';
 import { StorageSettings } from '../components/StorageSettings';
 import { VoiceSettings } from '../components/VoiceSettings';
 
@@ -27,6 +28,7 @@ export function SettingsScreen() {
           />
         )}
         <LanguageRow />
+        <PasswordRow />
       </ListCard>
       <Section title={t('voice.title')}>
         <VoiceSettings />

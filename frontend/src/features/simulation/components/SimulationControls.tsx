@@ -11,12 +11,12 @@ import { useTheme } from '@/theme';
 export function SimulationControls({ player }: { player: SimulationPlayer }) {
   const { t } = useTranslation('drive');
   const { colors, size } = useTheme();
-  const { metres } = useFormat();
+  const { place } = useFormat();
   const { playing, rate, announcedAtM } = useObservable(player.controls);
   const { chainageM } = useObservable(player.scene).view;
   /** The thumb stays under the finger while the vehicle drives on. */
   const [heldAtM, setHeldAtM] = useState<number | null>(null);
-  const places = announcedAtM.map((atM) => metres(atM)).join(' · ');
+  const places = announcedAtM.map((atM) => place(atM)).join(' · ');
   return (
     <Stack gap="xs">
       <Row gap="sm">
@@ -46,7 +46,7 @@ export function SimulationControls({ player }: { player: SimulationPlayer }) {
           thumbTintColor={colors.accent}
         />
         <Text variant="smallStrong" testID="chainage" style={{ minWidth: 68, textAlign: 'right' }}>
-          {metres(chainageM)}
+          {place(chainageM)}
         </Text>
       </Row>
       <Row style={{ gap: 2 }}>

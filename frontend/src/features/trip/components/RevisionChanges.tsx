@@ -15,7 +15,7 @@ const LOOKS = {
 /** What differs between two revisions' routes and conditions. */
 export function RevisionChanges({ before, after }: Record<'before' | 'after', ApprovedRoute>) {
   const { t } = useTranslation('drive');
-  const { distance, metres } = useFormat();
+  const { distance, place } = useFormat();
   const textOf = useRuleText();
   const { routeChanged, conditions } = revisionChanges(before, after);
   const lengths = {
@@ -33,7 +33,7 @@ export function RevisionChanges({ before, after }: Record<'before' | 'after', Ap
             <Text variant="small" tone="neutral">
               {t('changes.was', {
                 condition: [
-                  !was.general && metres(was.chainageM),
+                  !was.general && place(was.chainageM),
                   ...rulesOf(was).map(textOf),
                   was.text,
                 ]

@@ -14,18 +14,27 @@ import {
   Stack,
   Text,
 } from '@/components/ui';
+import { selectPermit } from '@/data/permits';
 import { ConditionCard } from '@/features/conditions/components/ConditionCard';
 import { TimeWarningList } from '@/features/conditions/components/TimeWarningList';
 import { OutboxNotice } from '@/features/outbox/components/OutboxNotice';
-import { useFormat } from '@/i18n';
+import { TimeZoneContext, useFormat } from '@/i18n';
 import { useAppSelector } from '@/store';
-import { selectLatestTrip } from '@/store/slices/trip.slice';
+import { selectLatestTrip, type StoredTrip } from '@/store/slices/trip.slice';
 import { useTheme } from '@/theme';
+import { RecordNotes } from '../components/RecordNotes';
 import { useDrivenPart } from '../hooks/use-driven-part';
 import { useWhereHeard } from '../hooks/use-where-heard';
 
-function Outcome({ condition, outcome, announcedAt, heard, ...passing }: ConditionOutcome) {
-  const { t } = useTranslation('drive');
+function Outcome({
+  condition,
+  outcome,
+  announcedAt,
+  heard,
+  revision,
+  ...passing
+}: ConditionOutcome) {
+  const { t } = useTranslation(['drive', 'warnings']);
   const { time, speed } = useFormat();
   const { passedSpeedKmh, overspeed, estimated } = passing;
   const whereHeard = useWhereHeard();
@@ -43,6 +52,7 @@ function Outcome({ condition, outcome, announcedAt, heard, ...passing }: Conditi
             })}
           />
         )}
+        {revision && <Badge label={t('warnings:revision', { revision })} />}
         {where && <Badge icon="ear" label={where} />}
         {heard?.late && <Badge tone="danger" icon="timer" label={t('heard.late')} />}
         {heard?.held && <Badge tone="warning" icon="call" label={t('heard.held')} />}
@@ -69,10 +79,10 @@ const DEVIATIONS = {
 
 function DeviationRow({ kind, at, chainageM, returnedAt }: Deviation) {
   const { t } = useTranslation(['drive', 'warnings']);
-  const { time, metres } = useFormat();
+  const { time, place } = useFormat();
   const facts = [
     time(at),
-    chainageM !== null && metres(chainageM),
+    chainageM !== null && place(chainageM),
     returnedAt && t('summary.returnedAt', { time: time(returnedAt) }),
   ];
   return (
@@ -84,26 +94,22 @@ function DeviationRow({ kind, at, chainageM, returnedAt }: Deviation) {
   );
 }
 
-export function SummaryScreen() {
+function Summary({ trip, endedAt }: { trip: StoredTrip; endedAt: string }) {
   const { t } = useTranslation(['drive', 'common']);
-  const { distance, dateTime, time, number } = useFormat();
+  const { distance, dateTime, timeSince, number } = useFormat();
   const { space, type } = useTheme();
-  const trip = useAppSelector(selectLatestTrip);
   const part = useDrivenPart(trip);
-  if (!trip?.endedAt) return <Redirect href="/" />;
 
-  const { conditions, deviations, timeWarnings, counts } = summariseTrip(
+  const { conditions, joined, deviations, timeWarnings, counts } = summariseTrip(
     trip.events,
     trip.conditions,
   );
   const figures = {
     reached: distance(trip.guidance.progressM),
     spoken: `${number(counts.spoken)} / ${number(conditions.length)}`,
-    deviations: number(deviations.filter(({ kind }) => kind !== 'restStop').length),
+    deviations: number(counts.offRoute),
   };
   const ending = trip.guidance.status === 'aborted' ? 'summary.aborted' : 'summary.title';
-  const endedThatDay =
-    new Date(trip.startedAt).toDateString() === new Date(trip.endedAt).toDateString();
   const header = (
     <Stack gap="lg">
       <Card>
@@ -116,8 +122,9 @@ export function SummaryScreen() {
           ))}
         </Row>
         <Text variant="small" tone="neutral">
-          {`${dateTime(trip.startedAt)} – ${(endedThatDay ? time : dateTime)(trip.endedAt)}`}
+          {`${dateTime(trip.startedAt)} – ${timeSince(endedAt, trip.startedAt)}`}
         </Text>
+        <RecordNotes joined={joined} />
       </Card>
       <OutboxNotice permitId={trip.permitId} />
       {deviations.length > 0 && (
@@ -144,11 +151,22 @@ export function SummaryScreen() {
         tabIndex={0}
         data={conditions}
         initialNumToRender={20}
-        keyExtractor={({ condition }) => condition.id}
+        keyExtractor={({ condition, revision }) => `${condition.id} ${revision}`}
         renderItem={({ item }) => <Outcome {...item} />}
         ListHeaderComponent={header}
         contentContainerStyle={{ gap: space.md }}
       />
     </Screen>
+  );
+}
+
+export function SummaryScreen() {
+  const trip = useAppSelector(selectLatestTrip);
+  const timeZone = useAppSelector((state) => selectPermit(state, trip?.permitId ?? '')?.timeZone);
+  if (!trip?.endedAt) return <Redirect href="/" />;
+  return (
+    <TimeZoneContext value={timeZone}>
+      <Summary trip={trip} endedAt={trip.endedAt} />
+    </TimeZoneContext>
   );
 }

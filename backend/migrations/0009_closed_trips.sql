@@ -1,0 +1,1 @@
+ALTER TABLE "trips" ADD COLUMN "closed_by_office" boolean DEFAULT false NOT NULL;

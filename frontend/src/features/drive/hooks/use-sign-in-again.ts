@@ -1,0 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
+import { signInAgain } from '@/data/account/session.service';
+
+export const useSignInAgain = () => useMutation({ mutationFn: signInAgain });
