@@ -81,6 +81,22 @@ test('free navigation speaks the turns to an address, and remembers the truck', 
   await expect(page.getByLabel('Height (m)')).toHaveValue('3.8');
 });
 
+test('a corrected height gets a new way, and navigation shows it', async ({ page }) => {
+  const gps = await installGps(page);
+  const { asked } = watchRoutes(page);
+  await signIn(page, DRIVER, { at: '/navigate' });
+  await chooseDestination(page, 'Marktstraße 5');
+  await page.getByLabel('Height (m)').fill('3.5');
+  await start(page, gps, SOUTH_OF_TOWN);
+  await page.goBack();
+  await page.getByLabel('Height (m)').fill('0.4');
+  await expect(button(page, 'Start navigation')).toBeDisabled();
+  await page.getByLabel('Height (m)').fill('4');
+  await button(page, 'Back to navigation').click();
+  await expect(shown(page, /× 4\sm/)).toBeVisible();
+  expect(asked.map(({ options }) => options.heightM)).toEqual([3.5, 4]);
+});
+
 test('off the route, the old one stays while offline and a new one comes when online', async ({
   page,
   server,
