@@ -20,7 +20,8 @@ async function navigate(...corners: [atM: number, rightM: number][]) {
   const way = measureRoute(corners.map(([atM, rightM]) => fixAt(atM, 0, rightM)));
   const { Navigation } = require('@/runtime/navigation/navigation');
   const goal = { label: '', to: way.at(-1), trip: { permitId: PERMIT_ID, mode: 'escort' } };
-  const navigation = new Navigation(goal, { routePoints: way, maneuvers: [] }, way[0]);
+  const asked = { from: way[0], options: phone.app.store.getState().settings.escortVehicle };
+  const navigation = new Navigation(goal, { routePoints: way, maneuvers: [] }, asked);
   navigation.start();
   await phone.wait(100);
   return navigation;
