@@ -127,7 +127,7 @@ test('no card of Drive is hidden when stretches and banners pile up, and a key e
   }
 
   await button(page, drive.endTrip).press('Enter', { delay: 2_600 });
-  await expect(page.getByRole('heading', { name: drive.summary.title })).toBeVisible();
+  await expect(page.getByRole('heading', { name: common.endedEarly })).toBeVisible();
 });
 
 test('a screen whose script is slow or lost says so, and then comes by itself', async ({

@@ -62,7 +62,9 @@ export function drawMotorways(sketch: Sketch) {
     );
 
     // Both motorways count up in their first carriageway's direction.
-    for (const alongM of index < 2 ? range(Math.ceil(fromM / POSTS_M) * POSTS_M, toM, POSTS_M) : []) {
+    for (const alongM of index < 2
+      ? range(Math.ceil(fromM / POSTS_M) * POSTS_M, toM, POSTS_M)
+      : []) {
       const distance = (CROSSING_KM[ref]! + alongM / 1000).toFixed(1);
       sketch.node(place([2 * LANE_M, alongM]), { highway: 'milestone', distance });
     }
