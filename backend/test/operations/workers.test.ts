@@ -10,10 +10,10 @@ const REFUSED = { status: 413, code: 'tooLarge' };
 
 test('a task that runs past two minutes is stopped, and the next one runs', async () => {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
-  const running = run('time');
-  vi.advanceTimersByTime(120_000);
+  const refused = expect(run('time')).rejects.toMatchObject(REFUSED);
+  await vi.advanceTimersByTimeAsync(120_000);
   vi.useRealTimers();
-  await expect(running).rejects.toMatchObject(REFUSED);
+  await refused;
   expect(await run('nothing')).toBe('done');
 });
 
