@@ -4,14 +4,17 @@ import {
   conditionFromRow,
   conditionSchema,
   type Draft,
+  draftConditionSchema,
   emptyDraft,
   findPassages,
   isSameDraft,
   lettersOf,
   measureDraft,
   mergeDrafts,
+  placeCondition,
   problemsOnRoute,
   readTypedPlace,
+  statedStarts,
   withRoute,
 } from '../src';
 import { unwrapText } from '../src/pages';
@@ -165,10 +168,46 @@ describe('a row of a table', () => {
       roadMarker: 'km 1,2',
     });
     expect(fromRow({ chainageM: 7000 }).placement).toBe('unplaced');
-    const problems = [{ column: 'endChainageM', code: 'ambiguousNumber', value: '1.400' }];
-    expect(fromRow({ chainageM: 950, problems }).placement).toBe('unplaced');
-    expect(fromRow({ position: at(700, 0) }, bothWays).placement).toBe('offRoute');
-    expect(fromRow({ position: at(700, 0), chainageM: 2000 }).placement).toBe('offRoute');
+    expect(fromRow({ position: at(700, 0) }, bothWays).placement).toBe('unplaced');
+    expect(fromRow({ position: at(700, 0), chainageM: 2000 }).placement).toBe('unplaced');
+    expect(fromRow({ position: at(700, 900) }).placement).toBe('offRoute');
+  });
+
+  const unread = (column, value) => [{ column, code: 'unreadable', value }];
+  const blockersOf = (condition) =>
+    releaseBlockers({ ...draftOn(straight), conditions: [condition] }).map(({ code }) => code);
+
+  it('keeps its end when it is placed by hand', () => {
+    const noStart = fromRow({ endChainageM: 1600, problems: unread('chainageM', '1.250') });
+    const placed = placeCondition(noStart, measureDraft(straight), 1250);
+    expect([placed.endChainageM, blockersOf(placed)]).toEqual([1600, []]);
+    expect(blockersOf(placeCondition(noStart, measureDraft(straight), 1700))).toEqual(['owed']);
+
+    const twice = fromRow({ position: at(700, 0), endChainageM: 3500 }, bothWays);
+    const [, back] = statedStarts(twice.stated!, measureDraft(bothWays));
+    expect(placeCondition(twice, measureDraft(bothWays), back)).toMatchObject({
+      chainageM: expect.closeTo(3300, -1),
+      endChainageM: 3500,
+    });
+  });
+
+  it.each([
+    ['endChainageM', 1900],
+    ['speedLimitKmh', 30],
+  ])('is not released without the %s that could not be read', (field, value) => {
+    const condition = fromRow({ chainageM: 1700, problems: unread(field, '#REF!') });
+    expect(blockersOf(draftConditionSchema.parse(condition))).toEqual(['owed']);
+    expect(blockersOf({ ...condition, [field]: value })).toEqual([]);
+  });
+
+  it('keeps its metres until there is a route', () => {
+    const early = fromRow({ chainageM: 900, endChainageM: 950 }, emptyDraft().parts[0].route);
+    const route = measureDraft(straight);
+    const [startM] = statedStarts(draftConditionSchema.parse(early).stated!, route);
+    expect(placeCondition(early, route, startM)).toMatchObject({
+      chainageM: 900,
+      endChainageM: 950,
+    });
   });
 
   it('finds its coordinates on a route that is drawn later', () => {

@@ -4,7 +4,7 @@ import type { ImportedLine } from '../importing/route-file';
 import { isGap } from '../importing/straight-legs';
 import { LIMITS } from '../limits';
 import type { LatLon } from '../schemas/common';
-import type { DraftCondition, DraftRoute, Leg } from '../schemas/draft';
+import { type DraftCondition, type DraftRoute, type Leg, OWED_FIELDS } from '../schemas/draft';
 import type { RoutePoint } from '../schemas/route';
 import { joinLegs, legOf } from './legs';
 import { passesMeant } from './passes';
@@ -50,6 +50,25 @@ export function importedRoute(lines: readonly Line[]): DraftRoute | null {
 export const routeAlong = (points: LatLon[]): DraftRoute =>
   joinLegs(points.length > 1 ? [{ ...legOf('imported', points), confirmed: true }] : []);
 
+type Stated = NonNullable<DraftCondition['stated']>;
+
+/** The chainages that a row's metres and coordinates may mean. Given both, they have to agree. */
+export function statedStarts({ chainageM, position }: Stated, route: readonly RoutePoint[]) {
+  if (route.length < 2) return [];
+  if (position) {
+    return passesMeant(route, position, STATED_PLACE_REACH_M)
+      .map((pass) => pass.chainageM)
+      .filter((atM) => Math.abs(atM - (chainageM ?? atM)) <= STATED_PLACE_REACH_M);
+  }
+  const lengthM = routeLengthM(route);
+  const isOnRoute = chainageM !== undefined && chainageM <= Math.round(lengthM);
+  return isOnRoute ? [Math.min(chainageM, lengthM)] : [];
+}
+
+/** Some tables repeat a point's metres as its end. */
+const endOf = ({ chainageM, endChainageM }: ConditionRow) =>
+  endChainageM === chainageM ? undefined : endChainageM;
+
 /** A table's row as a condition. It is placed only where the row leaves no doubt about the place. */
 export function conditionFromRow(
   row: ConditionRow,
@@ -59,36 +78,38 @@ export function conditionFromRow(
   const {
     row: _row,
     parts: _parts,
+    endChainageM: _end,
     problems,
     chainageM,
-    endChainageM,
     position,
     general,
     ...words
   } = row;
-  const condition = unplacedCondition({ ...defaults, ...words });
-  if (general) return { ...condition, general };
-
-  const passes = position ? passesMeant(route, position, STATED_PLACE_REACH_M) : [];
-  const stated = passes.filter(
-    (pass) =>
-      chainageM === undefined || Math.abs(pass.chainageM - chainageM) <= STATED_PLACE_REACH_M,
-  );
-  const startM = position ? (stated.length === 1 ? stated[0]!.chainageM : undefined) : chainageM;
-  const lengthM = routeLengthM(route);
-  const fits = (atM: number) => atM <= lengthM && (endChainageM ?? Infinity) > atM;
-  // Without the end that its row states, a stretch would pass for a point.
-  const lostItsEnd = problems.some(({ column }) => column === 'endChainageM');
-  if (lostItsEnd) return condition;
-  if (startM !== undefined && lengthM > 0 && fits(startM)) {
-    return placeCondition(condition, route, startM, endChainageM);
+  const endChainageM = endOf(row);
+  const owed: DraftCondition['owed'] = {};
+  for (const field of OWED_FIELDS) {
+    const cell = problems.find(({ column }) => column === field);
+    if (cell) owed[field] = cell.value;
   }
-  // A stretch keeps its length until it has a place.
-  const stretch = chainageM !== undefined && endChainageM !== undefined;
+  const owing = () =>
+    unplacedCondition({ ...defaults, ...words, ...(Object.keys(owed).length > 0 && { owed }) });
+  if (general) return { ...owing(), general };
+
+  const starts = statedStarts(row, route);
+  if (starts.length === 1 && (endChainageM ?? Infinity) > starts[0]!) {
+    return placeCondition(owing(), route, starts[0]!, endChainageM);
+  }
+  // A stretch keeps its length until it has a place. An end alone is lost on a start behind it.
+  const isStretch = chainageM !== undefined && endChainageM !== undefined;
+  if (!isStretch && endChainageM !== undefined) owed.endChainageM = String(endChainageM);
+  const isAway = position && passesMeant(route, position, STATED_PLACE_REACH_M).length === 0;
   return {
-    ...condition,
-    ...(stretch && { endChainageM: endChainageM - chainageM }),
-    ...(position && { ...position, placement: 'offRoute' }),
+    ...owing(),
+    ...((chainageM ?? endChainageM ?? position) !== undefined && {
+      stated: { chainageM, endChainageM, position },
+    }),
+    ...(isStretch && { endChainageM: endChainageM - chainageM }),
+    ...(isAway && { ...position, placement: 'offRoute' }),
   };
 }
 

@@ -1,5 +1,5 @@
 import { placeAt, routeLengthM } from '../geometry/chainage';
-import type { DraftCondition } from '../schemas/draft';
+import { type DraftCondition, OWED_FIELDS } from '../schemas/draft';
 import { DEFAULT_TRIGGER_BEFORE_M, type RoutePoint } from '../schemas/route';
 
 /** How far beside the route a permit's coordinates may lie, such as those of a bridge's pier. */
@@ -23,6 +23,10 @@ export const hasPlace = (condition: DraftCondition): boolean =>
 export const stretchLengthM = ({ chainageM, endChainageM }: DraftCondition): number | undefined =>
   endChainageM === undefined ? undefined : endChainageM - chainageM;
 
+/** The values that a condition's table row gave, and that it still lacks. */
+export const owedFields = (condition: DraftCondition) =>
+  OWED_FIELDS.filter((field) => condition.owed?.[field] && condition[field] === undefined);
+
 /** Ends a placed condition's stretch at a chainage, at most the route's end. No end, or one before the start, makes it a point. */
 export function endStretch(
   condition: DraftCondition,
@@ -35,6 +39,13 @@ export function endStretch(
   return { ...point, endChainageM, endAnchor: placeAt(route, endChainageM) };
 }
 
+function keptEndM(condition: DraftCondition, startM: number) {
+  const { endChainageM, stated } = condition;
+  if (endChainageM === undefined) return stated?.endChainageM;
+  if (hasPlace(condition) && endChainageM > startM) return endChainageM;
+  return startM + stretchLengthM(condition)!;
+}
+
 /**
  * Puts a condition at a chainage. Unless `endM` says otherwise, a stretch keeps the end that it has
  * on the route, or its length if it has none or would begin after it.
@@ -45,11 +56,9 @@ export function placeCondition(
   chainageM: number,
   endM?: number,
 ): DraftCondition {
-  const { general: _general, ...rest } = condition;
+  const { general: _general, stated: _stated, ...rest } = condition;
   const placed = { ...rest, ...placeAt(route, chainageM), chainageM, placement: 'placed' as const };
-  const keepsEnd = hasPlace(condition) && (condition.endChainageM ?? 0) > chainageM;
-  const keptM = keepsEnd ? condition.endChainageM : chainageM + (stretchLengthM(condition) ?? 0);
-  return endStretch(placed, route, endM ?? keptM);
+  return endStretch(placed, route, endM ?? keptEndM(condition, chainageM));
 }
 
 /** As a dispatcher works through them: what needs a place, then general ones, then by chainage. */

@@ -9,6 +9,7 @@ import { legDoubt, type LegDoubt } from './doubts';
 import { measureDraft } from './line';
 import { locateCondition, ON_ROUTE_M } from './locate';
 import { partDrafts, type PartDraft } from './parts';
+import { owedFields } from './placing';
 
 const REQUIRED_COVER_FIELDS = ['title', 'number', 'validFrom', 'validTo'] as const;
 
@@ -23,7 +24,10 @@ export type ReleaseBlocker = { partId?: string } & (
   | { code: 'coverMissing'; field: (typeof REQUIRED_COVER_FIELDS)[number] }
   | { code: 'unchecked'; count: number }
   | { code: 'validityOrder' | 'noPermitDocument' }
-  | { code: 'noText' | 'rules' | 'unplaced' | 'noPart' | 'duplicateCondition'; conditionId: string }
+  | {
+      code: 'noText' | 'owed' | 'rules' | 'unplaced' | 'noPart' | 'duplicateCondition';
+      conditionId: string;
+    }
   | PartBlocker
 );
 
@@ -84,6 +88,7 @@ function conditionBlockers({ parts, conditions }: Draft): ReleaseBlocker[] {
     seen.add(conditionId);
     if (!condition.text.trim()) blockers.push({ code: 'noText', ...where });
     else if (needsConfirming(condition)) blockers.push({ code: 'rules', ...where });
+    if (owedFields(condition).length > 0) blockers.push({ code: 'owed', ...where });
     if (!condition.general && condition.placement === 'unplaced') {
       blockers.push({ code: 'unplaced', ...where });
     } else if (

@@ -28,6 +28,9 @@ export type DraftRoute = z.infer<typeof draftRouteSchema>;
 /** A place on the ground and the direction in which the route passed it. */
 const anchorSchema = latLonSchema.extend({ headingDeg: z.number().min(0).max(360) });
 
+/** Without one of these a condition still looks whole, and asks less than the permit does. */
+export const OWED_FIELDS = ['endChainageM', 'speedLimitKmh'] as const;
+
 export const draftConditionSchema = conditionSchema.omit({ order: true }).extend({
   /**
    * The one part that it lies on, or those that a general condition holds for. Without any, a
@@ -48,6 +51,13 @@ export const draftConditionSchema = conditionSchema.omit({ order: true }).extend
   placeWords: z.string().max(LIMITS.conditionChars).optional(),
   /** From an imported table, such as "km 43,2". It helps a person find the place. */
   roadMarker: z.string().max(LIMITS.lineChars).optional(),
+  /** What a table's row says of a place that it could not be given, until a person places it. */
+  stated: z
+    .object({ chainageM: z.number(), endChainageM: z.number(), position: latLonSchema })
+    .partial()
+    .optional(),
+  /** A row's cells that were not taken, as written. Release waits while such a value is lacking. */
+  owed: z.partialRecord(z.enum(OWED_FIELDS), z.string().max(LIMITS.lineChars)).optional(),
 });
 export type DraftCondition = z.infer<typeof draftConditionSchema>;
 

@@ -17,6 +17,7 @@ import { ConditionParts } from './ConditionParts';
 import { EntryField } from './EntryField';
 import { LanguageSelect } from './LanguageSelect';
 import { PlaceField } from './PlaceField';
+import { RowLeftovers } from './RowLeftovers';
 import { RuleFields } from './RuleFields';
 
 export function ConditionForm({ condition }: { condition: DraftCondition }) {
@@ -76,6 +77,7 @@ export function ConditionForm({ condition }: { condition: DraftCondition }) {
           />
         )}
       </Row>
+      <RowLeftovers condition={condition} />
       <RuleFields condition={condition} onChange={(recipe) => conditions.update(id, recipe)} />
       <Choice
         label={t('condition.category')}

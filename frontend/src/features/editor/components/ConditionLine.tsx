@@ -1,4 +1,4 @@
-import { rulesOf, type DraftCondition } from '@otn/domain';
+import { owedFields, rulesOf, type DraftCondition } from '@otn/domain';
 import { rulesDoubt } from '@otn/domain/proposing';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Icon, Row, Stack, Text } from '@/components/ui';
@@ -54,6 +54,7 @@ export function ConditionLine({
                 label={t(`ruleEditor:${doubt}`)}
               />
             )}
+            {owedFields(condition).length > 0 && <Badge tone="danger" label={t('blocker.owed')} />}
             <PartsBadge condition={condition} />
             {roadMarker && !placeWords && (
               <Badge label={t('condition.roadMarker', { marker: roadMarker })} />
