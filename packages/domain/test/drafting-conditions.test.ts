@@ -162,6 +162,15 @@ describe('a row of a table', () => {
     ]);
   });
 
+  it.each([
+    ['passedTwice', bothWays, { position: at(700, 0) }],
+    ['notOnRoute', straight, { position: at(700, 0), chainageM: 2000 }],
+    ['endBeforeStart', straight, { position: at(700, 0), endChainageM: 300 }],
+  ])('says why it has no place: %s', (code, route, values) => {
+    const row: any = { ...values, problems: [] };
+    expect(problemsOnRoute(row, measureDraft(route))).toMatchObject([{ code }]);
+  });
+
   it('waits for a person where the place is in doubt', () => {
     expect(fromRow({ roadMarker: 'km 1,2' })).toMatchObject({
       placement: 'unplaced',

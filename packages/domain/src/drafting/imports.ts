@@ -113,14 +113,30 @@ export function conditionFromRow(
   };
 }
 
+export type RowProblem = Omit<CellProblem, 'code'> & {
+  code: CellProblem['code'] | 'beyondEnd' | 'notOnRoute' | 'passedTwice';
+};
+
 /** A row's own problems, and those that only the route shows. */
-export function problemsOnRoute(
-  row: ConditionRow,
-  route: readonly RoutePoint[],
-): (Omit<CellProblem, 'code'> & { code: CellProblem['code'] | 'beyondEnd' })[] {
-  const lengthM = route.length > 0 ? Math.round(routeLengthM(route)) : Infinity;
-  const beyond = (['chainageM', 'endChainageM'] as const)
-    .filter((column) => (row[column] ?? 0) > lengthM)
-    .map((column) => ({ column, code: 'beyondEnd' as const, value: String(row[column]) }));
-  return [...row.problems, ...beyond];
+export function problemsOnRoute(row: ConditionRow, route: readonly RoutePoint[]): RowProblem[] {
+  const problems: RowProblem[] = [...row.problems];
+  if (route.length === 0) return problems;
+  for (const column of ['chainageM', 'endChainageM'] as const) {
+    if ((row[column] ?? 0) <= Math.round(routeLengthM(route))) continue;
+    problems.push({ column, code: 'beyondEnd', value: String(row[column]) });
+  }
+  const starts = statedStarts(row, route);
+  const { position, chainageM } = row;
+  if (position && starts.length !== 1) {
+    const metres = chainageM === undefined ? '' : ` (${chainageM} m)`;
+    const code = starts.length > 1 ? 'passedTwice' : 'notOnRoute';
+    problems.push({
+      column: 'coordinates',
+      code,
+      value: `${position.lat}, ${position.lon}${metres}`,
+    });
+  } else if (starts.length === 1 && (endOf(row) ?? Infinity) <= starts[0]!) {
+    problems.push({ column: 'endChainageM', code: 'endBeforeStart', value: String(endOf(row)) });
+  }
+  return problems;
 }

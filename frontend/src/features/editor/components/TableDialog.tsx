@@ -8,8 +8,8 @@ import type { TakenRow } from '../services/table-rows';
 import { ConditionLine } from './ConditionLine';
 import { ShortList } from './ShortList';
 
-const needsALook = ({ problems, check, unknownPart }: TakenRow) =>
-  Number(problems.length > 0 || !!check || !!unknownPart);
+const needsALook = ({ problems, check, unknownPart, unplaced, isRepeat }: TakenRow) =>
+  Number(problems.length > 0 || !!check || !!unknownPart || !!unplaced || !!isRepeat);
 
 /** A table as it would be taken, with each cell that could not be. */
 export function TableDialog({ table, onClose }: { table: ConditionTable; onClose: () => void }) {
@@ -58,8 +58,8 @@ export function TableDialog({ table, onClose }: { table: ConditionTable; onClose
       {points.length === 0 && <Notice tone="warning" text={t('conditions.routeFirst')} />}
       {leftOut.length > 0 && <Notice tone="warning" text={leftOut.join('\n')} />}
       <ShortList items={problemsFirst}>
-        {({ row, condition, problems, check, unknownPart }) => (
-          <Stack key={condition?.id ?? row} gap="xs">
+        {({ row, condition, problems, check, unknownPart, unplaced, isRepeat }, index) => (
+          <Stack key={index} gap="xs">
             {condition && <ConditionLine condition={condition} />}
             {check?.place?.doubt && (
               <Text variant="small" tone="warning">
@@ -71,12 +71,19 @@ export function TableDialog({ table, onClose }: { table: ConditionTable; onClose
                 {t('words:table.unknownPart', { row, part: unknownPart })}
               </Text>
             )}
+            {(isRepeat || unplaced) && (
+              <Text variant="small" tone="warning">
+                {unplaced === 'notFound'
+                  ? t('words:place.notOnLine')
+                  : t(`table.${unplaced ?? 'repeat'}`, { row })}
+              </Text>
+            )}
             {problems.map(({ column, code, value }) => (
               <Text key={column} variant="small" tone="danger">
                 {t('table.problem', {
                   row,
                   value: value.slice(0, 60),
-                  reason: t(`problem.${code}`),
+                  reason: code === 'passedTwice' ? t('pass.text') : t(`problem.${code}`),
                 })}
               </Text>
             ))}

@@ -13,7 +13,7 @@ export const useTableRows = (
 ) =>
   useQuery({
     queryKey: ['table-rows', useId()],
-    queryFn: () => rowsOnParts(table.rows, draft.parts, { partId, language }, findPlaces),
+    queryFn: () => rowsOnParts(table.rows, draft, { partId, language }, findPlaces),
     staleTime: Infinity,
     gcTime: 0,
   });

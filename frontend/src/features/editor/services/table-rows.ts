@@ -6,10 +6,12 @@ import {
   problemsOnRoute,
   type Check,
   type ConditionRow,
+  type Draft,
   type DraftCondition,
   type DraftPart,
   type LatLon,
   type PlaceAnswer,
+  type RowProblem,
 } from '@otn/domain';
 import { withProposal } from '@otn/domain/proposing';
 import { randomUUID } from 'expo-crypto';
@@ -17,12 +19,16 @@ import { randomUUID } from 'expo-crypto';
 /** A table's row on one route part. */
 export interface TakenRow {
   row: number;
-  problems: ReturnType<typeof problemsOnRoute>;
+  problems: RowProblem[];
   condition?: DraftCondition;
   /** The label of a part that the permit does not have. */
   unknownPart?: string;
   /** Where its words for a place leave a doubt. Release waits for it. */
   check?: Check;
+  /** Why it has no place, where no cell is to blame. */
+  unplaced?: 'noPlace' | 'notFound';
+  /** The draft or an earlier row has it already, so it makes no condition. */
+  isRepeat?: boolean;
 }
 
 const PLACE_COLUMNS = ['chainageM', 'endChainageM', 'lat', 'lon', 'coordinates'];
@@ -36,10 +42,30 @@ const goesByWords = (row: ConditionRow) =>
   row.placeWords.includes(row.roadMarker ?? '') &&
   !row.problems.some(({ column }) => PLACE_COLUMNS.includes(column));
 
+/** Nothing without a sure place: permits repeat one sentence for many bridges, and for each pass. */
+function identityOf(condition: DraftCondition): string | undefined {
+  const { text, speedLimitKmh, partIds, general, placement, stated } = condition;
+  const { chainageM, endChainageM } = placement === 'placed' ? condition : (stated ?? {});
+  if (!general && chainageM === undefined) return undefined;
+  const place = general || [chainageM, endChainageM].map((atM) => atM && Math.round(atM));
+  return JSON.stringify([text, speedLimitKmh, partIds, place, condition.owed]);
+}
+
+function withoutRepeats(rows: TakenRow[], existing: DraftCondition[]): TakenRow[] {
+  const known = new Set(existing.map(identityOf));
+  return rows.map((each) => {
+    const identity = each.condition && !each.check && identityOf(each.condition);
+    if (!identity) return each;
+    if (known.has(identity)) return { row: each.row, problems: [], isRepeat: true };
+    known.add(identity);
+    return each;
+  });
+}
+
 /** Each row on the parts that it names, or else on the one being edited. */
 export async function rowsOnParts(
   rows: ConditionRow[],
-  parts: DraftPart[],
+  { parts, conditions }: Pick<Draft, 'parts' | 'conditions'>,
   { partId, language }: { partId: string; language: string },
   findPlaces: (line: LatLon[], words: string[]) => Promise<PlaceAnswer[]>,
 ): Promise<TakenRow[]> {
@@ -78,8 +104,15 @@ export async function rowsOnParts(
         if (place.doubt)
           each.check = { ...open, kind: 'condition', conditionId: each.condition.id, place };
       }
+      const needsPlace = each.condition?.placement === 'unplaced' && !row.general;
+      const isExplained = each.problems.some(({ column }) => PLACE_COLUMNS.includes(column));
+      if (needsPlace && !isExplained && route.length > 0)
+        each.unplaced = answer ? 'notFound' : 'noPlace';
       taken.push(each);
     }
   }
-  return taken.sort((a, b) => a.row - b.row);
+  return withoutRepeats(
+    taken.sort((a, b) => a.row - b.row),
+    conditions,
+  );
 }
