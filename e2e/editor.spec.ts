@@ -50,7 +50,9 @@ test('edits are saved, undone, kept through an outage, and never overwritten uns
   page.once('dialog', (question) => question.accept());
   await page.reload();
 
-  await expect(page.getByRole('dialog')).toContainText(/kept.*Haulier.*both.*Title/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /kept.*Haulier.*both.*Title.*Mine: Mine.*Theirs: Theirs/,
+  );
   await savedTitle().toBe('Theirs');
   await button(page, 'Keep mine for these').click();
   await expect

@@ -1,15 +1,51 @@
-import { type Draft, type DraftCondition, type DraftPart, draftSchema } from '../schemas/draft';
+import {
+  type Draft,
+  type DraftCondition,
+  type DraftPart,
+  draftSchema,
+  type DraftVehicle,
+  draftVehicleSchema,
+} from '../schemas/draft';
 import { type CoverSheet, coverSheetSchema } from '../schemas/permit';
 import { withRoute } from './carry';
 import { mergeChecks } from './checks';
 import { partDraft, withoutPlace, withPartDraft } from './parts';
 
+const VEHICLE_FIELDS = draftVehicleSchema.keyof().options;
+
+/** What only makes sense together is one field: half of one place and half of another is none. */
+const CONDITION_FIELDS = {
+  text: ['text', 'sourcePage', 'sourceOffset'],
+  place: [
+    'general',
+    'partIds',
+    'placement',
+    'chainageM',
+    'lat',
+    'lon',
+    'headingDeg',
+    'endChainageM',
+    'endAnchor',
+    'placeWords',
+    'roadMarker',
+    'stated',
+  ],
+  language: ['language'],
+  category: ['category'],
+  triggerBeforeM: ['triggerBeforeM'],
+  speedLimitKmh: ['speedLimitKmh'],
+  rules: ['rules'],
+} as const satisfies Record<string, (keyof DraftCondition)[]>;
+type ConditionField = keyof typeof CONDITION_FIELDS;
+
 /** A piece of a draft that is taken whole from one of two dispatchers. */
 export type DraftPiece =
   | { piece: 'cover'; field: keyof CoverSheet }
   | { piece: 'permitDocument' | 'partOrder' }
-  | { piece: 'part' | 'vehicle' | 'route'; label: string }
-  | { piece: 'condition'; text: string };
+  | { piece: 'part' | 'route'; id: string; label: string }
+  | { piece: 'vehicle'; id: string; label: string; field: keyof DraftVehicle }
+  /** Without a field, it was added or deleted. */
+  | { piece: 'condition'; id: string; text: string; field?: ConditionField };
 
 export interface Merge {
   draft: Draft;
@@ -54,6 +90,44 @@ type Choose = <Value>(
   same?: (a: Value, b: Value) => boolean,
 ) => Value;
 
+const definedOf = (entries: (readonly [string, unknown])[]) =>
+  Object.fromEntries(entries.filter(([, value]) => value !== undefined));
+
+/** Each of these keys from the side that changed it. */
+const mergeKeys = <Value, Key extends keyof Value & string>(
+  values: Value[],
+  keys: readonly Key[],
+  pieceOf: (key: Key) => DraftPiece,
+  choose: Choose,
+) =>
+  definedOf(
+    keys.map((key) => [
+      key,
+      choose(
+        pieceOf(key),
+        values.map((value) => value[key]),
+      ),
+    ]),
+  ) as Pick<Value, Key>;
+
+/** @param versions the base, mine and theirs */
+function mergeCondition(versions: DraftCondition[], choose: Choose): DraftCondition {
+  const [was, my, their] = versions as [DraftCondition, DraftCondition, DraftCondition];
+  const { id, text } = my;
+  const chosen = (Object.keys(CONDITION_FIELDS) as ConditionField[]).flatMap((field) => {
+    const entriesOf = (side: DraftCondition) =>
+      CONDITION_FIELDS[field].map((key) => [key, side[key]] as const);
+    const alone = (side: DraftCondition) => ({ ...was, ...Object.fromEntries(entriesOf(side)) });
+    const piece = { piece: 'condition', id, text, field } as const;
+    return entriesOf(choose(piece, versions.map(alone), isSameCondition));
+  });
+  // These are no edits to decide on. A confirmation lapses by itself with other words or rules.
+  const noted = (['rulesConfirmed', 'owed'] as const).map(
+    (key) => [key, isSame(was[key], my[key]) ? their[key] : my[key]] as const,
+  );
+  return { id, ...definedOf([...chosen, ...noted]) } as DraftCondition;
+}
+
 /** @param sides the base, mine and theirs */
 function mergeParts(sides: Draft[], choose: Choose): DraftPart[] {
   const orders = sides.map(({ parts }) => parts.map(({ id }) => id));
@@ -66,16 +140,20 @@ function mergeParts(sides: Draft[], choose: Choose): DraftPart[] {
   const parts = [...ids].flatMap((id) => {
     const versions = sides.map(({ parts }) => parts.find((part) => part.id === id));
     const { label } = (versions[1] ?? versions[2])!;
-    if (!isInAll(id)) return choose({ piece: 'part', label }, versions) ?? [];
+    if (!isInAll(id)) return choose({ piece: 'part', id, label }, versions) ?? [];
     const all = versions as DraftPart[];
-    const heads = all.map(({ vehicle: _vehicle, route: _route, ...head }) => head);
-    const field = <Key extends 'vehicle' | 'route'>(piece: Key) =>
-      choose(
-        { piece, label },
-        all.map((part) => part[piece]),
-      );
-    const head = choose({ piece: 'part', label }, heads);
-    return { ...head, vehicle: field('vehicle'), route: field('route') };
+    const head = ['label', 'name', 'loaded', 'routeText'] as const;
+    return {
+      id,
+      ...mergeKeys(all, head, () => ({ piece: 'part', id, label }), choose),
+      vehicle: mergeKeys(
+        all.map(({ vehicle }) => vehicle),
+        VEHICLE_FIELDS,
+        (field) => ({ piece: 'vehicle', id, label, field }),
+        choose,
+      ),
+      ...mergeKeys(all, ['route'], () => ({ piece: 'route', id, label }), choose),
+    };
   });
   // Each of the two may have removed the part that the other kept.
   return parts.length > 0 ? parts : sides[1]!.parts;
@@ -140,7 +218,9 @@ export function mergeDrafts(
   const conditions = [...ids].flatMap((id) => {
     const values = byId.map((each) => each.get(id));
     const text = (values[1] ?? values[2])!.text;
-    const chosen = choose({ piece: 'condition', text }, values, isSameCondition);
+    const chosen = values.every((each) => !!each)
+      ? mergeCondition(values, choose)
+      : choose({ piece: 'condition', id, text }, values, isSameCondition);
     return chosen ? withinParts(parts, chosen) : [];
   });
 

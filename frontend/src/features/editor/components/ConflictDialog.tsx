@@ -1,29 +1,38 @@
-import { mergeDrafts, type DraftPiece } from '@otn/domain';
+import { mergeDrafts, type Draft, type DraftPiece } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, Section, Text } from '@/components/ui';
+import { Button, Dialog, Section, Stack, Text } from '@/components/ui';
 import { useEditor } from '../hooks/use-editor';
+import { usePieceWords } from '../hooks/use-piece-words';
 import { ShortList } from './ShortList';
 
-function Pieces({ title, pieces }: { title: string; pieces: DraftPiece[] }) {
-  const { t } = useTranslation(['editor', 'permit', 'common']);
-  const hasParts = useEditor().draft.parts.length > 1;
-  function nameOf(piece: DraftPiece) {
-    if (piece.piece === 'cover') return t(`permit:cover.${piece.field}`);
-    if (piece.piece === 'condition') return piece.text;
-    if (!('label' in piece))
-      return t(piece.piece === 'partOrder' ? 'conflict.partOrder' : 'conflict.pdf');
-    const part = `${t('common:part.title')} ${piece.label}`;
-    if (piece.piece === 'part') return part;
-    return hasParts ? `${part}: ${t(`steps.${piece.piece}`)}` : t(`steps.${piece.piece}`);
-  }
+function Pieces({
+  title,
+  pieces,
+  outcomes,
+}: {
+  title: string;
+  pieces: DraftPiece[];
+  /** The draft as each choice would leave it. */
+  outcomes?: Record<'myValue' | 'theirValue', Draft>;
+}) {
+  const { t } = useTranslation('editor');
+  const { nameOf, valueIn } = usePieceWords();
   if (pieces.length === 0) return null;
   return (
     <Section title={title}>
       <ShortList items={pieces}>
         {(piece, index) => (
-          <Text key={index} variant="small" numberOfLines={2}>
-            {nameOf(piece)}
-          </Text>
+          <Stack key={index} gap="xs">
+            <Text variant={outcomes ? 'smallStrong' : 'small'} numberOfLines={2}>
+              {nameOf(piece)}
+            </Text>
+            {outcomes &&
+              (['myValue', 'theirValue'] as const).map((side) => (
+                <Text key={side} variant="small" selectable>
+                  {t(`conflict.${side}`, { value: valueIn(outcomes[side], piece) || '–' })}
+                </Text>
+              ))}
+          </Stack>
         )}
       </ShortList>
     </Section>
@@ -35,10 +44,9 @@ export function ConflictDialog() {
   const { t } = useTranslation('editor');
   const { conflict, base, draft, session } = useEditor();
   if (!conflict) return null;
-  const { theirs, clashes } = mergeDrafts(
-    { base: base.draft, mine: draft, theirs: conflict.draft },
-    'mine',
-  );
+  const versions = { base: base.draft, mine: draft, theirs: conflict.draft };
+  const { theirs, clashes, draft: myValue } = mergeDrafts(versions, 'mine');
+  const outcomes = { myValue, theirValue: mergeDrafts(versions, 'theirs').draft };
   const settle = (winner: 'mine' | 'theirs', label: string) => (
     <Button
       key={winner}
@@ -54,7 +62,7 @@ export function ConflictDialog() {
   return (
     <Dialog title={t('conflict.title')} actions={actions} onClose={() => {}}>
       <Pieces title={t('conflict.taken')} pieces={theirs} />
-      <Pieces title={t('conflict.both')} pieces={clashes} />
+      <Pieces title={t('conflict.both')} pieces={clashes} outcomes={outcomes} />
     </Dialog>
   );
 }
