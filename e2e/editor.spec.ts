@@ -146,6 +146,13 @@ test('a table from German Excel is previewed, and the rehearsal names a text tha
   await page.keyboard.type('1.000');
   await button(page, 'Done').click();
   await expect(page.getByText('Not taken.')).toBeVisible();
+  // Neither another step nor Backspace takes a refused entry away.
+  await page.getByRole('radio', { name: 'Release' }).click();
+  await expect(page.getByLabel('Announce ahead')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel('Announce ahead')).not.toBeFocused();
+  await page.keyboard.press('Backspace');
+  await expect(page.getByLabel('Announce ahead')).toBeFocused();
   await expect
     .poll(async () => (await draft()).conditions.at(-1))
     .toMatchObject({ speedLimitKmh: 7.5, triggerBeforeM: 300 });
@@ -177,4 +184,13 @@ test('where the route passes a place twice, the dispatcher says which pass', asy
   await page.mouse.click(place.x, place.y);
   await page.getByRole('button', { name: /^Pass 2/ }).click();
   await expect.poll(async () => (await draft()).conditions.at(-1).chainageM).toBeCloseTo(1_300, -1);
+});
+
+test('Cancel adds no condition, whatever place was typed', async ({ page, server }) => {
+  await openEditor(page, server, 'conditions');
+  await page.locator('.textLayer span').first().click({ clickCount: 3 });
+  await page.getByTestId('quote').getByRole('textbox').fill('500');
+  await button(page, 'Cancel').click();
+  await expect(button(page, 'Type a condition')).toBeVisible();
+  await expect(button(page, 'Undo')).toBeDisabled();
 });

@@ -119,6 +119,20 @@ describe('release', () => {
   });
 });
 
+it('a stretch whose start the route has left keeps its end on the ground when it is placed again', () => {
+  const detour = routeVia([
+    [0, 0],
+    [800, 0],
+    [1000, 300],
+    [1200, 0],
+    [5000, 0],
+  ]);
+  const [left] = withRoute(partOn(straight, [1000, 2000]), detour).conditions;
+  expect(left.placement).toBe('offRoute');
+  const { endAnchor } = placeCondition(left, measureDraft(detour), 1100);
+  expect(endAnchor!.lon).toBeCloseTo(left.endAnchor!.lon, 6);
+});
+
 describe('a typed place', () => {
   const route = measureDraft(bothWays);
   it.each([

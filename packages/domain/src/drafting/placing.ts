@@ -1,6 +1,8 @@
 import { placeAt, routeLengthM } from '../geometry/chainage';
 import { type DraftCondition, OWED_FIELDS } from '../schemas/draft';
 import { DEFAULT_TRIGGER_BEFORE_M, type RoutePoint } from '../schemas/route';
+import { ON_ROUTE_M } from './locate';
+import { passesNear } from './passes';
 
 /** How far beside the route a permit's coordinates may lie, such as those of a bridge's pier. */
 export const STATED_PLACE_REACH_M = 60;
@@ -39,11 +41,17 @@ export function endStretch(
   return { ...point, endChainageM, endAnchor: placeAt(route, endChainageM) };
 }
 
-function keptEndM(condition: DraftCondition, startM: number) {
-  const { endChainageM, stated } = condition;
+function keptEndM(condition: DraftCondition, route: readonly RoutePoint[], startM: number) {
+  const { endChainageM, endAnchor, placement, stated } = condition;
   if (endChainageM === undefined) return stated?.endChainageM;
   if (hasPlace(condition) && endChainageM > startM) return endChainageM;
-  return startM + stretchLengthM(condition)!;
+  const byLengthM = startM + stretchLengthM(condition)!;
+  if (placement !== 'offRoute' || !endAnchor) return byLengthM;
+  const [onGroundM] = passesNear(route, endAnchor, ON_ROUTE_M)
+    .map((pass) => pass.chainageM)
+    .filter((atM) => atM > startM)
+    .sort((a, b) => Math.abs(a - byLengthM) - Math.abs(b - byLengthM));
+  return onGroundM ?? byLengthM;
 }
 
 /**
@@ -58,7 +66,7 @@ export function placeCondition(
 ): DraftCondition {
   const { general: _general, stated: _stated, ...rest } = condition;
   const placed = { ...rest, ...placeAt(route, chainageM), chainageM, placement: 'placed' as const };
-  return endStretch(placed, route, endM ?? keptEndM(condition, chainageM));
+  return endStretch(placed, route, endM ?? keptEndM(condition, route, chainageM));
 }
 
 /** As a dispatcher works through them: what needs a place, then general ones, then by chainage. */

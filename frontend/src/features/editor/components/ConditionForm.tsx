@@ -13,6 +13,7 @@ import { Button, Card, Choice, IconButton, Row, TextField, Toggle } from '@/comp
 import { useReadAloud } from '@/features/voice/hooks/use-read-aloud';
 import { currentWording } from '@/runtime/speech/current-wording';
 import { useEditor } from '../hooks/use-editor';
+import { returnToRefusedEntry } from '../services/refused-entry';
 import { ConditionParts } from './ConditionParts';
 import { EntryField } from './EntryField';
 import { LanguageSelect } from './LanguageSelect';
@@ -39,13 +40,6 @@ export function ConditionForm({ condition }: { condition: DraftCondition }) {
     return lead.success
       ? void set('triggerBeforeM')(lead.data)
       : t('condition.triggerBeforeMError');
-  }
-
-  /** An entry that was refused must not vanish with the form, as if it had been taken. */
-  function close() {
-    const refused = document.querySelector<HTMLElement>('input[aria-invalid=true]');
-    if (refused) refused.focus();
-    else conditions.select(undefined);
   }
 
   return (
@@ -137,7 +131,7 @@ export function ConditionForm({ condition }: { condition: DraftCondition }) {
           variant="soft"
           label={t('condition.done')}
           style={{ flex: 1 }}
-          onPress={close}
+          onPress={() => returnToRefusedEntry() || conditions.select(undefined)}
         />
       </Row>
     </Card>

@@ -32,12 +32,15 @@ function QuoteCard({ quote }: { quote: Quote }) {
           label={t('conditions.later')}
           onPress={() => conditions.add(quote)}
         />
-        <Button
-          compact
-          variant="plain"
-          label={t('common:cancel')}
-          onPress={() => conditions.setAim(undefined)}
-        />
+        {/* The focus stays in the place's field, since leaving it would add the condition. */}
+        <div onMouseDown={(event) => event.preventDefault()}>
+          <Button
+            compact
+            variant="plain"
+            label={t('common:cancel')}
+            onPress={() => conditions.setAim(undefined)}
+          />
+        </div>
       </Row>
     </Card>
   );

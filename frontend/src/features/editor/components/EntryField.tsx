@@ -16,6 +16,7 @@ export function EntryField({ value, take, ...field }: EntryFieldProps) {
     <TextField
       selectTextOnFocus
       {...field}
+      {...{ dataSet: { entry: true } }}
       value={typed?.text ?? value}
       error={typed?.problem}
       onChangeText={(text) => setTyped({ text, over: value })}

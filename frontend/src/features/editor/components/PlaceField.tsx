@@ -1,4 +1,5 @@
 import { lineBetween, placeAt, readTypedPlace } from '@otn/domain';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui';
 import { useErrorText } from '@/i18n';
@@ -28,6 +29,11 @@ export function PlaceField({
   const finding = usePlaceFromWords(part);
   const { data: found, variables: words = '' } = finding;
   const isEnd = 'end' in aim && aim.end === 'end';
+  const isShown = useRef(false);
+  useEffect(() => {
+    isShown.current = true;
+    return () => void (isShown.current = false);
+  }, []);
 
   function choose(text: string, { fromM, toM }: ReturnType<typeof extentOf>) {
     show(lineBetween(points, fromM, toM));
@@ -36,6 +42,8 @@ export function PlaceField({
 
   async function takeWords(text: string) {
     const answer = await finding.mutateAsync(text);
+    // The selected words were dropped or added meanwhile.
+    if ('quote' in aim && !isShown.current) return undefined;
     if ('problem' in answer) return t(`words:place.${answer.problem}`);
     const extent = extentOf(answer);
     if (isEnd && extent.toM <= selected!.chainageM) return t('problem.endBeforeStart');

@@ -4,6 +4,7 @@ import { Badge, Choice, IconButton, Row, Stack, Text } from '@/components/ui';
 import { useErrorText } from '@/i18n';
 import { makeStyles } from '@/theme';
 import { useEditor } from '../hooks/use-editor';
+import { returnToRefusedEntry } from '../services/refused-entry';
 
 function SaveState() {
   const { t } = useTranslation('editor');
@@ -54,7 +55,7 @@ export function TopBar() {
           label={t('steps.title')}
           options={steps.map((value) => ({ value, label: t(`steps.${value}`) }))}
           value={step}
-          onChange={goTo}
+          onChange={(next) => returnToRefusedEntry() || goTo(next)}
         />
       </Stack>
     </Row>

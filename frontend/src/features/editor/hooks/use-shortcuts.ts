@@ -1,5 +1,6 @@
 import { removeVia } from '@otn/domain';
 import { useHotkeys } from 'react-hotkeys-hook';
+import { returnToRefusedEntry } from '../services/refused-entry';
 import type { Editor } from './use-editor';
 
 export function useShortcuts({ session, conditions, routing, step, via, selected }: Editor) {
@@ -17,10 +18,12 @@ export function useShortcuts({ session, conditions, routing, step, via, selected
   useHotkeys('escape', () => conditions.setAim(undefined), { ignoreEventWhen });
   useHotkeys(
     'delete, backspace',
-    () => {
+    ({ key }) => {
+      if (returnToRefusedEntry()) return;
       if (step === 'route' && via >= 0)
         void routing.change((route, pen) => removeVia(route, via, pen));
-      if (step === 'conditions' && selected) conditions.remove(selected.id);
+      // Enter leaves a field, and Backspace is then still meant for its text.
+      if (step === 'conditions' && selected && key === 'Delete') conditions.remove(selected.id);
     },
     { ignoreEventWhen },
   );
