@@ -17,7 +17,7 @@ import {
   statedStarts,
   withRoute,
 } from '../src';
-import { unwrapText } from '../src/pages';
+import { layOut, unwrapText, withoutFurniture } from '../src/pages';
 import { releaseBlockers, releasedConditions } from '../src/drafting/release';
 import { confirmRules, reword } from '../src/proposing';
 import { at, draftOf, draftOn, partOn, routeVia, words } from './drafting-support';
@@ -252,6 +252,26 @@ describe("a condition's words", () => {
       unwrapText('Die Zu-\nund Abfahrt ist im Fahr-\nstreifen der Rhein-\nBrücke\n zu  nehmen. '),
     ).toBe('Die Zu- und Abfahrt ist im Fahrstreifen der Rhein-Brücke zu nehmen.');
     fc.assert(fc.property(fc.string(), (text) => lettersOf(unwrapText(text)) === lettersOf(text)));
+  });
+
+  it.each([
+    ['BF3-\nFahrzeug', 'BF3-Fahrzeug'],
+    ['22:00-\n06:00', '22:00-06:00'],
+    ['3-\nachsig', '3-achsig'],
+    ['BF3- \n oder BF4', 'BF3- oder BF4'],
+    ['A5 -\nA6', 'A5 - A6'],
+  ])('keep a hyphen beside a figure: %j', (lines, text) => expect(unwrapText(lines)).toBe(text));
+
+  it('are selected over a page break without its footer and head', () => {
+    const item = (str, y) => ({ str, transform: [10, 0, 0, 10, 50, y], width: 5 * str.length });
+    const lines = layOut(
+      ['Die Brücke ist im Allein-', 'gang zu befahren.'].map((body, index) => ({
+        items: [item('Landratsamt Au', 810), item(body, 400), item(`Seite ${index + 1} von 2`, 30)],
+        viewport: { width: 595, height: 842, transform: [1, 0, 0, -1, 0, 842] },
+      })),
+    );
+    const selected = 'ist im Allein-\nSeite 1 von 2\nLandratsamt Au\ngang zu befahren.';
+    expect(unwrapText(withoutFurniture(selected, lines))).toBe('ist im Alleingang zu befahren.');
   });
 
   it('account for one occurrence each in the permit', () => {

@@ -59,3 +59,18 @@ export function markFurniture(sheets: Line[][]) {
   markEdge(sheets, ({ y }) => y);
   markEdge(sheets, ({ y, sheet }) => sheet.height - y);
 }
+
+const squeezed = (text: string) => text.normalize().replace(/\s/g, '');
+
+/** Text that was selected over a page break, without the footer and head that stand in between. */
+export function withoutFurniture(selected: string, lines: readonly Line[]): string {
+  const furniture = new Set(
+    lines
+      .filter((line) => line.furniture)
+      .flatMap((line) => [line, ...line.cells].map(({ text }) => squeezed(text))),
+  );
+  return selected
+    .split('\n')
+    .filter((line) => !furniture.has(squeezed(line)))
+    .join('\n');
+}

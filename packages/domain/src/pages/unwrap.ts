@@ -7,7 +7,7 @@ const BROKEN_WORD = new RegExp(
   'gu',
 );
 const BROKEN_COMPOUND = new RegExp(
-  String.raw`(?<=[\p{L}.]-)\s*\n\s*(?=\p{Lu}|${PARTICLE})|(?<=\p{L}/)\s*\n\s*`,
+  String.raw`(?<=[\p{L}.]-)\s*\n\s*(?=\p{Lu}|${PARTICLE})|(?<=\d-)\s*\n\s*(?!\s|${CONJUNCTION})|(?<=\p{L}-)\s*\n\s*(?=\d)|(?<=\p{L}/)\s*\n\s*`,
   'gu',
 );
 

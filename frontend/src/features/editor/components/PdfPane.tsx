@@ -36,7 +36,7 @@ export function PdfPane() {
   }, [layers, passages, letters, step]);
 
   const takeSelection = useEffectEvent(() => {
-    const passage = root.current && selectedPassage(root.current);
+    const passage = root.current && selectedPassage(root.current, pdf.lines);
     // On the other steps, words are selected to be copied.
     if (!passage || !['check', 'conditions', 'release'].includes(step)) return;
     const { isTooLong: isOver, ...words } = passage;

@@ -1,4 +1,5 @@
 import { type Draft, findPassages, lettersOf, type PermitDetails } from '@otn/domain';
+import { layOut, type PageText } from '@otn/domain/pages';
 import { useQuery } from '@tanstack/react-query';
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { useMemo, useState } from 'react';
@@ -10,21 +11,26 @@ import { guessLanguage } from '../services/language';
 type TextContent = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
 
 /** `getTextContent` fails in WebKit, whose streams are not async-iterable. */
-async function readText(page: PDFPageProxy) {
+async function readText(page: PDFPageProxy): Promise<PageText> {
   const reader = (page.streamTextContent() as ReadableStream<TextContent>).getReader();
   const items: TextContent['items'] = [];
   for (let part = await reader.read(); !part.done; part = await reader.read()) {
     items.push(...part.value.items);
   }
-  return items.map((item) => ('str' in item ? item.str : '')).join(' ');
+  return { items: items.filter((item) => 'str' in item), viewport: page.getViewport({ scale: 1 }) };
 }
 
 async function readPages(pdf: PDFDocumentProxy) {
-  const texts: string[] = [];
+  const pages: PageText[] = [];
   for (let number = 1; number <= pdf.numPages; number++) {
-    texts.push(await readText(await pdf.getPage(number)));
+    pages.push(await readText(await pdf.getPage(number)));
   }
-  return { letters: texts.map(lettersOf), language: guessLanguage(texts.join(' ')) };
+  const texts = pages.map(({ items }) => items.map(({ str }) => str).join(' '));
+  return {
+    letters: texts.map(lettersOf),
+    lines: layOut(pages),
+    language: guessLanguage(texts.join(' ')),
+  };
 }
 
 /** The draft's PDF, its text once the viewer has it, and where the conditions stand in it. */
@@ -53,6 +59,7 @@ export function usePermitPdf(
         logged('read the text of a PDF'),
       ),
     letters: text?.letters,
+    lines: text?.lines ?? [],
     /** For a new condition whose own words are too few to tell. */
     language: conditions.at(-1)?.language ?? text?.language ?? 'de',
     passages: useMemo(() => text && findPassages(text.letters, conditions), [text, conditions]),

@@ -1,5 +1,5 @@
 import { lettersOf, LIMITS, type Passage } from '@otn/domain';
-import { unwrapText } from '@otn/domain/pages';
+import { type Line, unwrapText, withoutFurniture } from '@otn/domain/pages';
 
 function textNodesOf(layer: Node): Text[] {
   const walker = document.createTreeWalker(layer, NodeFilter.SHOW_TEXT);
@@ -8,13 +8,21 @@ function textNodesOf(layer: Node): Text[] {
   return nodes;
 }
 
+const pageOf = (layer: Element) =>
+  Number(layer.closest<HTMLElement>('[data-page-number]')?.dataset.pageNumber);
+
 /** The words selected in a PDF under `root`, and where they begin. */
-export function selectedPassage(root: HTMLElement) {
+export function selectedPassage(root: HTMLElement, lines: readonly Line[]) {
   const selection = document.getSelection();
   if (!selection || selection.isCollapsed) return undefined;
   const range = selection.getRangeAt(0);
-  const layer = [...root.querySelectorAll('.textLayer')].find((each) => range.intersectsNode(each));
-  const text = unwrapText(selection.toString());
+  const layers = [...root.querySelectorAll('.textLayer')].filter((each) =>
+    range.intersectsNode(each),
+  );
+  const [layer] = layers;
+  const pages = layers.length > 1 ? layers.map(pageOf) : [];
+  const crossed = lines.filter(({ sheet }) => pages.includes(sheet.page));
+  const text = unwrapText(withoutFurniture(selection.toString(), crossed));
   if (!layer || !root.contains(range.commonAncestorContainer) || !text) return undefined;
   const before = new Range();
   before.setStart(layer, 0);
@@ -22,7 +30,7 @@ export function selectedPassage(root: HTMLElement) {
   return {
     text,
     isTooLong: text.length > LIMITS.conditionChars,
-    sourcePage: Number(layer.closest<HTMLElement>('[data-page-number]')?.dataset.pageNumber),
+    sourcePage: pageOf(layer),
     sourceOffset: lettersOf(before.toString()).length,
   };
 }
