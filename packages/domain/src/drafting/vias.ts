@@ -15,7 +15,7 @@ export interface Pen {
 
 type Via = DraftRoute['vias'][number];
 
-/** Moving a point of an imported line redraws this much to either side, or as far as it moved. */
+/** Moving a point of a line that is kept redraws this much to either side, or as far as it moved. */
 const REDRAWN_M = 150;
 
 /** The end of a leg, with its heading if it ends on a road: a long load cannot turn on the spot. */
@@ -71,7 +71,10 @@ export async function redrawLeg(route: DraftRoute, index: number, pen: Pen): Pro
   return spliceLegs(route, index, 1, [leg]);
 }
 
-/** Imported geometry is the authority's line, so only the part next to the point is given up. */
+/**
+ * Imported geometry is the authority's line, so only the part next to the point is given up. The
+ * same goes for a way along the roads that is changed freehand.
+ */
 export async function moveVia(
   route: DraftRoute,
   via: number,
@@ -82,19 +85,21 @@ export async function moveVia(
   const departing = route.legs[via];
   if (!arriving && !departing) return { vias: [plainPoint(point)], legs: [] };
   const reachM = Math.max(REDRAWN_M, distanceM(route.vias[via]!, point));
-  const kindFor = (leg: Leg) => (leg.kind === 'imported' ? pen.kind : leg.kind);
+  const isKept = ({ kind }: Leg) =>
+    kind === 'imported' || (kind === 'routed' && pen.kind === 'freehand');
+  const kindFor = ({ kind }: Leg) =>
+    kind === 'imported' || pen.kind === 'freehand' ? pen.kind : kind;
   const legs: Leg[] = [];
 
   if (arriving) {
-    const [kept] =
-      arriving.kind === 'imported'
-        ? cutLeg(arriving, routeLengthM(measureRoute(arriving.points)) - reachM)
-        : [];
+    const [kept] = isKept(arriving)
+      ? cutLeg(arriving, routeLengthM(measureRoute(arriving.points)) - reachM)
+      : [];
     const from = kept ? leaving(kept) : startOf(route, via - 1);
     legs.push(...(kept ? [kept] : []), await connect(pen, kindFor(arriving), from, point));
   }
   if (departing) {
-    const [, kept] = departing.kind === 'imported' ? cutLeg(departing, reachM) : [];
+    const [, kept] = isKept(departing) ? cutLeg(departing, reachM) : [];
     const from = arriving ? leaving(legs.at(-1)!) : point;
     const to = kept?.points[0] ?? route.vias[via + 1]!;
     legs.push(await connect(pen, kindFor(departing), from, to), ...(kept ? [kept] : []));
