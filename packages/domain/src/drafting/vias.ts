@@ -5,6 +5,7 @@ import type { DraftRoute, Leg } from '../schemas/draft';
 import type { RouteRequest } from '../schemas/routing';
 import { cutLeg, legOf, plainPoint, spliceLegs } from './legs';
 import { draftLine } from './line';
+import { ON_ROUTE_M } from './locate';
 
 /** How new pieces of line are made. */
 export interface Pen {
@@ -65,9 +66,17 @@ export async function appendVia(route: DraftRoute, via: Via, pen: Pen): Promise<
   return spliceLegs(route, end, 0, [leg.kind === 'routed' ? { ...leg, points } : leg]);
 }
 
-/** Makes one leg anew, along the roads or straight, as the pen says. */
+/**
+ * Makes one leg anew, along the roads or straight, as the pen says. Where the roads bring its ends
+ * no nearer to each other, as at a yard or across a central reserve, the route stays as it is.
+ */
 export async function redrawLeg(route: DraftRoute, index: number, pen: Pen): Promise<DraftRoute> {
-  const leg = await connect(pen, pen.kind, startOf(route, index), route.vias[index + 1]!);
+  const [from, to] = [startOf(route, index), route.vias[index + 1]!];
+  const leg = await connect(pen, pen.kind, from, to);
+  const openM = [distanceM(from, leg.points[0]!), distanceM(leg.points.at(-1)!, to)]
+    .filter((gapM) => gapM > ON_ROUTE_M)
+    .reduce((sum, gapM) => sum + gapM, 0);
+  if (openM > 0 && openM > distanceM(from, to) - ON_ROUTE_M) return route;
   return spliceLegs(route, index, 1, [leg]);
 }
 

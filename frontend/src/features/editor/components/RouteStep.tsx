@@ -7,8 +7,11 @@ import {
   redrawLeg,
   removeVia,
   routeLengthM,
+  type DraftRoute,
   type LegDoubt,
+  type Pen,
 } from '@otn/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -35,6 +38,12 @@ function Doubt({ leg, doubt }: { leg: number; doubt: LegDoubt }) {
   const { t } = useTranslation('editor');
   const format = useFormat();
   const { routing, part, show } = useEditor();
+  const [roadless, setRoadless] = useState<DraftRoute>();
+  async function routeIt(route: DraftRoute, pen: Pen) {
+    const next = await redrawLeg(route, leg, pen);
+    if (next === route) setRoadless(route);
+    return next;
+  }
   const act = (label: string, onPress: () => unknown) => (
     <Button
       compact
@@ -49,11 +58,10 @@ function Doubt({ leg, doubt }: { leg: number; doubt: LegDoubt }) {
       tone="danger"
       text={t(`doubt.${doubt.code}`, { from: leg + 1, length: format.distance(doubt.lengthM) })}
     >
+      {roadless === part.route && <Text variant="smallStrong">{t('doubt.noRoad')}</Text>}
       <Row wrap gap="sm">
         {act(t('show'), () => show(part.route.legs[leg]!.points))}
-        {act(t('doubt.route'), () =>
-          routing.change((route, pen) => redrawLeg(route, leg, pen), 'routed'),
-        )}
+        {act(t('doubt.route'), () => routing.change(routeIt, 'routed'))}
         {doubt.confirmable &&
           act(t('doubt.confirm'), () => routing.change((route) => confirmLegs(route, [leg])))}
       </Row>
