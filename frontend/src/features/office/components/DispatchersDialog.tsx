@@ -17,7 +17,7 @@ interface DispatchersDialogProps {
 
 /** For the operator, when a company's only dispatcher has lost their password. */
 export function DispatchersDialog({ company, onIssued, onClose }: DispatchersDialogProps) {
-  const { t } = useTranslation(['office', 'common']);
+  const { t } = useTranslation('office');
   const dispatchers = useResource<User[]>(`/operator/companies/${company.id}/dispatchers`);
   const [chosen, choose] = useState<User>();
   if (chosen) {
@@ -51,7 +51,6 @@ export function DispatchersDialog({ company, onIssued, onClose }: DispatchersDia
           ))
         }
       </Loaded>
-      <Button variant="secondary" label={t('common:close')} onPress={onClose} />
     </Dialog>
   );
 }
