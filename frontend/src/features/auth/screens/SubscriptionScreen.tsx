@@ -18,7 +18,9 @@ export function SubscriptionScreen({ reason }: { reason: 'lapsed' | 'unconfirmed
         text={t(`subscription.${reason}`)}
       >
         {check.error && <Notice tone="danger" text={errorText(check.error)} />}
-        <Button label={t('common:retry')} busy={check.isPending} onPress={() => check.mutate()} />
+        {reason === 'unconfirmed' && (
+          <Button label={t('common:retry')} busy={check.isPending} onPress={() => check.mutate()} />
+        )}
         <SignOutButton />
       </EmptyState>
     </Screen>
