@@ -11,7 +11,7 @@ import {
 import type { Feature } from 'geojson';
 import { lineFeature, pointFeature } from '@/features/map/style/geo-json';
 import { MAP_FONT } from '@/features/map/style/glyph-ranges';
-import { line, pin, type OverlayLayer } from '@/features/map/style/overlay-layers';
+import { CONDITION_LAYER, line, pin, type OverlayLayer } from '@/features/map/style/overlay-layers';
 import type { MapColors } from '@/theme/map-palette';
 
 export const HANDLES = 'handles';
@@ -106,12 +106,13 @@ export const handleLayers = ({
     },
     paint: { 'text-color': label, 'text-halo-color': halo, 'text-halo-width': 1.5 },
   },
+  // Under the conditions, whose numbers they would cover.
   ...pin(HANDLES, 'route-bridge', 'bridge', {
     radius: 4,
     fill: onPin,
     edge: waterLabel,
     ink: onPin,
-  }),
+  }).map((layer) => ({ ...layer, beforeId: CONDITION_LAYER })),
   ...pin(HANDLES, 'stretch-end', 'end', {
     radius: 8,
     fill: marker,
