@@ -102,7 +102,7 @@ export function readRow(
   const hasPlace =
     named.placeWords !== undefined ||
     (chainageM !== 0 && !isEmpty('chainageM')) ||
-    !(['lat', 'lon', 'coordinates', 'roadMarker'] as const).every(isEmpty);
+    !(['endChainageM', 'lat', 'lon', 'coordinates', 'roadMarker'] as const).every(isEmpty);
   if (saysGeneral && hasPlace) refuse('general', 'unreadable');
   const general = (saysGeneral || category === 'general') && !hasPlace;
 
