@@ -9,7 +9,7 @@ import {
   type TimeWarning,
 } from '../src';
 import { proposeFromWords } from '../src/proposing';
-import { holidayOn } from '../src/timing/calendar';
+import { holidayOn } from '../src/timing/holidays';
 import { instantOf, wallTime } from '../src/timing/wall-clock';
 
 const ZONE = 'Europe/Berlin';
@@ -152,6 +152,22 @@ describe('driving times', () => {
   it.each(['2008-03-24', '2019-04-22', '2024-04-01', '2025-04-21', '2038-04-26', '2049-04-19'])(
     'Easter Monday is %s',
     (day) => expect(holidayOn(ZONE, Date.parse(day))).toBe('everywhere'),
+  );
+
+  it.each([
+    ['Europe/Vienna', '2027-10-26', 'everywhere'],
+    ['Europe/Vienna', '2027-03-26', null],
+    ['Europe/Warsaw', '2027-05-27', 'everywhere'],
+    ['Europe/Bucharest', '2027-05-03', 'everywhere'],
+    ['Europe/Bucharest', '2027-03-29', null],
+    ['Europe/Athens', '2028-04-17', 'everywhere'],
+    ['Europe/Stockholm', '2027-06-26', 'everywhere'],
+    ['Europe/Stockholm', '2027-06-25', null],
+    ['Europe/London', '2027-12-28', 'everywhere'],
+    ['Europe/Zurich', '2027-05-27', 'regional'],
+    ['Europe/Chisinau', '2027-05-03', 'regional'],
+  ])('in %s, %s is a holiday: %s', (zone, day, kind) =>
+    expect(holidayOn(zone, Date.parse(day))).toBe(kind),
   );
 
   it('agree with the clock on the wall at any moment, in any zone', () => {

@@ -1,5 +1,6 @@
 import type { DrivingTime } from '../schemas/driving-time';
-import { holidayOn, isInSeason } from './calendar';
+import { isInSeason } from './calendar';
+import { holidayOn } from './holidays';
 import { gapsOf, type Interval, merged, within } from './intervals';
 import { DAY_MS, instantOf, MINUTE_MS, wallTime, wallWeekday } from './wall-clock';
 

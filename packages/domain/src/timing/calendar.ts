@@ -2,7 +2,7 @@ import type { Feast, Season } from '../schemas/driving-time';
 import { DAY_MS, wallDate } from './wall-clock';
 
 /** Days from Easter Sunday of the same year, by Lichtenberg's form of Gauss's rule. */
-function daysFromEaster(dayMs: number): number {
+export function daysFromEaster(dayMs: number): number {
   const year = new Date(dayMs).getUTCFullYear();
   const century = Math.floor(year / 100);
   const skippedLeapDays = Math.floor((3 * century + 3) / 4);
@@ -14,32 +14,12 @@ function daysFromEaster(dayMs: number): number {
   return (dayMs - Date.UTC(year, 2, sunday)) / DAY_MS;
 }
 
-/** `MM-DD`, or days from Easter Sunday. */
-type Holiday = string | number;
-
-interface Holidays {
-  everywhere: Holiday[];
-  /** Kept only in some of the country's states, which the route does not tell. */
-  regional: Holiday[];
-}
-
-const BY_TIME_ZONE: Record<string, Holidays> = {
-  'Europe/Berlin': {
-    everywhere: ['01-01', -2, 1, '05-01', 39, 50, '10-03', '12-25', '12-26'],
-    // Those on which lorries are banned: Corpus Christi, Reformation Day and All Saints' Day.
-    regional: [60, '10-31', '11-01'],
-  },
-};
-const ELSEWHERE: Holidays = {
-  everywhere: ['01-01', '12-25'],
-  regional: [-2, 1, '05-01', 39, 50, '12-26'],
-};
-
-export function holidayOn(timeZone: string, dayMs: number): keyof Holidays | null {
-  const { everywhere, regional } = BY_TIME_ZONE[timeZone] ?? ELSEWHERE;
-  const names = [wallDate(dayMs).slice(5), daysFromEaster(dayMs)];
-  if (names.some((name) => everywhere.includes(name))) return 'everywhere';
-  return names.some((name) => regional.includes(name)) ? 'regional' : null;
+/** The same in the Julian calendar, by Meeus's rule. Until 2099 that calendar is 13 days behind. */
+export function daysFromOrthodoxEaster(dayMs: number): number {
+  const year = new Date(dayMs).getUTCFullYear();
+  const toFullMoon = (19 * (year % 19) + 15) % 30;
+  const toSunday = (2 * (year % 4) + 4 * (year % 7) - toFullMoon + 34) % 7;
+  return (dayMs - Date.UTC(year, 2, 22 + toFullMoon + toSunday + 13)) / DAY_MS;
 }
 
 /** The first and last day, from Easter Sunday. */
