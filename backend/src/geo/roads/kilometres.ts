@@ -1,4 +1,5 @@
 import {
+  angleBetween,
   lineBetween,
   measureRoute,
   passesNear,
@@ -9,7 +10,7 @@ import {
 } from '@otn/domain';
 import { groupBy, least } from '../search/nearby';
 import { isReverse, Network, type Edge } from './network';
-import { apartM, footOn, headingDeg, turnDeg } from './plane';
+import { apartM, footOn, headingDeg } from './plane';
 import type { Roads } from './roads';
 import { stretchesOn, type Span, type Survey } from './survey';
 import { labelKey } from './way';
@@ -51,15 +52,15 @@ function roadOnFrom(
     .flatMap(({ way }) => network.edgesOf(way));
   let edge = least(edges, ({ points }) => {
     const { index, offsetM } = footOn(points, from);
-    const offDeg = turnDeg(towardsDeg, headingDeg(points[index]!, points[index + 1]!));
-    return Math.abs(offDeg) < 90 ? offsetM : Infinity;
+    const offDeg = angleBetween(towardsDeg, headingDeg(points[index]!, points[index + 1]!));
+    return offDeg < 90 ? offsetM : Infinity;
   });
   if (!edge) return [];
   const points = edge.points.slice(footOn(edge.points, from).index + 1);
   for (let lengthM = 0; lengthM < mostM; lengthM += edge.lengthM) {
     const last: Edge = edge;
     edge = least(network.edgesFrom(last.to).filter(isRoad), (next) => {
-      const offDeg = Math.abs(turnDeg(last.endDeg, next.startDeg));
+      const offDeg = angleBetween(last.endDeg, next.startDeg);
       return offDeg < 100 && !isReverse(last, next) ? offDeg : Infinity;
     });
     if (!edge) break;

@@ -1,6 +1,5 @@
-import { projectOntoSegment, type LatLon } from '@otn/domain';
+import { metresPerDegree, projectOntoSegment, type LatLon } from '@otn/domain';
 
-export const METRES_PER_DEGREE = 111_200;
 const RADIANS = Math.PI / 180;
 /** The index is read by cells of about 550 by 360 m. */
 const CELLS_PER_DEGREE = 200;
@@ -8,21 +7,18 @@ const COLUMNS = 360 * CELLS_PER_DEGREE;
 /** Less than a cell's narrower side, as far north as roads go. */
 const CELL_STEP_M = 150;
 
-const eastM = (lat: number) => METRES_PER_DEGREE * Math.cos(lat * RADIANS);
-
 /** Quick, and good to half a percent between near places. Chainage does not rest on it. */
 export function apartM(a: LatLon, b: LatLon): number {
-  const x = (b.lon - a.lon) * eastM(a.lat);
-  const y = (b.lat - a.lat) * METRES_PER_DEGREE;
+  const { east, north } = metresPerDegree(a.lat);
+  const x = (b.lon - a.lon) * east;
+  const y = (b.lat - a.lat) * north;
   return Math.sqrt(x * x + y * y);
 }
 
-export const headingDeg = (a: LatLon, b: LatLon): number =>
-  Math.atan2((b.lon - a.lon) * eastM(a.lat), (b.lat - a.lat) * METRES_PER_DEGREE) / RADIANS;
-
-/** From -180 to 180, to the right if positive. */
-export const turnDeg = (fromDeg: number, toDeg: number): number =>
-  ((toDeg - fromDeg + 900) % 360) - 180;
+export function headingDeg(a: LatLon, b: LatLon): number {
+  const { east, north } = metresPerDegree(a.lat);
+  return Math.atan2((b.lon - a.lon) * east, (b.lat - a.lat) * north) / RADIANS;
+}
 
 export const between = (a: LatLon, b: LatLon, share: number): LatLon => ({
   lat: a.lat + (b.lat - a.lat) * share,
@@ -42,7 +38,7 @@ export interface Foot extends LatLon {
 
 /** Where a line of at least two points comes nearest to a place. */
 export function footOn(line: readonly LatLon[], place: LatLon): Foot {
-  const scale = { east: eastM(place.lat), north: METRES_PER_DEGREE };
+  const scale = metresPerDegree(place.lat);
   let [index, share, offsetM] = [0, 0, Infinity];
   for (let at = 0; at < line.length - 1; at++) {
     const foot = projectOntoSegment(place, line[at]!, line[at + 1]!, scale);
@@ -62,7 +58,8 @@ export const middleOfCell = (cell: number): LatLon => ({
 
 /** Every cell that may hold something within `reachM` of a place. */
 export function cellsAround({ lat, lon }: LatLon, reachM: number): number[] {
-  const [north, east] = [reachM / METRES_PER_DEGREE, reachM / eastM(lat)];
+  const scale = metresPerDegree(lat);
+  const [north, east] = [reachM / scale.north, reachM / scale.east];
   const first = cellOf({ lat: lat - north, lon: lon - east });
   const last = cellOf({ lat: lat + north, lon: lon + east });
   const width = (last - first) % COLUMNS;

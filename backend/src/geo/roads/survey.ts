@@ -1,4 +1,5 @@
 import {
+  angleBetween,
   measureRoute,
   type LatLon,
   type RouteDoubt,
@@ -8,7 +9,7 @@ import {
 import { least } from '../search/nearby';
 import { groupExits, type Junction } from './junctions';
 import { Network } from './network';
-import { between, cellsAlong, footOn, headingDeg, turnDeg } from './plane';
+import { between, cellsAlong, footOn, headingDeg } from './plane';
 import type { Roads } from './roads';
 import { labelOf, type Way } from './way';
 
@@ -46,9 +47,7 @@ const JUNCTION_REACH_M = 1_200;
 function wayAt(network: Network, place: LatLon, lineDeg: number, last?: Way): Way | undefined {
   if (last && footOn(last.points, place).offsetM < EXACT_M) return last;
   const best = least(network.waysNear(place, REACH_M), ({ way, foot: { index, offsetM } }) => {
-    const offDeg = Math.abs(
-      turnDeg(lineDeg, headingDeg(way.points[index]!, way.points[index + 1]!)),
-    );
+    const offDeg = angleBetween(lineDeg, headingDeg(way.points[index]!, way.points[index + 1]!));
     const acrossDeg = Math.min(offDeg, 180 - offDeg);
     if (acrossDeg > MATCH.widestDeg) return Infinity;
     const againstM = way.oneWay && offDeg > 90 ? MATCH.againstM : 0;

@@ -1,4 +1,4 @@
-import { bearingDeg, placeAt, routeLengthM, segmentAt } from '@otn/domain';
+import { bearingDeg, placeAt, routeLengthM, segmentAt, turnDeg } from '@otn/domain';
 import type { Maneuver, ManeuverKind, RoutePoint } from '@otn/domain';
 import type { Span } from './match';
 
@@ -15,15 +15,11 @@ function kindOf(rightDeg: number): ManeuverKind {
   return rightDeg > 0 ? 'right' : 'left';
 }
 
-/** How far to the right one heading is of another, from -180 to 180. */
-export const rightDegBetween = (fromDeg: number, toDeg: number) =>
-  ((toDeg - fromDeg + 540) % 360) - 180;
-
 /** How far to the right the line leaves `toM`, compared with how it came to `fromM`. */
 function rightDegAcross(route: readonly RoutePoint[], fromM: number, toM: number, armM = ARM_M) {
   const before = bearingDeg(placeAt(route, fromM - ARM_M), placeAt(route, fromM));
   const after = bearingDeg(placeAt(route, toM), placeAt(route, toM + armM));
-  return rightDegBetween(before, after);
+  return turnDeg(before, after);
 }
 
 /** The one turn that leads through a junction. Straight on, it names the side of the island. */

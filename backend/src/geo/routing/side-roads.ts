@@ -1,4 +1,5 @@
 import {
+  angleBetween,
   bearingDeg,
   distanceM,
   placeAt,
@@ -10,7 +11,6 @@ import type { LatLon, RoutePoint, SideRoad } from '@otn/domain';
 import { branchesAt, type Branch } from './branches';
 import { leadsBack, type Fork } from './forks';
 import { nearestChainage } from './project';
-import { rightDegBetween } from './shape-turns';
 import type { Valhalla } from './valhalla/client';
 
 /** From here on the deviation warning takes over, also through a poor position. */
@@ -54,8 +54,7 @@ function extend(route: readonly RoutePoint[], walk: Walk, { line }: Branch): Wal
 /** The roads that a vehicle which drives straight on would take. */
 function onward({ points }: Walk, branches: Branch[]): Branch[] {
   const headingDeg = bearingDeg(points.at(-2)!, points.at(-1)!);
-  const bendDeg = ({ line }: Branch) =>
-    Math.abs(rightDegBetween(headingDeg, bearingDeg(line[0]!, line[1]!)));
+  const bendDeg = ({ line }: Branch) => angleBetween(headingDeg, bearingDeg(line[0]!, line[1]!));
   return branches
     .filter((branch) => !leadsBack(branch, points.at(-2)!))
     .sort((a, b) => bendDeg(a) - bendDeg(b))

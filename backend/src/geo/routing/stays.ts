@@ -1,9 +1,8 @@
-import { bearingDeg, measureRoute, placeAt } from '@otn/domain';
+import { bearingDeg, measureRoute, placeAt, turnDeg } from '@otn/domain';
 import type { Maneuver, RoutePoint } from '@otn/domain';
 import type { Branch } from './branches';
 import type { Fork } from './forks';
 import { roadName } from './maneuvers';
-import { rightDegBetween } from './shape-turns';
 
 /** Directions are taken over this length, which is about what a driver sees of a fork. */
 const ARM_M = 60;
@@ -21,9 +20,9 @@ const ONWARD_KINDS = new Set<Maneuver['kind']>(['straight', 'keepLeft', 'keepRig
 function sideAt(route: readonly RoutePoint[], { chainageM, after, others }: Fork) {
   const here = placeAt(route, chainageM);
   const comingDeg = bearingDeg(placeAt(route, chainageM - ARM_M), here);
-  const ownDeg = rightDegBetween(comingDeg, bearingDeg(here, placeAt(route, chainageM + ARM_M)));
+  const ownDeg = turnDeg(comingDeg, bearingDeg(here, placeAt(route, chainageM + ARM_M)));
   const rightDegOf = ({ line }: Branch) =>
-    rightDegBetween(comingDeg, bearingDeg(line[0]!, placeAt(measureRoute(line), ARM_M)));
+    turnDeg(comingDeg, bearingDeg(line[0]!, placeAt(measureRoute(line), ARM_M)));
 
   const rival = others.find((branch) => {
     const bendDeg = Math.abs(rightDegOf(branch));

@@ -1,5 +1,6 @@
+import { metresPerDegree } from '@otn/domain';
 import { boundsOf, contains, isInside, type Bounds, type LonLat } from '../osm';
-import { least, METRES_PER_DEGREE, roughDistanceM } from './nearby';
+import { least, roughDistanceM } from './nearby';
 import { foldWords } from './spelling';
 
 export interface Municipality {
@@ -19,7 +20,7 @@ export interface Landmark {
 const REACH = 3;
 
 export function reachOf({ at: [lon, lat], radiusM }: Landmark): Bounds {
-  const high = (REACH * radiusM) / METRES_PER_DEGREE;
+  const high = (REACH * radiusM) / metresPerDegree(lat).north;
   const wide = high / Math.max(0.1, Math.cos((lat * Math.PI) / 180));
   return [lon - wide, lat - high, lon + wide, lat + high];
 }

@@ -1,10 +1,11 @@
+import { metresPerDegree } from '@otn/domain';
 import type { Bounds, LonLat } from '../osm';
 
-export const METRES_PER_DEGREE = 111_200;
-
 /** Good to a percent over the few kilometres that are compared here, and quick. */
-export const roughDistanceM = ([lonA, latA]: LonLat, [lonB, latB]: LonLat) =>
-  METRES_PER_DEGREE * Math.hypot((lonA - lonB) * Math.cos((latA * Math.PI) / 180), latA - latB);
+export function roughDistanceM([lonA, latA]: LonLat, [lonB, latB]: LonLat) {
+  const { east, north } = metresPerDegree(latA);
+  return Math.hypot((lonA - lonB) * east, (latA - latB) * north);
+}
 
 export function least<Item>(items: Iterable<Item>, cost: (item: Item) => number): Item | undefined {
   let best: Item | undefined;

@@ -1,5 +1,5 @@
 import { bearingDeg, segmentAt } from '../geometry/chainage';
-import { metresPerDegree, projectOntoSegment } from '../geometry/plane';
+import { angleBetween, metresPerDegree, projectOntoSegment } from '../geometry/plane';
 import type { LatLon } from '../schemas/common';
 import type { RoutePoint } from '../schemas/route';
 
@@ -21,8 +21,6 @@ const LONGEST_SKIP_M = 100_000;
 /** Round a bend of up to a half circle, the way along is at most this many times the way across. */
 const BEND_FACTOR = 1.5;
 const SAME_PASS_SLACK_M = 5;
-
-const angleBetween = (aDeg: number, bDeg: number) => Math.abs(((aDeg - bDeg + 540) % 360) - 180);
 
 function nearSegments(route: readonly RoutePoint[], place: LatLon, radiusM: number): Pass[] {
   const scale = metresPerDegree(place.lat);

@@ -12,6 +12,13 @@ export function metresPerDegree(lat: number) {
   return { east: radius * cos, north: (radius * (1 - ECCENTRICITY_SQUARED)) / w };
 }
 
+/** From one heading to another: from -180 to 180, and to the right if positive. */
+export const turnDeg = (fromDeg: number, toDeg: number): number =>
+  ((toDeg - fromDeg + 900) % 360) - 180;
+
+/** The angle between two headings, from 0 to 180. */
+export const angleBetween = (aDeg: number, bDeg: number): number => Math.abs(turnDeg(aDeg, bDeg));
+
 /**
  * The point of a segment that is nearest to a place: its share of the way, from 0 to 1, and its
  * distance from the place. A loop over many segments works out `scale` once.

@@ -1,6 +1,6 @@
-import { metresPerDegree, projectOntoSegment, type LatLon } from '@otn/domain';
+import { angleBetween, metresPerDegree, projectOntoSegment, type LatLon } from '@otn/domain';
 
-export { metresPerDegree };
+export { angleBetween, metresPerDegree };
 
 export const RAD = Math.PI / 180;
 
@@ -22,10 +22,6 @@ export const gapM = (from: LatLon, to: LatLon, scale?: Vector) =>
   lengthOf(offsetOf(from, to, scale));
 
 export const headingOf = ({ east, north }: Vector) => (Math.atan2(east, north) / RAD + 360) % 360;
-
-/** The angle between two headings, from 0 to 180. */
-export const angleBetween = (aDeg: number, bDeg: number) =>
-  Math.abs(((aDeg - bDeg + 540) % 360) - 180);
 
 export const clamp = (value: number, low: number, high: number) =>
   Math.min(high, Math.max(low, value));

@@ -1,7 +1,7 @@
-import type { RouteDoubt } from '@otn/domain';
+import { angleBetween, type RouteDoubt } from '@otn/domain';
 import { groupBy } from '../../search/nearby';
 import type { Edge } from '../network';
-import { apartM, footOn, turnDeg } from '../plane';
+import { apartM, footOn } from '../plane';
 import { labelOf } from '../way';
 import { UNREMARKED_STRAY_M, type Driven, type Visit } from './moves';
 import { rivalries } from './rivals';
@@ -39,7 +39,7 @@ function doublings(line: Driven[], steps: Step[]): RouteDoubt[] {
     if (lengthM(edges) < 1.3 * crowM + 2 * DOUBLING.lengthM) return [];
     const isOpposite = (edge: Edge, other: Edge) =>
       edge.way !== other.way &&
-      Math.abs(turnDeg(edge.startDeg, other.endDeg)) > 150 &&
+      angleBetween(edge.startDeg, other.endDeg) > 150 &&
       [edge.points[0]!, edge.points.at(-1)!].some(
         (end) => footOn(other.points, end).offsetM < DOUBLING.apartM,
       );

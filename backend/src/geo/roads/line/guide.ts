@@ -1,5 +1,5 @@
-import type { LatLon } from '@otn/domain';
-import { apartM, cellOf, cellsBeside, METRES_PER_DEGREE, middleOfCell } from '../plane';
+import { metresPerDegree, type LatLon } from '@otn/domain';
+import { apartM, cellOf, cellsBeside, middleOfCell } from '../plane';
 
 /** Roads whose cells lie this many apart may still be joined by a ramp. */
 const MEETING_CELLS = 2;
@@ -35,9 +35,10 @@ function thinned(cells: Iterable<number>): LatLon[] {
 
 /** The least that is left to drive from a place, as the crow flies from target to target. */
 export function restFrom(place: LatLon, targets: readonly Target[]): number {
+  const { north } = metresPerDegree(place.lat);
   let leastM = targets.length > 0 ? Infinity : 0;
   for (const target of targets) {
-    if (target.restM + METRES_PER_DEGREE * Math.abs(target.lat - place.lat) >= leastM) continue;
+    if (target.restM + north * Math.abs(target.lat - place.lat) >= leastM) continue;
     leastM = Math.min(leastM, apartM(place, target) + target.restM);
   }
   return leastM;

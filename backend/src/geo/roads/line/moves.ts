@@ -1,5 +1,6 @@
+import { angleBetween, turnDeg } from '@otn/domain';
 import { isReverse, type Edge, type Network } from '../network';
-import { apartM, footOn, turnDeg } from '../plane';
+import { apartM, footOn } from '../plane';
 import { rankOf } from '../way';
 import type { Manoeuvre } from '../words.types';
 import type { Step } from './steps';
@@ -106,7 +107,7 @@ function turnCost(network: Network, stage: Stage, visit: Visit, to: Edge, angleD
     !isLifted &&
     before &&
     !from.way.roundabout &&
-    Math.abs(turnDeg(before.endDeg, to.startDeg)) > 150
+    angleBetween(before.endDeg, to.startDeg) > 150
   ) {
     return { cost: TURN.banned };
   }

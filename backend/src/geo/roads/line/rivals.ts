@@ -1,5 +1,5 @@
-import type { RouteDoubt } from '@otn/domain';
-import { footOn, headingDeg, turnDeg } from '../plane';
+import { turnDeg, type RouteDoubt } from '@otn/domain';
+import { footOn, headingDeg } from '../plane';
 import { UNREMARKED_STRAY_M, type Driven, type Visit } from './moves';
 import type { Step } from './steps';
 
