@@ -1,9 +1,26 @@
-import { isAxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
-import type { ZodType } from 'zod';
+import {
+  isAxiosError,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
+import * as z from 'zod';
 import { AppError } from '@/lib/failure';
 
 // A Wi-Fi's login page answers in the server's place, with any status. The server is then as far
 // out of reach as with no network, and nothing that came may be stored or taken for a refusal.
+
+export type Answer = AxiosResponse<unknown>;
+
+/** Axios without its type arguments, so that the only way to an answer's body is `bodyOf`. */
+export type Client = { request(config: AxiosRequestConfig): Promise<Answer> } & Record<
+  'get' | 'delete',
+  (url: string, config?: AxiosRequestConfig) => Promise<Answer>
+> &
+  Record<
+    'post' | 'put' | 'patch',
+    (url: string, body?: unknown, config?: AxiosRequestConfig) => Promise<Answer>
+  >;
 
 const NETWORK_LOGIN = 511;
 const TOO_LARGE = 413;
@@ -25,13 +42,15 @@ export function refuseLoginPages(client: AxiosInstance) {
 }
 
 /** The body of an answer, if it is what the server gives. */
-export function bodyOf<Body>(schema: ZodType<Body>, { data }: { data: unknown }): Body {
+export function bodyOf<Body>(schema: z.ZodType<Body>, { data }: { data: unknown }): Body {
   const result = schema.safeParse(data);
   if (!result.success) throw new AppError('offline', { cause: result.error });
   return result.data;
 }
 
-/** For an answer with no body, on whose word the device lets go of what it sent. */
-export function assertTaken({ status }: AxiosResponse) {
+export const bytesOf = (answer: Answer) => bodyOf(z.instanceof(ArrayBuffer), answer);
+
+/** For an answer with no body. */
+export function assertTaken({ status }: Answer) {
   if (status !== 204) throw new AppError('offline');
 }

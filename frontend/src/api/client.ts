@@ -1,5 +1,5 @@
 import { tokensSchema, userSchema, type Tokens } from '@otn/domain';
-import { CanceledError, create, isAxiosError, type AxiosResponse } from 'axios';
+import { CanceledError, create, isAxiosError } from 'axios';
 import { shallowEqual } from 'react-redux';
 import type { ZodType } from 'zod';
 import { API_PATH, API_URL } from '@/config/env';
@@ -7,7 +7,7 @@ import { failureOf } from '@/lib/failure';
 import { logged } from '@/lib/log';
 import { sessionRefused, subscriptionRefused, userChanged } from '@/store/slices/account.slice';
 import { store } from '@/store/store';
-import { bodyOf, refuseLoginPages } from './answers';
+import { bodyOf, refuseLoginPages, type Answer, type Client } from './answers';
 import { readTokens, saveTokens } from './tokens';
 
 export { failureOf } from '@/lib/failure';
@@ -23,10 +23,13 @@ declare module 'axios' {
 export const TIMEOUT_MS = 15_000;
 const options = { baseURL: API_URL, allowAbsoluteUrls: false, timeout: TIMEOUT_MS };
 
+const withoutSession = create(options);
+const withSession = create(options);
+[withoutSession, withSession].forEach(refuseLoginPages);
+
 /** For the calls that come before a session, or keep one alive. */
-export const openApi = create(options);
-export const api = create(options);
-[openApi, api].forEach(refuseLoginPages);
+export const openApi: Client = withoutSession;
+export const api: Client = withSession;
 
 /** A path that the server gave, such as a `remoteRef`, as `api` takes it. */
 export const apiPathOf = (reference: string) =>
@@ -65,14 +68,14 @@ export async function refreshUser() {
 
 let renewal: Promise<void> | undefined;
 
-api.interceptors.request.use(async (config) => {
+withSession.interceptors.request.use(async (config) => {
   config.userId ??= currentUserId();
   config.headers.Authorization = bearer(await readTokens());
   assertSameUser(config.userId);
   return config;
 });
 
-api.interceptors.response.use(
+withSession.interceptors.response.use(
   (response) => {
     assertSameUser(response.config.userId);
     return response;
@@ -92,21 +95,21 @@ api.interceptors.response.use(
 );
 
 /** The path of a list's next page, from its `Link` header. */
-export function nextPageOf(response: AxiosResponse): string | undefined {
+export function nextPageOf(response: Answer): string | undefined {
   const next = /<([^>]+)>;\s*rel="next"/.exec(String(response.headers.link))?.[1];
   return next && apiPathOf(next);
 }
 
 /** The pages of the last list. The server sends one again only if it has changed. */
-let knownPages = new Map<string, AxiosResponse>();
+let knownPages = new Map<string, Answer>();
 
-async function getPage<Item>(path: string, schema: ZodType<Item>): Promise<AxiosResponse<Item[]>> {
+async function getPage<Item>(path: string, schema: ZodType<Item>) {
   const known = knownPages.get(path);
-  const response = await api.get<Item[]>(path, {
+  const response = await api.get(path, {
     headers: { 'If-None-Match': known?.headers.etag },
     validateStatus: (status) => status === 200 || (status === 304 && !!known),
   });
-  const data = response.status === 304 ? known!.data : bodyOf(schema.array(), response);
+  const data = response.status === 304 ? (known!.data as Item[]) : bodyOf(schema.array(), response);
   return { ...response, data };
 }
 
@@ -117,9 +120,9 @@ export async function getAllPages<Item>(
   atMost = Infinity,
 ): Promise<Item[]> {
   const items: Item[] = [];
-  const pages = new Map<string, AxiosResponse>();
+  const pages = new Map<string, Answer>();
   for (let next: string | undefined = path; next && items.length < atMost;) {
-    const response: AxiosResponse<Item[]> = await getPage(next, schema);
+    const response: Answer & { data: Item[] } = await getPage(next, schema);
     pages.set(next, response);
     items.push(...response.data);
     next = nextPageOf(response);

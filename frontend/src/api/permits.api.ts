@@ -26,7 +26,7 @@ export const getDetails = async (id: string) =>
 
 /** An app that guided on a newer format would silently leave out what it does not know. */
 export async function getBundle(id: string, part?: string): Promise<Bundle> {
-  const answer = await transfer({ url: `${permitPath(id)}/bundle`, params: { part } });
+  const { data: answer } = await transfer({ url: `${permitPath(id)}/bundle`, params: { part } });
   if (isNewerFormat(answer, REVISION_FORMAT)) throw new AppError('newerFormat');
   const { data } = bundleSchema.safeParse(answer);
   if (!data) throw new AppError('damagedDownload');

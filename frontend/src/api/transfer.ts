@@ -2,6 +2,7 @@ import type { AxiosProgressEvent, AxiosRequestConfig } from 'axios';
 import { AppError } from '@/lib/failure';
 import { uploadBodyOf } from '@/lib/files';
 import { setAlarm } from '@/lib/scheduler';
+import type { Answer } from './answers';
 import { api, TIMEOUT_MS } from './client';
 
 interface TransferOptions extends AxiosRequestConfig {
@@ -13,7 +14,7 @@ interface TransferOptions extends AxiosRequestConfig {
 }
 
 /** A request that may take any time, and fails only when nothing moves. */
-export async function transfer<Answer>(options: TransferOptions): Promise<Answer> {
+export async function transfer(options: TransferOptions): Promise<Answer> {
   const { silenceMs = TIMEOUT_MS, onProgress, onAnswerSoFar, ...config } = options;
   const silence = new AbortController();
   const awaitProgress = () => setAlarm(silenceMs, () => silence.abort());
@@ -25,7 +26,7 @@ export async function transfer<Answer>(options: TransferOptions): Promise<Answer
   }
   const isUpload = config.data !== undefined;
   try {
-    const response = await api.request<Answer>({
+    return await api.request({
       ...config,
       timeout: 0,
       signal: silence.signal,
@@ -35,7 +36,6 @@ export async function transfer<Answer>(options: TransferOptions): Promise<Answer
         onAnswerSoFar?.((event.event.target as XMLHttpRequest).responseText);
       },
     });
-    return response.data;
   } catch (error) {
     throw silence.signal.aborted ? new AppError('offline', { cause: error }) : error;
   } finally {
@@ -44,11 +44,11 @@ export async function transfer<Answer>(options: TransferOptions): Promise<Answer
 }
 
 /** Sends a file's bytes as the body, without passing them through JavaScript. */
-export async function upload<Answer>(
+export async function upload(
   options: TransferOptions & { uri: string; mimeType: string },
 ): Promise<Answer> {
   const { uri, mimeType, ...rest } = options;
-  return transfer<Answer>({
+  return transfer({
     // The server stores and reads a large file before it answers.
     silenceMs: 4 * TIMEOUT_MS,
     ...rest,

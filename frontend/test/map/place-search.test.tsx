@@ -59,6 +59,7 @@ it('says that a house is not on the map, in the list and after Enter', async () 
 
 it.each([
   [/Nothing found/, async () => ({ data: [] })],
+  [/needs a connection/, async () => ({ data: { hotspot: 'Sign in first' } })],
   [/needs a connection/, () => Promise.reject(new AxiosError('Network Error'))],
 ])('says %s and keeps the text', async (words, answer) => {
   get.mockImplementation(answer);

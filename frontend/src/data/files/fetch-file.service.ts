@@ -1,3 +1,4 @@
+import { bytesOf } from '@/api/answers';
 import { transfer } from '@/api/transfer';
 import { AppError } from '@/lib/failure';
 import { appendBytes, md5Of, removeFile, sizeOf } from '@/lib/files';
@@ -11,12 +12,13 @@ type OnProgress = (doneBytes: number) => void;
 async function complete({ url, path, sizeBytes }: RemoteFile, onProgress?: OnProgress) {
   for (let offset = (await sizeOf(path)) ?? 0; offset < sizeBytes;) {
     const end = Math.min(sizeBytes, offset + PIECE_BYTES);
-    const piece = await transfer<ArrayBuffer>({
+    const answer = await transfer({
       url,
       headers: { Range: `bytes=${offset}-${end - 1}` },
       responseType: 'arraybuffer',
       onProgress: (bytes) => onProgress?.(offset + bytes),
     });
+    const piece = bytesOf(answer);
     if (piece.byteLength !== end - offset) throw new AppError('damagedDownload');
     await appendBytes(path, offset, piece);
     offset = end;

@@ -1,9 +1,10 @@
 import {
+  corridorInfoSchema,
   numberedRouteSchema,
   partSummarySchema,
   type Bundle,
-  type CorridorInfo,
 } from '@otn/domain';
+import { bodyOf } from '@/api/answers';
 import { getBundle, permitPath } from '@/api/permits.api';
 import { transfer } from '@/api/transfer';
 import { tidyPermit } from '@/data/files/cleanup.service';
@@ -60,11 +61,12 @@ const sizeOfAll = (files: { sizeBytes: number }[]) =>
 async function download(permitId: string, report: (transfer: Transfer) => void) {
   report({ phase: 'preparing' });
   const { revision, parts, documents, routes } = await storeRoutes(permitId);
-  const info = await transfer<CorridorInfo>({
+  const answer = await transfer({
     url: `${permitPath(permitId)}/corridor/info`,
     params: { revision },
     silenceMs: CORRIDOR_BUILD_MS,
   });
+  const info = bodyOf(corridorInfoSchema, answer);
   const corridor = corridorFile(permitId, revision, info);
   const remoteFiles = [...documents.map(documentFile), corridor];
   const totalBytes = sizeOfAll([...routes, ...remoteFiles]);

@@ -1,10 +1,11 @@
-import type { Permit } from '@otn/domain';
+import { permitSchema } from '@otn/domain';
 import { whileReading, type PermitProgress } from '@/api/reading';
 import { upload } from '@/api/transfer';
 import type { PickedFile } from '@/data/permits';
 
 export const uploadPermitPdf = (file: PickedFile, onProgress: (progress: PermitProgress) => void) =>
-  whileReading<Permit>(
+  whileReading(
+    permitSchema,
     (options) =>
       upload({
         ...options,

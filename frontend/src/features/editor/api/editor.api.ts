@@ -1,18 +1,23 @@
-import type {
-  ConditionTable,
-  Draft,
-  Inspection,
-  InspectionRequest,
-  LatLon,
-  Pen,
-  Permit,
-  PermitDocument,
-  RouteFile,
-  RouteGuidance,
-  VersionedDraft,
+import {
+  conditionTableSchema,
+  documentSchema,
+  DRAFT_FORMAT,
+  draftSchema,
+  inspectionSchema,
+  isNewerFormat,
+  permitSchema,
+  plannedLegSchema,
+  routeFileSchema,
+  routeGuidanceSchema,
+  versionedDraftSchema,
+  type InspectionRequest,
+  type LatLon,
+  type Pen,
+  type VersionedDraft,
 } from '@otn/domain';
-import { DRAFT_FORMAT, isNewerFormat, versionedDraftSchema } from '@otn/domain';
 import { randomUUID } from 'expo-crypto';
+import * as z from 'zod';
+import { bodyOf } from '@/api/answers';
 import { permitPath } from '@/api/permits.api';
 import { whileReading, type PermitProgress } from '@/api/reading';
 import { transfer } from '@/api/transfer';
@@ -21,8 +26,12 @@ import { AppError } from '@/lib/failure';
 /** For the calls that make the server read or match up to 200,000 points before it answers. */
 export const SLOW_MS = 120_000;
 
-export const post = <Answer>(url: string, data: unknown, params?: object) =>
-  transfer<Answer>({ method: 'post', url, data, params, silenceMs: SLOW_MS });
+export const post = async <Body>(
+  schema: z.ZodType<Body>,
+  url: string,
+  data: unknown,
+  params?: object,
+) => bodyOf(schema, await transfer({ method: 'post', url, data, params, silenceMs: SLOW_MS }));
 
 export function formOf(file: Blob) {
   const form = new FormData();
@@ -31,32 +40,41 @@ export function formOf(file: Blob) {
 }
 
 export async function fetchDraft(permitId: string): Promise<VersionedDraft> {
-  const stored = await transfer<{ draft?: unknown }>({ url: `${permitPath(permitId)}/draft` });
+  const answer = await transfer({ url: `${permitPath(permitId)}/draft` });
+  const { draft } = bodyOf(z.object({ draft: z.unknown() }), answer);
   // A page that was opened before an upgrade would save the draft without what it does not know.
-  if (isNewerFormat(stored.draft, DRAFT_FORMAT)) throw new AppError('newerFormat');
-  return versionedDraftSchema.parse(stored);
+  if (isNewerFormat(draft, DRAFT_FORMAT)) throw new AppError('newerFormat');
+  return bodyOf(versionedDraftSchema, answer);
 }
 
-export const putDraft = (permitId: string, data: VersionedDraft) =>
-  transfer<{ version: number }>({ method: 'put', url: `${permitPath(permitId)}/draft`, data });
+export async function putDraft(permitId: string, data: VersionedDraft) {
+  const answer = await transfer({ method: 'put', url: `${permitPath(permitId)}/draft`, data });
+  return bodyOf(versionedDraftSchema.pick({ version: true }), answer);
+}
 
 export const releaseDraft = (permitId: string, version: number) =>
-  post<Permit>(`${permitPath(permitId)}/release`, { version, allConditionsTransferred: true });
+  post(permitSchema, `${permitPath(permitId)}/release`, {
+    version,
+    allConditionsTransferred: true,
+  });
 
-export const uploadPermitDocument = (
+export const uploadPermitDocument = async (
   permitId: string,
   file: File,
   onProgress: (progress: PermitProgress) => void,
 ) =>
-  transfer<PermitDocument>({
-    method: 'put',
-    url: `${permitPath(permitId)}/documents/${randomUUID()}`,
-    params: { kind: 'permit', fileName: file.name },
-    headers: { 'Content-Type': 'application/pdf' },
-    data: file,
-    silenceMs: SLOW_MS,
-    onProgress: (done, of = 0) => onProgress({ step: 'sending', done, of }),
-  });
+  bodyOf(
+    documentSchema,
+    await transfer({
+      method: 'put',
+      url: `${permitPath(permitId)}/documents/${randomUUID()}`,
+      params: { kind: 'permit', fileName: file.name },
+      headers: { 'Content-Type': 'application/pdf' },
+      data: file,
+      silenceMs: SLOW_MS,
+      onProgress: (done, of = 0) => onProgress({ step: 'sending', done, of }),
+    }),
+  );
 
 /** What a permit's PDF states, as a draft of its own. */
 export const readPermitDocument = (
@@ -64,7 +82,8 @@ export const readPermitDocument = (
   documentId: string,
   onProgress: (progress: PermitProgress) => void,
 ) =>
-  whileReading<Draft>(
+  whileReading(
+    draftSchema,
     (options) =>
       transfer({
         ...options,
@@ -76,15 +95,15 @@ export const readPermitDocument = (
   );
 
 export const planLeg: Pen['plan'] = async (from, to) =>
-  (await post<{ points: LatLon[] }>('/route/leg', { from, to })).points;
+  (await post(plannedLegSchema, '/route/leg', { from, to })).points;
 
 export const inspectRoute = (request: InspectionRequest) =>
-  post<Inspection>('/route/inspect', request);
+  post(inspectionSchema, '/route/inspect', request);
 
-export const readRouteFile = (file: Blob) => post<RouteFile>('/route-files', formOf(file));
+export const readRouteFile = (file: Blob) => post(routeFileSchema, '/route-files', formOf(file));
 
 export const readConditionTable = (file: Blob, encoding?: string) =>
-  post<ConditionTable>('/condition-tables', formOf(file), { encoding });
+  post(conditionTableSchema, '/condition-tables', formOf(file), { encoding });
 
 export const fetchGuidance = (points: LatLon[]) =>
-  post<RouteGuidance>('/route/guidance', { points });
+  post(routeGuidanceSchema, '/route/guidance', { points });

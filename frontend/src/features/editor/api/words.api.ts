@@ -1,34 +1,40 @@
-import type {
-  LatLon,
-  LineFromWords,
-  LineSurvey,
-  PlaceAnswer,
-  RegisterImport,
-  RouteText,
-  StructureCount,
+import {
+  lineFromWordsSchema,
+  lineSurveySchema,
+  placeAnswerSchema,
+  registerImportSchema,
+  structureCountSchema,
+  type LatLon,
+  type RouteText,
 } from '@otn/domain';
+import { assertTaken, bodyOf } from '@/api/answers';
 import { transfer } from '@/api/transfer';
 import { formOf, post, SLOW_MS } from './editor.api';
 
 const REGISTER = '/structures/register';
 
-export const findLine = (text: RouteText) => post<LineFromWords>('/route/from-words', text);
+export const findLine = (text: RouteText) => post(lineFromWordsSchema, '/route/from-words', text);
 
 export const surveyRoute = (points: LatLon[], text?: RouteText) =>
-  post<LineSurvey>('/route/survey', { points, text });
+  post(lineSurveySchema, '/route/survey', { points, text });
 
 export const findPlaces = (points: LatLon[], words: string[]) =>
-  post<PlaceAnswer[]>('/route/places', { points, words });
+  post(placeAnswerSchema.array(), '/route/places', { points, words });
 
-export const countStructures = () => transfer<StructureCount>({ url: '/structures' });
+export const countStructures = async () =>
+  bodyOf(structureCountSchema, await transfer({ url: '/structures' }));
 
-export const putRegister = (file: Blob, encoding?: string) =>
-  transfer<RegisterImport>({
-    method: 'put',
-    url: REGISTER,
-    data: formOf(file),
-    params: { encoding },
-    silenceMs: SLOW_MS,
-  });
+export const putRegister = async (file: Blob, encoding?: string) =>
+  bodyOf(
+    registerImportSchema,
+    await transfer({
+      method: 'put',
+      url: REGISTER,
+      data: formOf(file),
+      params: { encoding },
+      silenceMs: SLOW_MS,
+    }),
+  );
 
-export const deleteRegister = () => transfer<void>({ method: 'delete', url: REGISTER });
+export const deleteRegister = async () =>
+  assertTaken(await transfer({ method: 'delete', url: REGISTER }));

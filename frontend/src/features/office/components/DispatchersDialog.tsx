@@ -1,4 +1,4 @@
-import type { Company, IssuedAccount, User } from '@otn/domain';
+import { userSchema, type Company, type IssuedAccount, type User } from '@otn/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +18,10 @@ interface DispatchersDialogProps {
 /** For the operator, when a company's only dispatcher has lost their password. */
 export function DispatchersDialog({ company, onIssued, onClose }: DispatchersDialogProps) {
   const { t } = useTranslation('office');
-  const dispatchers = useResource<User[]>(`/operator/companies/${company.id}/dispatchers`);
+  const dispatchers = useResource(
+    `/operator/companies/${company.id}/dispatchers`,
+    userSchema.array(),
+  );
   const [chosen, choose] = useState<User>();
   if (chosen) {
     return (

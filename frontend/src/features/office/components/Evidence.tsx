@@ -1,6 +1,7 @@
-import type { PermitDetails } from '@otn/domain';
+import { documentSchema, type PermitDetails } from '@otn/domain';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
+import { bodyOf } from '@/api/answers';
 import { apiPathOf } from '@/api/client';
 import { permitPath } from '@/api/permits.api';
 import { upload } from '@/api/transfer';
@@ -16,7 +17,7 @@ async function addCertificate(permitId: string, revision: number) {
   const { uri, mimeType, fileName } = file;
   const url = `${permitPath(permitId)}/documents/${randomUUID()}`;
   const params = { kind: 'certificate', revision, fileName };
-  await upload({ method: 'put', url, params, uri, mimeType });
+  bodyOf(documentSchema, await upload({ method: 'put', url, params, uri, mimeType }));
 }
 
 /** A revision's transfer record and certificates. Only the newest revision takes another. */

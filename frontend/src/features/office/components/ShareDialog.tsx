@@ -1,7 +1,15 @@
-import { formatPermitId, SHARE_CODE, type Permit, type ShareCode, type Sharing } from '@otn/domain';
+import {
+  formatPermitId,
+  SHARE_CODE,
+  sharingSchema,
+  type Permit,
+  type ShareCode,
+  type Sharing,
+} from '@otn/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
+import * as z from 'zod';
 import {
   Button,
   Choice,
@@ -23,10 +31,12 @@ import { ChangeDialog } from './ChangeDialog';
 import { DownloadButton } from './DownloadButton';
 import { ErrorNotice, Loaded } from './Loaded';
 
+const svgSchema = z.string().includes('<svg');
+
 function Code({ permit, share }: { permit: Permit; share: ShareCode }) {
   const { t } = useTranslation('office');
   const styles = useStyles();
-  const qr = useResource<string>(`/permits/${permit.id}/share/${share.code}/qr.svg`);
+  const qr = useResource(`/permits/${permit.id}/share/${share.code}/qr.svg`, svgSchema);
   const revoking = useChange(() => revokeCode(permit.id, share.code));
   return (
     <Row wrap gap="xl">
@@ -110,7 +120,7 @@ function Holders({ permitId, holders }: { permitId: string; holders: Sharing['ho
 
 export function ShareDialog({ permit, onClose }: { permit: Permit; onClose: () => void }) {
   const { t } = useTranslation(['office', 'common']);
-  const sharing = useResource<Sharing>(`/permits/${permit.id}/sharing`, LIVE);
+  const sharing = useResource(`/permits/${permit.id}/sharing`, sharingSchema, LIVE);
   const [chosen, setChosen] = useState<string>();
   const creating = useChange(createShareCode, ({ code }) => setChosen(code));
   const codes = sharing.data?.codes ?? [];

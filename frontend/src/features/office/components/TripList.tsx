@@ -1,4 +1,4 @@
-import type { TripOverview, TripState } from '@otn/domain';
+import { tripOverviewSchema, type TripOverview, type TripState } from '@otn/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ProgressBar, Text, type IconName } from '@/components/ui';
@@ -42,7 +42,7 @@ export function TripList({ filters, empty }: { filters: object; empty: ReactNode
   const { nameOf } = usePermitWords();
   const titleOf = usePartTitle();
   const nowMs = useNow();
-  const list = usePagedList<TripOverview>('/trips', filters, LIVE);
+  const list = usePagedList('/trips', tripOverviewSchema, filters, LIVE);
 
   const warning = (text: string) => (
     <Text variant="smallStrong" tone="warning">

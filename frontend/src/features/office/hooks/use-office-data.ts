@@ -5,6 +5,8 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { ZodType } from 'zod';
+import { bodyOf } from '@/api/answers';
 import { api, nextPageOf } from '@/api/client';
 
 /** For what changes while a dispatcher watches: trips on the road, codes being redeemed. */
@@ -15,23 +17,36 @@ interface Options {
   refetchInterval?: number;
 }
 
-export function useResource<Data>(path: string, options?: Options) {
+export function useResource<Data>(
+  path: string,
+  schema?: ZodType<Data> | Options,
+  options?: Options,
+) {
+  if (!(schema instanceof ZodType)) options = schema;
   return useQuery({
     queryKey: ['office', path],
-    queryFn: async ({ signal }) => (await api.get<Data>(path, { signal })).data,
+    queryFn: async ({ signal }) => {
+      const answer = await api.get(path, { signal });
+      return schema instanceof ZodType ? bodyOf(schema, answer) : (answer.data as Data);
+    },
     ...options,
   });
 }
 
 /** A list that is fetched a page at a time. The old rows stay in view while a filter changes. */
-export function usePagedList<Item>(path: string, filters: object, options?: Options) {
+export function usePagedList<Item>(
+  path: string,
+  schema: ZodType<Item>,
+  filters: object,
+  options?: Options,
+) {
   return useInfiniteQuery({
     queryKey: ['office', path, filters],
     initialPageParam: '',
     async queryFn({ pageParam, signal }) {
       const params = pageParam ? undefined : { ...filters, limit: PAGE_SIZE };
-      const response = await api.get<Item[]>(pageParam || path, { params, signal });
-      return { items: response.data, next: nextPageOf(response) };
+      const response = await api.get(pageParam || path, { params, signal });
+      return { items: bodyOf(schema.array(), response), next: nextPageOf(response) };
     },
     getNextPageParam: (page) => page.next,
     select: ({ pages }) => pages.flatMap(({ items }) => items),

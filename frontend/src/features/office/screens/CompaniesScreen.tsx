@@ -1,4 +1,10 @@
-import type { Company, IssuedAccount, SystemInfo } from '@otn/domain';
+import {
+  companySchema,
+  systemInfoSchema,
+  type Company,
+  type IssuedAccount,
+  type SystemInfo,
+} from '@otn/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Notice, Row, Section } from '@/components/ui';
@@ -35,8 +41,8 @@ function System({ database, durableWrites, region }: SystemInfo) {
 export function CompaniesScreen() {
   const { t } = useTranslation('office');
   const format = useFormat();
-  const companies = useResource<Company[]>('/operator/companies');
-  const system = useResource<SystemInfo>('/operator/system');
+  const companies = useResource('/operator/companies', companySchema.array());
+  const system = useResource('/operator/system', systemInfoSchema);
   const [dialog, open] = useState<
     | { kind: 'edit'; company?: Company }
     | { kind: 'dispatchers'; company: Company }

@@ -1,4 +1,11 @@
-import type { Company, IssuedAccount, TripOverview, User } from '@otn/domain';
+import {
+  companySchema,
+  tripOverviewSchema,
+  userSchema,
+  type Company,
+  type IssuedAccount,
+  type User,
+} from '@otn/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -58,7 +65,7 @@ function Subscription({ company }: { company: Company }) {
 /** Ending a user's sessions also cuts off the trip that they are on. */
 function OnTheRoadWarning({ user }: { user: User }) {
   const { t } = useTranslation('office');
-  const running = useResource<TripOverview[]>('/trips?running=true&limit=500').data;
+  const running = useResource('/trips?running=true&limit=500', tripOverviewSchema.array()).data;
   if (!running?.some(({ userId }) => userId === user.id)) return null;
   return <Notice tone="warning" text={t('users.onTheRoad', nameOf(user))} />;
 }
@@ -66,8 +73,8 @@ function OnTheRoadWarning({ user }: { user: User }) {
 export function CompanyScreen() {
   const { t } = useTranslation(['office', 'contacts']);
   const ownId = useAppSelector((state) => state.account.user?.id);
-  const company = useResource<Company>('/company');
-  const users = useResource<User[]>('/company/users');
+  const company = useResource('/company', companySchema);
+  const users = useResource('/company/users', userSchema.array());
   const [dialog, open] = useState<OpenDialog>();
   const close = () => open(undefined);
   const showAccount = (account: IssuedAccount) => open({ kind: 'issued', account });

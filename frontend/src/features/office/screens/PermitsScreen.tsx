@@ -1,4 +1,4 @@
-import { LIMITS, type Permit } from '@otn/domain';
+import { LIMITS, permitSchema } from '@otn/domain';
 import { getDocumentAsync } from 'expo-document-picker';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -22,7 +22,7 @@ export function PermitsScreen() {
   const { t } = useTranslation('office');
   const styles = useStyles();
   const { query, isFiltered } = usePermitFilters();
-  const list = usePagedList<Permit>('/permits', query, LIVE);
+  const list = usePagedList('/permits', permitSchema, query, LIVE);
   const [progress, setProgress] = useState<PermitProgress>();
   const creating = useChange(
     async (pdf: File | null) => {

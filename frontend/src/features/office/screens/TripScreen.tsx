@@ -1,9 +1,4 @@
-import {
-  summariseTrip,
-  type RevisedCondition,
-  type TripEvent,
-  type TripOverview,
-} from '@otn/domain';
+import { summariseTrip, tripReportSchema, type TripReport } from '@otn/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Notice, Row, Text } from '@/components/ui';
@@ -23,14 +18,7 @@ import { isRunning, TripStateBadge } from '../components/TripList';
 import { LIVE, useResource } from '../hooks/use-office-data';
 import { usePermitWords } from '../hooks/use-permit-words';
 
-interface TripDetails {
-  trip: TripOverview;
-  events: TripEvent[];
-  conditions: RevisedCondition[];
-  timeZone: string;
-}
-
-function Report({ trip, events, conditions }: TripDetails) {
+function Report({ trip, events, conditions }: TripReport) {
   const { t } = useTranslation(['office', 'papers']);
   const format = useFormat();
   const titleOf = usePartTitle();
@@ -83,7 +71,7 @@ export function TripScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { nameOf } = usePermitWords();
   const path = `/trips/${encodeURIComponent(id)}`;
-  const details = useResource<TripDetails>(path, LIVE);
+  const details = useResource(path, tripReportSchema, LIVE);
   const trip = details.data?.trip;
   const actions = trip && (
     <>

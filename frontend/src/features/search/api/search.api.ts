@@ -1,6 +1,8 @@
-import type { LatLon, Place } from '@otn/domain';
+import { placeSchema, type LatLon } from '@otn/domain';
+import { bodyOf } from '@/api/answers';
 import { api } from '@/api/client';
 
 export async function searchPlaces(q: string, near: LatLon | undefined, signal: AbortSignal) {
-  return (await api.get<Place[]>('/geo/search', { params: { q, ...near }, signal })).data;
+  const answer = await api.get('/geo/search', { params: { q, ...near }, signal });
+  return bodyOf(placeSchema.array(), answer);
 }

@@ -1,8 +1,9 @@
-import type { Permit, Redemption, ShareCode } from '@otn/domain';
+import { permitSchema, shareCodeSchema, type Redemption } from '@otn/domain';
+import { bodyOf } from '@/api/answers';
 import { api } from '@/api/client';
 
 export const createShareCode = async (permitId: string, params?: { reuse: boolean }) =>
-  (await api.post<ShareCode>(`/permits/${permitId}/share`, undefined, { params })).data;
+  bodyOf(shareCodeSchema, await api.post(`/permits/${permitId}/share`, undefined, { params }));
 
 export const redeemShareCode = async (redemption: Redemption) =>
-  (await api.post<Permit>('/permits/redeem', redemption)).data;
+  bodyOf(permitSchema, await api.post('/permits/redeem', redemption));
