@@ -12,18 +12,21 @@ import { STORED_SLICES } from './stored-slices';
 /** Raise it with any change to a stored slice or file, and migrate in `STORED_SLICES`. */
 const FORMAT_VERSION = 2;
 const FORMAT_KEY = 'format';
-const ACCOUNT_KEY = 'account';
 
 /** The outbox comes first: where a write is cut short, a record is rather sent twice than lost. */
 const USER_SLICES = ['outbox', 'trip', 'permits', 'offline', 'settings', 'lockout'] as const;
-type StoredSlice = 'account' | (typeof USER_SLICES)[number];
+type StoredSlice = keyof typeof STORED_SLICES;
+
+/** The voices are the device's, whoever is signed in. */
+const PACE: [StoredSlice, string] = ['pace', 'pace'];
+const ACCOUNT: [StoredSlice, string] = ['account', 'account'];
 
 function keysOf(account: AccountState | undefined): [StoredSlice, string][] {
   const userId = account?.user?.id;
   const own = userId
     ? USER_SLICES.map((name): [StoredSlice, string] => [name, `users/${userId}/${name}`])
     : [];
-  return [...own, ['account', ACCOUNT_KEY]];
+  return [...own, PACE, ACCOUNT];
 }
 
 /** What the storage holds under each key, by identity, so that only changes are written. */
@@ -110,7 +113,7 @@ async function open() {
   if (Number(format) > FORMAT_VERSION) throw new AppError('newerStore');
   if (format === undefined) await moveFormat1Entries();
   if (format !== FORMAT_VERSION) await writeEntries([[FORMAT_KEY, FORMAT_VERSION]]);
-  const { account } = await readSlices(keysOf(undefined));
+  const { account } = await readSlices([ACCOUNT]);
   await restore(account);
   // A failure shows as `storage.isFailing`, and the next change tries again.
   store.subscribe(() => void saved().catch(logged('store a change')));

@@ -4,6 +4,7 @@ import { accountSlice } from './slices/account.slice';
 import { lockoutSlice } from './slices/lockout.slice';
 import { offlineSlice } from './slices/offline.slice';
 import { outboxSlice } from './slices/outbox.slice';
+import { paceSlice } from './slices/pace.slice';
 import { permitsSlice } from './slices/permits.slice';
 import { settingsSlice } from './slices/settings.slice';
 import { storageSlice } from './slices/storage.slice';
@@ -15,6 +16,7 @@ const slices = combineSlices(
   lockoutSlice,
   offlineSlice,
   outboxSlice,
+  paceSlice,
   permitsSlice,
   settingsSlice,
   storageSlice,

@@ -101,4 +101,5 @@ export const STORED_SLICES = {
     .looseObject({})
     .transform((stored) => ({ ...settingsSlice.getInitialState(), ...stored })),
   lockout: z.looseObject({ wrongAttempts: z.int() }),
+  pace: z.record(z.string(), z.number().positive()),
 };

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { vibrateAlarm } from '@/lib/haptics';
 import { setAlarm } from '@/lib/scheduler';
 import { store } from '@/store';
+import { paceLearned } from '@/store/slices/pace.slice';
 import { checkTimersFrozen, isInCall, playTone, setTalking } from './audio-session';
 import { lacksVoice } from './installed-voices';
 
@@ -70,4 +71,8 @@ const speaker: Speaker = {
 };
 
 /** The app's one voice. */
-export const voice = new VoiceQueue(speaker, { now: () => Date.now(), after: setAlarm });
+export const voice = new VoiceQueue(
+  speaker,
+  { now: () => Date.now(), after: setAlarm },
+  { get: () => store.getState().pace, set: (ratios) => store.dispatch(paceLearned(ratios)) },
+);

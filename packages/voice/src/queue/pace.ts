@@ -8,15 +8,28 @@ const SLOWEST = 3;
 const SLOWER_AFTER_MS = 8_000;
 const FASTER_AFTER_MS = 40_000;
 
+/** By language, the last one heard last: the time taken over the time estimated. */
+type Ratios = Record<string, number>;
+
+/** Where what was learned is kept. */
+export interface PaceMemory {
+  get(): Ratios;
+  set(ratios: Ratios): void;
+}
+
+function freshMemory(): PaceMemory {
+  let kept: Ratios = {};
+  return { get: () => kept, set: (ratios) => (kept = ratios) };
+}
+
 /** How long the device's voices take, learned from the utterances that they report. */
 export class Pace {
-  /** By language: the time taken over the time estimated. */
-  private readonly ratios = new Map<string, number>();
-  /** A speech rate is set for the whole device, so an unheard voice is taken to be as the last. */
-  private latest = 1;
+  constructor(private readonly memory = freshMemory()) {}
 
   ratio(language: string) {
-    return this.ratios.get(language) ?? Math.max(1, this.latest);
+    const ratios = this.memory.get();
+    // A speech rate is set for the whole device, so an unheard voice is taken to be as the last.
+    return ratios[language] ?? Math.max(1, Object.values(ratios).at(-1) ?? 1);
   }
 
   durationMs({ text, language }: Phrase) {
@@ -28,7 +41,8 @@ export class Pace {
     const [known, seen] = [this.ratio(language), tookMs / estimatedMs];
     if (seen < FASTEST || seen > SLOWEST) return;
     const weight = Math.min(0.7, estimatedMs / (seen > known ? SLOWER_AFTER_MS : FASTER_AFTER_MS));
-    this.latest = known + weight * (seen - known);
-    this.ratios.set(language, this.latest);
+    const others = { ...this.memory.get() };
+    delete others[language];
+    this.memory.set({ ...others, [language]: known + weight * (seen - known) });
   }
 }

@@ -1,5 +1,5 @@
 import { RANKS, type Delivery, type Ending, type Message, type Phrase } from './message';
-import { Pace } from './pace';
+import { Pace, type PaceMemory } from './pace';
 
 export interface Speaker {
   isOn(): boolean;
@@ -46,7 +46,7 @@ const timeoutMs = (expectedMs: number) => 4_000 + 1_750 * (expectedMs / 1_000);
 
 /** Everything the app says passes through one of these, so that nothing talks over anything. */
 export class VoiceQueue {
-  readonly pace = new Pace();
+  readonly pace: Pace;
   private waiting: Entry[] = [];
   private turn: Turn | null = null;
   private busy = false;
@@ -56,7 +56,10 @@ export class VoiceQueue {
   constructor(
     private readonly speaker: Speaker,
     readonly clock: Clock,
-  ) {}
+    paceMemory?: PaceMemory,
+  ) {
+    this.pace = new Pace(paceMemory);
+  }
 
   /** It is talking, or about to. */
   get isBusy() {
