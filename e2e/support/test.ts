@@ -1,34 +1,30 @@
 import AxeBuilder from '@axe-core/playwright';
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { watchForFaults } from './faults';
 import { PASSWORD, startStandIn, type StandIn } from './stand-in';
 
 export { expect };
 export * from './stand-in';
 
-/**
- * Each test gets a stand-in of its own. Each also fails if its pages throw, or ask any host but
- * that server for anything.
- */
-export const test = base.extend<{ server: StandIn }>({
+/** Each test gets a stand-in of its own, and fails on a fault in any page that it opens. */
+export const test = base.extend<{ server: StandIn; faultless: void }>({
   server: async ({}, use) => {
     const server = await startStandIn();
     await use(server);
     await server.stop();
   },
   baseURL: ({ server }, use) => use(server.url),
-  context: async ({ context, server }, use) => {
-    const faults: string[] = [];
-    context.on('weberror', (error) => faults.push(String(error.error().stack)));
-    context.on('request', (request) => {
-      const url = request.url();
-      if (/^(http|ws)/.test(url) && !url.startsWith(server.url)) faults.push(`Asked for ${url}`);
-    });
-    context.on('console', (message) => {
-      if (/Content Security Policy.*https?:/s.test(message.text())) faults.push(message.text());
-    });
-    await use(context);
-    expect(faults).toEqual([]);
-  },
+  faultless: [
+    async ({ browser, server }, use) => {
+      const watches: (() => string[])[] = [];
+      const watch = (context: BrowserContext) => watches.push(watchForFaults(context, server.url));
+      browser.on('context', watch);
+      await use();
+      browser.off('context', watch);
+      expect(watches.flatMap((faults) => faults())).toEqual([]);
+    },
+    { auto: true },
+  ],
 });
 
 /** A button of the screen or dialog that is on top. */
