@@ -21,3 +21,4 @@ export { slowDownM } from './trip/speed';
 export { earlyM, imminentM } from './trip/turns';
 export { upgradeGuidance } from './upgrade';
 export { vehicleOf, viewOf, type GuidanceView, type Vehicle } from './view';
+export { placeAlong } from './trip/change-route';

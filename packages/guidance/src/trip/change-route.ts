@@ -61,7 +61,7 @@ function keepPlace(run: Run, previous: GuidedRoute): void {
 }
 
 /** The place where the route runs a position's way. Of legs that fit alike, that near `nearM`. */
-function placeAlong(
+export function placeAlong(
   route: GuidedRoute,
   position: LatLon & { headingDeg: number | null },
   withinM: number,
