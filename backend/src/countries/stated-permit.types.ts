@@ -44,6 +44,8 @@ export interface PermitFile {
 /** The columns of a dispatcher's table that name a place or a route part. */
 export interface PlaceColumns {
   indexes: number[];
+  /** Those of them that name a route part. */
+  ofParts: number[];
   read(cells: string[]): Pick<StatedCondition, 'placeWords' | 'parts'>;
 }
 

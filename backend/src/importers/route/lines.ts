@@ -62,7 +62,10 @@ const has = ({ warnings }: ImportedLine, kind: RouteWarning['kind']) =>
 export function linesToChooseFrom(found: FoundLine[]): ImportedLine[] {
   const lines = found.map((line) => ({
     ...line,
-    name: line.name.replace(/\s+/g, ' ').trim().slice(0, LIMITS.lineChars),
+    name: line.name
+      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim()
+      .slice(0, LIMITS.lineChars),
     pieces: joinMeeting(line.pieces),
   }));
   const pieceCount = lines.reduce((count, { pieces }) => count + pieces.length, 0);

@@ -35,6 +35,7 @@ const HEADINGS: Record<ConditionColumn, string> = {
 const UNITS = ['', 'm', 'inm', 'meter', 'metres', 'kmh', 'inkmh', 'wgs84'];
 const METRES = /met(er|re)|^mab|m$/;
 const UNIT = /^(in)?(m|meter|metres|km|kmh|kmstd|grad|wgs84)$/;
+const END = /^(von|bis|from|to)m?$/;
 const KILOMETRES = /km(?!h)|kilomet/;
 
 const KNOWN = new Map(
@@ -47,6 +48,14 @@ const KNOWN = new Map(
   ),
 );
 
+/** "Meter ab Start von" and "Meter ab Start bis". */
+function endOfDistance(heading: string) {
+  const [, distance = '', to] = /^(.+?)(?:von|from|(bis|to))m?$/.exec(heading) ?? [];
+  const match = KNOWN.get(distance);
+  if (match?.column !== 'chainageM') return undefined;
+  return to ? { ...match, column: 'endChainageM' as const } : match;
+}
+
 /** Which cell of a row holds which column, if these cells are its headings. */
 export function columnsOf(cells: readonly unknown[]): Map<ConditionColumn, number> {
   const matches = cells.flatMap((cell, index) => {
@@ -54,7 +63,7 @@ export function columnsOf(cells: readonly unknown[]): Map<ConditionColumn, numbe
     const heading = fold(cell);
     const match = KILOMETRES.test(heading)
       ? { column: 'roadMarker' as const, rank: 0 }
-      : KNOWN.get(heading);
+      : (KNOWN.get(heading) ?? endOfDistance(heading));
     return match ? { ...match, index } : [];
   });
   // Of two columns for one value, the later entry of the map wins: the surer, then the left one.
@@ -62,13 +71,19 @@ export function columnsOf(cells: readonly unknown[]): Map<ConditionColumn, numbe
   return new Map(matches.map(({ column, index }) => [column, index]));
 }
 
-/** The headings with the units of the row under them, if that row holds nothing else. */
+/** The headings with the units or the "von" and "bis" of the row under them, if that row holds nothing else. */
 export function withUnits(headings: Cell[], below: Cell[] = []): Cell[] | undefined {
   // A heading that is merged over both rows stands in both.
   const units = below.map((cell, index) => (cell === headings[index] ? '' : String(cell)));
   const stated = units.map(fold).filter(Boolean);
-  if (stated.length === 0 || !stated.every((unit) => UNIT.test(unit))) return undefined;
-  return headings.map((heading, index) => `${heading} ${units[index] ?? ''}`.trim());
+  if (stated.length === 0 || !stated.every((unit) => UNIT.test(unit) || END.test(unit)))
+    return undefined;
+  return Array.from({ length: Math.max(headings.length, units.length) }, (_, index) => {
+    const unit = units[index] ?? '';
+    // A heading that is merged sideways stands only over its first column.
+    const heading = headings[index] || (END.test(fold(unit)) && headings[index - 1]) || '';
+    return `${heading} ${unit}`.trim();
+  });
 }
 
 export const saysMetres = (heading: Cell = '') => METRES.test(fold(String(heading)));

@@ -1,13 +1,15 @@
-import { LIMITS, type ConditionColumn, type ConditionRow, type ConditionTable } from '@otn/domain';
+import { LIMITS, type CellProblem, type ConditionRow, type ConditionTable } from '@otn/domain';
 import { germany } from '../../countries/de';
 import type { Country } from '../../countries/stated-permit.types';
 import { Refusal } from '../refusal';
-import { columnsOf, holdsKilometres, saysMetres, withUnits } from './headings';
+import { columnsOf, withUnits } from './headings';
+import { layoutOf } from './layout';
 import { readRow } from './row';
-import type { Cell } from './sheet';
+import { isFilled, type Cell } from './sheet';
 import { sheetsOf } from './sheets';
 
-const isFilled = (cell: Cell) => String(cell).trim() !== '';
+/** A formula that was filled down past the data shows 0. */
+const saysSomething = (cell: Cell) => isFilled(cell) && String(cell) !== '0';
 
 const FOOT = /^(total|sum|summe|gesamt|```):?$/i;
 
@@ -19,13 +21,12 @@ function isFoot(cells: Cell[], text: Cell = '') {
 
 const shortened = (text: Cell) => String(text).trim().slice(0, LIMITS.lineChars);
 
-/** More cells than headings: an unquoted separator has cut the text or shifted the values. */
-const shiftedRow = (row: number, cells: Cell[]): ConditionRow => ({
+const leftOut = (row: number, code: CellProblem['code'], value: Cell): ConditionRow => ({
   row,
   text: '',
   category: 'other',
   general: false,
-  problems: [{ column: 'text', code: 'unreadable', value: cells.join(' | ').slice(0, 80) }],
+  problems: [{ column: 'text', code, value: String(value).slice(0, 80) }],
 });
 
 /** Reads xlsx, CSV or cells pasted from a spreadsheet, from the row with the most known headings. */
@@ -40,67 +41,55 @@ export async function readConditionTable(
       sheet.top.map((cells, at) => {
         const united = withUnits(cells, sheet.top[at + 1]);
         const headings = united ?? cells;
-        return { sheet, at, headings, first: at + (united ? 2 : 1), columns: columnsOf(headings) };
+        const shown = headings.map((cell, column) =>
+          sheet.looks?.hidesColumn(column) ? '' : cell,
+        );
+        return {
+          sheet,
+          at,
+          headings,
+          shown,
+          first: at + (united ? 2 : 1),
+          columns: columnsOf(shown),
+        };
       }),
     )
     .filter(({ columns }) => columns.has('text'))
     .sort((a, b) => b.columns.size - a.columns.size);
   if (!best) throw new Refusal('noTextColumn');
 
-  const { sheet, at, first, headings, columns } = best;
+  const { sheet, at, first, headings, shown, columns } = best;
+  const textColumn = columns.get('text')!;
   const headingLines = sheet.top.slice(at, first).map(String);
   const filled = sheet
     .rows()
     .map((cells, index) => ({ cells, row: index + 1 }))
     .slice(first)
-    .filter(({ cells }) => cells.some(isFilled) && !headingLines.includes(String(cells)))
-    .filter(({ cells }) => !isFoot(cells, cells[columns.get('text')!]));
+    .filter(({ cells }) => cells.some(saysSomething) && !headingLines.includes(String(cells)))
+    .filter(({ cells }) => !isFoot(cells, cells[textColumn]));
   if (filled.length === 0) throw new Refusal('noRows');
   if (filled.length > LIMITS.conditions) {
     throw new Refusal('tooLarge', `over ${LIMITS.conditions} conditions`);
   }
 
-  const distance = columns.get('chainageM');
-  if (
-    distance !== undefined &&
-    holdsKilometres(
-      headings[distance]!,
-      filled.map(({ cells }) => cells[distance]),
-    )
-  ) {
-    columns.delete('chainageM');
-    columns.delete('endChainageM');
-    if (!columns.has('roadMarker')) columns.set('roadMarker', distance);
-  }
-
-  const isMetres = (column: ConditionColumn) =>
-    column === 'triggerBeforeM' || saysMetres(headings[columns.get(column) ?? -1]);
-  const marker = columns.get('roadMarker');
-  const taken = new Set([...columns.values()].filter((index) => index !== marker));
-  const places = country.placeColumns(
-    headings.map((heading, index) => (taken.has(index) ? '' : String(heading))),
+  const { used, read } = layoutOf(
+    shown,
+    filled.map(({ cells }) => cells),
+    country,
   );
-  function placeOf(cells: Cell[]) {
-    const { placeWords, parts } = places.read(cells.map(String));
-    return {
-      ...(placeWords && { placeWords: placeWords.slice(0, LIMITS.conditionChars) }),
-      ...(parts?.length && { parts }),
-    };
+  function rowOf({ cells, row }: (typeof filled)[number]) {
+    const { looks } = sheet;
+    if (looks?.hidesRow(row - 1)) return leftOut(row, 'hidden', cells[textColumn]!);
+    const struck = used.find((column) => looks?.strikesOut(row - 1, column));
+    if (struck !== undefined) return leftOut(row, 'struckOut', cells[struck]!);
+    // More cells than headings: an unquoted separator has cut the text or shifted the values.
+    const isShifted = cells.slice(headings.length).some(isFilled);
+    return isShifted ? leftOut(row, 'unreadable', cells.join(' | ')) : readRow(row, read(cells));
   }
-  const used = new Set([...columns.values(), ...places.indexes]);
   return {
-    rows: filled.map(({ cells, row }) =>
-      cells.slice(headings.length).some(isFilled)
-        ? shiftedRow(row, cells)
-        : readRow(
-            row,
-            (column) => cells[columns.get(column) ?? -1] ?? '',
-            isMetres,
-            placeOf(cells),
-          ),
-    ),
+    rows: filled.map(rowOf),
     ignoredColumns: headings
-      .filter((heading, index) => !used.has(index) && isFilled(heading))
+      .filter((heading, index) => !used.includes(index) && isFilled(heading))
       .map(shortened),
     ignoredRows: sheet.top
       .slice(0, at)

@@ -14,7 +14,7 @@ import {
 } from '@otn/domain';
 import type { ZodType } from 'zod';
 import { fold } from './headings';
-import type { Cell } from './sheet';
+import { isFormulaError, type Cell } from './sheet';
 
 /** Folded words for each meaning. */
 const CATEGORIES: Record<ConditionCategory | 'general', string> = {
@@ -30,18 +30,24 @@ const ANSWERS = { yes: 'yes y ja j x 1 true wahr', no: 'no n nein 0 false falsch
 const LANGUAGES = { de: 'german deutsch', en: 'english englisch' };
 /** What people write in a cell that they mean to leave empty. */
 const NOTHING = /^(\p{Pd}*|n\/?a|null|k\. ?a\.)$/iu;
-/** What a spreadsheet shows for a formula that failed: `#REF!`, `#N/A`, `#NV`, `#NAME?`. */
-const FORMULA_ERROR = /^#[A-Z][A-Z/\d]+[!?]?$/;
 
 const meaningOf = <Meaning extends string>(words: Record<Meaning, string>, text: string) =>
   (Object.keys(words) as Meaning[]).find((key) => words[key].split(' ').includes(fold(text)));
 
+/** What a row's cells mean, as the headings and the other rows show it. */
+export interface RowCells {
+  cellOf(column: ConditionColumn): Cell;
+  /** `likely`: the heading names a distance but no unit. `unknown`: it may as well be a road's kilometre. */
+  metresIn(column: ConditionColumn): 'stated' | 'likely' | 'unknown';
+  named: Pick<ConditionRow, 'placeWords' | 'parts'>;
+  /** A cell among the words for the place that holds an error or a date. */
+  spoiltPlace?: string;
+}
+
 /** Reads one row. A cell that cannot be taken for certain is left out and named in `problems`. */
 export function readRow(
   row: number,
-  cellOf: (column: ConditionColumn) => Cell,
-  isMetres: (column: ConditionColumn) => boolean,
-  named: Pick<ConditionRow, 'placeWords' | 'parts'>,
+  { cellOf, metresIn, named, spoiltPlace }: RowCells,
 ): ConditionRow {
   const problems: CellProblem[] = [];
   const textOf = (column: ConditionColumn) => String(cellOf(column)).trim();
@@ -52,7 +58,7 @@ export function readRow(
   function read<Value>(column: ConditionColumn, parse: (text: string) => Value | null | undefined) {
     if (isEmpty(column)) return undefined;
     const text = textOf(column);
-    return (FORMULA_ERROR.test(text) ? undefined : parse(text)) ?? refuse(column, 'unreadable');
+    return (isFormulaError(text) ? undefined : parse(text)) ?? refuse(column, 'unreadable');
   }
   function checked(column: ConditionColumn, schema: ZodType, value: number | undefined) {
     if (Number.isNaN(value)) return refuse(column, 'unreadable');
@@ -61,11 +67,12 @@ export function readRow(
       : refuse(column, 'outOfRange');
   }
   function metres(column: 'chainageM' | 'endChainageM' | 'triggerBeforeM') {
+    if (metresIn(column) === 'unknown' && !isEmpty(column)) return refuse(column, 'ambiguousUnit');
     const cell = cellOf(column);
     const typed =
       typeof cell === 'number'
         ? { metres: cell }
-        : read(column, (text) => parseMetres(text, isMetres(column)));
+        : read(column, (text) => parseMetres(text, metresIn(column) === 'stated'));
     if (typed && 'problem' in typed) return refuse(column, typed.problem);
     return checked(column, conditionSchema.shape[column], typed?.metres);
   }
@@ -83,7 +90,7 @@ export function readRow(
 
   let text = textOf('text').replace(/\r\n?/g, '\n').normalize();
   if (!text) refuse('text', 'missing');
-  if (FORMULA_ERROR.test(text)) text = refuse('text', 'unreadable') ?? '';
+  if (isFormulaError(text)) text = refuse('text', 'unreadable') ?? '';
   if (text.length > LIMITS.conditionChars) text = refuse('text', 'tooLong') ?? '';
 
   const chainageM = metres('chainageM');
@@ -92,6 +99,7 @@ export function readRow(
     endChainageM = refuse('endChainageM', 'endBeforeStart');
   }
   const position = place();
+  if (spoiltPlace) problems.push({ column: 'coordinates', code: 'unreadable', value: spoiltPlace });
   const marker = problems.find(
     ({ column, code }) => column === 'chainageM' && code === 'roadMarker',
   );

@@ -17,5 +17,6 @@ export async function sheetsOf(bytes: Buffer, codePage: string): Promise<Sheet[]
   if (bytes.toString('hex', 0, 4) === XLS_SIGNATURE) throw new Refusal('saveAsXlsx');
   const text = decodeBuffer(bytes, { defaultEncoding: isUtf8(bytes) ? 'utf-8' : codePage });
   if (text.includes('\0') || text.startsWith('%PDF')) throw new Refusal('unknownFormat');
+  if (text.startsWith('<?xml')) throw new Refusal('saveAsXlsx');
   return separatedSheets(text);
 }

@@ -1,28 +1,14 @@
 import { posix } from 'node:path';
 import { zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
-import sax from 'sax';
 import { unpack } from '../archive';
 import { Refusal } from '../refusal';
 import { MAX_COLUMNS, MAX_ROWS, tooManyCells, TOP_ROWS, type Cell, type Sheet } from './sheet';
+import { looksOf } from './workbook-looks';
+import { attributesOf, columnOf, elements, tags } from './workbook-xml';
 
 const BOOK = 'xl/workbook.xml';
 const LINKS = 'xl/_rels/workbook.xml.rels';
-
-/** The start tags of a name, whatever its namespace. */
-const tags = (name: string) => new RegExp(`<(?:\\w+:)?${name}\\s[^<>]*>`, 'g');
-
-function attributesOf(tag: string): Record<string, string | undefined> {
-  const found: Record<string, string> = {};
-  const parser = sax.parser(true);
-  parser.onerror = () => void parser.resume();
-  parser.onattribute = ({ name, value }) => (found[name.replace(/^\w+:/, '')] = value);
-  parser.write(tag);
-  return found;
-}
-
-const elements = (xml: Buffer | undefined, name: string) =>
-  (String(xml).match(tags(name)) ?? []).map(attributesOf);
 
 /** Takes hidden sheets and charts out of the book, and gives the files of the other sheets. */
 function keepShownSheets(files: Map<string, Buffer>): string[] {
@@ -48,9 +34,6 @@ const withoutBlanks = (xml: string) =>
 /** The reader would drop an error such as `#REF!`, and its row would pass for one with no value. */
 const withErrorsAsText = (xml: string) =>
   xml.replace(/(<(?:\w+:)?c\s[^<>]*\bt=["'])e(?=["'])/g, '$1str');
-
-const columnOf = (letters: string) =>
-  [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
 
 /** The reader fills in every empty cell up to a sheet's furthest one. */
 function cellsFilledIn(xml: string) {
@@ -78,6 +61,14 @@ function fillMerged(rows: Cell[][], xml: Buffer | undefined) {
   }
 }
 
+/** A spreadsheet shows 15 digits, and counts a time without a date from 1899. */
+function cellOf(value: unknown): Cell {
+  if (typeof value === 'number') return Number(value.toPrecision(15));
+  if (!(value instanceof Date)) return String(value ?? '');
+  const [year, month, day, hour, minute] = String(new Date(+value + 500).toJSON()).split(/\D/);
+  return year === '1899' ? `${hour}:${minute}` : `${day}.${month}.${year}`;
+}
+
 export async function workbookSheets(zip: Buffer): Promise<Sheet[]> {
   const files = unpack(zip, /\.(xml|rels)$/);
   if (!files.has(BOOK))
@@ -94,11 +85,11 @@ export async function workbookSheets(zip: Buffer): Promise<Sheet[]> {
   const sheets = await readWorkbook(checked).catch(() => {
     throw new Refusal('incompleteFile');
   });
+  const applyLooks = looksOf(files.get('xl/styles.xml'), files.get('xl/sharedStrings.xml'));
   return sheets.map(({ sheet: name, data }, index) => {
-    const rows = data.map((row) =>
-      row.map((cell) => (typeof cell === 'number' ? cell : String(cell ?? ''))),
-    );
+    const rows = data.map((row) => row.map(cellOf));
+    const looks = applyLooks(rows, files.get(shown[index]!));
     fillMerged(rows, files.get(shown[index]!));
-    return { name, top: rows.slice(0, TOP_ROWS), rows: () => rows };
+    return { name, top: rows.slice(0, TOP_ROWS), rows: () => rows, looks };
   });
 }

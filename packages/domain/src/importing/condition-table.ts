@@ -30,6 +30,11 @@ export const cellProblemSchema = z.object({
     'ambiguousNumber',
     /** Kilometres, which are a road's own marker and not the distance from the route's start. */
     'roadMarker',
+    /** Under a bare "Von", 43 is metres from the start to some and a road's kilometre to others. */
+    'ambiguousUnit',
+    /** The whole row, which a workbook does not show. */
+    'hidden',
+    'struckOut',
     'outOfRange',
     'endBeforeStart',
   ]),

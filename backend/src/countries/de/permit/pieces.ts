@@ -122,8 +122,23 @@ function placeValue(value: string, prefix = /^\d+,\d{3}\b/.test(value) ? 'km' : 
   if (prefix === 'von' || prefix === 'bis') {
     return /^\d+[.,]\d+$/.test(value) ? `${prefix} km ${value}` : `${prefix} ${value}`;
   }
+  // A spreadsheet may have grouped the digits of a structure's or a node's number.
+  if (/BW|NK/.test(prefix) && /^\d([., ])\d{3}\1\d{3}$/.test(value))
+    return `${prefix} ${value.replace(/\D/g, '')}`;
   const isBare = prefix === 'FR' ? !/^(?:FR|Ri)/.test(value) : /^\d/.test(value);
   return prefix && isBare ? `${prefix} ${value}` : value;
+}
+
+const NEAR_ENDS: Record<string, string> = { 'bis km': 'km', 'nach NK': 'von NK', bis: 'von' };
+
+/** Each far end directly after its near one, wherever their columns stand. */
+function withEndsPaired(fields: Field[]) {
+  const prefixes = fields.map(({ label }) => meaningOf(label)?.prefix ?? '');
+  const rankOf = (at: number) => {
+    const near = prefixes.indexOf(NEAR_ENDS[prefixes[at]!]!);
+    return near < 0 ? at : near + 0.5;
+  };
+  return [...fields.keys()].sort((a, b) => rankOf(a) - rankOf(b)).map((at) => fields[at]!);
 }
 
 /** A row of a table, or a block of labelled fields. */
@@ -133,7 +148,7 @@ export function statementOfFields(fields: Field[]): Statement {
     string,
     string[]
   >;
-  for (const { label, value } of fields) {
+  for (const { label, value } of withEndsPaired(fields)) {
     if (NOTHING.test(value)) continue;
     const meaning = meaningOf(label);
     // "Geschwindigkeit [km/h]" over a bare "5".
