@@ -5,6 +5,7 @@ import { listedRuleSchema, type Rule, type RuleKind, speedLimitSchema } from '..
 import { ACT, clausesOf, plainText, sentencesOf } from './clauses';
 import { LANGUAGES, ruleWord } from './languages';
 import { rulesInClause } from './read-clause';
+import { namesSpeed } from './read-figures';
 import { timesIn } from './read-times';
 
 export type Proposal = Pick<Condition, 'category' | 'speedLimitKmh' | 'rules'>;
@@ -28,6 +29,8 @@ const isValid = (rule: Rule) =>
 
 /** "Lower the load" adds nothing to "lower the load to 4.20 m". */
 const isBare = (rule: Rule) => Object.keys(rule).length === 1;
+
+const isLimit = ({ kind }: Rule) => kind === 'speedLimit';
 
 /** An event, such as "in fog", belongs to the next clause that asks something, or else to a stop before it. */
 function rulesInSentence(sentence: string, text: string) {
@@ -56,7 +59,8 @@ export function readWords(words: string): Reading {
 
     const { always, inTheEvent } = rulesInSentence(sentence, text);
     found.push(...always);
-    if (inTheEvent.some(({ kind }) => kind === 'speedLimit')) unclear.add('speedLimit');
+    const isUnread = namesSpeed(sentence) && !always.some(isLimit);
+    if (isUnread || inTheEvent.some(isLimit)) unclear.add('speedLimit');
   }
 
   const distinct = [...new Map(found.map((rule) => [ruleKey(rule), rule])).values()];

@@ -1,6 +1,6 @@
 import type { Rule } from '../schemas/rule';
 import { ruleWord } from './languages';
-import { everywhere, pattern } from './patterns';
+import { anyOf, everywhere, pattern } from './patterns';
 
 const WALKING_PACE_KMH = 5;
 /** A figure up to this, beside "walking pace", says what that pace is. */
@@ -12,8 +12,12 @@ const toNumber = (figure: string) => Number(figure.replace(',', '.'));
 
 const SPEED_UNIT = ruleWord((words) => words.speedUnit);
 const DOWN_TO = ruleWord((words) => words.downTo);
+const NOT_A_LIMIT = ruleWord((words) => words.notALimit);
+const LENGTH_UNIT = /k?m\b(?! ?\/)|met(?:er|re)/;
+/** Follows the first speed of "from 60 km/h to 20 km/h". */
+const TO_ANOTHER = pattern` ${DOWN_TO} ${NUMBER}(?! ?${LENGTH_UNIT})`;
 const SPEED = everywhere(
-  pattern`(?<!\b${ruleWord((words) => words.notALimit)} (?:\w+ )?)(?:(${NUMBER}) ?(?:(mph)|${SPEED_UNIT})\b(?! ${DOWN_TO} \d)|\b${ruleWord((words) => words.speedLead)}[ :=]*(${NUMBER})(?! ?(?:m|${SPEED_UNIT})))`,
+  pattern`(?<!\b${NOT_A_LIMIT} (?:\w+ )?)(?:(${NUMBER}) ?(?:(mph)|${SPEED_UNIT})\b|\b${ruleWord((words) => words.speedLead)}[ :=]*(${NUMBER})(?! ?(?:${LENGTH_UNIT}|mph|${SPEED_UNIT}|%|-|\w+ \d+ ?${SPEED_UNIT})))(?!${TO_ANOTHER})`,
 );
 const OTHER_SPEED = ruleWord((words) => words.otherSpeed);
 const WALKING_PACE = ruleWord((words) => words.walkingPace);
@@ -30,6 +34,16 @@ export function speedsIn(clause: string, wholeText = clause): number[] {
   }
   return speeds;
 }
+
+const NO_LIMIT = anyOf(
+  OTHER_SPEED,
+  pattern`\b${NOT_A_LIMIT} `,
+  ruleWord((words) => words.waived),
+);
+
+/** Whether the words speak of a limit, even if its figure cannot be read. */
+export const namesSpeed = (sentence: string) =>
+  SPEED_UNIT.test(sentence) && !NO_LIMIT.test(sentence);
 
 const LENGTH = pattern`(${NUMBER}) ?(cm|m|met(?:er|re)[ns]?)\b`;
 

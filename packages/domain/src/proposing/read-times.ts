@@ -52,6 +52,8 @@ const OFFICE_HOURS = anyOf(
   timeWord((words) => words.officeHours),
 );
 const DRIVING_TIME = timeWord((words) => words.drivingTime);
+const DRIVING = timeWord((words) => words.driving);
+const SMALL_WORDS = everywhere(pattern`\b(?:${FILLER}|\w{1,4}|\w*\d\w*)\b`);
 const STRAY_HOUR = pattern`\d ?${timeWord((words) => words.oClock)}\b`;
 
 function piecesOf(sentence: string): Piece[] {
@@ -121,6 +123,10 @@ export function timesIn(sentence: string): DrivingTime[] | 'unclear' {
   const timed = [...pieces.filter((piece) => piece.spans), ...wholeDays];
   // Hours beside another rule may say when that rule holds, and not when to drive.
   if (timed.some(({ rest }) => rulesInClause(rest, rest).length > 0)) return 'unclear';
+  // "Roadworks from 20:00 to 05:00" are no hours to drive in.
+  const others = pieces.map(({ rest }) => rest.replace(SMALL_WORDS, '')).join('');
+  const isOfDriving = pieces.some(({ mode }) => mode) || DRIVING.test(sentence);
+  if (hasHours && !isOfDriving && /\w/.test(others)) return 'unclear';
   const rules = [
     ...rulesOfPieces(pieces.filter((piece) => !wholeDays.includes(piece))),
     ...wholeDays.flatMap((piece) => rulesOfPieces([{ ...piece, spans: [WHOLE_DAY] }])),

@@ -92,6 +92,8 @@ export interface TimeWords {
   barred: RegExp;
   motorway: RegExp;
   otherRoads: RegExp;
+  /** Makes hours that are neither allowed nor barred in words the ones to drive in. */
+  driving: RegExp;
   /** The sentence's hours are somebody's office hours. */
   officeHours: RegExp;
   /** Limits the time of driving, even if no hours can be read. */

@@ -8,10 +8,10 @@ const lane = (side: string) =>
 export const ruleWords: RuleWords = {
   abbreviation:
     /max|min|mind|höchst|ca|bzw|ggf|nr|tel|std|str|abs|gem|zul|einschl|inkl|zw|li|re|v|z|b|u|mo|di|mi|do|fr|sa|so|pol|ziff/,
-  and: /und|oder|sowie|bzw\.?|noch|u\./,
+  and: /und(?! (?:nach|voraus)(?:folg|fahr)end)|oder|sowie|bzw\.?|noch|u\./,
   article: /das|ein|kein|nicht|zu|jegliches|starkes|scharfes|abruptes/,
   newClause:
-    /aber|wobei|sondern|jedoch|danach|dann|wenn|falls|sofern|solange|damit|bis(?= kein| nicht)/,
+    /aber|wobei|sondern|jedoch|danach|dann|wenn|falls|sofern|solange|damit|bis(?= kein| nicht| d(?:er|ie|as) )/,
   continuation: /ist|sind|auch|im|in|am|an|auf|unter/,
   bansWhatFollows:
     /(?:es ist|ist es)(?: \w+)? (?:verboten|untersagt|nicht (?:gestattet|erlaubt|zulässig))|(?:verboten|untersagt) (?:ist|sind)/,
@@ -51,9 +51,11 @@ export const ruleWords: RuleWords = {
   wait: /\b(?:ab|abzu)?warten\b/,
 
   speedUnit: /km ?\/ ?(?:h|std|stunde)|kmh|stundenkilometer\w*|(?:km|kilometer) pro stunde/,
-  speedLead: /tempo(?:limit)?|v ?max\.?/,
+  speedLead:
+    /tempo(?:limit)?|v ?max\.?|(?:höchst)?geschwindigkeit(?::? (?:max\.?|maximal|höchstens))?/,
   walkingPace: /schritt-?(?:geschw|tempo)|\bim schritt\b/,
-  otherSpeed: /mindestgeschw|\bwind|\bböen|bauartbedingt|km\/h.{0,30} nicht (?:zu )?unterschr/,
+  otherSpeed:
+    /mindestgeschw|\b(?:seiten)?wind(?:e?s?\b|geschw|stärke|böe)|\bböen|bauartbedingt|km\/h.{0,30} nicht (?:zu )?unterschr/,
   notALimit: /mindestens|mind\.?|min\.?|wenigstens|nicht (?:unter|langsamer als|weniger als)/,
 
   noOtherTraffic: anyOf(

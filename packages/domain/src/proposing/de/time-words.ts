@@ -48,13 +48,16 @@ export const timeWords: TimeWords = {
   oClock: /uhr|h/,
   to: /bis(?: einschließlich| einschl\.| zum)?/,
   between: /zwischen|zw\./,
-  filler: /von|vom|an|am|den|in der zeit|gesetzlichen|jeweils/,
+  filler:
+    /von|vom|an|am|den|in der zeit|(?:die|in der|in den) n(?:a|ä)chte?n?|gesetzlichen|jeweils/,
   except: /außer|ausgenommen|mit ausnahme/,
   only: /nur|ausschließlich|erlaubt|zulässig|gestattet/,
   barred: /\w*fahrverbot|sperrzeit(?:en)?|ausgeschlossen|außerhalb|zu unterbrechen/,
   motorway: /bab|(?:bundes)?autobahn(?:en)?/,
   otherRoads:
     /(?:außerhalb|abseits) (?:der |von )?(?:bab|(?:bundes)?autobahn(?:en)?)|(?:anderen|übrigen|sonstigen|nachgeordneten) (?:straßen|strecken|netz)|(?:bundes|land(?:es)?|kreis)straßen/,
+  driving:
+    /\b(?:\w*fahrt(?:en)?|\w*fahrt?zeit\w*|\w*fahren|\w*transport\w*|durch\w*führ\w+|\w*zeitfenster|nachts|auflage)\b/,
   officeHours:
     /erreichbar|sprechzeit|dienstzeit|bürozeit|anzumelden|anmelden|abzustimmen|anzuzeigen/,
   drivingTime:

@@ -46,6 +46,7 @@ export const timeWords: TimeWords = {
   barred: /barred|ban|curfew|embargo|outside/,
   motorway: /motorways?/,
   otherRoads: /(?:off|outside) (?:the )?motorways?|(?:other|non-motorway) roads/,
+  driving: /\b(?:driv|travel|transport|mov|journey|run|cross|night|window)/,
   officeHours: /office hours|reachable/,
   drivingTime:
     /\b(?:(?:driving|travel) (?:times?|hours)|at night|daylight|rush hours?|peak hours)\b/,
