@@ -163,4 +163,12 @@ describe('the official words', () => {
       }),
     );
   });
+
+  test('is not split between a limit and its figure', () => {
+    const text = 'Überfahrt mit maximal 10 Kilometer pro Stunde auf der linken Spur.';
+    expect(splitToFit(text, ({ length }) => length <= 24)).toEqual([
+      'Überfahrt',
+      'mit maximal 10 Kilometer pro Stunde auf der linken Spur.',
+    ]);
+  });
 });

@@ -61,8 +61,8 @@ const SHORTEST_REST = 18;
  * before a word in lower case, which in German keeps a noun with its article. Null if none fits.
  */
 export function splitToFit(text: string, fits: (part: string) => boolean): [string, string] | null {
-  // A figure stays with its unit.
-  const gaps = [...text.matchAll(/(?<!\d|\b(?:pro|per)) (?!(?:pro|per) )/g)]
+  // A figure stays with its unit, and with the word before it, which may be "at most".
+  const gaps = [...text.matchAll(/(?<!\d|\b(?:pro|per)) (?!\d|(?:pro|per) )/g)]
     .map(({ index }) => index)
     .filter((index) => text.length - index > SHORTEST_REST && fits(text.slice(0, index)));
   const longest = gaps.at(-1);
