@@ -1,5 +1,5 @@
 import { searchWords, type Permit, type PermitStatus } from '@otn/domain';
-import { and, desc, eq, gt, inArray, like, lte, sql } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, gt, inArray, like, lte, sql } from 'drizzle-orm';
 import { DAY_MS, fromNow, type Clock } from '../clock';
 import type { Context } from '../context';
 import { holders, permits } from '../db/schema/permits';
@@ -11,6 +11,8 @@ import type { Caller } from './session.service';
 interface PermitFilter {
   q?: string;
   archived?: boolean;
+  /** Only those that are assigned to the caller. */
+  assigned?: boolean;
   status?: PermitStatus;
   expiresWithinDays?: number;
 }
@@ -34,11 +36,13 @@ const expiresWithin = (days: number, clock: Clock) =>
 export async function listPermits(
   { db, clock }: Context,
   caller: Caller,
-  { q = '', archived = false, status, expiresWithinDays, limit, after }: PermitFilter & PageRequest,
+  filter: PermitFilter & PageRequest,
 ): Promise<Page<Permit>> {
+  const { q = '', archived = false, assigned, status, expiresWithinDays, limit, after } = filter;
   const now = clock.now();
   const matches = and(
     ...searchWords(q).map((word) => like(permits.searchText, `%${word}%`)),
+    assigned ? arrayContains(permits.assignedTo, [caller.id]) : undefined,
     status && hasStatus(status, now),
     expiresWithinDays === undefined ? undefined : expiresWithin(expiresWithinDays, clock),
     pastPosition(permits.updatedAt, permits.id, after),

@@ -30,6 +30,7 @@ export function toPermit(row: HeldPermit, now: Date): Permit {
     revision,
     shared,
     archived: row.archived && !shared,
+    assignedTo: shared ? [] : row.assignedTo,
     changedIn,
     partCount: parts.length,
     lengthM: mainParts(parts).reduce((sum, part) => sum + part.lengthM, 0),

@@ -4,6 +4,7 @@ import {
   isCompleted,
   normalisePermitId,
   type PermitPart,
+  type TripEvent,
   type TripRecord,
   type TripState,
 } from '@otn/domain';
@@ -18,6 +19,7 @@ import type { Caller } from './session.service';
 import { inTransaction } from './transaction';
 
 const END_STATES: TripState[] = ['finished', 'aborted'];
+const LEAVING_TYPES: TripEvent['type'][] = ['deviated', 'restStop'];
 const hasEnded = (state: TripState) => END_STATES.includes(state);
 export const isEnded = inArray(trips.state, END_STATES);
 
@@ -95,6 +97,21 @@ function mergeOf({ state, version }: TripRecord) {
   };
 }
 
+/** Worked out from all stored events, so that the order in which they came does not matter. */
+async function countRestStops({ db }: Context, tripId: string) {
+  const type = sql`${tripEvents.event} ->> 'type'`;
+  const leavings = await db
+    .select({ type })
+    .from(tripEvents)
+    .where(and(eq(tripEvents.tripId, tripId), inArray(type, LEAVING_TYPES)))
+    .orderBy(tripEvents.seq);
+  const areRests = leavings.map((event) => event.type === 'restStop');
+  await db
+    .update(trips)
+    .set({ restStopCount: areRests.filter(Boolean).length, lastLeftForRest: areRests.at(-1) })
+    .where(eq(trips.id, tripId));
+}
+
 /**
  * Records may arrive twice, late or out of order, and the trip ends up the same. Since a device
  * sends a record until it is acknowledged, this busiest of writes needs no transaction either.
@@ -131,6 +148,8 @@ export async function recordTrip(context: Context, caller: Caller, record: TripR
       .values(events.map((event) => ({ tripId: trip.id, seq: event.seq, event })))
       .onConflictDoNothing();
   }
+  if (events.some(({ type }) => LEAVING_TYPES.includes(type)))
+    await countRestStops(context, trip.id);
   if (trip.mode === 'transport' && (status !== 'inTrip' || hasEnded(stored.state))) {
     await inTransaction(context, (tx) => updateProgress(tx, permitId));
   }

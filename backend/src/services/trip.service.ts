@@ -45,11 +45,12 @@ function toOverview({
   changedIn,
   ...named
 }: Awaited<ReturnType<typeof selectTrips>>[0]): TripOverview {
-  const { companyId, firstRevision, announcedConditionIds, ...shown } = trip;
+  const { companyId, firstRevision, announcedConditionIds, lastLeftForRest, ...shown } = trip;
   const part = parts.find(({ id }) => id === trip.partId);
   return {
     ...shown,
     ...named,
+    resting: trip.state === 'deviated' && lastLeftForRest,
     part: part && parts.length > 1 ? partHeadSchema.parse(part) : null,
     outdated: hasChangedSince(
       { revision: named.latestRevision, changedIn },
@@ -85,9 +86,18 @@ export async function listTrips(
   return pageOf(rows.map(toOverview), limit, (trip) => trip.startedAt);
 }
 
-export async function tripReport(context: Context, caller: Caller, id: string) {
+export async function findTrip(context: Context, caller: Caller, id: string) {
   const [row] = await selectTrips(context).where(and(eq(trips.id, id), visibleTo(caller)));
   if (!row) throw notFound('trip');
+  return {
+    trip: toOverview(row),
+    firstRevision: row.trip.firstRevision,
+    timeZone: row.cover.timeZone,
+  };
+}
+
+export async function tripReport(context: Context, caller: Caller, id: string) {
+  const { trip, firstRevision, timeZone } = await findTrip(context, caller, id);
   const rows = await context.db
     .select()
     .from(tripEvents)
@@ -95,7 +105,7 @@ export async function tripReport(context: Context, caller: Caller, id: string) {
     .orderBy(tripEvents.seq);
   const events = rows.map(({ event }) => event);
 
-  const { permitId, partId, firstRevision, revision: lastRevision } = row.trip;
+  const { permitId, partId, revision: lastRevision } = trip;
   const taken = events.flatMap(({ type, revision = 0 }) =>
     type === 'revisionTaken' && revision > 0 && revision < lastRevision ? revision : [],
   );
@@ -106,9 +116,9 @@ export async function tripReport(context: Context, caller: Caller, id: string) {
     driven.push({ revision, conditions });
   }
   return {
-    trip: toOverview(row),
+    trip,
     events,
     conditions: revisedConditions(driven),
-    timeZone: row.cover.timeZone,
+    timeZone,
   };
 }

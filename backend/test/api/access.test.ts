@@ -13,6 +13,9 @@ const code = await share(dispatcher, holder, permitId);
 const trip = tripRecord(permitId);
 ok(await driver.post('/trips', trip));
 const { version, draft } = ok(await dispatcher.get(`/permits/${permitId}/draft`));
+const lorry = ok(
+  await dispatcher.post('/vehicles', { name: 'Lorry', vehicle: draft.parts[0].vehicle }),
+);
 const before = ok(await dispatcher.get(`/permits/${permitId}`));
 
 const IN = 'let in';
@@ -38,6 +41,7 @@ const EXPECTED = {
   editsPermit:    [NO,       LAPSED, ROLE,    HIDDEN,  ROLE,   ROLE],
   ownDispatcher:  [NO,       LAPSED, ROLE,    HIDDEN,  HIDDEN, ROLE],
   drivesPermit:   [NO,       HIDDEN, ROLE,    HIDDEN,  IN,     IN],
+  drivesTrip:     [NO,       LAPSED, ROLE,    HIDDEN,  HIDDEN, IN],
 };
 
 const unchanged = (value: unknown) => ({ value, base: value });
@@ -77,6 +81,7 @@ const TABLE: Record<string, [keyof typeof EXPECTED, body?: () => unknown]> = {
   'GET /permits/:id/corridor': ['hasPermit'],
   'GET /permits/:id/corridor/info': ['hasPermit'],
   'GET /permits/:id/route.gpx': ['hasPermit'],
+  'PUT /permits/:id/drivers/:userId': ['editsPermit', () => ({ assigned: true })],
   'PUT /permits/:id/notes': ['hasPermit', () => unchanged('')],
   'PUT /permits/:id/vehicle-edit': ['ownsPermit', () => unchanged(null)],
   'PUT /permits/:id/contacts/:contactId': ['ownsPermit', () => unchanged(null)],
@@ -97,6 +102,10 @@ const TABLE: Record<string, [keyof typeof EXPECTED, body?: () => unknown]> = {
   'GET /permits/:id/share/:code/qr.svg': ['ownsPermit'],
   'GET /permits/:id/handout.pdf': ['ownsPermit'],
   'POST /trips': ['drivesPermit', () => tripRecord(permitId, { mode: 'escort' })],
+  'POST /trips/:id/convoy': ['drivesTrip', () => ({ sighting: null })],
+  'GET /vehicles': ['dispatcher'],
+  'POST /vehicles': ['dispatcher'],
+  'DELETE /vehicles/:id': ['ownDispatcher'],
   'GET /trips': ['dispatcher'],
   'GET /trips/:id': ['ownDispatcher'],
   'POST /trips/:id/close': ['ownDispatcher'],
@@ -139,7 +148,9 @@ const { companyId } = spare.user;
 
 function addressOf(pattern: string) {
   const id =
-    { trips: trip.id, company: driverId, operator: companyId }[pattern.split('/')[1]] ?? permitId;
+    { trips: trip.id, company: driverId, operator: companyId, vehicles: lorry.id }[
+      pattern.split('/')[1]
+    ] ?? permitId;
   const { permitDocumentId: documentId } = draft;
   const values = {
     id,

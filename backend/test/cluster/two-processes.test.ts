@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { sightingAt } from '../../../packages/domain/test/convoy-support';
 import { freshClusterSettings, hasCluster } from '../support/cluster';
 import { cleanUp, scratchFolder, startProcess } from '../support/process';
 import { newCompany, ok, outcome, pdfOfSize, revise, tally, tripRecord } from '../support/samples';
@@ -62,6 +63,17 @@ describe.runIf(hasCluster)('two API processes on PostgreSQL and S3', () => {
       guest[at % 2].post('/permits/redeem', { permitId, code }),
     );
     expect(tally(await Promise.all(answers))).toEqual({ 200: 10, '410 expiredCode': 10 });
+  });
+
+  test('the vehicles of a run meet through either', async () => {
+    const trips = [tripRecord(permitId), tripRecord(permitId, { mode: 'escort' })];
+    const seen = [];
+    for (const [at, trip] of trips.entries()) {
+      ok(await offices[at].post('/trips', trip));
+      const sighting = sightingAt(100 * at, Date.now());
+      seen.push(ok(await offices[at].post(`/trips/${trip.id}/convoy`, { sighting })).vehicles);
+    }
+    expect(seen).toMatchObject([[], [{ tripId: trips[0].id }]]);
   });
 
   test('they share lockouts', async () => {

@@ -59,6 +59,13 @@ test('a restored backup is whole, and a damaged one is refused', async () => {
   await share(office, guest, id);
   const events = Array.from({ length: 1500 }, (_, seq) => passedEvent(seq));
   ok(await guest.post('/trips', tripRecord(id, { revision: 2, progressM: 0.1 + 0.2, events })));
+  ok(
+    await office.put(`/permits/${id}/drivers/${ok(await office.get('/me')).id}`, {
+      assigned: true,
+    }),
+  );
+  const { vehicleProfile: vehicle } = ok(await office.get(`/permits/${id}`));
+  const lorry = ok(await office.post('/vehicles', { name: 'Tieflader "7"', vehicle }));
   const before = await everythingSeenBy(office);
   await server.stop();
   expect(server.child.exitCode).toBe(0);
@@ -80,6 +87,8 @@ test('a restored backup is whole, and a damaged one is refused', async () => {
   const restored = await startProcess(target);
   expect(restored.passwords).toEqual({});
   expect(await everythingSeenBy(restored.as(office.token))).toEqual(before);
+  expect(ok(await restored.as(office.token).get('/vehicles'))).toEqual([lorry]);
+  expect(ok(await restored.as(office.token).get('/permits?assigned=true'))).toHaveLength(1);
   const driver = await restored.signIn(
     'driver@demo.example',
     /password for .+: (\S+)/.exec(output)![1],

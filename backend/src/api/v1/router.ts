@@ -3,6 +3,7 @@ import type { Endpoints } from '../endpoints';
 import { limitRate } from '../rate-limit';
 import { authEndpoints } from './endpoints/auth';
 import { companyEndpoints } from './endpoints/company';
+import { convoyEndpoints } from './endpoints/convoy';
 import { importsEndpoints } from './endpoints/imports';
 import { mapEndpoints } from './endpoints/map';
 import { operatorEndpoints } from './endpoints/operator';
@@ -16,6 +17,7 @@ import { tripEndpoints } from './endpoints/trips';
 import { routingEndpoints } from './endpoints/routing';
 import { searchEndpoints } from './endpoints/search';
 import { systemEndpoints } from './endpoints/system';
+import { vehicleEndpoints } from './endpoints/vehicles';
 import { wordsEndpoints } from './endpoints/words';
 
 const GROUPS = [
@@ -28,6 +30,8 @@ const GROUPS = [
   documentEndpoints,
   shareEndpoints,
   tripEndpoints,
+  convoyEndpoints,
+  vehicleEndpoints,
   pushEndpoints,
   routingEndpoints,
   wordsEndpoints,

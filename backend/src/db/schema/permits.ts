@@ -43,9 +43,14 @@ export const permits = pgTable(
     contacts: json().$type<Contact[]>().notNull().default([]),
     notes: text().notNull().default(''),
     archived: boolean().notNull().default(false),
+    /** User IDs. */
+    assignedTo: text().array().notNull().default([]),
     updatedAt: instant().notNull(),
   },
-  (table) => [index('permits_list').on(table.companyId, table.updatedAt, table.id)],
+  (table) => [
+    index('permits_list').on(table.companyId, table.updatedAt, table.id),
+    index('permits_assigned').using('gin', table.assignedTo),
+  ],
 );
 
 const permitId = () =>

@@ -1,4 +1,4 @@
-import type { LatLon, TripEvent, TripMode, TripState } from '@otn/domain';
+import type { LatLon, Sighting, TripEvent, TripMode, TripState } from '@otn/domain';
 import {
   boolean,
   doublePrecision,
@@ -41,6 +41,9 @@ export const trips = pgTable(
     endedAt: instant(),
     announcedConditionIds: json().$type<string[]>().notNull(),
     deviationCount: integer().notNull(),
+    /** These two follow from its events. */
+    restStopCount: integer().notNull().default(0),
+    lastLeftForRest: boolean().notNull().default(false),
     progressM: doublePrecision().notNull(),
     position: json().$type<LatLon>(),
     version: integer().notNull(),
@@ -63,3 +66,14 @@ export const tripEvents = pgTable(
   },
   (table) => [primaryKey({ columns: [table.tripId, table.seq] })],
 );
+
+/** The latest place of each running trip, for the other vehicles of its run. */
+export const sightings = pgTable('sightings', {
+  tripId: text()
+    .primaryKey()
+    .references(() => trips.id),
+  at: instant().notNull(),
+  sighting: json().$type<Sighting>().notNull(),
+  /** Of an escort: the trip of the transport that it is with. */
+  follows: text(),
+});

@@ -53,6 +53,8 @@ export const permitSchema = coverSheetSchema.extend({
   /** True where the caller holds another company's permit through a share code. */
   shared: z.boolean(),
   archived: z.boolean().optional(),
+  /** The IDs of the users who are to drive it. A share holder is told of none. */
+  assignedTo: z.array(z.string()).optional(),
   /** By part ID, the last revision that changed that part or the cover. Empty in a draft. */
   changedIn: z.record(idSchema, z.int()),
   partCount: z.int(),

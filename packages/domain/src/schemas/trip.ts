@@ -93,6 +93,10 @@ export type TripRecord = z.infer<typeof tripRecordSchema>;
 export const tripOverviewSchema = tripSchema.omit({ announcedConditionIds: true }).extend({
   endedEarly: z.boolean(),
   closedByOffice: z.boolean(),
+  /** Of the deviations counted, those that turned out to be the way to a rest. */
+  restStopCount: z.int(),
+  /** It is `deviated` only because it is parked near the route for a rest. */
+  resting: z.boolean(),
   partId: idSchema,
   /** Null where the permit has no other part. */
   part: partHeadSchema.nullable(),

@@ -15,6 +15,7 @@ import {
 import type { FastifyReply } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
+import { setAssigned } from '../../../services/assignment.service';
 import { bundleBytes } from '../../../services/bundle.service';
 import {
   applyEdit,
@@ -32,6 +33,7 @@ const listQuery = pageQuery.extend({
   q: z.string().max(LIMITS.lineChars).optional(),
   status: z.enum(PERMIT_STATUSES).optional(),
   archived: z.stringbool().optional(),
+  assigned: z.stringbool().optional(),
   expiresWithinDays: z.coerce.number().int().min(0).max(3_650).optional(),
 });
 
@@ -99,6 +101,19 @@ export const permitEndpoints: Endpoints = async (api, { context }) => {
       const route = await approvedRoute(context, { id: permit.id, revision }, query.part);
       return { format: REVISION_FORMAT, ...route };
     },
+  );
+
+  api.put(
+    '/permits/:id/drivers/:userId',
+    {
+      config: office,
+      schema: {
+        params: idParams.extend({ userId: z.string() }),
+        body: z.object({ assigned: z.boolean() }),
+        response: { 200: permitSchema },
+      },
+    },
+    ({ caller, params, body }) => setAssigned(context, caller, params, body.assigned),
   );
 
   api.put(

@@ -1,9 +1,4 @@
-import {
-  revisedConditionSchema,
-  tripEventSchema,
-  tripOverviewSchema,
-  tripRecordSchema,
-} from '@otn/domain';
+import { tripOverviewSchema, tripRecordSchema, tripReportSchema } from '@otn/domain';
 import * as z from 'zod';
 import { closeTrip, recordTrip } from '../../../services/trip-record.service';
 import { listTrips, tripReport } from '../../../services/trip.service';
@@ -16,13 +11,6 @@ const RECORD_BYTES = 2 * 2 ** 20;
 const listQuery = pageQuery.extend({
   permitId: z.string().optional(),
   running: z.stringbool().optional(),
-});
-
-const reportSchema = z.object({
-  trip: tripOverviewSchema,
-  events: tripEventSchema.array(),
-  conditions: revisedConditionSchema.array(),
-  timeZone: z.string(),
 });
 
 export const tripEndpoints: Endpoints = async (api, { context }) => {
@@ -55,7 +43,7 @@ export const tripEndpoints: Endpoints = async (api, { context }) => {
 
   api.get(
     '/trips/:id',
-    { config, schema: { params: idParams, response: { 200: reportSchema } } },
+    { config, schema: { params: idParams, response: { 200: tripReportSchema } } },
     ({ caller, params }) => tripReport(context, caller, params.id),
   );
 };

@@ -1,4 +1,9 @@
-import { formatPermitId, type PermitDetails, type RevisionInfo } from '@otn/domain';
+import {
+  formatPermitId,
+  permitDetailsSchema,
+  revisionInfoSchema,
+  type PermitDetails,
+} from '@otn/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { permitPath } from '@/api/permits.api';
@@ -20,7 +25,7 @@ import { LIVE, useResource } from '../hooks/use-office-data';
 import { usePermitWords } from '../hooks/use-permit-words';
 
 const useRevisions = (permitId: string) =>
-  useResource<RevisionInfo[]>(`/permits/${permitId}/revisions`);
+  useResource(`/permits/${permitId}/revisions`, revisionInfoSchema.array());
 
 function UnreleasedNotice({ permitId }: { permitId: string }) {
   const { t } = useTranslation('office');
@@ -109,7 +114,7 @@ export function PermitScreen() {
   const { t } = useTranslation('office');
   const { id, share } = useLocalSearchParams<{ id: string; share?: string }>();
   const { nameOf } = usePermitWords();
-  const details = useResource<PermitDetails>(permitPath(id), LIVE);
+  const details = useResource(permitPath(id), permitDetailsSchema, LIVE);
   const permit = details.data?.permit;
   const isOwn = permit && !permit.shared;
   const canShare = isOwn && permit.revision > 0 && permit.status !== 'withdrawn';

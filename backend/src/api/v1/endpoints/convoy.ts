@@ -1,0 +1,32 @@
+import { convoyReportSchema, convoySchema } from '@otn/domain';
+import { meetConvoy } from '../../../services/convoy.service';
+import { idParams, type Endpoints } from '../../endpoints';
+
+/** A sighting waits this long at its sender and again at its receiver, and has to stay under 5 s. */
+const IN_CONVOY_MS = 2_000;
+const ALONE_MS = 20_000;
+const SLOWEST_MS = 40_000;
+/** While answers take over 50 ms, vehicles report less often and leave room for trip records. */
+const WAIT_PER_ANSWER_MS = 40;
+/** One slow answer is no load. */
+const SMOOTHING = 0.02;
+
+export const convoyEndpoints: Endpoints = async (api, { context }) => {
+  let usualAnswerMs = 0;
+
+  api.post(
+    '/trips/:id/convoy',
+    {
+      config: { access: 'member' },
+      schema: { params: idParams, body: convoyReportSchema, response: { 200: convoySchema } },
+    },
+    async ({ caller, params, body }, reply) => {
+      const vehicles = await meetConvoy(context, caller, params.id, body.sighting);
+      usualAnswerMs += SMOOTHING * (reply.elapsedTime - usualAnswerMs);
+      const wantedMs = vehicles.length > 0 || !body.sighting ? IN_CONVOY_MS : ALONE_MS;
+      const bearableMs = Math.min(SLOWEST_MS, Math.round(WAIT_PER_ANSWER_MS * usualAnswerMs));
+      const nowMs = context.clock.now().getTime();
+      return { nowMs, nextInMs: Math.max(wantedMs, bearableMs), vehicles };
+    },
+  );
+};

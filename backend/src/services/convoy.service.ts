@@ -1,0 +1,82 @@
+import { LOST_AFTER_MS, runOf, type ConvoyVehicle, type Sighting } from '@otn/domain';
+import { and, desc, eq, gte, isNotNull, isNull, lte, not, or } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { fromNow } from '../clock';
+import type { Context } from '../context';
+import { users } from '../db/schema/accounts';
+import { holders } from '../db/schema/permits';
+import { sightings, trips } from '../db/schema/trips';
+import { notFound } from '../errors';
+import type { Caller } from './session.service';
+import { isEnded } from './trip-record.service';
+
+/** Of the vehicles under way on one route part, those sighted last. */
+const MOST_VEHICLES = 100;
+
+const ownTrip = alias(trips, 'own_trip');
+
+/** The running trips on the same route part, of drivers who still have the permit. */
+function tripsBeside({ db, clock }: Context, caller: Caller, tripId: string) {
+  const isOwn = eq(trips.id, ownTrip.id);
+  return db
+    .select({
+      tripId: trips.id,
+      mode: trips.mode,
+      // Never the e-mail address that stands in for a name elsewhere: other companies see this.
+      name: users.name,
+      sighting: sightings.sighting,
+      follows: sightings.follows,
+    })
+    .from(ownTrip)
+    .innerJoin(trips, and(eq(trips.permitId, ownTrip.permitId), eq(trips.partId, ownTrip.partId)))
+    .innerJoin(users, and(eq(users.id, trips.userId), isNull(users.removedAt)))
+    .leftJoin(
+      holders,
+      and(
+        eq(holders.permitId, trips.permitId),
+        eq(holders.userId, trips.userId),
+        isNull(holders.revokedAt),
+      ),
+    )
+    .leftJoin(sightings, eq(sightings.tripId, trips.id))
+    .where(
+      and(
+        eq(ownTrip.id, tripId),
+        eq(ownTrip.userId, caller.id),
+        not(isEnded),
+        or(eq(users.companyId, trips.companyId), isNotNull(holders.userId)),
+        or(isOwn, gte(sightings.at, fromNow(clock, -LOST_AFTER_MS))),
+      ),
+    )
+    .orderBy(desc(isOwn), desc(sightings.at))
+    .limit(MOST_VEHICLES);
+}
+
+/** Keeps a running trip's newest sighting, and gives the other vehicles of its run. */
+export async function meetConvoy(
+  context: Context,
+  caller: Caller,
+  tripId: string,
+  reported: Sighting | null,
+): Promise<ConvoyVehicle[]> {
+  const [own, ...others] = await tripsBeside(context, caller, tripId);
+  if (own?.tripId !== tripId) throw notFound('running trip');
+  if (!reported) return [];
+
+  const nowMs = context.clock.now().getTime();
+  const sighting = { ...reported, atMs: Math.min(reported.atMs, nowMs) };
+  const vehicles = others.map((other) => ({ ...other, sighting: other.sighting! }));
+  const run = runOf(tripId, [{ ...own, sighting }, ...vehicles], nowMs);
+  const follows = own.mode === 'escort' ? (run[0]?.tripId ?? null) : null;
+  const row = { sighting, follows, at: new Date(sighting.atMs) };
+  await context.db
+    .insert(sightings)
+    .values({ tripId, ...row })
+    // A report that was held up on the way must not undo a newer one.
+    .onConflictDoUpdate({
+      target: sightings.tripId,
+      set: row,
+      setWhere: lte(sightings.at, row.at),
+    });
+  return run.filter((vehicle) => vehicle.tripId !== tripId).map(({ follows, ...shown }) => shown);
+}

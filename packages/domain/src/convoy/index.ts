@@ -1,0 +1,3 @@
+export * from './gap';
+export * from './runs';
+export * from './standstill';
