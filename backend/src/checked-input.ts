@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { ApiError } from './errors';
+import { textOf } from './json-bytes';
 
 /** Above what the largest draft holds. Parsed, a value takes up to forty times its text. */
 const MAX_JSON_VALUES = 1_500_000;
@@ -23,4 +24,18 @@ export function checked<Schema extends z.ZodType>(schema: Schema, input: unknown
     .slice(0, ISSUES_NAMED)
     .map(({ path, message }) => `${z.core.toDotPath([name, ...path])}: ${message}`);
   throw new ApiError(400, 'invalid', faults.join('; '));
+}
+
+/** A request's body that the route has left as bytes. */
+export function checkedBody<Schema extends z.ZodType>(schema: Schema, sent: Uint8Array) {
+  // Some clients begin their JSON with a byte order mark.
+  const text = textOf(sent).replace(/^\uFEFF/, '');
+  refuseTooManyValues(text);
+  try {
+    return checked(schema, JSON.parse(text), 'body');
+  } catch (error) {
+    throw error instanceof SyntaxError
+      ? new ApiError(400, 'invalid', 'The body is not JSON.')
+      : error;
+  }
 }

@@ -1,3 +1,5 @@
+import type { ReleaseBlocker } from '@otn/domain/release';
+
 /** A refusal that is sent as `{code, message, ...details}`. Apps word it by its code. */
 export class ApiError extends Error {
   constructor(
@@ -30,3 +32,6 @@ export const unavailable = (part: string, cause: unknown) =>
 
 export const tooMany = (limit: number, things: string) =>
   new ApiError(422, 'tooMany', `A permit holds at most ${limit} ${things}.`, { limit });
+
+export const blocked = (blockers: ReleaseBlocker[]) =>
+  new ApiError(422, 'blocked', 'This draft cannot be released yet.', { blockers });

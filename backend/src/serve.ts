@@ -11,6 +11,7 @@ import { sweepFiles } from './services/sweep.service';
 import { openStandIn } from './stand-in';
 import { openStores, upgradeSchema } from './stores';
 import { stopTasks } from './workers/pool';
+import { withoutThreads } from './workers/tasks';
 
 const HOUSEKEEPING_INTERVAL_MS = 10 * MINUTE_MS;
 const SWEEP_INTERVAL_MS = 360 * MINUTE_MS;
@@ -53,7 +54,7 @@ export async function serve(config: Config) {
   const accounts = await createFirstAccounts(context);
   if (accounts.length > 0) console.log('Accounts created. Their passwords are shown only now:');
   for (const { user, password } of accounts) console.log(`  ${user.email.padEnd(26)}${password}`);
-  await createRegionDemo(context).catch((error: Error) =>
+  await withoutThreads(() => createRegionDemo(context)).catch((error: Error) =>
     console.log(`No demo permit was made in ${region.name}: ${error.message}`),
   );
   await listen(context, () => Promise.all([close(), region.close()]));

@@ -1,6 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError, tooLarge, unavailable } from '../errors';
-import { RoutingError } from '../geo/routing/routing-error';
 
 /** SQLSTATE classes for a lost connection or a shutdown, and the socket's own errors. */
 const DATABASE_AWAY = /^(08...|57P0.|53300|E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|\w+UNREACH))$/;
@@ -13,9 +12,6 @@ function explain(error: FastifyError, request: FastifyRequest): ApiError {
   // Drizzle wraps what the database throws.
   const refusal = [error, error.cause].find((thrown) => thrown instanceof ApiError);
   if (refusal) return refusal;
-  if (error instanceof RoutingError) {
-    return new ApiError(error.code === 'unavailable' ? 503 : 422, error.code, error.message);
-  }
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') return tooLarge(request.routeOptions.bodyLimit);
   if (error.statusCode && error.statusCode < 500) {
     const code = { 404: 'notFound', 413: 'tooLarge' }[error.statusCode] ?? 'invalid';

@@ -5,7 +5,6 @@ import { checked, refuseTooManyValues } from '../checked-input';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** The handler takes the body as text, and has it checked off the event loop. */
     checksBodyItself?: boolean;
   }
 }
@@ -15,11 +14,12 @@ export function checkInput(app: FastifyInstance) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser(
     'application/json',
-    { parseAs: 'string' },
-    async (request: FastifyRequest, text: string) => {
-      if (request.routeOptions.config.checksBodyItself) return text;
+    { parseAs: 'buffer' },
+    async (request: FastifyRequest, bytes: Buffer) => {
+      if (request.routeOptions.config.checksBodyItself) return bytes;
       // Some clients name the type on every request, with or without a body.
-      if (text === '') return undefined;
+      if (bytes.length === 0) return undefined;
+      const text = String(bytes);
       refuseTooManyValues(text);
       return promisify(parseJson)(request, text);
     },
@@ -27,7 +27,7 @@ export function checkInput(app: FastifyInstance) {
   app.setValidatorCompiler(checkPart);
 }
 
-export const checkPart: FastifySchemaCompiler<z.ZodType> =
+const checkPart: FastifySchemaCompiler<z.ZodType> =
   ({ schema, httpPart }) =>
   (input) => {
     try {
@@ -36,3 +36,18 @@ export const checkPart: FastifySchemaCompiler<z.ZodType> =
       return { error: error as Error };
     }
   };
+
+const checkAllButBody: typeof checkPart = (part) =>
+  part.httpPart === 'body' ? () => true : checkPart(part);
+
+/** The options of a dispatcher's route whose body is left for a task to check: see `sentBytes`. */
+export const largeBody = (bodyLimit: number) =>
+  ({
+    config: { access: 'dispatcher', checksBodyItself: true },
+    validatorCompiler: checkAllButBody as FastifySchemaCompiler<unknown>,
+    bodyLimit,
+  }) as const;
+
+/** A large body as it came. One of another type than JSON counts as empty. */
+export const sentBytes = ({ body }: FastifyRequest) =>
+  body instanceof Uint8Array ? body : new Uint8Array();

@@ -1,36 +1,29 @@
 import type { ReadingProgress } from '@otn/domain';
-import { ApiError } from '../errors';
-import { runTask } from '../workers/pool';
-import type conditionTable from './condition-table.task';
-import type permitPdf from './permit-pdf.task';
-import type { Outcome } from './refusal';
-import type register from './register.task';
-import type routeFile from './route-file.task';
-import type wholePdf from './whole-pdf.task';
+import { tasksOf } from '../workers/tasks';
+import type * as conditionTable from './condition-table.task';
+import type * as permitPdf from './permit-pdf.task';
+import type * as register from './register.task';
+import type * as routeFile from './route-file.task';
+import type * as wholePdf from './whole-pdf.task';
 
-function valueOf<Value>(outcome: Outcome<Value>): Value {
-  if ('value' in outcome) return outcome.value;
-  const { code, message } = outcome.refusal;
-  throw new ApiError(code === 'tooLarge' ? 413 : 422, code, message);
-}
-
-/** @returns a `RouteFile` as JSON text */
+/** @returns a `RouteFile` as JSON */
 export const importRouteFile = (bytes: Uint8Array) =>
-  runTask<typeof routeFile>('importers/route-file.task', bytes).then(valueOf);
+  tasksOf<typeof routeFile>('importers/route-file.task', 'slow')('read', bytes);
 
 export const importConditionTable = (bytes: Uint8Array, encoding: string) =>
-  runTask<typeof conditionTable>('importers/condition-table.task', { bytes, encoding }).then(
-    valueOf,
-  );
+  tasksOf<typeof conditionTable>('importers/condition-table.task', 'slow')('read', {
+    bytes,
+    encoding,
+  });
 
-export const importRegister = (input: Parameters<typeof register>[0]) =>
-  runTask<typeof register>('importers/register.task', input).then(valueOf);
+export const importRegister = (input: Parameters<typeof register.read>[0]) =>
+  tasksOf<typeof register>('importers/register.task', 'slow')('read', input);
 
 export const importPermitPdf = (
-  input: Parameters<typeof permitPdf>[0],
+  input: Parameters<typeof permitPdf.read>[0],
   report: (progress: ReadingProgress) => void,
-) => runTask<typeof permitPdf>('importers/permit-pdf.task', input, report).then(valueOf);
+) => tasksOf<typeof permitPdf>('importers/permit-pdf.task', 'slow')('read', input, report);
 
 /** Refuses a PDF that is damaged or locked. */
 export const openWholePdf = (bytes: Uint8Array) =>
-  runTask<typeof wholePdf>('importers/whole-pdf.task', bytes).then(valueOf);
+  tasksOf<typeof wholePdf>('importers/whole-pdf.task', 'slow')('read', bytes);

@@ -1,3 +1,5 @@
+import { ApiError } from '../errors';
+
 const REASONS = {
   tooLarge: 'The file is past a limit',
   unknownFormat: 'The file is not in a format that can be imported',
@@ -19,25 +21,12 @@ const REASONS = {
 } as const;
 
 /** Why a file cannot be imported, in words for whoever sent it. */
-export class Refusal extends Error {
+export class Refusal extends ApiError {
   constructor(
-    readonly code: keyof typeof REASONS,
+    override readonly code: keyof typeof REASONS,
     detail?: string,
   ) {
-    super(detail ? `${REASONS[code]}: ${detail}.` : `${REASONS[code]}.`);
+    const message = detail ? `${REASONS[code]}: ${detail}.` : `${REASONS[code]}.`;
+    super(code === 'tooLarge' ? 413 : 422, code, message);
   }
 }
-
-/** Makes a reader a task for the worker pool, out of which an error brings only its message. */
-export const asTask =
-  <Input, Value>(read: (input: Input) => Value | Promise<Value>) =>
-  async (input: Input): Promise<Outcome<Value>> => {
-    try {
-      return { value: await read(input) };
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      return { refusal: { code: error.code, message: error.message } };
-    }
-  };
-
-export type Outcome<Value> = { value: Value } | { refusal: Pick<Refusal, 'code' | 'message'> };

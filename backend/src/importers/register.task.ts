@@ -1,8 +1,6 @@
 import { germany } from '../countries/de';
 import { openRoads } from '../geo/roads';
-import { asTask } from './refusal';
 import { readRegister } from './table/read-register';
 
-export default asTask((input: { bytes: Uint8Array; encoding: string; roadsFile: string }) =>
-  readRegister(Buffer.from(input.bytes), input.encoding, germany, openRoads(input.roadsFile)),
-);
+export const read = (input: { bytes: Uint8Array; encoding: string; roadsFile: string }) =>
+  readRegister(Buffer.from(input.bytes), input.encoding, germany, openRoads(input.roadsFile));

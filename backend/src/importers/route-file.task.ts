@@ -1,5 +1,5 @@
-import { asTask } from './refusal';
+import { toJson } from '../json-bytes';
 import { readRouteFile } from './route/read-route-file';
 
-/** Answers with JSON text, so that the main thread never has to handle 400,000 points. */
-export default asTask((bytes: Uint8Array) => JSON.stringify(readRouteFile(Buffer.from(bytes))));
+/** Answers with JSON, so that the main thread never has to handle 400,000 points. */
+export const read = (bytes: Uint8Array) => toJson(readRouteFile(Buffer.from(bytes)));

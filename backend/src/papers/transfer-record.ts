@@ -13,7 +13,7 @@ import { ruleLines } from './rule-lines';
 /** Some 150 pages. All words of a permit at the limits would keep its release waiting for minutes. */
 const QUOTED_CHARS = 500_000;
 
-export interface TransferRecord {
+export interface ReleaseFacts {
   permitId: string;
   revision: number;
   cover: CoverSheet;
@@ -21,10 +21,15 @@ export interface TransferRecord {
   released: Pick<Confirmation, 'name' | 'at'>;
   software: string;
   map: { name: string; id: string; builtAt: string };
-  parts: (PartSummary & { conditions: Condition[] })[];
-  confirmations: Record<string, Confirmation>;
   language: string;
 }
+
+export interface Transferred {
+  parts: (PartSummary & { conditions: Condition[] })[];
+  confirmations: Record<string, Confirmation>;
+}
+
+type TransferRecord = ReleaseFacts & Transferred;
 
 function writeConditions(
   paper: Paper,

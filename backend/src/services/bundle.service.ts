@@ -1,10 +1,9 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
-import { REVISION_FORMAT, type Bundle } from '@otn/domain';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import { detailsOf, findPermit } from './permit.service';
-import { approvedRoute } from './revision.service';
+import { routeJson } from './revision.service';
 import type { Caller } from './session.service';
 
 const written = new LRUCache<string, Buffer, () => Promise<Buffer>>({
@@ -28,9 +27,7 @@ export async function bundleBytes(
   const details = await detailsOf(context, caller, permit, part);
   return written.forceFetch(JSON.stringify([compressed, details]), {
     async context() {
-      const route = await approvedRoute(context, permit, details.partId);
-      const bundle: Bundle = { format: REVISION_FORMAT, ...details, ...route };
-      const plain = Buffer.from(JSON.stringify(bundle));
+      const plain = await routeJson(context, permit, details.partId, details);
       return compressed ? promisify(gzip)(plain) : plain;
     },
   });

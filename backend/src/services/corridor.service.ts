@@ -6,9 +6,8 @@ import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import type { CorridorInfo } from '@otn/domain';
 import type { Context } from '../context';
-import { writeCorridor } from '../geo/tiles';
 import { findPermit } from './permit.service';
-import { approvedParts, findRevision } from './revision.service';
+import { findRevision, revisionTask, storedRevision } from './revision.service';
 import type { Caller } from './session.service';
 
 type StoredCorridor = CorridorInfo & { fileKey: string };
@@ -33,12 +32,15 @@ export async function corridorOf(
 
   async function findOrCut(): Promise<StoredCorridor> {
     if (await files.size(infoKey)) return (await json(await files.read(infoKey))) as StoredCorridor;
-    const parts = await approvedParts(context, permit, revision);
-    const lines = new Map(parts.map(({ id, route }) => [id, route.routePoints]));
+    const stored = await storedRevision(context, { id: permit.id, revision });
     const folder = await mkdtemp(join(tmpdir(), 'corridor-'));
     try {
       const file = join(folder, 'corridor.pmtiles');
-      const { uncovered } = await writeCorridor(region.tiles, lines, file);
+      const { uncovered } = await revisionTask('corridor', {
+        revision: stored,
+        tilesFile: region.tilesFile,
+        into: file,
+      });
       const md5 = await md5Of(file);
       // Named by content and stored before its record, so that two processes cannot mix theirs.
       const fileKey = `${key}-${md5}.pmtiles`;

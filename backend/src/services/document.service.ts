@@ -14,7 +14,7 @@ import { ApiError, forbidden, notFound, tooMany } from '../errors';
 import { openWholePdf } from '../importers';
 import { audit } from './audit.service';
 import { toDocument, type HeldPermit } from './permit-mapper';
-import { storePermitPdf } from './permit-pdf';
+import { readOrDiscard } from './permit-pdf';
 import {
   documentsVisibleTo,
   findPermit,
@@ -80,9 +80,8 @@ export async function addDocument(
     throw forbidden("Only the owner's dispatcher may add a permit PDF or a certificate.");
   }
   if (revision !== undefined) await findRevision(context, held, revision);
-  const upload = isPermitPdf
-    ? (await storePermitPdf(context.files, content, openWholePdf)).upload
-    : await storeUpload(context.files, content, { pdfOnly: false });
+  const upload = await storeUpload(context.files, content, { pdfOnly: isPermitPdf });
+  if (isPermitPdf) await readOrDiscard(context.files, upload, openWholePdf);
 
   return withPermit(context, caller, id, async (tx, permit) => {
     const earlier = await visibleDocument(tx, caller, permit, documentId);

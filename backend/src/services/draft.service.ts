@@ -4,19 +4,18 @@ import {
   PERMIT_ID_LENGTH,
   type Contact,
   type PermitPart,
-  type VersionedDraft,
 } from '@otn/domain';
 import { and, eq, isNull, ne, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import { documents, drafts, permits } from '../db/schema/permits';
-import { ApiError } from '../errors';
-import { runTask } from '../workers/pool';
+import { ApiError, notFound } from '../errors';
+import { tasksOf } from '../workers/tasks';
 import { audit } from './audit.service';
 import { announceChange } from './change.service';
 import { getCompany } from './company.service';
 import { withDispatcher } from './dispatch-phone.service';
 import { removeFileIfUnused } from './document.service';
-import prepareSave, { parseStored, summaryOf } from './draft-text.task';
+import type * as tasks from './draft.task';
 import { coverColumns, succeedParts, toPermit } from './permit-mapper';
 import { findOwnPermit, requireOwner, updatePermit, withPermit } from './permit.service';
 import { randomText } from './random-text';
@@ -28,24 +27,24 @@ type Attachment = Omit<typeof documents.$inferInsert, 'permitId'>;
 export const staleDraft = () =>
   new ApiError(409, 'conflict', 'Somebody else has saved this draft in the meantime.');
 
-/** Checking this much text takes a few milliseconds, which is not worth a thread. */
-const SMALL_CHARS = 200_000;
+const run = tasksOf<typeof tasks>('services/draft.task', 'json');
 
-const draftColumns = (
-  id: string,
-  summary: ReturnType<typeof summaryOf>,
-  before: PermitPart[] = [],
-) => ({
+const draftColumns = (id: string, summary: tasks.DraftSummary, before: PermitPart[] = []) => ({
   ...summary,
   ...coverColumns(id, summary.cover),
   parts: succeedParts(before, summary.parts),
 });
 
-export const createDraft = (
+interface Belongings {
+  files?: Attachment[];
+  contacts?: Contact[];
+}
+
+const insertDraft = (
   context: Context,
   caller: Caller,
-  draft = emptyDraft(),
-  { files = [], contacts: stated = [] }: { files?: Attachment[]; contacts?: Contact[] } = {},
+  { body, summary }: { body: string; summary: tasks.DraftSummary },
+  { files = [], contacts: stated = [] }: Belongings,
 ) =>
   inTransaction(context, async (tx) => {
     const id = randomText(PERMIT_ID_ALPHABET, PERMIT_ID_LENGTH);
@@ -60,10 +59,10 @@ export const createDraft = (
         status: 'draft',
         contacts,
         updatedAt,
-        ...draftColumns(id, summaryOf(draft)),
+        ...draftColumns(id, summary),
       })
       .returning();
-    await tx.db.insert(drafts).values({ permitId: id, version: 1, body: JSON.stringify(draft) });
+    await tx.db.insert(drafts).values({ permitId: id, version: 1, body });
     for (const file of files) {
       await tx.db
         .insert(documents)
@@ -73,32 +72,32 @@ export const createDraft = (
     return toPermit({ ...row!, shared: false }, updatedAt);
   });
 
-const draftRow = async ({ db }: Context, permitId: string) =>
-  (await db.select().from(drafts).where(eq(drafts.permitId, permitId)))[0]!;
-
-export async function storedDraft(context: Context, permitId: string): Promise<VersionedDraft> {
-  const { version, body } = await draftRow(context, permitId);
-  return { version, draft: parseStored(body) };
+export async function createDraft(
+  context: Context,
+  caller: Caller,
+  draft = emptyDraft(),
+  belongings: Belongings = {},
+) {
+  const body = JSON.stringify(draft);
+  return insertDraft(context, caller, { body, summary: await run('summarise', body) }, belongings);
 }
 
-export const readDraft = async (context: Context, caller: Caller, id: string) =>
-  storedDraft(context, (await findOwnPermit(context, caller, id)).id);
+export async function storedDraft({ db }: Context, permit: { id: string }) {
+  const [row] = await db.select().from(drafts).where(eq(drafts.permitId, permit.id));
+  if (!row) throw notFound('permit');
+  return row;
+}
+
+/** A `VersionedDraft` as JSON. */
+export const draftJson = async (context: Context, caller: Caller, id: string) =>
+  run('open', await storedDraft(context, await findOwnPermit(context, caller, id)));
 
 /** @param sent a `VersionedDraft` as JSON, unchecked */
-export async function saveDraft(context: Context, caller: Caller, id: string, sent: string) {
-  const stored = await draftRow(context, (await findOwnPermit(context, caller, id)).id);
+export async function saveDraft(context: Context, caller: Caller, id: string, sent: Uint8Array) {
+  const stored = await storedDraft(context, await findOwnPermit(context, caller, id));
   const at = context.clock.now().toISOString();
   const saver = { userId: caller.id, name: caller.name || caller.email, at };
-  const saving = { sent, stored: stored.body, saver };
-  const prepared =
-    sent.length + stored.body.length < SMALL_CHARS
-      ? prepareSave(saving)
-      : await runTask<typeof prepareSave>('services/draft-text.task', saving);
-  if ('refusal' in prepared) {
-    const { status, code, message, details } = prepared.refusal;
-    throw new ApiError(status, code, message, details);
-  }
-  const { version, body, summary } = prepared;
+  const { version, body, summary } = await run('prepareSave', { sent, stored: stored.body, saver });
   if (version !== stored.version) throw staleDraft();
 
   return withPermit(context, caller, id, async (tx, permit) => {
@@ -116,12 +115,12 @@ export async function saveDraft(context: Context, caller: Caller, id: string, se
 }
 
 /** Copies the draft, contacts and documents, but nothing superseded or of one revision, and no note, holder or trip. */
-export const duplicatePermit = (context: Context, caller: Caller, id: string) =>
-  withPermit(context, caller, id, async (tx, permit) => {
-    const { contacts } = requireOwner(permit);
-    const { draft } = await storedDraft(tx, permit.id);
+export async function duplicatePermit(context: Context, caller: Caller, id: string) {
+  const { body } = await storedDraft(context, await findOwnPermit(context, caller, id));
+  const summary = await run('summarise', body);
+  return withPermit(context, caller, id, async (tx, permit) => {
     const isWanted = and(
-      or(ne(documents.kind, 'permit'), eq(documents.id, draft.permitDocumentId ?? '')),
+      or(ne(documents.kind, 'permit'), eq(documents.id, summary.permitDocumentId ?? '')),
       isNull(documents.revision),
       eq(documents.superseded, false),
     );
@@ -129,8 +128,9 @@ export const duplicatePermit = (context: Context, caller: Caller, id: string) =>
       .select()
       .from(documents)
       .where(and(eq(documents.permitId, permit.id), isNull(documents.personalTo), isWanted));
-    return createDraft(tx, caller, draft, { files, contacts });
+    return insertDraft(tx, caller, { body, summary }, { files, contacts: permit.contacts });
   });
+}
 
 export async function deleteDraft(context: Context, caller: Caller, id: string) {
   const files = await withPermit(context, caller, id, async (tx, permit) => {

@@ -1,18 +1,17 @@
-import { buffer } from 'node:stream/consumers';
 import type { FileStore } from '../storage/file-store';
-import { storeUpload, type Content } from './upload';
+import { readWhole } from '../storage/read-whole';
+import type { StoredUpload } from './upload';
 
-/** Stores a permit's PDF if it can be read. A damaged or locked one would fail the driver at a check. */
-export async function storePermitPdf<Read>(
+/** Keeps a permit's PDF only if it can be read. A damaged or locked one would fail the driver at a check. */
+export async function readOrDiscard<Read>(
   files: FileStore,
-  content: Content,
+  { fileKey }: StoredUpload,
   read: (bytes: Uint8Array) => Promise<Read>,
 ) {
-  const upload = await storeUpload(files, content, { pdfOnly: true });
   try {
-    return { upload, read: await read(await buffer(await files.read(upload.fileKey))) };
+    return await read(await readWhole(files, fileKey));
   } catch (error) {
-    await files.remove(upload.fileKey);
+    await files.remove(fileKey);
     throw error;
   }
 }

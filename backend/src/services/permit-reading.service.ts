@@ -1,20 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
 import { validityAt, type Draft, type ReadingDoubt, type ReadingProgress } from '@otn/domain';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { documents, drafts, permits } from '../db/schema/permits';
 import { notFound } from '../errors';
 import { importPermitPdf } from '../importers';
+import { readWhole } from '../storage/read-whole';
 import { findDocument } from './document.service';
 import { createDraft } from './draft.service';
 import { toPermit } from './permit-mapper';
-import { storePermitPdf } from './permit-pdf';
+import { readOrDiscard } from './permit-pdf';
 import { findOwnPermit } from './permit.service';
 import { requireStorage } from './quota.service';
 import type { Caller } from './session.service';
 import { knownStructures } from './structure.service';
-import type { Content } from './upload';
+import { storeUpload, type Content } from './upload';
 
 type Report = (progress: ReadingProgress) => void;
 
@@ -38,12 +38,12 @@ export async function readPermit(
 ) {
   const { roadsFile, placesFile } = context.region;
   const structures = await knownStructures(context, caller);
-  const read = await importPermitPdf({ bytes, roadsFile, placesFile, structures }, report);
-  const { cover, checks } = read.draft;
+  const draft = await importPermitPdf({ bytes, roadsFile, placesFile, structures }, report);
+  const { cover, checks } = draft;
   const doubts: ReadingDoubt[] = checks.find(({ kind }) => kind === 'cover')!.doubts;
   if (validityAt(cover, context.clock.now().getTime()) === 'expired') doubts.push('expired');
   if (await isNumberTaken(context, caller, cover.number, permitId)) doubts.push('numberExists');
-  return read;
+  return draft;
 }
 
 const withPdf = (draft: Draft, permitDocumentId: string, fileName: string): Draft => ({
@@ -85,26 +85,27 @@ export async function createDraftFromPdf(
   content: Content,
   report: Report,
 ) {
-  const { upload, read } = await storePermitPdf(context.files, content, async (bytes) => {
+  const { files, clock } = context;
+  const upload = await storeUpload(files, content, { pdfOnly: true });
+  async function takeEarlier() {
+    const earlier = await untouchedDraftOf(context, caller, { md5: upload.md5, fileName });
+    if (earlier) await files.remove(upload.fileKey);
+    return earlier;
+  }
+
+  const earlier = await takeEarlier();
+  if (earlier) return earlier;
+  const read = await readOrDiscard(files, upload, async (bytes) => {
     await requireStorage(context, caller.companyId!, bytes.length);
     return readPermit(context, caller, bytes, report);
   });
-  const earlier = await untouchedDraftOf(context, caller, { md5: upload.md5, fileName });
-  if (earlier) {
-    await context.files.remove(upload.fileKey);
-    return { ...earlier, hasText: read.hasText };
-  }
-  const pdf = {
-    ...upload,
-    id: randomUUID(),
-    kind: 'permit',
-    fileName,
-    addedAt: context.clock.now(),
-  } as const;
-  const permit = await createDraft(context, caller, withPdf(read.draft, pdf.id, fileName), {
-    files: [pdf],
-  });
-  return { ...permit, hasText: read.hasText };
+  const id = randomUUID();
+  const pdf = { ...upload, id, kind: 'permit', fileName, addedAt: clock.now() } as const;
+  // The first upload may have been under way until now.
+  return (
+    (await takeEarlier()) ??
+    createDraft(context, caller, withPdf(read, id, fileName), { files: [pdf] })
+  );
 }
 
 /** Reads a PDF that was added to a permit, for the editor to compare with its draft. */
@@ -117,6 +118,6 @@ export async function readStoredPermit(
   const permit = await findOwnPermit(context, caller, address.id);
   const { id, kind, fileKey, fileName } = await findDocument(context, caller, address);
   if (kind !== 'permit') throw notFound('permit PDF');
-  const bytes = await buffer(await context.files.read(fileKey));
-  return withPdf((await readPermit(context, caller, bytes, report, permit.id)).draft, id, fileName);
+  const bytes = await readWhole(context.files, fileKey);
+  return withPdf(await readPermit(context, caller, bytes, report, permit.id), id, fileName);
 }

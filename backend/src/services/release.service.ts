@@ -1,33 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
-import {
-  conditionSchema,
-  measureDraft,
-  partDrafts,
-  partSummary,
-  REVISION_FORMAT,
-  approvedVehicleSchema,
-  type CoverSheet,
-  type PartDraft,
-  type RevisionFile,
-} from '@otn/domain';
-import { releaseBlockers, releasedConditions, type ReleaseBlocker } from '@otn/domain/release';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { documents, drafts, revisions } from '../db/schema/permits';
-import { ApiError } from '../errors';
+import { blocked } from '../errors';
+import { tasksOf } from '../workers/tasks';
 import { audit } from './audit.service';
-import { readDraft, staleDraft } from './draft.service';
+import { staleDraft, storedDraft } from './draft.service';
+import { matcherOf } from './line.service';
 import { coverColumns, succeedParts, toPermit, type HeldPermit } from './permit-mapper';
-import { findPermit, requireOwner, updatePermit, withPermit } from './permit.service';
-import { approvedParts, findRevision, notReleased, type ApprovedPart } from './revision.service';
+import { findOwnPermit, requireOwner, updatePermit, withPermit } from './permit.service';
+import type * as tasks from './release.task';
+import { findRevision, notReleased, storedRevision } from './revision.service';
 import type { Caller } from './session.service';
 import { rememberStructures } from './structure.service';
 import { storeTransferRecord } from './transfer-record.service';
 import { progressFromTrips } from './trip-record.service';
 
-const blocked = (blockers: ReleaseBlocker[]) =>
-  new ApiError(422, 'blocked', 'This draft cannot be released yet.', { blockers });
+const run = tasksOf<typeof tasks>('services/release.task', 'matching');
 
 /** A release sent twice must not tell drivers on the road that their permit has changed. */
 const isReleased = async (context: Context, permit: HeldPermit, version: number) =>
@@ -45,63 +34,35 @@ function requirePdf<Row>([pdf]: Row[]): Row {
 
 const nextRevision = (permit: HeldPermit) => Math.max(permit.revision, permit.revisionFloor) + 1;
 
-async function approve({ region }: Context, part: PartDraft): Promise<ApprovedPart> {
-  const routePoints = measureDraft(part.route);
-  const guidance = await region.router.describe(routePoints);
-  return {
-    ...partSummary(part),
-    vehicleProfile: approvedVehicleSchema.parse(part.vehicle),
-    route: { routePoints, conditions: releasedConditions(part), ...guidance },
-  };
-}
-
-/** What a driver has to keep to. Turns and side roads come from the map, not from the permit. */
-const termsOf = ({ loaded, vehicleProfile, route }: ApprovedPart) =>
-  JSON.stringify([
-    loaded,
-    vehicleProfile,
-    route.routePoints.map(({ lat, lon }) => [lat, lon]),
-    // With their keys in one order, whether read from a file or just made.
-    conditionSchema.array().parse(route.conditions),
-  ]);
-
-/** The IDs of the parts on which a release changes nothing for the driver. */
-async function untouchedParts(
-  context: Context,
-  permit: HeldPermit,
-  cover: CoverSheet,
-  parts: ApprovedPart[],
-) {
+async function approve(context: Context, permit: HeldPermit, body: string) {
   // After a restore, devices may run on revisions that the server no longer knows.
   const isComparable = permit.revision > permit.revisionFloor;
-  if (!isComparable || !isDeepStrictEqual(permit.cover, cover)) return [];
-  const before = new Map(
-    (await approvedParts(context, permit)).map((old) => [old.id, termsOf(old)]),
-  );
-  return parts.filter((part) => before.get(part.id) === termsOf(part)).map(({ id }) => id);
+  const current = isComparable
+    ? { ...(await storedRevision(context, permit)), cover: permit.cover }
+    : undefined;
+  return run('approve', { body, current, roadsFile: context.region.roadsFile }, matcherOf(context));
 }
 
 export async function releaseDraft(context: Context, caller: Caller, id: string, version: number) {
-  const { draft, ...stored } = await readDraft(context, caller, id);
-  if (stored.version !== version) throw staleDraft();
-  const blockers = releaseBlockers(draft);
-  if (blockers.length > 0) throw blocked(blockers);
-
-  const before = await findPermit(context, caller, id);
+  const before = await findOwnPermit(context, caller, id);
+  const draft = await storedDraft(context, before);
+  if (draft.version !== version) throw staleDraft();
   if (await isReleased(context, before, version)) return toPermit(before, context.clock.now());
-  const isPdf = isPermitPdf(before.id, draft.permitDocumentId!);
-  const pdf = requirePdf(await context.db.select().from(documents).where(isPdf));
 
-  const parts: ApprovedPart[] = [];
-  for (const part of partDrafts(draft)) parts.push(await approve(context, part));
-  const routes = parts.map(({ id: partId, route }) => ({ partId, route }));
-  const file: RevisionFile = { format: REVISION_FORMAT, routes };
+  const approval = await approve(context, before, draft.body);
+  const { cover, permitDocumentId, parts, untouched } = approval;
+  const isPdf = isPermitPdf(before.id, permitDocumentId);
+  const pdf = requirePdf(await context.db.select().from(documents).where(isPdf));
   // The file is whole before a row names it.
   const fileKey = `revisions/${randomUUID()}.json`;
-  await context.files.put(fileKey, Buffer.from(JSON.stringify(file)));
+  await context.files.put(fileKey, approval.file);
   const [revision, releasedAt] = [nextRevision(before), context.clock.now()];
-  const release = { revision, draft, parts, pdf, releasedAt };
-  const record = await storeTransferRecord(context, caller, release);
+  const record = await storeTransferRecord(context, caller, {
+    ...approval,
+    revision,
+    pdf,
+    releasedAt,
+  });
 
   const released = await withPermit(context, caller, id, async (tx, permit) => {
     const isDraftUnchanged = and(eq(drafts.permitId, permit.id), eq(drafts.version, version));
@@ -111,13 +72,7 @@ export async function releaseDraft(context: Context, caller: Caller, id: string,
 
     requirePdf(await tx.db.update(documents).set({ pending: false }).where(isPdf).returning());
     await tx.db.insert(documents).values(record);
-    const approved = {
-      revision,
-      cover: draft.cover,
-      permitDocumentId: draft.permitDocumentId,
-      parts: parts.map(({ route: _route, ...summary }) => summary),
-    };
-    const untouched = await untouchedParts(tx, permit, draft.cover, parts);
+    const approved = { revision, cover, permitDocumentId, parts };
     const changedIn = Object.fromEntries(
       parts.map(({ id }) => [id, untouched.includes(id) ? permit.changedIn[id]! : revision]),
     );
@@ -129,15 +84,15 @@ export async function releaseDraft(context: Context, caller: Caller, id: string,
       releasedAt,
       releasedBy: caller.id,
     });
-    await rememberStructures(tx, caller, draft.conditions);
+    await rememberStructures(tx, caller, approval.structures);
     await audit(tx, caller, 'permitReleased', { permitId: permit.id, revision });
     return updatePermit(tx, permit.id, {
       ...approved,
-      ...coverColumns(permit.id, draft.cover),
-      ...(await progressFromTrips(tx, permit.id, succeedParts(permit.parts, approved.parts))),
+      ...coverColumns(permit.id, cover),
+      ...(await progressFromTrips(tx, permit.id, succeedParts(permit.parts, parts))),
       changedIn,
       archived: false,
-      conditionCount: draft.conditions.length,
+      conditionCount: approval.conditionCount,
     });
   });
   return toPermit(released, context.clock.now());

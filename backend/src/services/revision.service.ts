@@ -1,18 +1,16 @@
-import { buffer } from 'node:stream/consumers';
-import {
-  approvedRouteSchema,
-  revisionFileSchema,
-  type ApprovedRoute,
-  type RevisionFile,
-  type RevisionInfo,
-} from '@otn/domain';
+import { approvedRouteSchema, REVISION_FORMAT, type RevisionInfo } from '@otn/domain';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import { users } from '../db/schema/accounts';
 import { drafts, revisions } from '../db/schema/permits';
 import { ApiError, notFound } from '../errors';
+import { toJson } from '../json-bytes';
+import { readWhole } from '../storage/read-whole';
+import { tasksOf } from '../workers/tasks';
 import { requirePart } from './permit-mapper';
+import { approvedParts as parse, type StoredRevision } from './revision-file';
+import type * as tasks from './revision.task';
 
 type PermitRef = { id: string; revision: number };
 
@@ -31,42 +29,47 @@ export async function findRevision({ db }: Context, permit: PermitRef, revision 
   return row;
 }
 
-/** Files never change, and checking a long route takes as long as some hundred requests. */
-const readFiles = new LRUCache<string, RevisionFile, Context>({
-  maxSize: 32 * 2 ** 20,
-  ignoreFetchAbort: true,
-  async fetchMethod(fileKey, _stale, { context, options }) {
-    const bytes = await buffer(await context.files.read(fileKey));
-    options.size = bytes.length;
-    return revisionFileSchema.parse(JSON.parse(String(bytes)));
-  },
-});
+export const revisionTask = tasksOf<typeof tasks>('services/revision.task', 'json');
 
-/** A revision's parts, each with its route. */
-export async function approvedParts(context: Context, permit: PermitRef, revision?: number) {
-  const { fileKey, parts } = await findRevision(context, permit, revision);
-  const { routes } = await readFiles.forceFetch(fileKey, { context });
-  return parts.map((part) => ({
-    ...part,
-    route: routes.find(({ partId }) => partId === part.id)!.route,
-  }));
+export async function storedRevision(context: Context, permit: PermitRef): Promise<StoredRevision> {
+  const { fileKey, parts } = await findRevision(context, permit);
+  return { parts, file: await readWhole(context.files, fileKey) };
 }
-export type ApprovedPart = Awaited<ReturnType<typeof approvedParts>>[number];
 
-const NO_ROUTE = approvedRouteSchema.parse({
-  routePoints: [],
-  conditions: [],
-  maneuvers: [],
-  roads: [],
+/** Files never change, and checking a long route takes as long as some hundred requests. */
+const extracts = new LRUCache<string, Uint8Array, () => Promise<Uint8Array>>({
+  maxSize: 96 * 2 ** 20,
+  sizeCalculation: (bytes) => bytes.length,
+  ignoreFetchAbort: true,
+  fetchMethod: (_key, _stale, { context: extract }) => extract(),
 });
 
-export async function approvedRoute(
+/** One part's whole route, or its conditions, as JSON. */
+export async function extractOf(
   context: Context,
-  permit: PermitRef,
-  part?: string,
-): Promise<ApprovedRoute> {
-  if (permit.revision === 0) return NO_ROUTE;
-  return requirePart(await approvedParts(context, permit), part).route;
+  { fileKey, parts }: typeof revisions.$inferSelect,
+  wanted: 'route' | 'conditions',
+  partId?: string,
+) {
+  const part = requirePart(parts, partId);
+  return extracts.forceFetch(JSON.stringify([fileKey, part.id, wanted]), {
+    context: async () =>
+      revisionTask(wanted, { parts: [part], file: await readWhole(context.files, fileKey) }),
+  });
+}
+
+const NO_ROUTE = toJson(
+  approvedRouteSchema.parse({ routePoints: [], conditions: [], maneuvers: [], roads: [] }),
+);
+
+/** A part's route as one JSON object with its format's number and the fields of `head`. */
+export async function routeJson(context: Context, permit: PermitRef, partId?: string, head = {}) {
+  const route =
+    permit.revision === 0
+      ? NO_ROUTE
+      : await extractOf(context, await findRevision(context, permit), 'route', partId);
+  const opening = `${JSON.stringify({ format: REVISION_FORMAT, ...head }).slice(0, -1)},`;
+  return Buffer.concat([Buffer.from(opening), route.subarray(1)]);
 }
 
 export async function listRevisions({ db }: Context, permitId: string): Promise<RevisionInfo[]> {
@@ -84,3 +87,9 @@ export async function listRevisions({ db }: Context, permitId: string): Promise<
     .orderBy(desc(revisions.revision));
   return rows.map(({ at, ...row }) => ({ ...row, releasedAt: at.toISOString() }));
 }
+
+export const approvedParts = async (context: Context, permit: PermitRef) =>
+  parse(await storedRevision(context, permit));
+
+export const approvedRoute = async (context: Context, permit: PermitRef, part?: string) =>
+  requirePart(await approvedParts(context, permit), part).route;

@@ -1,7 +1,6 @@
-import { hasPlace, stretchLengthM, type DraftCondition, type StructureCount } from '@otn/domain';
+import type { StructureCount } from '@otn/domain';
 import { and, asc, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { germany } from '../countries/de';
 import { structures } from '../db/schema/structures';
 import type { KnownStructure } from '../geo/roads';
 import type { Caller } from './session.service';
@@ -9,8 +8,6 @@ import { inTransaction } from './transaction';
 
 type Source = (typeof structures.$inferSelect)['source'];
 
-/** A longer stretch is a section that was confirmed as it came, and no structure's place. */
-const LONGEST_M = 1_500;
 const ROWS_PER_INSERT = 2_000;
 
 const ofCompany = ({ companyId }: Caller) => eq(structures.companyId, companyId!);
@@ -18,14 +15,13 @@ const ofRegister = (caller: Caller) => and(ofCompany(caller), eq(structures.sour
 
 /**
  * A company's structures. Of two with one number, the one that a person placed comes first.
- * @param texts gives only those that these name
+ * @param numbers gives only these
  */
 export async function knownStructures(
   { db }: Context,
   caller: Caller,
-  texts?: string[],
+  numbers?: string[],
 ): Promise<KnownStructure[]> {
-  const numbers = texts?.flatMap((text) => germany.structureNumberIn(text) ?? []);
   const rows = await db
     .select({ number: structures.number, place: structures.place })
     .from(structures)
@@ -51,16 +47,8 @@ async function store({ db }: Context, caller: Caller, source: Source, all: Known
 }
 
 /** Keeps the places of a released permit's numbered structures for the company's later permits. */
-export function rememberStructures(context: Context, caller: Caller, conditions: DraftCondition[]) {
-  const placed = conditions.flatMap((condition) => {
-    const { lat, lon, endAnchor, placeWords = '', text } = condition;
-    const number = germany.structureNumberIn(placeWords) ?? germany.structureNumberIn(text);
-    if (!number || !hasPlace(condition) || (stretchLengthM(condition) ?? 0) > LONGEST_M) return [];
-    const to = endAnchor && { lat: endAnchor.lat, lon: endAnchor.lon };
-    return { number, from: { lat, lon }, to };
-  });
-  return store(context, caller, 'placed', placed);
-}
+export const rememberStructures = (context: Context, caller: Caller, placed: KnownStructure[]) =>
+  store(context, caller, 'placed', placed);
 
 /** Puts a register in place of the company's last one. */
 export const replaceRegister = (context: Context, caller: Caller, register: KnownStructure[]) =>

@@ -1,4 +1,5 @@
-import type { LatLon, PlaceAnswer, RouteText } from '@otn/domain';
+import type { LineSurvey, PlaceAnswer, RouteText } from '@otn/domain';
+import { checkedBody } from '../checked-input';
 import { germany } from '../countries/de';
 import {
   checkLine,
@@ -10,27 +11,45 @@ import {
   withHouses,
   type KnownStructure,
 } from '../geo/roads';
+import { toJson } from '../json-bytes';
+import { placesRequestSchema, surveyRequestSchema } from './words-requests';
 
-export type WordsJob = { roadsFile: string; placesFile: string } & (
-  | { ask: 'line'; text: RouteText }
-  | { ask: 'survey'; points: LatLon[]; text?: RouteText }
-  | { ask: 'places'; points: LatLon[]; words: string[]; structures: KnownStructure[] }
-);
+interface Index {
+  roadsFile: string;
+  placesFile: string;
+}
 
-/** Reads a permit's words against the road index, which blocks its thread meanwhile. */
-export default function readWords(job: WordsJob): unknown {
-  const roads = openRoads(job.roadsFile);
-  if (job.ask === 'line') {
-    return findLine(roads, withHouses(germany.readRouteWords(job.text), job.placesFile));
-  }
-  const survey = surveyLine(roads, job.points);
-  if (job.ask === 'survey') {
-    const check = job.text && checkLine(survey, germany.readRouteWords(job.text));
-    return { kilometres: kilometresOn(survey), check };
-  }
-  return job.words.map((text): PlaceAnswer => {
-    const words = germany.readPlaceWords(text);
-    const problem = words ? 'notOnLine' : 'unreadable';
-    return placeOnLine(survey, words, job.structures) ?? { problem };
-  });
+interface Sent extends Index {
+  /** The request's body, unchecked. */
+  sent: Uint8Array;
+}
+
+// Each reads a permit's words against the road index, which blocks its thread meanwhile.
+
+export const line = ({ text, roadsFile, placesFile }: Index & { text: RouteText }) =>
+  toJson(findLine(openRoads(roadsFile), withHouses(germany.readRouteWords(text), placesFile)));
+
+export function survey({ sent, roadsFile }: Sent) {
+  const { points, text } = checkedBody(surveyRequestSchema, sent);
+  const surveyed = surveyLine(openRoads(roadsFile), points);
+  const check = text && checkLine(surveyed, germany.readRouteWords(text));
+  return toJson({ kilometres: kilometresOn(surveyed), check } satisfies LineSurvey);
+}
+
+export async function places(
+  { sent, roadsFile }: Sent,
+  structuresNumbered: (numbers: string[]) => Promise<KnownStructure[]>,
+) {
+  const { points, words: texts } = checkedBody(placesRequestSchema, sent);
+  const structures = await structuresNumbered(
+    texts.flatMap((text) => germany.structureNumberIn(text) ?? []),
+  );
+  const surveyed = surveyLine(openRoads(roadsFile), points);
+  return toJson(
+    texts.map((text): PlaceAnswer => {
+      const words = germany.readPlaceWords(text);
+      const problem = words ? 'notOnLine' : 'unreadable';
+      return placeOnLine(surveyed, words, structures) ?? { problem };
+    }),
+  );
 }

@@ -1,8 +1,10 @@
 import { MessageChannel, type MessagePort } from 'node:worker_threads';
 import { Piscina } from 'piscina';
 import { ApiError } from '../errors';
+import type { Helper, Job } from './job';
 import { threadExecArgv, threadFile } from './launch';
-import { inCompanysTurn, THREADS } from './turns';
+import { outcomeOf, valueOf } from './outcome';
+import { inCompanysTurn, THREADS, type Lane } from './turns';
 
 const TIME_LIMIT_MS = 120_000;
 const HEAP_LIMIT_MB = 1024;
@@ -11,75 +13,62 @@ const HEAP_LIMIT_MB = 1024;
 const GROWTH_LIMIT_BYTES = 1.5 * 2 ** 30;
 const WATCH_INTERVAL_MS = 100;
 
-/** The input of a task that says how far it is. Each report starts its time limit anew. */
-export interface Reporting {
-  progress?: MessagePort;
-}
+const pools: Partial<Record<Lane, Piscina>> = {};
+let runningCount = 0;
 
-let pool: Piscina | undefined;
-
-/** Threads share one measure of memory, so tasks that run together share their allowances. */
-function watchMemory(threads: Piscina, onExcess: () => void) {
-  const before = process.memoryUsage.rss();
-  let mostBusy = 1;
-  return setInterval(() => {
-    mostBusy = Math.max(mostBusy, threads.threads.length - threads.idleThreads);
-    if (process.memoryUsage.rss() - before > mostBusy * GROWTH_LIMIT_BYTES) onExcess();
-  }, WATCH_INTERVAL_MS);
-}
-
-/**
- * Runs the default export of a `*.task.ts` file off the event loop:
- * `runTask<typeof release>('services/release.task', draft)`. A thrown error arrives with its
- * message only, so a task returns its refusals as values.
- * @param sourcePath below `backend/src`, without the extension
- */
-export const runTask = <Task extends (input: never) => unknown>(
-  sourcePath: `${string}.task`,
-  input: Parameters<Task>[0],
-  onProgress?: (progress: never) => void,
-): Promise<Awaited<ReturnType<Task>>> =>
-  inCompanysTurn(() => runLimited(sourcePath, input, onProgress));
-
-async function runLimited(
-  sourcePath: string,
-  input: unknown,
-  onProgress?: (progress: never) => void,
-) {
-  pool ??= new Piscina({
+const poolOf = (lane: Lane) =>
+  (pools[lane] ??= new Piscina({
+    filename: threadFile('workers/job.worker'),
     minThreads: 0,
     maxThreads: THREADS,
     idleTimeout: 300_000,
     execArgv: threadExecArgv,
     resourceLimits: { maxOldGenerationSizeMb: HEAP_LIMIT_MB },
-  });
+  }));
+
+/** Threads share one measure of memory, so tasks that run together share their allowances. */
+function watchMemory(onExcess: () => void) {
+  const before = process.memoryUsage.rss();
+  let mostBusy = 1;
+  return setInterval(() => {
+    mostBusy = Math.max(mostBusy, runningCount);
+    if (process.memoryUsage.rss() - before > mostBusy * GROWTH_LIMIT_BYTES) onExcess();
+  }, WATCH_INTERVAL_MS);
+}
+
+/** Each call of the helper starts the job's time limit anew. */
+async function runLimited(lane: Lane, job: Job, helper?: Helper) {
   const stop = new AbortController();
   const { signal } = stop;
   const deadline = setTimeout(() => stop.abort(), TIME_LIMIT_MS);
-  const watch = watchMemory(pool, () => stop.abort());
-  const channel = onProgress && new MessageChannel();
-  channel?.port1.on('message', (progress) => {
+  const watch = watchMemory(() => stop.abort());
+  const channel = helper && new MessageChannel();
+  channel?.port1.on('message', async (asked: { question: never[]; reply: MessagePort }) => {
     deadline.refresh();
-    onProgress!(progress as never);
+    asked.reply.postMessage(await outcomeOf(() => helper!(...asked.question)));
   });
+  runningCount++;
   try {
-    return await pool.run(channel ? { ...(input as object), progress: channel.port2 } : input, {
-      filename: threadFile(sourcePath),
-      signal,
-      transferList: channel && ([channel.port2] as never),
-    });
+    const transferList = channel && ([channel.port2] as never);
+    return valueOf(await poolOf(lane).run({ job, port: channel?.port2 }, { signal, transferList }));
   } catch (error) {
     const outOfMemory = (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';
     if (!signal.aborted && !outOfMemory) throw error;
     throw new ApiError(413, 'tooLarge', 'This takes more time or memory than the server allows.');
   } finally {
+    runningCount--;
     channel?.port1.removeAllListeners('message').close();
     clearTimeout(deadline);
     clearInterval(watch);
   }
 }
 
+export const runInThread = (lane: Lane, job: Job, helper?: Helper) =>
+  inCompanysTurn(lane, () => runLimited(lane, job, helper));
+
 export async function stopTasks() {
-  await pool?.destroy();
-  pool = undefined;
+  for (const lane of Object.keys(pools) as Lane[]) {
+    await pools[lane]!.destroy();
+    delete pools[lane];
+  }
 }

@@ -10,19 +10,18 @@ test('with the router away, planning and releasing wait while driving goes on', 
   const office = await signIn('dispatcher');
   const { routePoints } = ok(await office.get(`/permits/${permitId}/bundle`));
   const plan = () => office.post('/route/leg', { from: routePoints[0], to: routePoints.at(-1) });
-  const { router } = context.region;
+  const { router, valhalla } = context.region;
 
   const working = { ...router };
-  Object.assign(
-    router,
-    createRouter(() => Promise.reject(new RoutingError('unavailable'))),
-  );
+  context.region.valhalla = () => Promise.reject(new RoutingError('unavailable'));
+  Object.assign(router, createRouter(context.region.valhalla));
   expect(outcome(await plan())).toBe('503 unavailable');
   expect(outcome(await revise(office, permitId))).toBe('503 unavailable');
   expect(ok(await office.get(`/permits/${permitId}/bundle`)).permit.revision).toBe(1);
   expect(outcome(await office.post('/trips', tripRecord(permitId)))).toBe('204');
 
   Object.assign(router, working);
+  context.region.valhalla = valhalla;
   expect(outcome(await plan())).toBe('200');
   expect(ok(await revise(office, permitId)).revision).toBe(2);
 });

@@ -1,11 +1,13 @@
 import { afterAll, expect, test, vi } from 'vitest';
-import { runTask, stopTasks } from '../../src/workers/pool';
+import { stopTasks } from '../../src/workers/pool';
+import { tasksOf } from '../../src/workers/tasks';
 import { inCompanysTurn, servedCompany } from '../../src/workers/turns';
 
 vi.setConfig({ testTimeout: 60_000 });
 afterAll(stopTasks);
 
-const run = (wants: string) => runTask('../test/support/greedy.task', wants as never);
+const run = (wants: string) =>
+  tasksOf<any>('../test/support/greedy.task', 'slow')('default', wants);
 const REFUSED = { status: 413, code: 'tooLarge' };
 
 test('a task that runs past two minutes is stopped, and the next one runs', async () => {
@@ -20,7 +22,7 @@ test('a task that runs past two minutes is stopped, and the next one runs', asyn
 test("a company's backlog neither holds up another company nor grows without end", async () => {
   let finish;
   const slow = new Promise((resolve) => (finish = resolve));
-  const asBusy = () => servedCompany.run('busy', () => inCompanysTurn(() => slow));
+  const asBusy = () => servedCompany.run('busy', () => inCompanysTurn('long', () => slow));
   const backlog = Array.from({ length: 200 }, asBusy);
   expect(await servedCompany.run('other', () => run('nothing'))).toBe('done');
   await expect(asBusy()).rejects.toMatchObject({ status: 429, details: { retryAfterS: 10 } });

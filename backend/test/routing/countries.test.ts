@@ -1,7 +1,7 @@
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 import { expect, test, vi } from 'vitest';
-import { localValhalla } from '../../src/geo/routing/valhalla/client';
+import { localValhalla } from '../../src/geo/routing/valhalla/local';
 import { drawChoice, ROAD, routerOver, scratchDir, truck } from './fixtures';
 
 const actors = vi.hoisted((): WeakRef<object>[] => []);

@@ -8,7 +8,7 @@ import { buildRegion } from '../../src/geo/region/build-region';
 import { PART_FOLDERS } from '../../src/geo/region/parts';
 import { writeOsm } from '../../src/geo/region/write-osm';
 import { createRouter } from '../../src/geo/routing/router';
-import { localValhalla } from '../../src/geo/routing/valhalla/client';
+import { localValhalla } from '../../src/geo/routing/valhalla/local';
 
 export const ROAD = { highway: 'secondary', maxspeed: '50' };
 

@@ -3,10 +3,10 @@ import { readFile } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import { join, resolve } from 'node:path';
 import * as z from 'zod';
-import { openRoads, restAreasNear } from '../roads';
 import { createRouter } from '../routing/router';
 import type { Router } from '../routing/router.types';
-import { localValhalla, remoteValhalla, type Valhalla } from '../routing/valhalla/client';
+import { remoteValhalla, type Valhalla } from '../routing/valhalla/client';
+import { localValhalla } from '../routing/valhalla/local';
 import { openTiles, type TileArchive } from '../tiles';
 import { buildRegion, missingParts } from './build-region';
 import { obtainExtract, regionIdOf, splitSources } from './extract';
@@ -38,6 +38,8 @@ export interface Region {
   /** What the router calls. Its bare answers are not safe for a truck. */
   valhalla: Valhalla;
   tiles: TileArchive;
+  /** For `openTiles`. */
+  tilesFile: string;
   /** For `openPlaces`. */
   placesFile: string;
   /** For `openRoads`. */
@@ -98,17 +100,17 @@ export async function openRegion({
   const pathIn = (part: Part, file = '') => join(folder, PART_FOLDERS[part], file);
   const valhalla = valhallaUrl ? remoteValhalla(valhallaUrl) : localValhalla(pathIn('graph'));
   const roadsFile = pathIn('index', ROADS_FILE);
-  const tiles = await openTiles(tilesFile ?? pathIn('map', TILES_FILE));
+  const mapFile = tilesFile ?? pathIn('map', TILES_FILE);
+  const tiles = await openTiles(mapFile);
   return {
     id,
     name,
     folder,
     isPractice: !source,
-    router: createRouter(valhalla, (line, withinM) =>
-      restAreasNear(openRoads(roadsFile), line, withinM),
-    ),
+    router: createRouter(valhalla, roadsFile),
     valhalla,
     tiles,
+    tilesFile: mapFile,
     placesFile: pathIn('index', PLACES_FILE),
     roadsFile,
     close: () => tiles.close(),

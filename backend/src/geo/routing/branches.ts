@@ -1,5 +1,5 @@
 import type { LatLon } from '@otn/domain';
-import { inTurn, WITH_THE_TRAFFIC } from './trace';
+import { WITH_THE_TRAFFIC } from './trace';
 import type { Candidate } from './valhalla/answers.types';
 import { decodeShape, type Valhalla } from './valhalla/client';
 
@@ -41,9 +41,7 @@ export async function branchesAt(valhalla: Valhalla, junctions: LatLon[]): Promi
         node_snap_tolerance: 1,
         minimum_reachability: 0,
       }));
-    const found = await inTurn(() =>
-      valhalla('locate', { ...WITH_THE_TRAFFIC, locations, verbose: true }),
-    );
+    const found = await valhalla('locate', { ...WITH_THE_TRAFFIC, locations, verbose: true });
     for (const { edges } of found) {
       branches.push((edges ?? []).filter((road) => road.percent_along === 0).map(toBranch));
     }

@@ -9,7 +9,7 @@ import { joinTouching, roadChain, roadClasses, structures, TOUCHING_M } from './
 import { shapeTurns, turnThrough } from './shape-turns';
 import { findSideRoads } from './side-roads';
 import { withStays } from './stays';
-import { inTurn, unlessUnmatched } from './trace';
+import { unlessUnmatched } from './trace';
 import { decodeShape, type Valhalla } from './valhalla/client';
 
 /** A line stays within matching distance of a road for about this long after leaving it. */
@@ -41,7 +41,7 @@ function withoutSpurs(route: readonly RoutePoint[], turns: Maneuver[]): Maneuver
 
 async function matchedTurns(valhalla: Valhalla, route: readonly RoutePoint[], piece: Piece) {
   const query = { ...piece.query, ...WITH_TURNS };
-  const answer = await inTurn(() => valhalla('trace_route', query)).catch(unlessUnmatched);
+  const answer = await valhalla('trace_route', query).catch(unlessUnmatched);
   if (!answer) return shapeTurns(route, piece);
   const [{ shape, maneuvers }] = answer.trip.legs;
   const turns = toManeuvers(maneuvers, chainagesAlong(route, decodeShape(shape), piece.queryFromM));
@@ -54,7 +54,7 @@ async function matchedTurns(valhalla: Valhalla, route: readonly RoutePoint[], pi
 export async function describeRoute(
   valhalla: Valhalla,
   route: readonly RoutePoint[],
-  restPlaces: RestPlaces = () => [],
+  restPlaces: RestPlaces,
 ): Promise<RouteDescription> {
   const roads: MatchedRoad[] = [];
   const matched: Maneuver[] = [];

@@ -1,6 +1,6 @@
 import { placeAt, routeLengthM, type RoutePoint } from '@otn/domain';
 import type { Span } from './match';
-import { APPROVED, inTurn } from './trace';
+import { APPROVED } from './trace';
 import type { Candidate } from './valhalla/answers.types';
 import type { Valhalla } from './valhalla/client';
 
@@ -22,7 +22,7 @@ export async function endRoads(valhalla: Valhalla, route: readonly RoutePoint[],
     const exactly = { search_cutoff: ON_ROAD_M, node_snap_tolerance: 0, minimum_reachability: 0 };
     return { lat, lon, heading: Math.round(headingDeg) % 360, ...exactly };
   });
-  const found = await inTurn(() => valhalla('locate', { ...APPROVED, locations, verbose: true }));
+  const found = await valhalla('locate', { ...APPROVED, locations, verbose: true });
   return ends.flatMap(({ fromM, toM }, index): (Span & { road: Candidate })[] => {
     const road = found[index]?.edges?.[0];
     return road ? [{ fromM, toM, road }] : [];

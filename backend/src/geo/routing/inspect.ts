@@ -1,12 +1,11 @@
-import { routeLengthM } from '@otn/domain';
+import { measureRoute, routeLengthM } from '@otn/domain';
 import type { Inspection, InspectionRequest, LatLon, RouteSection } from '@otn/domain';
 import { endRoads } from './end-roads';
 import { exceededLimits, type Load } from './limits';
 import { matchLine, type MatchedRoad, type Span } from './match';
 import { roadName } from './maneuvers';
-import { measureInSlices } from './measure';
 import { joinTouching, roadChain, structures, toSection } from './sections';
-import { APPROVED, inTurn } from './trace';
+import { APPROVED } from './trace';
 import type { Candidate } from './valhalla/answers.types';
 import type { Valhalla } from './valhalla/client';
 
@@ -30,7 +29,7 @@ async function limitsOn(valhalla: Valhalla, roads: MatchedRoad[], load: Load) {
     node_snap_tolerance: 0,
     minimum_reachability: 0,
   }));
-  const found = await inTurn(() => valhalla('locate', { ...APPROVED, locations, verbose: true }));
+  const found = await valhalla('locate', { ...APPROVED, locations, verbose: true });
   return roads.flatMap((road, index) => {
     const candidate = found[index]?.edges?.find(({ edge_id }) => edge_id.value === road.id);
     return candidate ? exceededOn(toSection(road), candidate, load) : [];
@@ -42,7 +41,7 @@ export async function inspectRoute(
   valhalla: Valhalla,
   { points, vehicle }: InspectionRequest,
 ): Promise<Inspection> {
-  const route = await measureInSlices(points);
+  const route = measureRoute(points);
   const roads: MatchedRoad[] = [];
   const limits: Inspection['exceeded'] = [];
   for await (const { pieces } of matchLine(valhalla, route)) {

@@ -1,4 +1,5 @@
 import { MAX_ROUTED_WEIGHT_T } from '@otn/domain';
+import { ApiError } from '../../errors';
 
 export const MAX_ROUTE_M = 5_000_000;
 
@@ -11,11 +12,12 @@ const MESSAGES = {
   unavailable: 'The routing service cannot be reached.',
 };
 
-export class RoutingError extends Error {
+export class RoutingError extends ApiError {
   constructor(
-    readonly code: keyof typeof MESSAGES,
-    options?: ErrorOptions,
+    override readonly code: keyof typeof MESSAGES,
+    { cause }: ErrorOptions = {},
   ) {
-    super(MESSAGES[code], options);
+    super(code === 'unavailable' ? 503 : 422, code, MESSAGES[code]);
+    this.cause = cause;
   }
 }

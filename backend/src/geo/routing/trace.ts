@@ -1,7 +1,6 @@
 import { distanceM, placeAt, type RoutePoint } from '@otn/domain';
-import pLimit from 'p-limit';
+import { ApiError } from '../../errors';
 import { chainagesAlong } from './project';
-import { RoutingError } from './routing-error';
 import { decodeShape, type Valhalla } from './valhalla/client';
 
 /** The authority has approved the line, whatever the map says against it. */
@@ -34,12 +33,9 @@ const ATTRIBUTES = [
   'node.intersecting_edge.driveability',
 ];
 
-/** Matching gets two of Node's four I/O threads at most. Routes and files need the others. */
-export const inTurn = pLimit(2);
-
 /** Gives `undefined` where the line follows no road of the map. */
 export const unlessUnmatched = (error: unknown) => {
-  if (error instanceof RoutingError && error.code !== 'unavailable') return undefined;
+  if (error instanceof ApiError && error.code !== 'unavailable') return undefined;
   throw error;
 };
 
@@ -52,9 +48,7 @@ async function trace(
   const shape = samplesM.map((atM) => placeAt(route, atM)).map(({ lat, lon }) => ({ lat, lon }));
   const query = { ...MATCHING, ...rules, shape };
   const filters = { action: 'include', attributes: ATTRIBUTES };
-  const answer = await inTurn(() => valhalla('trace_attributes', { ...query, filters })).catch(
-    unlessUnmatched,
-  );
+  const answer = await valhalla('trace_attributes', { ...query, filters }).catch(unlessUnmatched);
   if (!answer) return undefined;
   const line = decodeShape(answer.shape);
   const chainagesM = chainagesAlong(route, line, samplesM[0]!);

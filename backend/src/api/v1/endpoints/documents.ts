@@ -36,7 +36,7 @@ const fileEndpoints: Endpoints = async (api, { context }) => {
       config,
       schema: {
         querystring: z.object({ fileName: fileNameSchema.default('permit.pdf') }),
-        response: { 200: permitSchema.extend({ hasText: z.boolean() }) },
+        response: { 200: permitSchema },
       },
     },
     (request, reply) =>

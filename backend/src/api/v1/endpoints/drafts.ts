@@ -4,13 +4,14 @@ import { setArchived } from '../../../services/archive.service';
 import {
   createDraft,
   deleteDraft,
+  draftJson,
   duplicatePermit,
-  readDraft,
   saveDraft,
 } from '../../../services/draft.service';
 import { releaseDraft, withdrawPermit } from '../../../services/release.service';
 import { idParams, type Endpoints } from '../../endpoints';
-import { checkPart } from '../../input';
+import { largeBody, sentBytes } from '../../input';
+import { sendJson } from '../../send-json';
 
 export const draftEndpoints: Endpoints = async (api, { context }) => {
   const config = { access: 'dispatcher' } as const;
@@ -21,24 +22,21 @@ export const draftEndpoints: Endpoints = async (api, { context }) => {
     createDraft(context, caller),
   );
 
-  api.get('/permits/:id/draft', { config, schema: { params } }, ({ caller, params }) =>
-    readDraft(context, caller, params.id),
+  api.get('/permits/:id/draft', { config, schema: { params } }, async ({ caller, params }, reply) =>
+    sendJson(reply, await draftJson(context, caller, params.id)),
   );
 
   api.put(
     '/permits/:id/draft',
     {
-      config: { ...config, checksBodyItself: true },
-      validatorCompiler: (part) =>
-        part.httpPart === 'body' ? () => true : checkPart(part as never),
-      bodyLimit: LIMITS.routeFileBytes,
+      ...largeBody(LIMITS.routeFileBytes),
       schema: {
         params,
         body: versionedDraftSchema,
         response: { 200: versionedDraftSchema.pick({ version: true }) },
       },
     },
-    ({ caller, params, body }) => saveDraft(context, caller, params.id, String(body)),
+    (request) => saveDraft(context, request.caller, request.params.id, sentBytes(request)),
   );
 
   api.post(

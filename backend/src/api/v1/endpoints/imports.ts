@@ -7,7 +7,7 @@ import {
   registerImportSchema,
   routeFileSchema,
 } from '@otn/domain';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { ApiError, tooLarge } from '../../../errors';
 import { importConditionTable, importRegister, importRouteFile } from '../../../importers';
@@ -15,6 +15,7 @@ import { proposalAnswer } from '../../../importers/permit/proposal-answer';
 import { readPermit } from '../../../services/permit-reading.service';
 import { replaceRegister } from '../../../services/structure.service';
 import type { Endpoints } from '../../endpoints';
+import { sendJson } from '../../send-json';
 
 /** For a CSV file that is not Unicode. Excel saves in its region's code page. */
 const encodingSchema = z
@@ -46,17 +47,14 @@ export const importsEndpoints: Endpoints = async (api, { context }) => {
   api.post(
     '/route-files',
     { config, schema: { consumes, response: { 200: routeFileSchema } } },
-    async (request, reply) => {
-      const json = await importRouteFile(await uploadedFile(request));
-      return (reply as FastifyReply).type('application/json').send(json);
-    },
+    async (request, reply) => sendJson(reply, await importRouteFile(await uploadedFile(request))),
   );
 
   api.post(
     '/permit-files',
     { config, schema: { consumes, response: { 200: permitProposalSchema } } },
     async (request) => {
-      const { draft } = await readPermit(context, request.caller, await uploadedFile(request));
+      const draft = await readPermit(context, request.caller, await uploadedFile(request));
       return proposalAnswer(draft);
     },
   );

@@ -9,8 +9,10 @@ import {
   routeRequestSchema,
   truckRouteSchema,
 } from '@otn/domain';
-import { measureInSlices } from '../../../geo/routing/measure';
+import { matchSentLine } from '../../../services/line.service';
 import type { Endpoints } from '../../endpoints';
+import { largeBody, sentBytes } from '../../input';
+import { sendJson } from '../../send-json';
 
 /** One point as JSON, with every digit of a double. */
 const POINT_BYTES = 64;
@@ -40,23 +42,20 @@ export const routingEndpoints: Endpoints = async (api, { context }) => {
   api.post(
     '/route/inspect',
     {
-      config: { access: 'dispatcher' },
-      bodyLimit: LINE_BYTES,
+      ...largeBody(LINE_BYTES),
       schema: { body: inspectionRequestSchema, response: { 200: inspectionSchema } },
     },
-    ({ body }) => router.inspect(body),
+    async (request, reply) =>
+      sendJson(reply, await matchSentLine(context, 'inspection', sentBytes(request))),
   );
 
   api.post(
     '/route/guidance',
     {
-      config: { access: 'dispatcher' },
-      bodyLimit: LINE_BYTES,
+      ...largeBody(LINE_BYTES),
       schema: { body: guidanceRequestSchema, response: { 200: routeGuidanceSchema } },
     },
-    async ({ body }) => {
-      const routePoints = await measureInSlices(body.points);
-      return { routePoints, ...(await router.describe(routePoints)) };
-    },
+    async (request, reply) =>
+      sendJson(reply, await matchSentLine(context, 'guidance', sentBytes(request))),
   );
 };

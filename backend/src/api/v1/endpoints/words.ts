@@ -1,14 +1,9 @@
 import {
-  guidanceRequestSchema,
-  LIMITS,
   lineFromWordsSchema,
   lineSurveySchema,
   placeAnswerSchema,
   routeTextSchema,
   structureCountSchema,
-  type LineFromWords,
-  type LineSurvey,
-  type PlaceAnswer,
 } from '@otn/domain';
 import * as z from 'zod';
 import {
@@ -16,17 +11,20 @@ import {
   knownStructures,
   replaceRegister,
 } from '../../../services/structure.service';
-import type { WordsJob, default as readWords } from '../../../services/words.task';
-import { runTask } from '../../../workers/pool';
+import { placesRequestSchema, surveyRequestSchema } from '../../../services/words-requests';
+import type * as tasks from '../../../services/words.task';
+import { tasksOf } from '../../../workers/tasks';
 import type { Endpoints } from '../../endpoints';
+import { largeBody, sentBytes } from '../../input';
+import { sendJson } from '../../send-json';
 import { LINE_BYTES } from './routing';
+
+const run = tasksOf<typeof tasks>('services/words.task', 'slow');
 
 export const wordsEndpoints: Endpoints = async (api, { context }) => {
   const { roadsFile, placesFile } = context.region;
   const index = { roadsFile, placesFile };
   const config = { access: 'dispatcher' } as const;
-  const ask = <Answer>(job: WordsJob) =>
-    runTask<typeof readWords>('services/words.task', job) as Promise<Answer>;
 
   api.post(
     '/route/from-words',
@@ -38,39 +36,39 @@ export const wordsEndpoints: Endpoints = async (api, { context }) => {
         response: { 200: lineFromWordsSchema },
       },
     },
-    ({ body }) => ask<LineFromWords>({ ...index, ask: 'line', text: body }),
+    async ({ body }, reply) => sendJson(reply, await run('line', { ...index, text: body })),
   );
 
   api.post(
     '/route/survey',
     {
-      config,
-      bodyLimit: LINE_BYTES,
+      ...largeBody(LINE_BYTES),
       schema: {
         summary: "A line's road kilometres, and how it compares with a route's text",
-        body: guidanceRequestSchema.extend({ text: routeTextSchema.optional() }),
+        body: surveyRequestSchema,
         response: { 200: lineSurveySchema },
       },
     },
-    ({ body }) => ask<LineSurvey>({ ...index, ask: 'survey', ...body }),
+    async (request, reply) =>
+      sendJson(reply, await run('survey', { ...index, sent: sentBytes(request) })),
   );
 
   api.post(
     '/route/places',
     {
-      config,
-      bodyLimit: LINE_BYTES,
+      ...largeBody(LINE_BYTES),
       schema: {
         summary: "Where on a line a permit's words for places lie",
-        body: guidanceRequestSchema.extend({
-          words: z.array(z.string().max(LIMITS.conditionChars)).max(LIMITS.conditions),
-        }),
+        body: placesRequestSchema,
         response: { 200: z.array(placeAnswerSchema) },
       },
     },
-    async ({ body, caller }) => {
-      const structures = await knownStructures(context, caller, body.words);
-      return ask<PlaceAnswer[]>({ ...index, ask: 'places', ...body, structures });
+    async (request, reply) => {
+      const structures = (numbers: string[]) => knownStructures(context, request.caller, numbers);
+      return sendJson(
+        reply,
+        await run('places', { ...index, sent: sentBytes(request) }, structures),
+      );
     },
   );
 

@@ -1,1 +1,0 @@
-export { transferRecordPdf as default } from './transfer-record';
