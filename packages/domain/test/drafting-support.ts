@@ -110,3 +110,19 @@ export const anyCorners = fc
   .filter((corners) => corners.length > 2);
 
 export const anyShare = fc.integer({ min: 0, max: 1000 }).map((thousandths) => thousandths / 1000);
+
+export const straight = routeVia([
+  [0, 0],
+  [5000, 0],
+]);
+
+export const bothWays = routeVia([
+  [0, 0],
+  [2000, 0],
+  [0, 0],
+]);
+
+export const change = (draft: Draft, index: number, values): Draft => ({
+  ...draft,
+  conditions: draft.conditions.map((each, at) => (at === index ? { ...each, ...values } : each)),
+});

@@ -1,3 +1,4 @@
+import { lettersOf, type LetterSpan } from '../drafting/passages';
 import type { Line } from './page.types';
 
 /** The share of a page's height, at its top and bottom, in which heads and footers stand. */
@@ -62,15 +63,33 @@ export function markFurniture(sheets: Line[][]) {
 
 const squeezed = (text: string) => text.normalize().replace(/\s/g, '');
 
-/** Text that was selected over a page break, without the footer and head that stand in between. */
-export function withoutFurniture(selected: string, lines: readonly Line[]): string {
+function isFurnitureOf(lines: readonly Line[]) {
   const furniture = new Set(
     lines
       .filter((line) => line.furniture)
       .flatMap((line) => [line, ...line.cells].map(({ text }) => squeezed(text))),
   );
+  return (text: string) => furniture.has(squeezed(text));
+}
+
+/** Text that was selected over a page break, without the footer and head that stand in between. */
+export function withoutFurniture(selected: string, lines: readonly Line[]): string {
+  const isFurniture = isFurnitureOf(lines);
   return selected
     .split('\n')
-    .filter((line) => !furniture.has(squeezed(line)))
+    .filter((line) => !isFurniture(line))
     .join('\n');
+}
+
+/** Where `withoutFurniture` would leave something out of these pages' texts. */
+export function furnitureSpans(texts: readonly string[], lines: readonly Line[]): LetterSpan[] {
+  let to = 0;
+  return texts.flatMap((text, index) => {
+    const isFurniture = isFurnitureOf(lines.filter(({ sheet }) => sheet.page === index + 1));
+    return text.split('\n').flatMap((line) => {
+      const from = to;
+      to += lettersOf(line).length;
+      return isFurniture(line) ? { from, to } : [];
+    });
+  });
 }

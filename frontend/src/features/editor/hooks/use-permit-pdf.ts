@@ -1,5 +1,5 @@
 import { type Draft, findPassages, lettersOf, type PermitDetails } from '@otn/domain';
-import { layOut, type PageText } from '@otn/domain/pages';
+import { furnitureSpans, layOut } from '@otn/domain/pages';
 import { useQuery } from '@tanstack/react-query';
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { useMemo, useState } from 'react';
@@ -11,7 +11,7 @@ import { guessLanguage } from '../services/language';
 type TextContent = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
 
 /** `getTextContent` fails in WebKit, whose streams are not async-iterable. */
-async function readText(page: PDFPageProxy): Promise<PageText> {
+async function readText(page: PDFPageProxy) {
   const reader = (page.streamTextContent() as ReadableStream<TextContent>).getReader();
   const items: TextContent['items'] = [];
   for (let part = await reader.read(); !part.done; part = await reader.read()) {
@@ -21,14 +21,18 @@ async function readText(page: PDFPageProxy): Promise<PageText> {
 }
 
 async function readPages(pdf: PDFDocumentProxy) {
-  const pages: PageText[] = [];
+  const pages = [];
   for (let number = 1; number <= pdf.numPages; number++) {
     pages.push(await readText(await pdf.getPage(number)));
   }
-  const texts = pages.map(({ items }) => items.map(({ str }) => str).join(' '));
+  const texts = pages.map(({ items }) =>
+    items.map(({ str, hasEOL }) => str + (hasEOL ? '\n' : ' ')).join(''),
+  );
+  const lines = layOut(pages);
   return {
     letters: texts.map(lettersOf),
-    lines: layOut(pages),
+    lines,
+    furniture: furnitureSpans(texts, lines),
     language: guessLanguage(texts.join(' ')),
   };
 }
@@ -62,7 +66,10 @@ export function usePermitPdf(
     lines: text?.lines ?? [],
     /** For a new condition whose own words are too few to tell. */
     language: conditions.at(-1)?.language ?? text?.language ?? 'de',
-    passages: useMemo(() => text && findPassages(text.letters, conditions), [text, conditions]),
+    passages: useMemo(
+      () => text && findPassages(text.letters, conditions, text.furniture),
+      [text, conditions],
+    ),
     page,
     showPage: (number: number, y?: number) => setPage({ number, y }),
   };
