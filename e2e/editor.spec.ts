@@ -58,27 +58,6 @@ test('edits are saved, undone, kept through an outage, and never overwritten uns
   await expect
     .poll(async () => (await draft()).cover)
     .toMatchObject({ title: 'Mine', haulier: 'Their haulier' });
-
-  // Two tabs are closed during an outage, each with an edit of its own.
-  const context = page.context();
-  const address = page.url();
-  const second = await context.newPage();
-  await second.goto(address);
-  await draftSaved(second);
-  await context.route('**/draft', (route) => route.abort());
-  await title.fill('First tab');
-  await second.getByLabel('Haulier').fill('Second tab');
-  for (const tab of [page, second]) {
-    await expect(tab.getByText('Not saved yet.')).toBeVisible();
-    await tab.close();
-  }
-  await context.unroute('**/draft');
-  const third = await context.newPage();
-  await third.goto(address);
-  await button(third, 'Go on with both').click();
-  await expect
-    .poll(async () => (await draft()).cover)
-    .toMatchObject({ title: 'First tab', haulier: 'Second tab' });
 });
 
 test('a dragged condition moves, and one that a new route leaves behind blocks release', async ({
@@ -184,6 +163,39 @@ test('where the route passes a place twice, the dispatcher says which pass', asy
   await page.mouse.click(place.x, place.y);
   await page.getByRole('button', { name: /^Pass 2/ }).click();
   await expect.poll(async () => (await draft()).conditions.at(-1).chainageM).toBeCloseTo(1_300, -1);
+});
+
+test('a refused entry stays through a change of part, and when the server refuses it late', async ({
+  page,
+  server,
+}) => {
+  await openEditor(page, server, 'route');
+  await button(page, 'Add route part').click();
+  await page.keyboard.press('Escape');
+  const parts = page.getByTestId('part-bar').getByRole('radio');
+  await parts.first().click();
+  await goToStep(page, 'Conditions');
+  await page.getByTestId('draft-condition').last().click();
+  const place = page.getByLabel('Place', { exact: true });
+  await place.fill('999999');
+  await parts.last().click();
+  await expect(place).toBeFocused();
+  await expect(place).toHaveValue('999999');
+
+  let answer = () => {};
+  const answering = new Promise<void>((resolve) => (answer = resolve));
+  await page.context().route('**/route/places', (route) => answering.then(() => route.continue()));
+  await place.fill('K 9, km 1,0');
+  await goToStep(page, 'Release');
+  await expect(page.getByText('Looking for the place…')).toBeVisible();
+  answer();
+  await expect(page.getByRole('alert')).toContainText('not found on the route');
+  await expect(place).toBeFocused();
+
+  // Words that are taken let the step change after all.
+  await place.fill('A 77, km 42,0');
+  await goToStep(page, 'Release');
+  await expect(button(page, 'Release this revision')).toBeVisible();
 });
 
 test('Cancel adds no condition, whatever place was typed', async ({ page, server }) => {

@@ -69,6 +69,25 @@ test('the permit list pages, filters by keyboard and reloads with its filters', 
   expect(await call('GET', '/permits?status=draft')).toHaveLength(25);
 });
 
+test("the list follows what others do, and takes no hotspot's answer for the server's", async ({
+  page,
+  context,
+  server,
+}) => {
+  const { permit } = await server.demoBundle();
+  const call = await server.as(DISPATCHER);
+  await signIn(page, DISPATCHER, { at: '/office/permits' });
+  await expect(rows(page, 'Permits')).toHaveCount(1);
+  await call('POST', '/permits');
+  await call('POST', `/permits/${permit.id}/withdraw`);
+  await expect(rows(page, 'Permits')).toHaveCount(2);
+  await expect(page.getByRole('table')).toContainText('Withdrawn');
+
+  await context.route('**/api/v1/**', (route) => route.fulfill({ json: [{ hotspot: true }] }));
+  await expect(page.getByText('the server cannot be reached')).toBeVisible();
+  await expect(rows(page, 'Permits')).toHaveCount(2);
+});
+
 test('a permit is shared, printed, revoked and withdrawn, and a dropped PDF opens a draft', async ({
   page,
   server,
@@ -133,6 +152,8 @@ test('a running trip follows its records, and ends in a report', async ({ page, 
 
   await driver('POST', '/trips', { ...trip, state: 'finished', endedAt: at, version: 1 });
   await expect(page.getByText('Finished')).toBeVisible();
+  await page.reload();
+  await expect(page.locator('[data-testid=map][data-tiles]')).toBeVisible();
   await expectAccessible(page);
   expect(String(await download(page, 'Report (CSV)'))).toContain('"Left the route",800');
   expect(String(await download(page, 'Report (PDF)'))).toMatch(/^%PDF/);

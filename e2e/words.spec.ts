@@ -25,6 +25,9 @@ test("a route and its places come from the permit's words", async ({ page, serve
   await words.fill(TEXT.replace('L 310', 'Ostring - L 310'));
   await expect(page.getByText('9 of 10 roads and junctions')).toBeVisible();
 
+  await goToStep(page, 'Release');
+  await expect(page.getByRole('alert')).toContainText('9 of 10 roads and junctions');
+
   await goToStep(page, 'Conditions');
   await button(page, 'Type a condition').click();
   await page.getByLabel('Official wording').fill('Alleinfahrt');

@@ -1,17 +1,12 @@
 import type { PermitDetails } from '@otn/domain';
 import { keepDocument } from '@/data/files/keep-document';
-import { backoffMs } from '@/lib/backoff';
-import { failureOf, type Failure } from '@/lib/failure';
-import { setAlarm } from '@/lib/scheduler';
+import { failureOf } from '@/lib/failure';
 import { store } from '@/store';
 import { itemRefused, itemRemoved, type OutboxItem } from '@/store/slices/outbox.slice';
 import { detailsReceived } from '@/store/slices/permits.slice';
 import { deliver, targetOf } from './deliver.service';
-
-/** Failures that say nothing against the item itself. */
-const isPassing = ({ code, status }: Failure) =>
-  ['offline', 'cancelled', 'subscription'].includes(code) ||
-  (status !== undefined && (status >= 500 || [401, 408, 429].includes(status)));
+import { sendDrafts } from './draft-lane';
+import { createLane, isPassing } from './lane';
 
 /** The copy takes in an uploaded file, unless the server found it to be of another type. */
 function keepSentFile(item: OutboxItem, { documents }: PermitDetails) {
@@ -49,33 +44,8 @@ async function sendAll(pending: () => OutboxItem[]): Promise<boolean> {
   return mustRetry;
 }
 
-function createLane(pending: () => OutboxItem[]) {
-  let running: Promise<void> | undefined;
-  let isAskedAgain = false;
-  let failures = 0;
-  let cancelRetry: (() => void) | undefined;
-
-  async function run() {
-    cancelRetry?.();
-    let mustRetry;
-    do {
-      isAskedAgain = false;
-      mustRetry = await sendAll(pending);
-    } while (isAskedAgain);
-    running = undefined;
-    failures = mustRetry ? failures + 1 : 0;
-    if (mustRetry) cancelRetry = setAlarm(backoffMs(failures), send);
-  }
-
-  function send() {
-    isAskedAgain = true;
-    return (running ??= run());
-  }
-  return send;
-}
-
 // Trip records have a lane of their own, so that a long upload does not hold them up.
-export const sendRecords = createLane(() => store.getState().outbox.records);
-export const sendEdits = createLane(() => store.getState().outbox.edits);
+export const sendRecords = createLane(() => sendAll(() => store.getState().outbox.records));
+export const sendEdits = createLane(() => sendAll(() => store.getState().outbox.edits));
 
-export const sendOutbox = () => Promise.all([sendRecords(), sendEdits()]);
+export const sendOutbox = () => Promise.all([sendRecords(), sendEdits(), sendDrafts()]);

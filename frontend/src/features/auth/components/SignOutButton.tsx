@@ -4,6 +4,7 @@ import { Button, ConfirmDialog, Notice, Stack } from '@/components/ui';
 import { useErrorText } from '@/i18n';
 import { useAppSelector } from '@/store';
 import { selectRunningTrip } from '@/store/slices/trip.slice';
+import { useHasUnsent } from '../hooks/use-has-unsent';
 import { useSignOut } from '../hooks/use-session';
 
 /** Asks first where signing out would remove offline permits or leave something unsent. */
@@ -12,7 +13,7 @@ export function SignOutButton() {
   const errorText = useErrorText();
   const [isAsking, setAsking] = useState(false);
   const hasCopies = useAppSelector(({ offline }) => Object.keys(offline.copies).length > 0);
-  const hasUnsent = useAppSelector(({ outbox }) => outbox.edits.length + outbox.records.length > 0);
+  const hasUnsent = useHasUnsent();
   const isOnTrip = useAppSelector((state) => !!selectRunningTrip(state));
   const { mutate, error, isPending } = useSignOut(() => setAsking(false));
   const mustAsk = !isOnTrip && (hasCopies || hasUnsent);

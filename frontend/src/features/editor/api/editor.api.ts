@@ -1,27 +1,22 @@
 import {
   conditionTableSchema,
   documentSchema,
-  DRAFT_FORMAT,
   draftSchema,
   inspectionSchema,
-  isNewerFormat,
   permitSchema,
   plannedLegSchema,
   routeFileSchema,
   routeGuidanceSchema,
-  versionedDraftSchema,
   type InspectionRequest,
   type LatLon,
   type Pen,
-  type VersionedDraft,
 } from '@otn/domain';
 import { randomUUID } from 'expo-crypto';
-import * as z from 'zod';
+import type * as z from 'zod';
 import { bodyOf } from '@/api/answers';
 import { permitPath } from '@/api/permits.api';
 import { whileReading, type PermitProgress } from '@/api/reading';
 import { transfer } from '@/api/transfer';
-import { AppError } from '@/lib/failure';
 
 /** For the calls that make the server read or match up to 200,000 points before it answers. */
 export const SLOW_MS = 120_000;
@@ -37,19 +32,6 @@ export function formOf(file: Blob) {
   const form = new FormData();
   form.append('file', file);
   return form;
-}
-
-export async function fetchDraft(permitId: string): Promise<VersionedDraft> {
-  const answer = await transfer({ url: `${permitPath(permitId)}/draft` });
-  const { draft } = bodyOf(z.object({ draft: z.unknown() }), answer);
-  // A page that was opened before an upgrade would save the draft without what it does not know.
-  if (isNewerFormat(draft, DRAFT_FORMAT)) throw new AppError('newerFormat');
-  return bodyOf(versionedDraftSchema, answer);
-}
-
-export async function putDraft(permitId: string, data: VersionedDraft) {
-  const answer = await transfer({ method: 'put', url: `${permitPath(permitId)}/draft`, data });
-  return bodyOf(versionedDraftSchema.pick({ version: true }), answer);
 }
 
 export const releaseDraft = (permitId: string, version: number) =>

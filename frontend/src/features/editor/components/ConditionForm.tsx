@@ -13,7 +13,6 @@ import { Button, Card, Choice, IconButton, Row, TextField, Toggle } from '@/comp
 import { useReadAloud } from '@/features/voice/hooks/use-read-aloud';
 import { currentWording } from '@/runtime/speech/current-wording';
 import { useEditor } from '../hooks/use-editor';
-import { returnToRefusedEntry } from '../services/refused-entry';
 import { ConditionParts } from './ConditionParts';
 import { EntryField } from './EntryField';
 import { LanguageSelect } from './LanguageSelect';
@@ -131,7 +130,7 @@ export function ConditionForm({ condition }: { condition: DraftCondition }) {
           variant="soft"
           label={t('condition.done')}
           style={{ flex: 1 }}
-          onPress={() => returnToRefusedEntry() || conditions.select(undefined)}
+          onPress={() => conditions.select(undefined)}
         />
       </Row>
     </Card>

@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { flushSync } from 'react-dom';
 import { TextField } from '@/components/ui';
 import type { TextFieldProps } from '@/components/ui/TextField';
+import { awaitEntry } from '../services/refused-entry';
 
 interface EntryFieldProps extends TextFieldProps {
   value: string;
@@ -20,14 +22,16 @@ export function EntryField({ value, take, ...field }: EntryFieldProps) {
       value={typed?.text ?? value}
       error={typed?.problem}
       onChangeText={(text) => setTyped({ text, over: value })}
-      // Enter leaves the field too.
+      // Enter leaves the field too, and has a refused entry judged again.
+      onSubmitEditing={() => setTyped((now) => now && { ...now, problem: undefined })}
       onBlur={() => {
-        if (!typed) return;
+        if (!typed || typed.problem) return;
         const settle = (problem?: string) =>
           setTyped((now) => (now !== typed ? now : problem ? { ...typed, problem } : undefined));
         // A refusal that needs no server is shown before the press that left the field lands.
         const answer = take(typed.text.trim());
-        if (answer instanceof Promise) void answer.then(settle);
+        if (answer instanceof Promise)
+          awaitEntry(answer.then((problem) => flushSync(() => settle(problem))));
         else settle(answer);
       }}
     />

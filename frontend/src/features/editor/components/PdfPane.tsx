@@ -5,9 +5,11 @@ import { EmptyState, ErrorState, Loading, Notice, Row, Text } from '@/components
 import { PdfView } from '@/features/documents/components/PdfView';
 import { makeStyles, useTheme } from '@/theme';
 import { sourceMarksCss } from '../services/source-marks';
+import type { Quote } from '../hooks/use-condition-editing';
 import { useEditor } from '../hooks/use-editor';
 import { guessLanguage } from '../services/language';
 import { rangesOn, selectedPassage } from '../services/pdf-text';
+import { leavingForm } from '../services/refused-entry';
 import { FileButton } from './FileButton';
 
 const HIGHLIGHT = 'taken';
@@ -35,16 +37,19 @@ export function PdfPane() {
     CSS.highlights.set(HIGHLIGHT, new Highlight(...ranges));
   }, [layers, passages, letters, step]);
 
+  const quote = leavingForm((words: Quote) => {
+    if (step !== 'conditions') goTo('conditions');
+    conditions.select(undefined);
+    conditions.setAim({ quote: words });
+  });
+
   const takeSelection = useEffectEvent(() => {
     const passage = root.current && selectedPassage(root.current, pdf.lines);
     // On the other steps, words are selected to be copied.
     if (!passage || !['check', 'conditions', 'release'].includes(step)) return;
     const { isTooLong: isOver, ...words } = passage;
     setTooLong(isOver);
-    if (isOver) return;
-    if (step !== 'conditions') goTo('conditions');
-    conditions.select(undefined);
-    conditions.setAim({ quote: { ...words, language: guessLanguage(words.text) ?? pdf.language } });
+    if (!isOver) quote({ ...words, language: guessLanguage(words.text) ?? pdf.language });
   });
 
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { lineBetween, placeAt, readTypedPlace } from '@otn/domain';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui';
 import { useErrorText } from '@/i18n';
@@ -29,6 +29,8 @@ export function PlaceField({
   const finding = usePlaceFromWords(part);
   const { data: found, variables: words = '' } = finding;
   const isEnd = 'end' in aim && aim.end === 'end';
+  /** A choice settles the words in the field, also where the place stays as it was. */
+  const [choices, setChoices] = useState(0);
   const isShown = useRef(false);
   useEffect(() => {
     isShown.current = true;
@@ -47,9 +49,9 @@ export function PlaceField({
     if ('problem' in answer) return t(`words:place.${answer.problem}`);
     const extent = extentOf(answer);
     if (isEnd && extent.toM <= selected!.chainageM) return t('problem.endBeforeStart');
-    if (answer.doubt) show(lineBetween(points, extent.fromM, extent.toM));
-    else choose(text, extent);
-    return undefined;
+    if (!answer.doubt) return void choose(text, extent);
+    show(lineBetween(points, extent.fromM, extent.toM));
+    return t('condition.chooseBelow');
   }
 
   function take(text: string) {
@@ -71,8 +73,9 @@ export function PlaceField({
   return (
     <>
       <EntryField
+        key={choices}
         label={label}
-        hint={hint}
+        hint={finding.isPending ? t('condition.finding') : hint}
         placeholder={t('condition.placeHint')}
         value={chainageM === undefined ? '' : `${Math.round(chainageM)} m`}
         editable={points.length > 0}
@@ -87,7 +90,14 @@ export function PlaceField({
         }
       />
       {found && 'chainageM' in found && found.doubt && (
-        <PlaceChoices words={words} found={found} onChoose={(extent) => choose(words, extent)} />
+        <PlaceChoices
+          words={words}
+          found={found}
+          onChoose={(extent) => {
+            choose(words, extent);
+            setChoices(choices + 1);
+          }}
+        />
       )}
     </>
   );

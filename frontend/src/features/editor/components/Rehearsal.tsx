@@ -51,7 +51,7 @@ function PartRehearsal({ part, isNamed }: { part: PartDraft; isNamed: boolean })
         label={t('rehearsal.listen')}
         onPress={() => setPlaying(true)}
       />
-      <RouteQuirks partId={part.id} points={plan.routePoints} />
+      <RouteQuirks part={part} points={plan.routePoints} />
       {isPlaying && (
         <Modal aria-label={t('rehearsal.listen')} onRequestClose={stop}>
           <Simulation plan={plan} vehicleLengthM={part.vehicle.lengthM} onClose={stop} />

@@ -1,16 +1,14 @@
-import type { Draft } from '@otn/domain';
 import type { ReleaseBlocker } from '@otn/domain/release';
 import { rulesDoubt } from '@otn/domain/proposing';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListRow, Notice, Section, Toggle } from '@/components/ui';
-import { useErrorText } from '@/i18n';
+import { ListRow, Notice, Section } from '@/components/ui';
 import { useEditor, type Step } from '../hooks/use-editor';
-import { useRelease } from '../hooks/use-release';
 import { excerptOf } from '../services/excerpt';
 import { Rehearsal } from './Rehearsal';
 import { RuleReview } from './RuleReview';
 import { ShortList } from './ShortList';
+import { TextAgreement } from './TextAgreement';
+import { OtherAccountsEdits, UnsentEdits } from './UnsentEdits';
 
 function stepOf(blocker: ReleaseBlocker): Step {
   if ('conditionId' in blocker) return 'conditions';
@@ -50,13 +48,8 @@ function Blocker({ blocker }: { blocker: ReleaseBlocker }) {
 
 export function ReleaseStep() {
   const { t } = useTranslation('editor');
-  const errorText = useErrorText();
-  const { blockers, draft, details, session } = useEditor();
+  const { blockers, draft, details, reopen } = useEditor();
   const { id, revision, status } = details.permit;
-  // The word is given for the draft as it was. Any edit, such as another PDF, takes it back.
-  const [confirmed, setConfirmed] = useState<Draft>();
-  const isConfirmed = confirmed === draft;
-  const release = useRelease(id, session);
   const inReview = new Set(
     draft.conditions
       .filter((each) => rulesDoubt(each) === 'rulesUnconfirmed')
@@ -68,6 +61,10 @@ export function ReleaseStep() {
 
   return (
     <>
+      <UnsentEdits permitId={id} onOpen={reopen} />
+      <OtherAccountsEdits permitId={id} />
+      {status === 'withdrawn' && <Notice tone="warning" text={t('release.withdrawn')} />}
+      {revision > 0 && <Notice text={t('release.again')} />}
       {listed.length > 0 && (
         <Section title={t('release.blocked')}>
           <ShortList items={listed}>
@@ -75,24 +72,9 @@ export function ReleaseStep() {
           </ShortList>
         </Section>
       )}
+      <TextAgreement />
       <RuleReview />
       <Rehearsal />
-      <Toggle
-        checkbox
-        label={t('release.confirm')}
-        value={isConfirmed}
-        onChange={(isOn) => setConfirmed(isOn ? draft : undefined)}
-      />
-      {status === 'withdrawn' && <Notice tone="warning" text={t('release.withdrawn')} />}
-      {revision > 0 && <Notice text={t('release.again')} />}
-      {release.error && <Notice tone="danger" text={errorText(release.error)} />}
-      <Button
-        icon="checkmark-done"
-        label={t('release.go')}
-        disabled={blockers.length > 0 || !isConfirmed}
-        busy={release.isPending}
-        onPress={() => release.mutate()}
-      />
     </>
   );
 }

@@ -1,9 +1,10 @@
-import { lineBetween, routeLengthM, type RoutePoint } from '@otn/domain';
+import { lineBetween, routeLengthM, type DraftPart, type RoutePoint } from '@otn/domain';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Section, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { useEditor } from '../hooks/use-editor';
+import { useSurvey, verdictOf } from '../hooks/use-route-words';
 import { routeQuirks, type Quirk } from '../services/route-quirks';
 import { ShortList } from './ShortList';
 
@@ -12,17 +13,20 @@ const ICONS = { uTurn: 'return-down-back', loop: 'sync', doubled: 'swap-horizont
 const AROUND_M = 100;
 
 /** Names where a part's line turns back or meets itself. Each opens its place on the map. */
-export function RouteQuirks({ partId, points }: { partId: string; points: RoutePoint[] }) {
+export function RouteQuirks({ part, points }: { part: DraftPart; points: RoutePoint[] }) {
   const { t } = useTranslation('editor');
   const format = useFormat();
   const { goTo, goToPart, show } = useEditor();
   const line = useDeferredValue(points);
-  const quirks = routeQuirks(line);
+  const check = useSurvey(part).data?.check;
+  // A loop on a line that takes the text's way with no detour is a junction's ramp.
+  const isAsWorded = !!check && verdictOf(check).agrees;
+  const quirks = routeQuirks(line).filter(({ kind }) => kind !== 'loop' || !isAsWorded);
   if (quirks.length === 0) return null;
 
   function open({ fromM, toM }: Quirk) {
     goTo('route');
-    goToPart(partId);
+    goToPart(part.id);
     show(
       lineBetween(
         line,

@@ -185,7 +185,7 @@ export function RouteStep() {
         <ShortList items={doubts}>{(each) => <Doubt key={each.leg} {...each} />}</ShortList>
       )}
       <TextComparison />
-      <RouteQuirks partId={part.id} points={points} />
+      <RouteQuirks part={part} points={points} />
       <Findings />
     </>
   );

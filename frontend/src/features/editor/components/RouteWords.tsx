@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ErrorState, ListRow, Notice, Row, Section, TextField } from '@/components/ui';
 import { useErrorText, useFormat } from '@/i18n';
 import { useEditor } from '../hooks/use-editor';
-import { useLineFromWords } from '../hooks/use-route-words';
+import { useLineFromWords, verdictOf } from '../hooks/use-route-words';
 import { LineDoubts } from './LineDoubts';
 import { ShortList } from './ShortList';
 
@@ -18,13 +18,12 @@ function Comparison({ items, detours }: LineCheck) {
   const { t } = useTranslation('words');
   const format = useFormat();
   const { points, show } = useEditor();
-  const driven = items.filter(({ state }) => state === 'driven').length;
-  const agrees = driven > 0 && driven === items.length && detours.length === 0;
+  const { agrees, ...counts } = verdictOf({ items, detours });
   return (
     <Section title={t('check.title')}>
       <Notice
         tone={agrees ? 'success' : 'warning'}
-        text={t(agrees ? 'check.agrees' : 'check.differs', { driven, all: items.length })}
+        text={t(agrees ? 'check.agrees' : 'check.differs', counts)}
       />
       <ShortList items={detours}>
         {({ fromM, toM, insteadM }) => (

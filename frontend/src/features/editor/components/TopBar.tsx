@@ -4,7 +4,7 @@ import { Badge, Choice, IconButton, Row, Stack, Text } from '@/components/ui';
 import { useErrorText } from '@/i18n';
 import { makeStyles } from '@/theme';
 import { useEditor } from '../hooks/use-editor';
-import { returnToRefusedEntry } from '../services/refused-entry';
+import { leavingForm } from '../services/refused-entry';
 
 function SaveState() {
   const { t } = useTranslation('editor');
@@ -28,7 +28,7 @@ export function TopBar() {
         raised
         icon="chevron-back"
         label={t('common:back')}
-        onPress={() => router.navigate(`/office/permits/${details.permit.id}`)}
+        onPress={leavingForm(() => router.navigate(`/office/permits/${details.permit.id}`))}
       />
       <Stack grow gap="xs" style={styles.title}>
         <Text variant="strong" role="heading" aria-level={1} numberOfLines={1}>
@@ -55,7 +55,7 @@ export function TopBar() {
           label={t('steps.title')}
           options={steps.map((value) => ({ value, label: t(`steps.${value}`) }))}
           value={step}
-          onChange={(next) => returnToRefusedEntry() || goTo(next)}
+          onChange={goTo}
         />
       </Stack>
     </Row>

@@ -1,38 +1,43 @@
-import { useQuery } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { draftCalls } from '@/api/drafts.api';
 import { useLeaveWarning } from '@/components/forms/use-leave-warning';
+import { beginVisit } from '@/data/outbox/draft-visit.service';
 import { logged } from '@/lib/log';
 import { useAppSelector } from '@/store';
-import { fetchDraft, putDraft } from '../api/editor.api';
-import { openBackup } from '../services/draft-backup';
 import { type DraftSession, openDraftSession } from '../services/draft-session';
 
 async function open(userId: string, permitId: string) {
-  // The backup first: one that is gone by then has reached the server.
-  const backup = await openBackup(userId, permitId);
-  return openDraftSession(
-    {
-      fetch: () => fetchDraft(permitId),
-      put: (next) => putDraft(permitId, next),
-      ...backup,
-    },
-    await fetchDraft(permitId),
-  );
+  // The visit first: edits that are gone by then have reached the server.
+  const { resumed, keep, end } = await beginVisit(userId, permitId);
+  const server = draftCalls(userId, permitId);
+  try {
+    const base = resumed?.base ?? (await server.fetch());
+    const session = openDraftSession({ ...server, keep }, resumed ?? { base, draft: base.draft });
+    return { session, close: () => end(session.save) };
+  } catch (error) {
+    return { error, close: () => end() };
+  }
 }
 
-/** Loads a permit's draft once for each visit, with any edits that earlier visits left unsaved. */
+/** Opens a permit's draft, with any edits that an earlier visit left unsent. */
 export function useDraftSession(permitId: string) {
   const userId = useAppSelector((state) => state.account.user?.id ?? '');
-  return useQuery({
-    queryKey: ['draft-session', userId, permitId],
-    queryFn: () => open(userId, permitId),
-    staleTime: 'static',
-    gcTime: 0,
-    structuralSharing: false,
-  });
+  const [visits, setVisits] = useState(0);
+  const [opened, setOpened] = useState<{ session?: DraftSession; error?: unknown }>();
+  useEffect(() => {
+    let isWanted = true;
+    const opening = open(userId, permitId);
+    void opening.then((result) => isWanted && setOpened(result));
+    return () => {
+      isWanted = false;
+      setOpened(undefined);
+      void opening.then(({ close }) => close());
+    };
+  }, [userId, permitId, visits]);
+  return { ...opened, reopen: () => setVisits(visits + 1) };
 }
 
-/** Follows a session, and saves it whenever the page is hidden or left. */
+/** Follows a session, and saves it whenever the page is hidden or closed. */
 export function useDraftState(session: DraftSession) {
   const state = useSyncExternalStore(session.subscribe, session.getState);
   useLeaveWarning(state.draft !== state.base.draft);
@@ -49,10 +54,7 @@ export function useDraftState(session: DraftSession) {
     window.addEventListener('online', save, { signal });
     window.addEventListener('beforeunload', save, { signal });
     document.addEventListener('visibilitychange', save, { signal });
-    return () => {
-      listening.abort();
-      save();
-    };
+    return () => listening.abort();
   }, [session]);
   return state;
 }

@@ -5,6 +5,7 @@ import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { useChecking } from './use-checking';
 import type { DraftSession } from '../services/draft-session';
 import { partSession } from '../services/part-session';
+import { leavingForm } from '../services/refused-entry';
 import { useConditionEditing } from './use-condition-editing';
 import { useDraftState } from './use-draft-session';
 import { useFileImport } from './use-file-import';
@@ -24,8 +25,15 @@ export const STEPS = [
 ] as const;
 export type Step = (typeof STEPS)[number];
 
+interface Opened {
+  session: DraftSession;
+  details: PermitDetails;
+  /** Begins another visit, which takes over edits that were left unsent. */
+  reopen: () => void;
+}
+
 /** All that the editor's panes share. The step, part and chosen condition are kept in the address. */
-export function useEditorState(session: DraftSession, details: PermitDetails) {
+export function useEditorState({ session, details, reopen }: Opened) {
   const params = useLocalSearchParams<{ step?: string; part?: string; condition?: string }>();
   const state = useDraftState(session);
   const { draft } = state;
@@ -55,27 +63,37 @@ export function useEditorState(session: DraftSession, details: PermitDetails) {
     router.setParams({ step, part: namedPart, condition: conditions.selectedId });
   }, [step, namedPart, conditions.selectedId]);
 
+  function showPart(id: string) {
+    setPartId(id);
+    conditions.select(undefined);
+    selectVia(undefined);
+    show(measureDraft(partDraft(session.getState().draft, id).route));
+  }
+
+  function select(id: string | undefined) {
+    conditions.select(id);
+    // A condition that is clicked on the map becomes the item in hand.
+    const check =
+      id && step === 'check' && checking.checks.find(({ conditionId }) => conditionId === id);
+    if (check) checking.choose(check.id);
+  }
+
   return {
     ...state,
     session,
     details,
+    reopen,
     steps,
     step,
-    goTo(next: Step) {
+    goTo: leavingForm((next: Step) => {
       setStep(next);
       conditions.setAim(undefined);
       selectVia(undefined);
-    },
+    }),
     /** The route part that the vehicle, route and conditions steps show. */
     part,
     editPart: ofPart.edit,
-    goToPart(id: string) {
-      setPartId(id);
-      if (id === part.id) return;
-      conditions.select(undefined);
-      selectVia(undefined);
-      show(measureDraft(partDraft(session.getState().draft, id).route));
-    },
+    goToPart: (id: string) => (id === part.id ? setPartId(id) : leavingForm(showPart)(id)),
     shown,
     show,
     /** -1 if none is chosen. */
@@ -84,16 +102,16 @@ export function useEditorState(session: DraftSession, details: PermitDetails) {
     points: measureDraft(route),
     released,
     blockers,
-    checking,
+    checking: {
+      ...checking,
+      choose: leavingForm(checking.choose),
+      move: leavingForm(checking.move),
+      confirm: leavingForm(checking.confirm),
+    },
     conditions: {
       ...conditions,
-      select(id: string | undefined) {
-        conditions.select(id);
-        // A condition that is clicked on the map becomes the item in hand.
-        const check =
-          id && step === 'check' && checking.checks.find(({ conditionId }) => conditionId === id);
-        if (check) checking.choose(check.id);
-      },
+      select: (id: string | undefined) =>
+        id && id === conditions.selectedId ? select(id) : leavingForm(select)(id),
     },
     selected: drafted.find((each) => each.id === conditions.selectedId),
     routing: useRouteEditing(ofPart),

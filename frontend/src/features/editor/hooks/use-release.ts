@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { findUnsentDrafts } from '@/data/outbox/draft-sender.service';
 import { refreshPermit } from '@/data/permits';
 import { AppError } from '@/lib/failure';
 import { logged } from '@/lib/log';
@@ -15,6 +16,9 @@ export function useRelease(permitId: string, session: DraftSession) {
       const { base, saveError, conflict } = session.getState();
       if (saveError) throw saveError;
       if (conflict) throw new AppError('conflict');
+      const unsent = await findUnsentDrafts();
+      // The step names them, and keeps its button off until they are sent or discarded.
+      if (unsent.some((each) => each.permitId === permitId)) throw new AppError('blocked');
       await releaseDraft(permitId, base.version);
     },
     onSuccess() {

@@ -9,6 +9,7 @@ import {
   type Check,
   type Draft,
   type DraftPart,
+  type LineCheck,
   type LineFromWords,
 } from '@otn/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
@@ -62,6 +63,12 @@ export function useSurvey({ route, routeText }: DraftPart) {
     staleTime: Infinity,
   });
   return { data, error, retry: () => void refetch() };
+}
+
+export function verdictOf({ items, detours }: LineCheck) {
+  const driven = items.filter(({ state }) => state === 'driven').length;
+  const all = items.length;
+  return { driven, all, agrees: driven > 0 && driven === all && detours.length === 0 };
 }
 
 export const usePlaceFromWords = ({ route }: DraftPart) =>

@@ -1,4 +1,3 @@
-import type { PermitDetails } from '@otn/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { Group, Panel, Separator } from 'react-resizable-panels';
 import { ScrollView, View } from 'react-native';
@@ -14,6 +13,7 @@ import { MapPane } from '../components/MapPane';
 import { PartBar } from '../components/PartBar';
 import { PassDialog } from '../components/PassDialog';
 import { PdfPane } from '../components/PdfPane';
+import { ReleaseBar } from '../components/ReleaseBar';
 import { ReleaseStep } from '../components/ReleaseStep';
 import { RouteStep } from '../components/RouteStep';
 import { CoverStep, ExtrasStep, VehicleStep } from '../components/SheetSteps';
@@ -21,7 +21,6 @@ import { TopBar } from '../components/TopBar';
 import { useDraftSession } from '../hooks/use-draft-session';
 import { EditorContext, useEditorState } from '../hooks/use-editor';
 import { useShortcuts } from '../hooks/use-shortcuts';
-import type { DraftSession } from '../services/draft-session';
 
 const PANELS = {
   check: CheckStep,
@@ -36,11 +35,11 @@ const PANELS = {
 const THREE_PANES_FROM_PX = 1200;
 const PANE = { display: 'flex', height: '100%' };
 
-function Editor({ session, details }: { session: DraftSession; details: PermitDetails }) {
+function Editor(props: Parameters<typeof useEditorState>[0]) {
   const styles = useStyles();
   const { colors, space } = useTheme();
   const { width, isWide } = useLayout();
-  const editor = useEditorState(session, details);
+  const editor = useEditorState(props);
   useShortcuts(editor);
   const { step } = editor;
   const StepPanel = PANELS[step];
@@ -84,6 +83,7 @@ function Editor({ session, details }: { session: DraftSession; details: PermitDe
           >
             <StepPanel />
           </ScrollView>
+          {step === 'release' && <ReleaseBar />}
         </View>
       </View>
       <PassDialog />
@@ -95,9 +95,9 @@ function Editor({ session, details }: { session: DraftSession; details: PermitDe
 export function EditorScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { details, error, retry } = usePermitDetails(id);
-  const session = useDraftSession(id);
-  if (session.data && details) return <Editor key={id} session={session.data} details={details} />;
-  if (session.error) return <ErrorState error={session.error} onRetry={session.refetch} />;
+  const { session, error: draftError, reopen } = useDraftSession(id);
+  if (session && details) return <Editor key={id} {...{ session, details, reopen }} />;
+  if (draftError) return <ErrorState error={draftError} onRetry={reopen} />;
   return error ? <ErrorState error={error} onRetry={retry} /> : <Loading />;
 }
 

@@ -1,19 +1,21 @@
 import { type Draft, isSameDraft, mergeDrafts, type VersionedDraft } from '@otn/domain';
+import type { DraftEdits } from '@/data/outbox/draft-store';
 import { backoffMs } from '@/lib/backoff';
 import { failureOf } from '@/lib/failure';
-import { logged } from '@/lib/log';
+import { logFailure } from '@/lib/log';
 import { observable } from '@/lib/observable';
-import type { Backup, Unsaved } from './draft-backup';
 
 const SAVE_AFTER_MS = 600;
 const UNDO_STEPS = 200;
 
-export interface DraftLink extends Backup {
+interface DraftLink {
   fetch(): Promise<VersionedDraft>;
   put(next: VersionedDraft): Promise<{ version: number }>;
+  /** Stores in the browser what the server does not have yet. */
+  keep(edits: DraftEdits | null): Promise<void>;
 }
 
-export interface DraftState extends Unsaved {
+export interface DraftState extends DraftEdits {
   past: Draft[];
   future: Draft[];
   /** Why the last save failed. It is tried again. */
@@ -25,15 +27,8 @@ export interface DraftState extends Unsaved {
 export type DraftSession = ReturnType<typeof openDraftSession>;
 
 /** One dispatcher's working copy of a draft, with undo and autosave. */
-export function openDraftSession(link: DraftLink, stored: VersionedDraft) {
-  const unsaved = link.recover();
-  const session = observable<DraftState>({
-    base: stored,
-    draft: stored.draft,
-    ...unsaved,
-    past: [],
-    future: [],
-  });
+export function openDraftSession(link: DraftLink, start: DraftEdits) {
+  const session = observable<DraftState>({ ...start, past: [], future: [] });
   const state = session.get;
   let lastGroup: string | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -50,21 +45,20 @@ export function openDraftSession(link: DraftLink, stored: VersionedDraft) {
     timer = setTimeout(() => void save(), delayMs);
   }
 
-  // Without room in the browser the edits are still in memory, and leaving the page asks first.
   const keep = () =>
-    link
-      .keep(isDirty() ? { base: state().base, draft: state().draft } : null)
-      .catch(logged('back up the draft'));
+    link.keep(isDirty() ? { base: state().base, draft: state().draft } : null).then(
+      () => true,
+      (error: unknown) => {
+        logFailure('keep the draft in the browser', error);
+        return false;
+      },
+    );
 
   function change(next: Partial<DraftState>, group?: string) {
     lastGroup = group;
     update(next);
     saveIn(SAVE_AFTER_MS);
   }
-
-  /** Undo must not reach back past another's edits, or it would take them away unseen. */
-  const restartFrom = (base: VersionedDraft, draft: Draft) =>
-    change({ base, draft, past: [], future: [], conflict: undefined });
 
   async function send() {
     const { base, draft } = state();
@@ -90,14 +84,12 @@ export function openDraftSession(link: DraftLink, stored: VersionedDraft) {
       while (isDirty() && !state().conflict) await send();
       failures = 0;
       update({ saveError: undefined });
-      // Each tab that was closed with unsaved edits has its turn, and meets the others as a conflict.
-      const left = !state().conflict && link.recover();
-      if (left) restartFrom(left.base, left.draft);
     } catch (saveError) {
       update({ saveError });
-      if (session.isWatched()) saveIn(backoffMs(++failures));
     }
-    await keep();
+    const isKept = await keep();
+    // Once the editor is left the outbox tries again, unless the browser had no room for the edits.
+    if (state().saveError && (session.isWatched() || !isKept)) saveIn(backoffMs(++failures));
   }
 
   function save(): Promise<void> {
@@ -110,7 +102,7 @@ export function openDraftSession(link: DraftLink, stored: VersionedDraft) {
     return next;
   }
 
-  if (unsaved) saveIn(0);
+  if (isDirty()) saveIn(0);
 
   return {
     getState: session.get,
@@ -139,10 +131,9 @@ export function openDraftSession(link: DraftLink, stored: VersionedDraft) {
     settleConflict(winner: 'mine' | 'theirs') {
       const { base, draft: mine, conflict } = state();
       if (!conflict) return;
-      restartFrom(
-        conflict,
-        mergeDrafts({ base: base.draft, mine, theirs: conflict.draft }, winner).draft,
-      );
+      const { draft } = mergeDrafts({ base: base.draft, mine, theirs: conflict.draft }, winner);
+      // Undo must not reach back past another's edits, or it would take them away unseen.
+      change({ base: conflict, draft, past: [], future: [], conflict: undefined });
     },
 
     /** Looks for edits by somebody else, which are then shown like any conflict. */

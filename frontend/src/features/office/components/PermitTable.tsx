@@ -3,6 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { Badge, Text } from '@/components/ui';
+import { UnsentBadge } from '@/features/editor/components/UnsentEdits';
 import { StatusBadge } from '@/features/permits';
 import { useFormat } from '@/i18n';
 import { useNow } from '@/lib/use-now';
@@ -71,6 +72,7 @@ export function PermitTable({ permits }: { permits: Permit[] }) {
           cell: (permit) => (
             <>
               <StatusBadge permit={permit} />
+              <UnsentBadge permitId={permit.id} />
               {permit.shared && <Badge icon="share-social" label={t('permits.received')} />}
             </>
           ),

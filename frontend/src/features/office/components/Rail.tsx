@@ -3,8 +3,18 @@ import { Link, usePathname, type Href } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Icon, IconChip, Row, Stack, Text, Touchable, type IconName } from '@/components/ui';
+import {
+  ConfirmDialog,
+  Icon,
+  IconChip,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+  type IconName,
+} from '@/components/ui';
 import { PasswordDialog } from '@/features/auth/components/PasswordDialog';
+import { useHasUnsent } from '@/features/auth/hooks/use-has-unsent';
 import { signOut } from '@/data/account/session.service';
 import { makeStyles, useLayout } from '@/theme';
 import { useChange } from '../hooks/use-office-data';
@@ -57,6 +67,8 @@ export function Rail({ user }: { user: User }) {
   const { width, isWide } = useLayout();
   const hasLabels = width >= LABELS_FROM_PX;
   const [isChangingPassword, setChangingPassword] = useState(false);
+  const [isAsking, setAsking] = useState(false);
+  const hasUnsent = useHasUnsent();
   const leaving = useChange(signOut);
   const isOperator = user.role === 'operator';
   return (
@@ -96,7 +108,21 @@ export function Rail({ user }: { user: User }) {
         label={t('passwordChange.change', { ns: 'auth' })}
         onPress={() => setChangingPassword(true)}
       />
-      <RailItem icon="log-out-outline" label={t('rail.signOut')} onPress={() => leaving.mutate()} />
+      <RailItem
+        icon="log-out-outline"
+        label={t('rail.signOut')}
+        onPress={() => (hasUnsent ? setAsking(true) : leaving.mutate())}
+      />
+      {isAsking && (
+        <ConfirmDialog
+          title={t('signOutTitle', { ns: 'auth' })}
+          text={t('signOutUnsent', { ns: 'auth' })}
+          confirmLabel={t('rail.signOut')}
+          busy={leaving.isPending}
+          onConfirm={() => leaving.mutate(undefined, { onError: () => setAsking(false) })}
+          onClose={() => setAsking(false)}
+        />
+      )}
       <ErrorNotice error={leaving.error} />
       {isChangingPassword && <PasswordDialog onClose={() => setChangingPassword(false)} />}
     </ScrollView>

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PermitProgress } from '@/api/reading';
 import { Button, EmptyState } from '@/components/ui';
 import { ReadingStatus } from '@/features/documents/components/ReadingStatus';
+import { UnsentEdits } from '@/features/editor/components/UnsentEdits';
 import { AppError } from '@/lib/failure';
 import { useDroppedFile } from '@/lib/use-dropped-file';
 import { makeStyles } from '@/theme';
@@ -76,6 +77,7 @@ export function PermitsScreen() {
       <Page title={t('permits.title')} actions={actions}>
         <ErrorNotice error={creating.error} />
         {isPending && pdf && <ReadingStatus name={pdf.name} progress={progress} />}
+        <UnsentEdits />
         <PermitFilters />
         <Loaded query={list}>
           {(permits) => (permits.length > 0 ? <PermitTable permits={permits} /> : empty)}

@@ -1,0 +1,1 @@
+export { sendDrafts } from './draft-sender.service';
