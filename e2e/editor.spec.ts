@@ -169,16 +169,15 @@ test('a refused entry stays through a change of part, and when the server refuse
   page,
   server,
 }) => {
-  await openEditor(page, server, 'route');
-  await button(page, 'Add route part').click();
-  await page.keyboard.press('Escape');
+  await openEditor(page, server, 'conditions');
   const parts = page.getByTestId('part-bar').getByRole('radio');
-  await parts.first().click();
-  await goToStep(page, 'Conditions');
   await page.getByTestId('draft-condition').last().click();
   const place = page.getByLabel('Place', { exact: true });
   await place.fill('999999');
-  await parts.last().click();
+  await parts
+    .and(page.getByRole('radio', { checked: false }))
+    .first()
+    .click();
   await expect(place).toBeFocused();
   await expect(place).toHaveValue('999999');
 

@@ -100,11 +100,10 @@ export function nextPageOf(response: Answer): string | undefined {
   return next && apiPathOf(next);
 }
 
-/** The pages of the last list. The server sends one again only if it has changed. */
-let knownPages = new Map<string, Answer>();
+/** Each list's pages as they last came. The server sends one again only if it has changed. */
+const knownPages = new Map<string, Map<string, Answer>>();
 
-async function getPage<Item>(path: string, schema: ZodType<Item>) {
-  const known = knownPages.get(path);
+async function getPage<Item>(path: string, schema: ZodType<Item>, known?: Answer) {
   const response = await api.get(path, {
     headers: { 'If-None-Match': known?.headers.etag },
     validateStatus: (status) => status === 200 || (status === 304 && !!known),
@@ -122,11 +121,11 @@ export async function getAllPages<Item>(
   const items: Item[] = [];
   const pages = new Map<string, Answer>();
   for (let next: string | undefined = path; next && items.length < atMost;) {
-    const response: Answer & { data: Item[] } = await getPage(next, schema);
+    const response = await getPage(next, schema, knownPages.get(path)?.get(next));
     pages.set(next, response);
     items.push(...response.data);
     next = nextPageOf(response);
   }
-  knownPages = pages;
+  knownPages.set(path, pages);
   return items;
 }

@@ -16,7 +16,13 @@ export const LISTED_PERMITS = 500;
 
 export const permitPath = (id: string) => `/permits/${encodeURIComponent(id)}`;
 
-export const getPermits = () => getAllPages('/permits?limit=100', permitSchema, LISTED_PERMITS);
+/** The latest permits, and any older ones that are assigned to the user. */
+export async function getPermits() {
+  const list = (path: string) => getAllPages(path, permitSchema, LISTED_PERMITS);
+  const latest = (await list('/permits?limit=100')).slice(0, LISTED_PERMITS);
+  if (latest.length < LISTED_PERMITS) return latest;
+  return [...latest, ...(await list('/permits?assigned=true&limit=100'))];
+}
 
 export const searchPermits = async (q: string) =>
   bodyOf(permitSchema.array(), await api.get('/permits', { params: { q } }));

@@ -31,6 +31,7 @@ export const isSilent = (trip: TripOverview, nowMs: number) =>
 export function TripStateBadge({ trip }: { trip: TripOverview }) {
   const { t } = useTranslation(['office', 'common', 'papers']);
   const { state, endedEarly, closedByOffice } = trip;
+  if (trip.resting) return <Badge tone="accent" icon="cafe" label={t('trips.resting')} />;
   if (closedByOffice) return <Badge tone="warning" icon="stop-circle" label={t('trips.closed')} />;
   if (endedEarly) return <Badge tone="warning" icon="stop-circle" label={t('common:endedEarly')} />;
   return <Badge label={t(`papers:states.${state}`)} {...LOOKS[state]} />;
@@ -77,8 +78,10 @@ export function TripList({ filters, empty }: { filters: object; empty: ReactNode
           cell: (trip) => (
             <>
               <TripStateBadge trip={trip} />
-              {trip.deviationCount > 0 &&
-                warning(t('trips.deviationCount', { count: trip.deviationCount }))}
+              {trip.deviationCount > trip.restStopCount &&
+                warning(
+                  t('trips.deviationCount', { count: trip.deviationCount - trip.restStopCount }),
+                )}
             </>
           ),
         },

@@ -5,7 +5,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { ZodType } from 'zod';
+import type { ZodType } from 'zod';
 import { bodyOf } from '@/api/answers';
 import { api, nextPageOf } from '@/api/client';
 
@@ -17,18 +17,10 @@ interface Options {
   refetchInterval?: number;
 }
 
-export function useResource<Data>(
-  path: string,
-  schema?: ZodType<Data> | Options,
-  options?: Options,
-) {
-  if (!(schema instanceof ZodType)) options = schema;
+export function useResource<Data>(path: string, schema: ZodType<Data>, options?: Options) {
   return useQuery({
     queryKey: ['office', path],
-    queryFn: async ({ signal }) => {
-      const answer = await api.get(path, { signal });
-      return schema instanceof ZodType ? bodyOf(schema, answer) : (answer.data as Data);
-    },
+    queryFn: async ({ signal }) => bodyOf(schema, await api.get(path, { signal })),
     ...options,
   });
 }
