@@ -9,6 +9,7 @@ import { formatsFor } from './formats';
 import { labelsFor, partTitle, type Labels } from './labels';
 import { Paper } from './paper';
 import { shareQrPng } from './qr';
+import { quoter } from './quoter';
 import { ruleLines } from './rule-lines';
 
 type PrintedPart = PartSummary & Pick<ApprovedRoute, 'conditions' | 'roads'>;
@@ -24,6 +25,7 @@ function writePart(
   { vehicleProfile: vehicle, conditions, roads, ...part }: PrintedPart,
   labels: Labels,
   format: ReturnType<typeof formatsFor>,
+  quote: ReturnType<typeof quoter>,
 ) {
   paper.heading(labels.route);
   paper.facts([
@@ -54,7 +56,7 @@ function writePart(
     conditions.map((condition) => [
       `${format.place(condition)}\n${labels.categories[condition.category]}`,
       ruleLines(condition, labels),
-      condition.text,
+      quote(condition.text),
       String(condition.sourcePage ?? ''),
     ]),
     labels.noConditions,
@@ -75,6 +77,11 @@ export async function handoutPdf(handout: Handout) {
   paper.title(labels.handout, name);
   if (permit.status === 'withdrawn') paper.heading(labels.withdrawn);
   paper.paragraph(labels.notThePermit);
+  const quote = quoter(
+    paper,
+    parts.flatMap(({ conditions }) => conditions),
+    labels,
+  );
   paper.facts([
     [labels.number, permit.number],
     [labels.authority, permit.authority],
@@ -106,7 +113,7 @@ export async function handoutPdf(handout: Handout) {
       paper.pdf.addPage();
       paper.title(name, partTitle(part, labels));
     }
-    writePart(paper, part, labels, format);
+    writePart(paper, part, labels, format, quote);
   }
   return paper.finish();
 }

@@ -1,9 +1,6 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-
-const { resolve } = createRequire(import.meta.url);
-const fontFile = (style: string) => resolve(`@expo-google-fonts/inter/${style}/Inter_${style}.ttf`);
+import { plainFont } from './font';
 
 /** Lengths are in points. */
 const MARGIN = 48;
@@ -38,16 +35,17 @@ export class Paper {
     private readonly footer: (page: number, pages: number) => string,
     layout: 'portrait' | 'landscape' = 'portrait',
   ) {
+    const regular = plainFont('400Regular');
     this.pdf = new PDFDocument({
       size: 'A4',
       layout,
       margin: MARGIN,
       bufferPages: true,
-      font: fontFile('400Regular'),
+      font: regular,
       info: { Title: title },
     });
-    this.pdf.registerFont('regular', fontFile('400Regular'));
-    this.pdf.registerFont('bold', fontFile('700Bold'));
+    this.pdf.registerFont('regular', regular);
+    this.pdf.registerFont('bold', plainFont('700Bold'));
   }
 
   private get width() {

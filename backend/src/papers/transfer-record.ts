@@ -8,10 +8,8 @@ import {
 import { formatsFor } from './formats';
 import { fill, labelsFor, partTitle, type Labels } from './labels';
 import { Paper } from './paper';
+import { quoter } from './quoter';
 import { ruleLines } from './rule-lines';
-
-/** Some 150 pages. All words of a permit at the limits would keep its release waiting for minutes. */
-const QUOTED_CHARS = 500_000;
 
 export interface ReleaseFacts {
   permitId: string;
@@ -19,8 +17,8 @@ export interface ReleaseFacts {
   cover: CoverSheet;
   pdf: { fileName: string; sha256: string };
   released: Pick<Confirmation, 'name' | 'at'>;
-  software: string;
-  map: { name: string; id: string; builtAt: string };
+  software: { name: string; day: string };
+  map: { name: string; id: string; dataAt?: string; builtAt: string };
   language: string;
 }
 
@@ -37,17 +35,18 @@ function writeConditions(
   labels: Labels,
 ) {
   const format = formatsFor(labels, cover.timeZone);
-  const all = parts.flatMap(({ conditions }) => conditions);
-  const isShortened = all.reduce((sum, { text }) => sum + text.length, 0) > QUOTED_CHARS;
-  const mostChars = isShortened ? Math.floor(QUOTED_CHARS / all.length) : Infinity;
-  if (isShortened) paper.paragraph(labels.transfer.shortened);
+  const quote = quoter(
+    paper,
+    parts.flatMap(({ conditions }) => conditions),
+    labels,
+  );
 
   function row(condition: Condition) {
     const { id, text, general, sourcePage } = condition;
     const confirmed = confirmations[id];
     return [
       String(sourcePage ?? '–'),
-      text.length > mostChars ? `${text.slice(0, mostChars)} […]` : text,
+      quote(text),
       general ? labels.general : `${format.place(condition)}\n${format.position(condition)}`,
       ruleLines(condition, labels)
         .map((line) => line.text)
@@ -74,7 +73,7 @@ function writeConditions(
 
 /** What one release took over from the permit, for whoever signs the function certificate. */
 export async function transferRecordPdf(record: TransferRecord) {
-  const { cover, revision, pdf, released, map } = record;
+  const { cover, revision, pdf, released, map, software } = record;
   const labels = labelsFor(record.language);
   const { transfer } = labels;
   const format = formatsFor(labels, cover.timeZone);
@@ -98,7 +97,9 @@ export async function transferRecordPdf(record: TransferRecord) {
     [transfer.released, fill(transfer.releasedBy, { ...released, at: format.time(released.at) })],
     [labels.timeZone, cover.timeZone],
     [transfer.map, fill(transfer.mapBuilt, { ...map, at: format.time(map.builtAt) })],
-    [transfer.software, record.software],
+    [transfer.mapData, map.dataAt ? format.time(map.dataAt) : transfer.mapUndated],
+    [transfer.software, software.name],
+    [transfer.softwareDate, format.day(software.day)],
   ]);
   writeConditions(paper, record, labels);
   return { fileName: `${transfer.title} ${revision}.pdf`, bytes: await paper.finish() };

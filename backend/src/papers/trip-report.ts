@@ -9,6 +9,7 @@ import { stringify } from 'csv-stringify/sync';
 import { formatsFor } from './formats';
 import { fill, labelsFor, partTitle, type Labels } from './labels';
 import { Paper } from './paper';
+import { quoter } from './quoter';
 
 export interface TripReport {
   trip: TripOverview;
@@ -115,6 +116,7 @@ export function tripReportPdf({ trip, events, conditions, timeZone, language }: 
   );
 
   paper.heading(labels.conditions);
+  const quote = quoter(paper, conditions, labels);
   paper.table(
     [
       { heading: labels.fromStart, width: 76 },
@@ -126,7 +128,7 @@ export function tripReportPdf({ trip, events, conditions, timeZone, language }: 
     ],
     summary.conditions.map((entry) => [
       format.place(entry.condition),
-      entry.condition.text,
+      quote(entry.condition.text),
       lines(
         format.time(entry.heard?.at ?? entry.announcedAt),
         entry.delivery && labels.deliveries[entry.delivery],
@@ -145,14 +147,28 @@ export function tripReportPdf({ trip, events, conditions, timeZone, language }: 
   return paper.finish();
 }
 
-/** One row for each condition, deviation and driving-time warning, as the language's Excel opens it. */
+/**
+ * One row for a late joining, and for each condition, deviation and driving-time warning, as the
+ * language's Excel opens it.
+ */
 export function tripReportCsv({ trip, events, conditions, timeZone, language }: TripReport) {
   const labels = labelsFor(language);
   const format = formatsFor(labels, timeZone);
   const summary = summariseTrip(events, conditions);
   const part = trip.part && partTitle(trip.part, labels);
   const common = { number: trip.permitNumber, driver: trip.driverName, timeZone, part };
+  const { joined } = summary;
   const rows = [
+    ...(joined
+      ? [
+          {
+            ...common,
+            entry: labels.joined,
+            fromStartM: whole(joined.chainageM),
+            time: format.time(joined.at),
+          },
+        ]
+      : []),
     ...summary.conditions.map(({ condition, ...entry }) => ({
       ...common,
       entry: labels.condition,

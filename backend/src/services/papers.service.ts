@@ -1,6 +1,5 @@
 import type { Context } from '../context';
 import { notFound } from '../errors';
-import { toJson } from '../json-bytes';
 import { tasksOf } from '../workers/tasks';
 import type * as tasks from './papers.task';
 import { requirePart } from './permit-mapper';
@@ -8,7 +7,8 @@ import { permitDetails } from './permit.service';
 import { storedRevision } from './revision.service';
 import type { Caller } from './session.service';
 import { liveCode } from './share.service';
-import { tripReport } from './trip.service';
+import { reportJson } from './trip-report.service';
+import { findTrip } from './trip.service';
 
 export interface PaperFile {
   name: string;
@@ -57,8 +57,8 @@ export async function reportOf(
   tripId: string,
   { extension, language }: { extension: 'pdf' | 'csv'; language: string },
 ): Promise<PaperFile> {
-  const report = await tripReport(context, caller, tripId);
-  const [{ trip }, json] = [report, toJson(report)];
+  const found = await findTrip(context, caller, tripId);
+  const json = await reportJson(context, found);
   const content = await writePaper('tripReport', { json, extension, language });
-  return { name: `${trip.permitId}-${trip.id}`, extension, content };
+  return { name: `${found.trip.permitId}-${found.trip.id}`, extension, content };
 }

@@ -1,9 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { stat } from 'node:fs/promises';
 import type { CoverSheet } from '@otn/domain';
-import manifest from '../../../package.json' with { type: 'json' };
 import type { Context } from '../context';
 import type { documents } from '../db/schema/permits';
+import { SOFTWARE } from '../software';
 import { writePaper } from './papers.service';
 import type { Caller } from './session.service';
 import { storeUpload } from './upload';
@@ -32,15 +32,15 @@ export async function storeTransferRecord(
   { revision, cover, language, transferred, pdf, releasedAt }: Release,
 ): Promise<typeof documents.$inferInsert> {
   const { permitId } = pdf;
-  const { name, id, roadsFile } = context.region;
+  const { name, id, dataAt, roadsFile } = context.region;
   const { fileName, bytes } = await writePaper('transferRecord', {
     permitId,
     revision,
     cover,
     pdf: { fileName: pdf.fileName, sha256: await sha256Of(context, pdf.fileKey) },
     released: { name: caller.name || caller.email, at: releasedAt.toISOString() },
-    software: `Oversize Transport Navigation ${manifest.version}`,
-    map: { name, id, builtAt: (await stat(roadsFile)).mtime.toISOString() },
+    software: SOFTWARE,
+    map: { name, id, dataAt, builtAt: (await stat(roadsFile)).mtime.toISOString() },
     transferred,
     // It is read at a check, where the permit's language is spoken.
     language: language ?? caller.language,

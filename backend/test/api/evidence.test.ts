@@ -4,7 +4,7 @@ import { startTestServer } from '../support';
 import { pdfLines } from '../support/pdf-lines';
 import { ok, outcome, pdfOfSize, releasedCopy, revise, withLongRoute } from '../support/samples';
 
-const { permitId, signIn } = await startTestServer();
+const { context, permitId, signIn } = await startTestServer();
 const [office, driver] = [await signIn('dispatcher'), await signIn('driver')];
 const ofKind = async (who, id: string, kind: string) =>
   ok(await who.get(`/permits/${id}`)).documents.filter((each) => each.kind === kind);
@@ -32,6 +32,14 @@ test('a release records the PDF, each condition and who confirmed it', async () 
   }
   const { name } = draft.confirmations[conditions[0].id];
   expect(text.split(name).length).toBeGreaterThan(conditions.length);
+});
+
+test("a record gives the date of the software, and of the map's data if it has one", async () => {
+  expect(await recordText(permitId)).toMatch(/Kartendaten\sDie Kartenquelle nennt keinen/);
+  context.region.dataAt = '2026-11-30T20:21:02.000Z';
+  const text = await recordText(await releasedCopy(office, permitId));
+  expect(text).toMatch(/Kartendaten\s30\.11\.2026 21:21:02/);
+  expect(text).toMatch(/Stand der Software\s\d\d\.\d\d\.20\d\d/);
 });
 
 test('a long record is whole', { timeout: 60_000 }, async () => {

@@ -1,8 +1,10 @@
 import { confirmCheck } from '@otn/domain/checking';
 import { expect, test } from 'vitest';
+import { companies } from '../../src/db/schema/accounts';
 import { practicePermit } from '../permits/examples';
 import { printPermit } from '../permits/invented-permit';
 import { startTestServer } from '../support';
+import { ok, outcome } from '../support/samples';
 
 const server = await startTestServer();
 const dispatcher = await server.signIn('dispatcher');
@@ -100,4 +102,16 @@ test('reports its progress to a caller that asks for it', async () => {
   expect(
     (await dispatcher.post('/permits/from-pdf', Buffer.from('%PDF-1.4'), accept)).statusCode,
   ).toBe(422);
+});
+
+test('an upload that is sent again finds its draft unread, even with the storage full', async () => {
+  const pdf = await printPermit({ ...practicePermit(), number: '20277770009_B_01' });
+  const send = (name: string, headers = {}) =>
+    dispatcher.post(`/permits/from-pdf?fileName=${name}`, pdf, headers);
+  const first = ok(await send('a.pdf'));
+
+  await server.context.db.update(companies).set({ storageGb: 1e-6 });
+  expect(outcome(await send('b.pdf'))).toBe('413 storageQuota');
+  // With no line of progress before it.
+  expect(ok(await send('a.pdf', { accept: 'application/x-ndjson' })).result.id).toBe(first.id);
 });

@@ -1,4 +1,5 @@
 import { afterAll, expect, test, vi } from 'vitest';
+import { ApiError } from '../../src/errors';
 import { stopTasks } from '../../src/workers/pool';
 import { tasksOf } from '../../src/workers/tasks';
 import { inCompanysTurn, servedCompany } from '../../src/workers/turns';
@@ -28,6 +29,25 @@ test("a company's backlog neither holds up another company nor grows without end
   await expect(asBusy()).rejects.toMatchObject({ status: 429, details: { retryAfterS: 10 } });
   finish('late');
   expect(new Set(await Promise.all(backlog))).toEqual(new Set(['late']));
+});
+
+test("a company's brief tasks wait for none of its long ones, and bring their refusals whole", async () => {
+  let finish;
+  const slow = new Promise((resolve) => (finish = resolve));
+  await servedCompany.run('printing', async () => {
+    const backlog = Array.from({ length: 4 }, () => inCompanysTurn('long', () => slow));
+    const saving = { sent: Buffer.from(`{"version": "${'1'.repeat(500_000)}"}`), stored: '' };
+    const refusal = await tasksOf<any>('services/draft.task', 'json')('prepareSave', saving).catch(
+      (error) => error,
+    );
+    expect(refusal).toBeInstanceOf(ApiError);
+    expect(refusal).toMatchObject({
+      status: 400,
+      message: expect.stringContaining('body.version'),
+    });
+    finish();
+    await Promise.all(backlog);
+  });
 });
 
 test.each(['buffers', 'heap'])('a task that outgrows its %s is stopped', async (memory) => {

@@ -1,8 +1,10 @@
 import { emptyDraft, FIRST_PART } from '@otn/domain';
 import { parse } from 'csv-parse/sync';
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { labelsFor } from '../../src/papers/labels';
 import { Paper } from '../../src/papers/paper';
+import { longestQuote, quoter } from '../../src/papers/quoter';
 import { TEXTS } from '../../src/papers/texts';
 import { pdfLines } from '../support/pdf-lines';
 import { readRouteFile } from '../../src/importers/route/read-route-file';
@@ -63,6 +65,16 @@ it("writes a CSV report in the permit's zone, with no cell that runs as a formul
   ]);
 });
 
+it('names where an escort joined in the CSV report', () => {
+  const events = [{ type: 'joined', seq: 0, at: '2027-07-01T22:30:00Z', chainageM: 900.4 }];
+  const csv = tripReportCsv({ ...report, events, language: 'de' });
+  expect(parse(csv, { bom: true, columns: true, delimiter: ';' })[0]).toMatchObject({
+    Eintrag: 'In die Strecke eingestiegen',
+    'Meter ab Start': '900',
+    Zeit: '02.07.2027 00:30:00',
+  });
+});
+
 it('labels a report in English for a language that papers lack', async () => {
   const text = await textOf(tripReportPdf({ ...report, language: 'tr' }));
   for (const words of [
@@ -117,6 +129,33 @@ it('prints every word of every condition, across pages and alphabets', async () 
   expect(text.match(/Nr\d+x Łódź Győr Русе/g)).toHaveLength(60);
   expect(text.match(/Wort\b/g)).toHaveLength(200);
   expect(text).toMatch(/ZURÜCKGEZOGEN[^]*Schluss[^]*Letzte/);
+});
+
+it('prints words as they are written, however their letters are encoded', async () => {
+  const paper = new Paper('', () => '');
+  paper.paragraph(`3x4 -> ${'Brücke'.normalize('NFD')} Fahr\u00ADbahn`);
+  expect(await textOf(paper.finish())).toBe('3x4 -> Brücke Fahrbahn');
+});
+
+it('shortens only the longest texts, and no further than the total asks', () => {
+  const lengths = fc.array(fc.integer({ min: 0, max: 4000 }), { maxLength: 30 });
+  fc.assert(
+    fc.property(lengths, fc.nat(50_000), (all, totalChars) => {
+      const cutTo = (most) => all.reduce((sum, length) => sum + Math.min(length, most), 0);
+      const most = longestQuote(all, totalChars);
+      expect(cutTo(most)).toBeLessThanOrEqual(totalChars);
+      if (most < Infinity) expect(cutTo(most + 1)).toBeGreaterThan(totalChars);
+    }),
+  );
+});
+
+it('says that it shortens conditions, and cuts no figure in two', async () => {
+  const paper = new Paper('', () => '');
+  const text = `${'a'.repeat(190)} Tempo 120 km/h ${'b'.repeat(100)}`;
+  const quote = quoter(paper, Array(5000).fill({ text }), labelsFor('en'));
+  expect(quote(text)).toMatch(/a Tempo 120 +\[…]$/);
+  expect(quote(`aa${text}`)).toMatch(/a Tempo +\[…]$/);
+  expect(await textOf(paper.finish())).toContain('Long conditions are shortened');
 });
 
 it('exports GPX that reads back as the same line, whatever the texts hold', () => {

@@ -34,6 +34,19 @@ async function open(options) {
   return { ...region, steps };
 }
 
+test('a region is dated by its extract, also as a copied folder', async () => {
+  const [dated, dataAt] = [join(dir, 'dated.osm.pbf'), '2026-11-30T20:21:02.000Z'];
+  await writeOsm(dated, listBlocks(source).map(readBlock), new Date(dataAt));
+  const options = {
+    cacheDir: join(dir, 'dated'),
+    valhallaUrl: 'unused',
+    tilesFile: practice.tilesFile,
+  };
+  const built = await open({ ...options, source: dated });
+  const copied = await open({ ...options, source: built.folder });
+  expect([built.dataAt, copied.dataAt, practice.dataAt]).toEqual([dataAt, dataAt, undefined]);
+});
+
 test('what is written as .osm.pbf reads back the same', async () => {
   const elements: any[] = [
     { type: 'node', id: 1, lat: -33.5, lon: -70.25 },

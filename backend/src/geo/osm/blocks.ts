@@ -37,7 +37,7 @@ function bytesAt(descriptor: number, offset: number, length: number) {
 }
 
 /** Finds the blocks by their headers alone, which also shows a file that is cut short. */
-export const listBlocks = (file: string): Block[] =>
+const blocksOf = (file: string, wanted: 'OSMData' | 'OSMHeader', most = Infinity): Block[] =>
   orUnreadable(file, (descriptor) => {
     const { size } = statSync(file);
     const blocks: Block[] = [];
@@ -52,12 +52,14 @@ export const listBlocks = (file: string): Block[] =>
       }, null);
       if (!header.type) throw new Error('It has another format');
       offset += 4 + headerBytes;
-      if (header.type === 'OSMData') blocks.push({ file, offset, length: header.length });
+      if (header.type === wanted) blocks.push({ file, offset, length: header.length });
       offset += header.length;
-    } while (offset < size);
+    } while (offset < size && blocks.length < most);
     if (offset > size) throw new Error('It is cut short');
     return blocks;
   });
+
+export const listBlocks = (file: string) => blocksOf(file, 'OSMData');
 
 const decoded = <Result>({ file, offset, length }: Block, decode: (bytes: Buffer) => Result) =>
   orUnreadable(file, (descriptor) => {
@@ -91,3 +93,16 @@ export const firstIdsOf = (block: Block) =>
     }, null);
     return ids;
   });
+
+/** The moment up to which an extract holds OpenStreetMap's edits, if its header says so. */
+export function dataTimeOf(file: string): string | undefined {
+  let at: string | undefined;
+  for (const header of blocksOf(file, 'OSMHeader', 1)) {
+    decoded(header, (bytes) =>
+      new PbfReader(bytes).readFields((field, _, pbf) => {
+        if (field === 32) at = new Date(pbf.readVarint() * 1000).toISOString();
+      }, null),
+    );
+  }
+  return at;
+}

@@ -16,6 +16,7 @@ import { readExtracts, readFiles } from './read-extracts';
 export interface RegionPlan {
   id: string;
   name: string;
+  dataAt?: string;
   files: string[];
   parts: Part[];
   cacheDir: string;
@@ -55,7 +56,7 @@ export async function buildRegion(plan: RegionPlan) {
 }
 
 async function buildParts(plan: RegionPlan, workDir: string, regionDir: string) {
-  const { id, name, files, parts, onProgress } = plan;
+  const { id, name, dataAt, files, parts, onProgress } = plan;
   // The folder of a finished reading is named after the parts that it was done for.
   const folders = parts.map((part) => PART_FOLDERS[part]);
   const left = await readdir(workDir);
@@ -94,7 +95,7 @@ async function buildParts(plan: RegionPlan, workDir: string, regionDir: string) 
     // Side by side, since each has steps for one thread only.
     await allOrFirstFailure([
       make('index', 'Indexing roads and addresses', async (dir) => {
-        await writeFile(join(dir, LABEL_FILE), JSON.stringify({ id, name }));
+        await writeFile(join(dir, LABEL_FILE), JSON.stringify({ id, name, dataAt }));
         await buildIndex(site, dir);
       }),
       make('map', 'Drawing the map', (dir) => buildMap(site, dir)),

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import { join, resolve } from 'node:path';
 import * as z from 'zod';
+import { dataTimeOf } from '../osm';
 import { createRouter } from '../routing/router';
 import type { Router } from '../routing/router.types';
 import { remoteValhalla, type Valhalla } from '../routing/valhalla/client';
@@ -31,6 +32,8 @@ export interface Region {
   /** Changes with the extract's content. */
   id: string;
   name: string;
+  /** The moment that its oldest extract shows. Unknown unless each of them states one. */
+  dataAt?: string;
   /** Holds all that was built. A copy of it can be served without the extract. */
   folder: string;
   isPractice: boolean;
@@ -47,7 +50,7 @@ export interface Region {
   close(): Promise<void>;
 }
 
-const labelSchema = z.object({ id: z.string(), name: z.string() });
+const labelSchema = z.object({ id: z.string(), name: z.string(), dataAt: z.string().optional() });
 
 /** A region that was built elsewhere. */
 async function copiedRegion(source: string, parts: Part[]) {
@@ -76,7 +79,9 @@ async function builtRegion(
   const id = await regionIdOf(extracts);
   const name = extracts.map((extract) => extract.name).join(' + ');
   const files = extracts.map(({ file }) => file);
-  return { id, name, folder: await buildRegion({ id, name, files, parts, cacheDir, onProgress }) };
+  const times = files.map(dataTimeOf);
+  const label = { id, name, dataAt: times.every(Boolean) ? times.sort()[0] : undefined };
+  return { ...label, folder: await buildRegion({ ...label, files, parts, cacheDir, onProgress }) };
 }
 
 /** Opens a region's routing graph, map and index, and first builds what is missing. */
@@ -93,7 +98,7 @@ export async function openRegion({
   // A wrong file is found before a build of hours, not after it.
   if (tilesFile) await (await openTiles(tilesFile)).close();
 
-  const { id, name, folder } =
+  const { folder, ...label } =
     source && existsSync(source) && statSync(source).isDirectory()
       ? await copiedRegion(source, parts)
       : await builtRegion(source, parts, resolve(cacheDir), onProgress);
@@ -103,8 +108,7 @@ export async function openRegion({
   const mapFile = tilesFile ?? pathIn('map', TILES_FILE);
   const tiles = await openTiles(mapFile);
   return {
-    id,
-    name,
+    ...label,
     folder,
     isPractice: !source,
     router: createRouter(valhalla, roadsFile),

@@ -91,12 +91,13 @@ function primitiveBlock(elements: OsmElement[]): Uint8Array {
 }
 
 /** What an `.osm.pbf` begins with. */
-export const osmHeader = () =>
+export const osmHeader = (dataAt?: Date) =>
   fileBlock(
     'OSMHeader',
     message((pbf) => {
       pbf.writeStringField(4, 'OsmSchema-V0.6');
       pbf.writeStringField(4, 'DenseNodes');
+      if (dataAt) pbf.writeVarintField(32, dataAt.getTime() / 1000);
     }),
   );
 
@@ -110,5 +111,5 @@ export const osmBlocks = (elements: OsmElement[]) =>
   );
 
 /** Writes an `.osm.pbf`. Nodes come first, then ways, then relations, each in order of ID. */
-export const writeOsm = (file: string, blocks: OsmElement[][]) =>
-  writeFile(file, [osmHeader(), ...blocks.map(osmBlocks)]);
+export const writeOsm = (file: string, blocks: OsmElement[][], dataAt?: Date) =>
+  writeFile(file, [osmHeader(dataAt), ...blocks.map(osmBlocks)]);
