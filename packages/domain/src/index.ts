@@ -10,6 +10,7 @@ export * from './rules/decimal';
 export * from './rules/parts';
 export * from './rules/permit-search';
 export * from './rules/phone';
+export * from './rules/saved-vehicle';
 export * from './rules/share';
 export * from './rules/validity';
 export * from './rules/vehicle-edit';

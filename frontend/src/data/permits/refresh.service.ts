@@ -1,4 +1,4 @@
-import { getDetails, getPermits, LISTED_PERMITS } from '@/api/permits.api';
+import { getDetails, getPermits } from '@/api/permits.api';
 import { removeOffline } from '@/data/files/cleanup.service';
 import { failureOf } from '@/lib/failure';
 import { store } from '@/store';
@@ -34,7 +34,7 @@ export async function refreshPermit(id: string) {
 export async function refreshPermits() {
   const knownIds = Object.keys(store.getState().permits.byId ?? {});
   const listed = await getPermits();
-  store.dispatch(permitsReceived(listed.slice(0, LISTED_PERMITS)));
+  store.dispatch(permitsReceived(listed));
 
   const { offline, permits } = store.getState();
   const listedIds = new Set(listed.map(({ id }) => id));

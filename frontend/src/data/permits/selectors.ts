@@ -1,4 +1,4 @@
-import { nextPart, type PermitDetails } from '@otn/domain';
+import { nextPart, type Permit, type PermitDetails, type User } from '@otn/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { withUnsent } from '@/data/outbox/with-unsent';
 import type { RootState } from '@/store';
@@ -7,6 +7,9 @@ import { selectRunningTrip } from '@/store/slices/trip.slice';
 
 export const selectPermit = (state: RootState, id: string): KnownPermit | undefined =>
   state.permits.byId?.[id];
+
+export const isAssignedTo = ({ assignedTo }: Permit, user: User | null) =>
+  !!user && !!assignedTo?.includes(user.id);
 
 function selectRunningPartId(state: RootState, id: string) {
   const trip = selectRunningTrip(state);

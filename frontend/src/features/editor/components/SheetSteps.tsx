@@ -5,6 +5,7 @@ import { CoverSheetForm } from '@/features/cover-sheet/components/CoverSheetForm
 import { DocumentList } from '@/features/documents/components/DocumentList';
 import { VehicleForm } from '@/features/vehicle/components/VehicleForm';
 import { useEditor } from '../hooks/use-editor';
+import { SavedVehicles } from './SavedVehicles';
 
 export function CoverStep() {
   const { draft, session } = useEditor();
@@ -44,6 +45,7 @@ export function VehicleStep() {
   const { part, editPart } = useEditor();
   return (
     <>
+      <SavedVehicles />
       <CopyVehicle />
       <VehicleForm
         asApproved

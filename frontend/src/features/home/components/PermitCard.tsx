@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Icon, IconChip, Row, Stack, Text } from '@/components/ui';
 import { selectIsOfflineReady } from '@/data/offline/selectors';
+import { isAssignedTo } from '@/data/permits/selectors';
 import { StatusBadge } from '@/features/permits/components/StatusBadge';
 import { useFormat } from '@/i18n';
 import { useAppSelector } from '@/store';
@@ -11,6 +12,7 @@ export function PermitCard({ permit }: { permit: Permit }) {
   const { t } = useTranslation(['home', 'common', 'offline']);
   const format = useFormat();
   const isReady = useAppSelector((state) => selectIsOfflineReady(state, permit.id));
+  const isMine = useAppSelector((state) => isAssignedTo(permit, state.account.user));
   const { id, title, number, shared, partCount } = permit;
   return (
     <Card onPress={() => router.push(`/permits/${id}`)}>
@@ -29,6 +31,7 @@ export function PermitCard({ permit }: { permit: Permit }) {
         <Icon name="chevron-forward" size={18} />
       </Row>
       <Row wrap gap="sm">
+        {isMine && <Badge tone="accent" icon="person" label={t('assigned')} />}
         <StatusBadge permit={permit} />
         {isReady && (
           <Badge tone="success" icon="checkmark-circle" label={t('offline:ready.title')} />

@@ -2,24 +2,26 @@ import { searchTextOf, searchWords, statusAt, type Permit, type PermitStatus } f
 import { useQuery } from '@tanstack/react-query';
 import { LISTED_PERMITS, searchPermits } from '@/api/permits.api';
 import { refreshPermits } from '@/data/permits/refresh.service';
+import { isAssignedTo } from '@/data/permits/selectors';
 import { useNow } from '@/lib/use-now';
 import { useAppSelector } from '@/store';
 
 const RETRY_EVERY_MS = 5_000;
 
-/** What can be driven stands first, and within that what is on the device. */
+/** What can be driven stands first. Within that the user's own do, and then those on the device. */
 const RANKS: Record<PermitStatus, number> = {
   inTrip: 0,
   ready: 0,
   completed: 0,
-  draft: 2,
-  expired: 3,
-  withdrawn: 3,
+  draft: 1,
+  expired: 2,
+  withdrawn: 2,
 };
 
 export function usePermitList(search: string) {
   const byId = useAppSelector((state) => state.permits.byId);
   const copies = useAppSelector((state) => state.offline.copies);
+  const user = useAppSelector((state) => state.account.user);
   const nowMs = useNow();
   const stored = Object.values(byId ?? {});
   const words = searchWords(search);
@@ -36,7 +38,10 @@ export function usePermitList(search: string) {
     enabled: words.join('').length > 1 && stored.length >= LISTED_PERMITS,
   });
 
-  const rank = (permit: Permit) => RANKS[statusAt(permit, nowMs)] + (copies[permit.id] ? 0 : 1);
+  const rank = (permit: Permit) =>
+    4 * RANKS[statusAt(permit, nowMs)] +
+    (isAssignedTo(permit, user) ? 0 : 2) +
+    (copies[permit.id] ? 0 : 1);
   const permits = stored
     .filter((permit) => words.every((word) => searchTextOf(permit.id, permit).includes(word)))
     .concat(older.data?.filter(({ id }) => !byId?.[id]) ?? [])

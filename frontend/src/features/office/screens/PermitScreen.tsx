@@ -8,8 +8,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { permitPath } from '@/api/permits.api';
 import { Button, Notice, Row, Section, Text } from '@/components/ui';
+import { UnsentEdits } from '@/features/editor/components/UnsentEdits';
 import { StatusBadge } from '@/features/permits';
 import { useFormat } from '@/i18n';
+import { AssignedDrivers } from '../components/AssignedDrivers';
 import { BackLink } from '../components/BackLink';
 import { Evidence } from '../components/Evidence';
 import { Facts } from '../components/Facts';
@@ -95,6 +97,7 @@ function Overview(details: PermitDetails) {
           [t('permit.vehicle'), vehicleWords(vehicleProfile)],
         ]}
       />
+      {!permit.shared && <AssignedDrivers permit={permit} />}
       <FromTheCab {...details} />
       {isReleased && <PartOverview {...details} />}
       {isReleased && (
@@ -149,6 +152,7 @@ export function PermitScreen() {
       above={<BackLink href="/office/permits" label={t('permits.title')} />}
       actions={actions}
     >
+      <UnsentEdits permitId={id} />
       <Loaded query={details}>{(data) => <Overview {...data} />}</Loaded>
       {isOwn && share && (
         <ShareDialog permit={permit} onClose={() => router.setParams({ share: undefined })} />
