@@ -1,4 +1,11 @@
-import type { Contact, CoverSheet, DraftVehicle, ReadingDoubt, RouteText } from '@otn/domain';
+import type {
+  Contact,
+  CoverSheet,
+  DraftVehicle,
+  PageBox,
+  ReadingDoubt,
+  RouteText,
+} from '@otn/domain';
 import type { Line } from '@otn/domain/pages';
 import type { PlaceWords, RouteWords } from '../geo/roads';
 
@@ -33,11 +40,19 @@ export interface StatedPermit {
   conditions: StatedCondition[];
   /** Text among the conditions that became none. */
   leftovers: { text: string; lines: Line[] }[];
+  overlays: Overlay[];
   contacts: (Omit<Contact, 'id'> & { lines: Line[] })[];
+}
+
+/** A note that was laid over a page or, without text, a picture that was not read. */
+export interface Overlay {
+  text?: string;
+  box: PageBox;
 }
 
 export interface PermitFile {
   lines: Line[];
+  overlays: Overlay[];
   attachments: Uint8Array[];
 }
 

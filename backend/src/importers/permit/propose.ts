@@ -13,7 +13,12 @@ import {
   type ReadingDoubt,
 } from '@otn/domain';
 import { boxesOf, type Line } from '@otn/domain/pages';
-import type { Country, StatedPart, StatedPermit } from '../../countries/stated-permit.types';
+import type {
+  Country,
+  Overlay,
+  StatedPart,
+  StatedPermit,
+} from '../../countries/stated-permit.types';
 import { findLine, surveyLine, withHouses, type KnownStructure, type Roads } from '../../geo/roads';
 import { Refusal } from '../refusal';
 import { placedConditions, type SurveyedPart } from './propose-conditions';
@@ -53,6 +58,15 @@ function leftoverChecks(leftovers: StatedPermit['leftovers']): Check[] {
   }
   return checks;
 }
+
+const overlayCheck = ({ text = '', box }: Overlay): Check => ({
+  id: randomUUID(),
+  kind: 'leftover',
+  words: text.slice(0, LIMITS.conditionChars),
+  source: [box],
+  doubts: [text ? 'note' : 'picture'],
+  done: false,
+});
 
 export interface MapKnowledge {
   roads: Roads;
@@ -149,6 +163,7 @@ export function proposeDraft(
       ...(found.length > 0 ? found.map(({ check }) => check) : [noRoute]),
       ...placed.map(({ check }) => check),
       ...leftoverChecks(permit.leftovers),
+      ...permit.overlays.map(overlayCheck),
       ...permit.contacts.map(({ lines, ...contact }) =>
         checkOf({ lines }, { kind: 'contact', contact: { ...contact, id: randomUUID() } }),
       ),

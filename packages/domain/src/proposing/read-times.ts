@@ -62,10 +62,11 @@ function piecesOf(sentence: string): Piece[] {
     const { spans, seasons, except, days, end } = token.groups!;
     const last = pieces.at(-1)!;
     // Lines of a table come with no comma between them.
-    const repeats = (spans && last.spans) || (days && !except && last.days && last.spans);
+    const roads = TIMED_ROADS.find((kind) => token.groups![kind]);
+    const repeats =
+      last.spans && (spans || (days && !except && last.days) || (roads && last.roads));
     if (end || repeats) pieces.push({ rest: '' });
     const piece = pieces.at(-1)!;
-    const roads = TIMED_ROADS.find((kind) => token.groups![kind]);
     if (seasons) piece.onlyOnDates ||= ONLY.test(piece.rest);
     if (spans) piece.spans = readSpans(spans);
     else if (seasons) piece.seasons = [...(piece.seasons ?? []), ...readSeasons(seasons)];

@@ -46,6 +46,8 @@ export const READING_DOUBTS = [
   'otherPart',
   'placeKept',
   'rulesUnclear',
+  'note',
+  'picture',
 ] as const;
 export type ReadingDoubt = (typeof READING_DOUBTS)[number];
 
@@ -70,7 +72,7 @@ export type Difference = z.infer<typeof differenceSchema>;
 /** One thing that was read by machine. Release waits until a person has confirmed it. */
 export const checkSchema = z.object({
   id: idSchema,
-  /** A `leftover` is text among the conditions that became none. */
+  /** A `leftover` is text among the conditions that became none, a note or a picture. */
   kind: z.enum(['cover', 'vehicle', 'route', 'condition', 'leftover', 'contact']),
   /** The parts of a `vehicle`, or the one of a `route`. */
   partIds: z.array(idSchema).max(LIMITS.parts).optional(),

@@ -1,21 +1,21 @@
 import type { ReadingDoubt } from '@otn/domain';
 import { unwrapText, type Line } from '@otn/domain/pages';
 import type { StatedCondition, StatedPart, StatedPermit } from '../../stated-permit.types';
+import { finished } from './finishing';
 import { outlineOf, type Heading } from './outline';
 import { CITATION } from './paragraphs';
 import { joinPlace, type Piece } from './pieces';
 import {
   couldBePlace,
-  dangles,
-  hasTwoRoads,
   hasLocator,
   hasMeasure,
   hasRoad,
   hasRoadNumber,
+  loadIn,
   type Section,
 } from './vocabulary';
 
-type Parts = readonly Pick<StatedPart, 'label' | 'loaded'>[];
+type Parts = readonly Pick<StatedPart, 'label' | 'loaded' | 'words'>[];
 
 /** A piece that has only a place or only an order, and waits for the pieces after it. */
 interface Lead {
@@ -26,7 +26,14 @@ interface Lead {
 const wordsOf = (lines: Line[]) => unwrapText(lines.map(({ text }) => text).join('\n'));
 /** A place that begins with one of these has its road from above. */
 const WITHIN_ROAD = '(?:(?:von|ab) )?(?:km|BW|NK|zwischen|gesamte|Einmündung|Kreuzung)';
+const withoutCorner = (place: string) => place.replace(/^(?:Einmündung|Kreuzung).*/, '');
 const roadOf = (place: string) => place.replace(new RegExp(`(?:, |(?:^| )${WITHIN_ROAD}).*`), '');
+
+const OPENS_LIST = /:$|^(?:Sperrzeit(?:en)?|Fahrverbote?)$/;
+const FORBIDS =
+  /^(?!.*\b(?:wenn|sofern|falls)\b).*(?:nicht|verbot|untersagt|unzulässig|sperrzeit|vermeiden|unterlassen)/i;
+const HOURS = /\d Uhr|\d:\d\d/;
+const CITES = /\bAuflagen? (?:Nr\. ?)?\d/;
 
 /** Gives each order its place and parts, from its own words or from what stands above it. */
 class Collector {
@@ -44,18 +51,28 @@ class Collector {
 
   constructor(private readonly known: Parts) {}
 
-  heading({ section, parts, loaded }: Heading) {
-    this.endLeads();
-    this.road = '';
-    this.last = undefined;
-    if (section) this.section = section;
-    const byLoad = this.known.filter((part) => part.loaded === loaded).map(({ label }) => label);
-    if (parts) this.parts = parts;
-    else if (byLoad.length > 0) this.parts = byLoad;
-    else if (section) this.parts = undefined;
+  /** A street such as "Am Hafen" is known only by the route that names it. */
+  private isStreet(name: string) {
+    const isLast = (token: string) => token === name || token.endsWith(` ${name}`);
+    return couldBePlace(name) && this.known.some(({ words }) => words.split(/ [–-] /).some(isLast));
   }
 
-  piece(piece: Piece) {
+  heading({ section, parts, loaded, name = '' }: Heading) {
+    this.endLeads();
+    this.road = name && this.isStreet(name) ? name : '';
+    this.last = undefined;
+    if (section) this.section = section;
+    this.parts = parts ?? this.partsThatAre(loaded) ?? (section ? undefined : this.parts);
+  }
+
+  private partsThatAre(loaded: boolean | undefined) {
+    const labels = this.known.filter((part) => part.loaded === loaded).map(({ label }) => label);
+    return labels.length > 0 ? labels : undefined;
+  }
+
+  piece(stated: Piece) {
+    const isStreet = !stated.place && stated.text && this.isStreet(stated.text);
+    const piece = isStreet ? { ...stated, place: stated.text, text: '' } : stated;
     const { last } = this;
     this.last = undefined;
     const isAttached = last && (piece.opening === 'tight' || last.text.endsWith(':'));
@@ -70,10 +87,13 @@ class Collector {
     ) {
       this.extend(last, piece, {
         placeWords: piece.place,
+        parts: piece.parts ?? last.parts,
         doubts: last.doubts.filter((doubt) => doubt !== 'noPlace'),
       });
+      // Where places follow their orders, the next order is no sequel to this one.
+      this.last = undefined;
     } else if (!piece.text) this.placeAlone(piece);
-    else if (piece.text.endsWith(':') && !piece.place && hasMeasure(piece.text)) {
+    else if (OPENS_LIST.test(piece.text) && !piece.place && hasMeasure(piece.text)) {
       this.endLeads();
       this.order = { piece, isUsed: false };
     } else this.ordered(piece);
@@ -104,7 +124,7 @@ class Collector {
         parts: piece.parts ?? order.piece.parts,
       });
     }
-    const goesOn = place && !place.isUsed && !hasRoadNumber(piece.place);
+    const goesOn = place && !place.isUsed && !hasRoadNumber(withoutCorner(piece.place));
     if (goesOn) {
       const above = place.piece;
       place.piece = {
@@ -119,11 +139,23 @@ class Collector {
   }
 
   private ordered(piece: Piece) {
-    const { place } = this;
+    const { place, order } = this;
+    // Without the words that lead up to it, an item of a list of bans would say the opposite.
+    const isItem =
+      HOURS.test(piece.text) || (!piece.place && (!order?.isUsed || piece.opening === 'bullet'));
+    const isOwn =
+      CITATION.test(piece.text) ||
+      (piece.opening === 'number' && order?.piece.opening === 'number');
+    if (order && isItem && !isOwn && (FORBIDS.test(order.piece.text) || HOURS.test(piece.text))) {
+      order.isUsed = true;
+      const text = `${order.piece.text.replace(/:?$/, ':')} ${piece.text}`;
+      return this.add({ ...piece, text, parts: piece.parts ?? order.piece.parts });
+    }
     const hasOwnPlace =
       place &&
       piece.place &&
-      (hasRoadNumber(piece.place) || (hasLocator(piece.place) && hasLocator(place.piece.place)));
+      (hasRoadNumber(withoutCorner(piece.place)) ||
+        (hasLocator(piece.place) && hasLocator(place.piece.place)));
     const isNextEntry =
       place?.isUsed && piece.opening === 'number' && place.piece.opening === 'number';
     if (!place || hasOwnPlace || isNextEntry || CITATION.test(piece.text)) {
@@ -150,10 +182,11 @@ class Collector {
     const isCited = CITATION.test(text);
     const isLocated = hasLocator(piece.place) || hasRoadNumber(piece.place);
     const isListed = piece.opening === 'number' || piece.opening === 'bullet';
-    const isOrder = isCited || hasMeasure(text);
+    const isOrder = isCited || CITES.test(text) || hasMeasure(text);
+    const isAfterPlace = hasLocator(piece.place) && !piece.place.includes(text);
     const isOutside = section === 'other';
     const isCondition = isOutside
-      ? isCited || (isLocated && isOrder)
+      ? isCited || isAfterPlace || (isLocated && isOrder)
       : isOrder || isListed || (!!piece.place && (section === 'route' || isLocated));
     if (!isCondition) return this.leave(piece);
 
@@ -161,16 +194,20 @@ class Collector {
     const isBound = section === 'route' && !isCited;
     let placeWords = isBound || isLocated ? piece.place : '';
     const road = roadOf(placeWords);
-    const isOnRoadAbove =
-      placeWords && !road && !hasRoad(placeWords.replace(/^(?:Einmündung|Kreuzung).*/, ''));
+    const isOnRoadAbove = placeWords && !road && !hasRoad(withoutCorner(placeWords));
     if (isOnRoadAbove) placeWords = joinPlace(this.road, placeWords);
     else if (road) this.road = couldBePlace(road) ? road : '';
-    const numbered =
-      !this.parts && this.known.some(({ label }) => label === number) ? [number!] : undefined;
+    const numbered = this.known.find(
+      ({ label }) => label === number || (label.includes('.') && number?.startsWith(`${label}.`)),
+    );
     this.last = {
       text,
       placeWords,
-      parts: piece.parts?.map((label) => this.labelLike(label)) ?? numbered ?? this.parts,
+      parts:
+        piece.parts?.map((label) => this.labelLike(label)) ??
+        this.parts ??
+        (numbered && [numbered.label]) ??
+        this.partsThatAre(loadIn(placeWords)),
       lines,
       doubts: [
         ...doubts,
@@ -191,7 +228,8 @@ class Collector {
 
   private leave({ lines, text, place }: Piece) {
     const words = place || !text ? wordsOf(lines) : text;
-    if (this.section !== 'other' || hasMeasure(words)) this.leftovers.push({ lines, text: words });
+    if (this.section !== 'other' || hasMeasure(words) || hasLocator(words))
+      this.leftovers.push({ lines, text: words });
   }
 }
 
@@ -203,11 +241,5 @@ export function printedConditions(lines: readonly Line[], parts: Parts) {
     else collector.piece(entry.piece);
   }
   collector.endLeads();
-  // A slip in telling one condition from the next shows in words that break off, or in two places.
-  for (const { text, placeWords, doubts } of collector.conditions) {
-    const isBalanced = text.split('(').length === text.split(')').length;
-    if (dangles(text) || !isBalanced) doubts.push('fragment');
-    if (hasTwoRoads(placeWords)) doubts.push('twoPlaces');
-  }
-  return { conditions: collector.conditions, leftovers: collector.leftovers };
+  return { conditions: finished(collector.conditions), leftovers: collector.leftovers };
 }

@@ -12,7 +12,7 @@ const COMPARED: (keyof CoverSheet)[] = ['number', 'validFrom', 'validTo'];
 const address = (words = '') => words.replace(/\{(.*)\}/, '($1)').slice(0, LIMITS.lineChars);
 
 /** A German permit (VEMAGS Bescheid): from its XML where it has one, and from its pages. */
-export function readGermanPermit({ lines, attachments }: PermitFile): StatedPermit {
+export function readGermanPermit({ lines, overlays, attachments }: PermitFile): StatedPermit {
   const embedded = embeddedPermit(attachments);
   const routes = printedParts(lines);
   const parts = reconcileParts(embedded?.parts ?? [], routes.parts);
@@ -45,6 +45,7 @@ export function readGermanPermit({ lines, attachments }: PermitFile): StatedPerm
     parts,
     conditions: embedded ? reconcileConditions(embedded.conditions, conditions) : conditions,
     leftovers,
+    overlays,
     contacts: printedContacts(lines),
   };
 }

@@ -11,9 +11,9 @@ export interface Meaning {
 const KM = '(?:betriebs|strecken|bau)?(?:km|kilometer|kilometrierung)|station(?:ierung)?';
 const NODE = 'nk|netzknoten';
 const TEXT =
-  '(?:fahr|strecken)?auflagen?(?:text)?|massnahmen?|hinweise?|bemerkung(?:en)?|anordnung(?:en)?|bedingung(?:en)?|(?:ein|be)schraenkung(?:en)?|nebenbestimmung|text|wortlaut|verhalten|vorgaben?|anweisung|regelung';
+  '(?:fahr|strecken)?auflagen?(?:text)?|massnahmen?|hinweise?|bemerkung(?:en)?|anordnung(?:en)?|bedingung(?:en)?|(?:ein|be)schraenkung(?:en)?|nebenbestimmung|text|wortlaut|verhalten|vorgaben?|anweisung|regelung|was';
 const PLACE =
-  'lage|ort|oertlichkeit|(?:strecken)?abschnitt|bereich|stelle|standort|position|ortsangabe|(?:bauwerks)?name|art|widerstand(?:sart)?|hindernis|objekt';
+  'lage|ort|oertlichkeit|(?:strecken)?abschnitt|bereich|stelle|standort|position|ortsangabe|(?:bauwerks)?name|art|widerstand(?:sart)?|hindernis|objekt|wo|giltfuer';
 
 const HEADINGS: [pattern: string, Role, prefix?: string][] = [
   ['(?:lfd)?nr|nummer|pos|ziffer', 'number'],

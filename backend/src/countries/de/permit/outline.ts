@@ -17,6 +17,7 @@ import {
   endsSentence,
   hasPlace,
   isAuthority,
+  isInBrackets,
   loadIn,
   partsIn,
   sectionOf,
@@ -28,11 +29,14 @@ export interface Heading {
   section?: Section;
   parts?: string[];
   loaded?: boolean;
+  /** What it says besides a part, which may be a street. */
+  name?: string;
 }
 
 export type Entry = { heading: Heading } | { piece: Piece };
 
-const ONLY_LOAD = /^(?:(?:Für|Bei) (?:die|der) )?(?:Last|Leer)fahrt(?:en)?(?: gilt)?:?$/i;
+const ONLY_LOAD =
+  /^(?:(?:Auflage|Nr\.) 1[01]:? )?(?:(?:Für|Bei) (?:die|der) )?(?:Last|Leer)fahrt(?:en)?(?: gilt)?:?$/i;
 /** In type sizes: a line further than this from its neighbours stands by itself. */
 const APART = 1.58;
 
@@ -47,7 +51,12 @@ function headingOf(line: Line): Heading | undefined {
     !hasPlace(rest) &&
     couldBePlace(rest.replace(/für|gilt|gelten|folgende/g, ''));
   if (!section && !isOnlyPart && !ONLY_LOAD.test(text)) return isAuthority(text) ? {} : undefined;
-  return { section, parts: named?.labels, loaded: loadIn(text) };
+  return {
+    section,
+    parts: named?.labels,
+    loaded: loadIn(text),
+    name: rest.replace(/^[\s,:–-]+|[\s,:()–-]+$/g, ''),
+  };
 }
 
 /** Walks through the lines, and gathers them into runs of one table or of text. */
@@ -58,6 +67,8 @@ class Outline {
   /** Of the last table, which may go on under a heading or a remark. */
   private columns?: Column[];
   private unknownHeadings?: string;
+  /** Blocks of fields name their route part last, where it would pass for the next one's heading. */
+  private endsWithPart = false;
 
   constructor(private readonly lines: readonly Line[]) {
     for (let at = 0; at < lines.length;) at += this.take(at);
@@ -80,7 +91,10 @@ class Outline {
       }
       return table.lineCount;
     }
-    const heading = this.isInSentence(at) || this.isInCell(line) ? undefined : headingOf(line);
+    const heading =
+      this.isInSentence(at) || this.isInCell(line) || this.isLastField(at)
+        ? undefined
+        : headingOf(line);
     if (heading) {
       this.close();
       this.entries.push({ heading });
@@ -127,7 +141,22 @@ class Outline {
     const [above, { text }] = [this.run.at(-1)?.text, this.lines[at]!];
     if (above === undefined || this.isApart(at)) return false;
     const isTail = !this.isTable && !partsIn(text) && above.length > 2 * text.length;
-    return dangles(above) || (isTail && !endsSentence(above));
+    const closes =
+      isInBrackets(
+        this.run
+          .slice(-2)
+          .map((line) => line.text)
+          .join(' '),
+      ) && /^[^(]*\)/.test(text);
+    return closes || dangles(above) || (isTail && !endsSentence(above));
+  }
+
+  private isLastField(at: number) {
+    const [above, line, below] = [this.run.at(-1), this.lines[at]!, this.lines[at + 1]];
+    if (!above || !partsIn(line.text) || fieldsIn(line.text).length !== 1) return false;
+    const hasFields = this.run.slice(-3).some(({ text }) => fieldsIn(text).length > 0);
+    const toNext = (below && pitchOf(line, below)) ?? APART;
+    return hasFields && (this.endsWithPart ||= pitchOf(above, line)! < 0.95 * toNext);
   }
 
   private isInCell(line: Line) {

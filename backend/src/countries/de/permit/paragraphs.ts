@@ -8,6 +8,7 @@ import {
   hasLocator,
   hasMeasure,
   hasPlace,
+  isInBrackets,
   opensWithRoad,
   partsIn,
 } from './vocabulary';
@@ -25,6 +26,8 @@ const LOOSE = 2.05;
 /** A letter's width in type sizes, on the wide side. */
 const LETTER = 0.62;
 const NEIGHBOURS = 12;
+/** A line that can only go on with the sentence above it. */
+const GOES_ON = /^\p{Ll}[^:]*$|^(?:und|bis|nach) |^(?:\p{Ll}|\d+(?:,\d+)? k?m\b)[^:.]*\. /u;
 
 interface Paragraph extends Pick<Piece, 'lines' | 'opening' | 'number'> {
   text: string;
@@ -55,6 +58,10 @@ function wasWrapped(lines: readonly Line[], at: number) {
   return rightOf(above) + (line.text.search(/\s|$/) + 1) * LETTER * line.size > edge;
 }
 
+/** A name that wraps is followed by another name or a mark, not by a small word or a figure. */
+const opensOrder = (words: string) =>
+  hasMeasure(/^\S+ [\p{Ll}\d]/u.test(words) ? words : words.split(' ')[0]!);
+
 function continues(
   paragraph: Paragraph,
   lines: readonly Line[],
@@ -66,15 +73,24 @@ function continues(
   if (pitch !== undefined && (pitch > LOOSE || Math.abs(above.size - line.size) > 0.3 * line.size))
     return false;
   const words = wordsOf(line.text);
-  if (fieldsIn(words).length > 0) return false;
+  if (isInBrackets(paragraph.text) && /^[^(]*\)/.test(words) && !MARKER.test(words)) return true;
+  const isOpen = !endsSentence(above.text) && !above.text.endsWith(':');
+  const isWrapped = wasWrapped(lines, at);
+  // A place's last word, as in "Essener Straße:", may look like a label.
+  if (fieldsIn(words).length > 0)
+    return (
+      isOpen &&
+      isWrapped &&
+      fieldsIn(paragraph.text).length === 0 &&
+      hasPlace(paragraph.text) &&
+      !couldBePlace(words)
+    );
   if (
     above.text.endsWith(':') &&
     fieldsIn(paragraph.text).at(-1)?.value === '' &&
     !MARKER.test(line.text)
   )
     return true;
-  const isOpen = !endsSentence(above.text) && !above.text.endsWith(':');
-  const isWrapped = wasWrapped(lines, at);
   const isHanging = leftOf(line) > leftOf(paragraph.lines[0]!) + line.size / 2;
   const isListed = paragraph.opening === 'bullet' || paragraph.opening === 'number';
   if (MARKER.test(line.text) || CITATION.test(line.text)) {
@@ -87,7 +103,7 @@ function continues(
       (isInSentence || (isListed ? isHanging : /^(?!1\.)\d+\. /.test(line.text)))
     );
   }
-  if (dangles(above.text) || (isOpen && isWrapped && /^\p{Ll}[^:]*$/u.test(words))) return true;
+  if (dangles(above.text) || (isOpen && isWrapped && GOES_ON.test(words))) return true;
   const { place, text } = statementOf(words);
   if (!isOpen && !text && hasPlace(place) && !OPENS_SENTENCE.test(words)) return false;
   const opensEntry =
@@ -102,7 +118,7 @@ function continues(
     couldBePlace(paragraph.text) &&
     !OPENS_SENTENCE.test(paragraph.text);
   const isNoPlace = !couldBePlace(words) || (words.split(' ').length > 3 && !hasPlace(words));
-  const isSetOff = !isWrapped || (isHanging && !isListed);
+  const isSetOff = !isWrapped || (isHanging && !isListed) || opensOrder(words);
   if (isUnderPlace && isSetOff && /^\p{Lu}[^:|–]*$/u.test(words) && isNoPlace) return false;
   if (isOpen && (isWrapped || /^\p{Ll}/u.test(words))) return true;
   return (pitch ?? 0) <= tight && isWrapped;

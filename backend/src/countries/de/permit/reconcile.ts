@@ -75,7 +75,8 @@ export function reconcileConditions(embedded: StatedCondition[], printed: Stated
     // Two rows that were read as one are told apart by the XML.
     const isJoined = lone.some((other) => other.letters && holds(other, onPage));
     const isSentence =
-      onPage.condition.placeWords === onPage.condition.text &&
+      !!onPage.condition.placeWords &&
+      onPage.condition.text.includes(onPage.condition.placeWords) &&
       holds(entry, onPage) &&
       !!entry.letters;
     const isSame = holds(entry, onPage) && (isSentence || likeness(entry, onPage) >= 0.5);

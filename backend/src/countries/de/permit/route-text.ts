@@ -50,8 +50,8 @@ const isOpen = (text: string) =>
 function partHeading({ text }: Line) {
   const named = partsIn(text);
   if (named && named.before.length < 25) return { label: named.labels[0], rest: named.after };
-  const [heading] = /^(?:\d+\.\s)?(?:Last|Leer)fahrt\b/i.exec(text) ?? [];
-  return heading ? { label: undefined, rest: text.slice(heading.length) } : undefined;
+  const [heading, label] = /^(?:\d+\.\s|(\d+\.\d+)\W+)?(?:Last|Leer)fahrt\b/i.exec(text) ?? [];
+  return heading ? { label, rest: text.slice(heading.length) } : undefined;
 }
 
 /** The start, roads and end that stand from this line on, and the lines they take. */

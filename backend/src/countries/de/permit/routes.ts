@@ -28,7 +28,10 @@ export function printedParts(all: readonly Line[]) {
   const lines = [...originals.keys()];
   const parts = new Map<string, StatedPart>();
   const taken = new Set<Line | undefined>();
-  function add({ label = `1.${parts.size + 1}`, loaded, ...found }: PrintedPart) {
+  /** Parts may be counted from 1 under each "Fahrtweg: 2". */
+  let route: string | undefined;
+  function add({ label: printed = `1.${parts.size + 1}`, loaded, ...found }: PrintedPart) {
+    const label = route && !printed.includes('.') ? `${route}.${printed}` : printed;
     const earlier = parts.get(label);
     if (earlier?.words === found.words) return;
     parts.set(label, {
@@ -48,6 +51,8 @@ export function printedParts(all: readonly Line[]) {
     if (section) isAmongConditions = section !== 'other';
     else if (ROUTE_HEADING.test(text)) isAmongConditions = false;
     const found = routeTableAt(lines, at) ?? routeBlockAt(lines, at, isAmongConditions);
+    const number = /^Fahrt?weg:? (\d+)$/.exec(text)?.[1];
+    if (number) route = found ? undefined : number;
     if (!found) continue;
     found.parts.forEach(add);
     for (const line of lines.slice(at, found.next)) taken.add(originals.get(line));

@@ -95,6 +95,10 @@ export const isOnlyAtLeft = (line: Line, columns: Column[]) =>
 
 const KEY = /^\d{1,4}(?:\.\d{1,2})?[.)]?$/;
 
+/** Stands for what the row above has in this column. */
+const DITTO =
+  /^(?:-? ?["„“”〃] ?-?|dto\.?|dito|desgl\.|ebenso|wie (?:vor|oben|zuvor)\.?|s\. ?o\.|siehe oben\.?)$/i;
+
 export function piecesOfTable(lines: readonly Line[], columns: Column[]): Piece[] {
   const roles = columns.map(({ heading }) => meaningOf(heading)?.role);
   const statementOf = (texts: string[]) =>
@@ -107,13 +111,17 @@ export function piecesOfTable(lines: readonly Line[], columns: Column[]): Piece[
   function beginsRow(row: string[], line: string[], isBlind: boolean) {
     if (keyColumns.some((at) => hasKey(row, at) && hasKey(line, at) && !dangles(row[at]!)))
       return true;
+    const hasDitto = line.some(
+      (text, at) => text && row[at] && (DITTO.test(text) || DITTO.test(row[at])),
+    );
+    if (hasDitto && line.filter(Boolean).length > 1) return true;
     if (!isBlind) return false;
     const hasRoadAgain = (text: string, at: number) =>
       roles[at] !== 'text' && opensWithRoad(text) && hasRoadNumber(row[at]!) && !dangles(row[at]!);
     const [above, below] = [statementOf(row), statementOf(line)];
     const isFull = line.filter(Boolean).length >= Math.min(3, line.length);
-    if (line.some(hasRoadAgain) && (isFull || below.text) && !/^\p{Ll}/u.test(below.text))
-      return true;
+    const couldGoOn = /^\p{Ll}/u.test(below.text) && line.filter(Boolean).length < 4;
+    if (line.some(hasRoadAgain) && (isFull || below.text) && !couldGoOn) return true;
     const isPlaceOpen = row.some((text, at) => roles[at] !== 'text' && dangles(text) && line[at]);
     const isComplete =
       endsSentence(above.text) ||
@@ -122,8 +130,10 @@ export function piecesOfTable(lines: readonly Line[], columns: Column[]): Piece[
   }
 
   const pieces: Piece[] = [];
+  let texts: string[] = [];
   for (const row of rowsOf(lines, columns, beginsRow)) {
-    const statement = statementOf(row.texts);
+    texts = row.texts.map((text, at) => (DITTO.test(text) && texts[at]) || text);
+    const statement = statementOf(texts);
     const isOwn = statement.place || keyColumns.some((at) => hasKey(row.texts, at));
     // A part or road that is the same as in the row above is often left out.
     const above = pieces.at(-1);

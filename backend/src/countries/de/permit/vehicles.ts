@@ -1,13 +1,9 @@
-import {
-  AXLE_SUM_TOLERANCE_T,
-  dimensionsSchema,
-  draftVehicleSchema,
-  parseDecimal,
-  type DraftVehicle,
-} from '@otn/domain';
-import { pitchOf, type Cell, type Line } from '@otn/domain/pages';
+import { dimensionsSchema } from '@otn/domain';
+import { pitchOf, withCells, type Cell, type Line } from '@otn/domain/pages';
 import { stackedCells } from '../../../importers/permit/table';
 import type { StatedPermit, StatedVehicle } from '../../stated-permit.types';
+import { axleRowsAt, axlesOf, axlesWeighing, type AxleRow } from './axles';
+import { UNIT, valueOf, withPlainUnits } from './units';
 import { hasMeasure, loadIn } from './vocabulary';
 
 type Size = keyof typeof dimensionsSchema.shape;
@@ -19,21 +15,24 @@ const SIZES: [Size | 'other', RegExp][] = [
     'other',
     /absenk|leer(?:masse|gewicht)|zugfahrzeug|anhänger|auflieger|überhang|durchfahrt|achs|spur|nutzlast/i,
   ],
-  ['lengthM', /länge|length|^L\b/i],
-  ['widthM', /breite|width|^B\b/i],
-  ['heightM', /höhe|height|^H\b/i],
-  ['totalWeightT', /weight|masse\b|gewicht\b|gesamt\b/i],
+  ['lengthM', /länge|\blang\b|length|^L\b/i],
+  ['widthM', /breite|\bbreit\b|width|^B\b/i],
+  ['heightM', /höhe|\bhoch\b|height|^H\b/i],
+  ['totalWeightT', /weight|wiegt|\bschwer\b|masse\b|gewicht\b|gesamt\b/i],
 ];
 const ORDER: Size[] = ['lengthM', 'widthM', 'heightM'];
-const PER_UNIT: Record<string, number> = { m: 1, cm: 100, mm: 1000, t: 1, to: 1, kg: 1000 };
-const UNIT = '(mm|cm|m|kg|to|t)';
 const VALUE = new RegExp(
   String.raw`(?<![\p{L}\d.,])(\d+(?:[.,]\d+)*)(?: ?${UNIT}(?!\p{L}))?(?![\d.\p{L}]\S)`,
   'gu',
 );
-const UNIT_IN_LABEL = new RegExp(String.raw`(?:[[(]|\bin )${UNIT}\b`);
-const AXLE_ROW =
-  /^(?:(?:Last|Leer)fahrt\W+)?(?:Achs|Axle )(?<kind>last|abst|load|spac)\p{L}*(?<rest>.*)/iu;
+const UNIT_IN_LABEL = new RegExp(String.raw`(?:[[(]|\bin |\p{L} (?=\S+ *$))${UNIT}\b`, 'u');
+const BROKEN_SIZE = new RegExp(
+  String.raw`\d\n(?:${UNIT}|Meter|Tonnen)\b|(?:länge|breite|höhe|gewicht|masse):?\n\d+(?!\d|\. )|\d m\n(?:lang|breit|hoch)\b`,
+  'i',
+);
+const ONLY_UNITS = new RegExp(String.raw`^(?:[[(]?${UNIT}[\])]?(?:\t|$))+$`);
+/** "L x B x H" or "Länge/Breite/Höhe", in any order. */
+const THREE_LABELS = /\b([LBH])\p{Ll}* ?[x×/] ?([LBH])\p{Ll}* ?[x×/] ?([LBH])/u;
 
 const sizeIn = (label: string) => SIZES.find(([, words]) => words.test(label))?.[0];
 
@@ -46,12 +45,6 @@ function subjectIn(text: string): Subject | undefined {
   )
     ? 'loaded'
     : undefined;
-}
-
-/** Kilograms and millimetres are whole, so three digits after a mark are thousands. */
-function valueOf(number: string, unit: string | undefined) {
-  const perUnit = PER_UNIT[unit ?? ''] ?? NaN;
-  return parseDecimal(perUnit === 1000 ? number.replace(/[.,](?=\d{3})/g, '') : number) / perUnit;
 }
 
 const headingOver = (cell: Cell, headings: Cell[]) => {
@@ -72,85 +65,64 @@ function sizesOn(line: Line, headings: Cell[], context: Subject): Stated[] {
   let label = '';
   const values = line.cells.flatMap((cell) => {
     let from = 0;
-    const found = [...cell.text.matchAll(VALUE)].map(({ 0: whole, 1: number, 2: unit, index }) => {
-      const before = label + cell.text.slice(from, index);
+    const text = withPlainUnits(cell.text);
+    const found = [...text.matchAll(VALUE)].map(({ 0: whole, 1: number, 2: unit, index }) => {
+      const before = label + text.slice(from, index);
       [label, from] = ['', index + whole.length];
-      return { before, over: headingOver(cell, headings), number: number!, unit };
+      const after = /^ (\p{L}+)/u.exec(text.slice(from))?.[1] ?? '';
+      return { before, after, over: headingOver(cell, headings), number: number!, unit };
     });
-    label += `${cell.text.slice(from)} `;
+    label += `${text.slice(from)} `;
     return found;
   });
   const metres = values.filter(({ unit }) => unit === 'm');
-  const isTimes = /\d\s?m? ?[x×] ?\d.*[x×] ?\d/.test(line.text);
+  // "29,5 m lang, 3,95 m breit"
+  const labelsFollow = values[0] && !sizeIn(values[0].before.trim()) && sizeIn(values[0].after);
+  const letters = THREE_LABELS.exec(line.text)?.slice(1);
+  const order = letters?.map((letter) => sizeIn(letter)) ?? ORDER;
+  const isTimes = (letters && values.length >= 3) || /\d\s?m? ?[x×] ?\d.*[x×] ?\d/.test(line.text);
   const isBare =
     isTimes ||
     (metres.length >= 3 && values.slice(1).every(({ before }) => !/\p{L}/u.test(before)));
-  return values.flatMap(({ before, over, number, unit }, index) => {
+  let own = subjectIn(rowLabel);
+  return values.flatMap(({ before, after, over, number, unit }, index) => {
     const isWeight = unit === 't' || unit === 'kg';
-    const named =
-      isTimes && !isWeight
-        ? undefined
-        : (sizeIn(before.trim()) ?? sizeIn(over) ?? (subjectIn(over) && sizeIn(rowLabel)));
-    const size = named ?? (isBare ? (isWeight ? 'totalWeightT' : ORDER[index]) : undefined);
+    const beside = labelsFollow
+      ? (sizeIn(after) ?? (isWeight ? 'totalWeightT' : 'other'))
+      : sizeIn(before.trim());
+    const inTable = sizeIn(over) ?? (subjectIn(over) && sizeIn(rowLabel));
+    const named = isTimes && !isWeight ? undefined : (beside ?? inTable);
+    // One line may state both runs.
+    if (loadIn(before) !== undefined) own = subjectIn(before);
+    const size = named ?? (isBare ? (isWeight ? 'totalWeightT' : order[index]) : undefined);
     if (!size || size === 'other') return [];
     const stated =
       unit ??
-      UNIT_IN_LABEL.exec(`${before} ${over} ${rowLabel}`)?.[1] ??
-      (isTimes ? 'm' : undefined);
+      [before, over, rowLabel].map((label) => UNIT_IN_LABEL.exec(label)?.[1]).find(Boolean) ??
+      // In any other unit, no vehicle would be within the limits below.
+      (isTimes || inTable ? (size === 'totalWeightT' ? 't' : 'm') : undefined);
     const value = valueOf(number, stated);
     const isWhole = /gesamt(?:länge|breite|höhe)/i.test(before) && context !== 'empty';
-    const subject = subjectIn(rowLabel) ?? subjectIn(over) ?? (isWhole ? 'loaded' : context);
+    const subject = own ?? subjectIn(over) ?? (isWhole ? 'loaded' : context);
     return dimensionsSchema.shape[size].safeParse(value).success
       ? [{ subject, size, value, line }]
       : [];
   });
 }
 
-interface AxleRow {
-  isLoad: boolean;
-  values: number[];
-  line: Line;
-}
-
-function axleRow(line: Line, above: AxleRow | undefined): AxleRow | undefined {
-  const goesOn = above && /^[\d\s.,;/|-]+$/.test(line.text) && pitchOf(above.line, line)! < 1.6;
-  const { kind, rest = line.text } = AXLE_ROW.exec(line.text)?.groups ?? {};
-  if (!kind && !goesOn) return undefined;
-  const isLoad = kind ? /^l/i.test(kind) : above!.isLoad;
-  const numbers = rest.match(/\d+(?:[.,]\d+)*/g) ?? [];
-  const [, unit] = new RegExp(String.raw`(?<!\p{L})${UNIT}(?!\p{L})`, 'u').exec(rest) ?? [];
-  // No axle carries 100 t or stands 100 m from the next, so such numbers are kilograms or centimetres.
-  const isSmall = numbers.every((number) => parseDecimal(number) < 100);
-  const assumed = isLoad ? (isSmall ? 't' : 'kg') : isSmall ? 'm' : 'cm';
-  return { isLoad, line, values: numbers.map((number) => valueOf(number, unit ?? assumed)) };
-}
-
-/** The rows of loads that add up to this weight, with their spacings. A long vehicle's list runs over several rows. */
-function axlesWeighing(rows: AxleRow[], weightT: number) {
-  const loadRows = rows.filter(({ isLoad }) => isLoad);
-  for (let first = 0; first < loadRows.length; first++) {
-    let sumT = 0;
-    for (let last = first; last < loadRows.length && sumT < weightT; last++) {
-      sumT += loadRows[last]!.values.reduce((sum, loadT) => sum + loadT, 0);
-      if (Math.abs(sumT - weightT) > AXLE_SUM_TOLERANCE_T) continue;
-      const next = loadRows[last + 1];
-      return rows.slice(rows.indexOf(loadRows[first]!), next && rows.indexOf(next));
-    }
+/** A sentence may wrap between a label and its value, or between that and its unit. */
+function unwrapped(lines: readonly Line[]) {
+  const joined: Line[] = [];
+  for (const line of lines) {
+    const above = joined.at(-1);
+    const isProse = above?.cells.length === 1 && line.cells.length === 1;
+    if (isProse && BROKEN_SIZE.test(`${above.text}\n${line.text}`))
+      joined.push(
+        withCells(joined.pop()!, [{ ...above.cells[0]!, text: `${above.text} ${line.text}` }]),
+      );
+    else joined.push(line);
   }
-  return undefined;
-}
-
-function axlesOf(rows: AxleRow[]): DraftVehicle['axles'] {
-  const valuesOf = (isLoad: boolean) =>
-    rows.flatMap((row) => (row.isLoad === isLoad ? row.values : []));
-  const loads = valuesOf(true);
-  const spacings = valuesOf(false).filter(Boolean);
-  const axles = loads.map((loadT, index) => ({
-    index,
-    loadT,
-    spacingToNextM: (spacings.length === loads.length - 1 && spacings[index]) || null,
-  }));
-  return draftVehicleSchema.shape.axles.safeParse(axles).data ?? [];
+  return joined;
 }
 
 function statedIn(lines: readonly Line[]) {
@@ -159,19 +131,25 @@ function statedIn(lines: readonly Line[]) {
   let headingLines: Line[] = [];
   let headings: Cell[] = [];
   let context: Subject = 'unnamed';
+  let next = 0;
   lines.forEach((line, at) => {
-    const row = axleRow(line, rows.at(-1));
-    if (row) return void rows.push(row);
+    if (at < next) return;
+    const axles = axleRowsAt(lines, at, rows.at(-1));
+    next = at + (axles?.lineCount ?? 0);
+    if (axles) return void rows.push(...axles.rows);
     const text = line.text.replace(/^\d+\.\s/, '');
     if (text !== line.text) [context, headings] = ['unnamed', []];
     if (/\d/.test(text)) {
-      const couldState = headings.length > 0 || /\d ?(?:[cm]?m|t|kg)\b|[[(]/.test(text);
+      const couldState =
+        headings.length > 0 || /\d ?(?:[cm]?m|t|kg)\b|[[(]/.test(withPlainUnits(text));
       if (couldState && !hasMeasure(text))
         sizes.push(...sizesOn(line, line.cells.length > 1 ? headings : [], context));
-      return void (context = subjectIn(/^\D*/.exec(text)![0]) ?? context);
+      const labels = text.split(/\d+/);
+      const last = labels.findLast((label) => loadIn(label) !== undefined);
+      return void (context = subjectIn(last ?? labels[0]!) ?? context);
     }
-    const goesOn =
-      headingLines.at(-1) === lines[at - 1] && at > 0 && pitchOf(lines[at - 1]!, line)! < 1.55;
+    const isUnder = at > 0 && headingLines.at(-1) === lines[at - 1];
+    const goesOn = isUnder && (pitchOf(lines[at - 1]!, line)! < 1.55 || ONLY_UNITS.test(text));
     if (
       goesOn ||
       line.cells.filter((cell) => sizeIn(cell.text) ?? subjectIn(cell.text)).length > 1
@@ -191,7 +169,7 @@ export function printedVehicles(
   lines: readonly Line[],
   embedded: Partial<Record<Size, number>>,
 ): StatedPermit['vehicles'] {
-  const { sizes, rows } = statedIn(lines);
+  const { sizes, rows } = statedIn(unwrapped(lines));
   function vehicleOf(subjects: Subject[], known: typeof embedded): StatedVehicle {
     const found: StatedVehicle = { vehicle: { ...known, axles: [] }, lines: [], doubts: [] };
     for (const size of dimensionsSchema.keyof().options) {
@@ -227,6 +205,8 @@ export function printedVehicles(
     [vehicles.empty, isOwn ? emptyRows : []],
   ] as const) {
     found.vehicle.axles = axlesOf(own);
+    const hasSpacings = own.some(({ isLoad, values }) => !isLoad && values.length > 0);
+    if (hasSpacings && !found.vehicle.axles[0]?.spacingToNextM) found.doubts.push('missing');
     found.lines.push(...own.map(({ line }) => line));
   }
   return vehicles;

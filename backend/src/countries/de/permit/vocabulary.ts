@@ -29,7 +29,7 @@ const OBSTACLE =
 
 /** What a transport is told to do. */
 const MEASURE =
-  /km ?\/ ?(?:h|std)|\bkmh|\btempo\b|schritt|geschwindigkeit|allein|einzelfahrt|überhol|verbot|untersagt|(?<!achs)abstand|fahrstreifen|(?<!\p{L})(?:fahr)?spur|mittig|bahnmitte|polizei(?!pr|di|re|in)|begleit|absicher|absenk(?!bar)|durchfahrts(?:breite|höhe)|anhalten|bremsen|sperr(?:en|ung)|gegenverkehr|warn|fahrzeit|\d Uhr (?:bis|nicht)|\bBF ?[234]|(?<!\p{L})(?:muss|müssen|darf|dürfen|erforderlich|beachten|einhalten|benutzen|befahren|(?:an|ab|ein|mit|durch|vor|frei)zu\p{L}+en|zu \p{L}{4,}en(?=[.,;]|$))(?!\p{L})/iu;
+  /km ?\/ ?(?:h|std)|\bkmh|\btempo\b|\bv ?max|konvoi|beifahrer|(?:nicht |un)(?:zulässig|gestattet|erlaubt)|sperrzeit|schritt|geschwindigkeit|allein|einzelfahrt|überhol|verbot|untersagt|(?<!achs)abstand|fahrstreifen|(?<!\p{L})(?:fahr)?spur|mittig|bahnmitte|polizei(?!pr|di|re|in)|begleit|absicher|absenk(?!bar)|durchfahrts(?:breite|höhe)|anhalten|bremsen|sperr(?:en|ung)|gegenverkehr|warn|fahrzeit|\d Uhr (?:bis|nicht)|\d ?(?:bis|[–-]) ?\d\d?(?:[.:]\d\d)? Uhr|\d:\d\d ?(?:bis|[–-]) ?\d\d?:\d\d|\bBF ?[234]|(?<!\p{L})(?:muss|müssen|darf|dürfen|erforderlich|beachten|einhalten|benutzen|befahren|(?:an|ab|ein|mit|durch|vor|frei)zu\p{L}+en|zu \p{L}{4,}en(?=[.,;]|$))(?!\p{L})/iu;
 
 export const hasMeasure = (text: string) => MEASURE.test(text);
 export const hasLocator = (text: string) => LOCATOR.test(text);
@@ -46,6 +46,7 @@ export const hasPlaceSign = (text: string) => hasPlace(text) || OBSTACLE.test(te
 /** Names, numbers and the words between them, but nothing that is asked of the driver. */
 export const couldBePlace = (text: string) =>
   !hasMeasure(text) &&
+  !/\b(?:Nur|Nicht|Keine?|Bitte) /.test(text) &&
   (text.match(/(?<![\p{L}\d-])\p{Ll}{2,}/gu) ?? []).every(
     (word) => PLACE_GRAMMAR.has(word) || SIDE.test(word),
   );
@@ -60,10 +61,23 @@ export const dangles = (text: string) =>
     text,
   ) || PLACE_GRAMMAR.has(text.slice(text.lastIndexOf(' ') + 1));
 
+export const isInBrackets = (before: string) => before.lastIndexOf('(') > before.lastIndexOf(')');
+
 const LABEL = String.raw`\d{1,2}(?:\.\d{1,2})?(?![\d,]\d)`;
 const PARTS = new RegExp(
-  String.raw`\b(?:Fahrt?weg:? (?<route>\d+),? (?=Teil))?(?:(?:Fahrt?wegs?|Strecken|Routen)-?[tT]eil(?:en?)?|Teil(?:strecke|en?)?|FWT|Fahrt?weg|(?:Fahrt|Abschnitt|Route|Strecke)(?=:? \d+\.\d))(?:[ -]Nr\.)? ?:?\s?(?<labels>${LABEL}(?:(?:, | und | u\. |/)\d+\.\d+)*)`,
+  String.raw`\b(?:Fahrt?weg:? (?<route>\d+),? (?=Teil))?(?:(?:Fahrt?wegs?|Strecken|Routen)-?[tT]eil(?:en?)?|Teil(?:strecke|en?)?|FWT|Fahrt?weg|(?:Fahrt|Abschnitt|Route|Strecke)(?=:? \d+\.\d))(?:[ -]Nr\.)? ?:?\s?(?<labels>${LABEL}(?:(?:, | und | u\. |/| bis | ?[–-] ?)\d\d?\.\d\d?(?![\d,]\d))*)`,
 );
+
+/** The labels in a list, with those between the ends of "1.1 bis 1.3". */
+export const labelsIn = (list: string): string[] =>
+  list
+    .replace(/(\d+)\.(\d\d?) ?(?:bis|[–-]) ?\1\.(\d\d?)/g, (_, route, first, last) =>
+      Array.from(
+        { length: Math.abs(last - first) + 1 },
+        (_, step) => `${route}.${Math.min(first, last) + step}`,
+      ).join(' '),
+    )
+    .match(/\d+(?:\.\d+|,\d(?!\.))?/g) ?? [];
 
 /** The route parts that a text names, and the text without them. */
 export function partsIn(text: string) {
@@ -71,7 +85,7 @@ export function partsIn(text: string) {
   if (!match) return undefined;
   const { route, labels } = match.groups!;
   return {
-    labels: labels!.match(/[\d.]*\d/g)!.map((label) => (route ? `${route}.${label}` : label)),
+    labels: labelsIn(labels!).map((label) => (route ? `${route}.${label}` : label)),
     before: text.slice(0, match.index),
     after: text.slice(match.index + match[0].length),
   };
@@ -79,8 +93,9 @@ export function partsIn(text: string) {
 
 /** True for the loaded run, false for the empty one. */
 export function loadIn(text: string): boolean | undefined {
-  const isEmpty = /leerfahrt|unbeladen|ohne ladung|\bleer\b/i.test(text);
-  const isLoaded = /lastfahrt|\bbeladen|(?:mit|inkl\.|einschl\.|einschließlich) ladung/i.test(text);
+  const isEmpty = /leerfahrt|unbeladen|ohne la(?:dung|st\b)|\bleer\b/i.test(text);
+  const isLoaded =
+    /lastfahrt|\bbeladen|mit last\b|(?:mit|inkl\.|einschl\.|einschließlich) ladung/i.test(text);
   return isEmpty === isLoaded ? undefined : isLoaded;
 }
 

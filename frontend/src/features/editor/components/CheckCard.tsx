@@ -65,7 +65,7 @@ export function CheckCard({ check }: { check: Check }) {
           <Notice tone="warning" text={t(`words:placeDoubt.${place.doubt}`)} />
         )}
         {!done && change === 'removed' && <Notice tone="warning" text={t('removed')} />}
-        {!done && kind === 'leftover' && <Notice tone="warning" text={t('leftover')} />}
+        {!done && !!check.words && <Notice tone="warning" text={t('leftover')} />}
         {error && <Notice tone="danger" text={errorText(error)} />}
         <Differences check={check} />
 
@@ -73,7 +73,7 @@ export function CheckCard({ check }: { check: Check }) {
         {kind === 'vehicle' && <VehicleFacts part={part!} />}
         {kind === 'route' && <RouteFacts check={check} part={part!} />}
         {condition && <CheckedCondition check={check} condition={condition} />}
-        {!step && <Text selectable>{summary}</Text>}
+        {!step && !!summary && <Text selectable>{summary}</Text>}
 
         <Row wrap gap="sm">
           {step && action(t('edit'), () => goTo(step))}
@@ -81,8 +81,7 @@ export function CheckCard({ check }: { check: Check }) {
           {condition &&
             change !== 'removed' &&
             action(t('common:delete'), () => conditions.remove(condition.id))}
-          {kind === 'leftover' &&
-            action(t('makeCondition'), () => checking.makeCondition(pdf.language))}
+          {!!check.words && action(t('makeCondition'), () => checking.makeCondition(pdf.language))}
           {!done && kind === 'contact' && action(t('leaveOut'), checking.dismiss)}
         </Row>
       </Card>

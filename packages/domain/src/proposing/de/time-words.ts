@@ -55,7 +55,7 @@ export const timeWords: TimeWords = {
   barred: /\w*fahrverbot|sperrzeit(?:en)?|ausgeschlossen|außerhalb|zu unterbrechen/,
   motorway: /bab|(?:bundes)?autobahn(?:en)?/,
   otherRoads:
-    /(?:außerhalb|abseits) (?:der |von )?(?:bab|(?:bundes)?autobahn(?:en)?)|(?:anderen|übrigen|sonstigen|nachgeordneten) (?:straßen|strecken|netz)|(?:bundes|land(?:es)?|kreis)straßen/,
+    /(?:außerhalb|abseits) (?:der |von )?(?:bab|(?:bundes)?autobahn(?:en)?)|(?:andere|übrige|sonstige|nachgeordnete)[ns]? (?:straßen|strecken|netz)|(?:bundes|land(?:es)?|kreis)straßen/,
   driving:
     /\b(?:\w*fahrt(?:en)?|\w*fahrt?zeit\w*|\w*fahren|\w*transport\w*|durch\w*führ\w+|\w*zeitfenster|nachts|auflage)\b/,
   officeHours:
