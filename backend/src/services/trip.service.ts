@@ -1,18 +1,12 @@
-import {
-  hasChangedSince,
-  normalisePermitId,
-  partHeadSchema,
-  revisedConditions,
-  type TripOverview,
-} from '@otn/domain';
+import { hasChangedSince, normalisePermitId, partHeadSchema, type TripOverview } from '@otn/domain';
 import { and, desc, eq, not, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import { users } from '../db/schema/accounts';
 import { permits, revisions } from '../db/schema/permits';
-import { tripEvents, trips } from '../db/schema/trips';
+import { trips } from '../db/schema/trips';
 import { notFound } from '../errors';
 import { pageOf, pastPosition, type PageRequest } from './paging';
-import { approvedParts, displayName } from './revision.service';
+import { displayName } from './revision.service';
 import type { Caller } from './session.service';
 import { isEnded } from './trip-record.service';
 
@@ -93,32 +87,5 @@ export async function findTrip(context: Context, caller: Caller, id: string) {
     trip: toOverview(row),
     firstRevision: row.trip.firstRevision,
     timeZone: row.cover.timeZone,
-  };
-}
-
-export async function tripReport(context: Context, caller: Caller, id: string) {
-  const { trip, firstRevision, timeZone } = await findTrip(context, caller, id);
-  const rows = await context.db
-    .select()
-    .from(tripEvents)
-    .where(eq(tripEvents.tripId, id))
-    .orderBy(tripEvents.seq);
-  const events = rows.map(({ event }) => event);
-
-  const { permitId, partId, revision: lastRevision } = trip;
-  const taken = events.flatMap(({ type, revision = 0 }) =>
-    type === 'revisionTaken' && revision > 0 && revision < lastRevision ? revision : [],
-  );
-  const driven = [];
-  for (const revision of new Set([lastRevision, ...taken.reverse(), firstRevision])) {
-    const parts = await approvedParts(context, { id: permitId, revision });
-    const conditions = parts.find(({ id }) => id === partId)?.route.conditions ?? [];
-    driven.push({ revision, conditions });
-  }
-  return {
-    trip,
-    events,
-    conditions: revisedConditions(driven),
-    timeZone,
   };
 }

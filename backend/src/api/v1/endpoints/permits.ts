@@ -8,11 +8,9 @@ import {
   PERMIT_STATUSES,
   permitDetailsSchema,
   permitSchema,
-  REVISION_FORMAT,
   revisionInfoSchema,
   vehicleEditSchema,
 } from '@otn/domain';
-import type { FastifyReply } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { setAssigned } from '../../../services/assignment.service';
@@ -25,9 +23,10 @@ import {
 } from '../../../services/permit-edit.service';
 import { listPermits } from '../../../services/permit-list.service';
 import { findOwnPermit, permitDetails } from '../../../services/permit.service';
-import { approvedRoute, listRevisions } from '../../../services/revision.service';
+import { listRevisions, routeJson } from '../../../services/revision.service';
 import { idParams, partQuery, type Endpoints } from '../../endpoints';
 import { paged, pageQuery } from '../../paging';
+import { sendJson } from '../../send-json';
 
 const listQuery = pageQuery.extend({
   q: z.string().max(LIMITS.lineChars).optional(),
@@ -38,11 +37,6 @@ const listQuery = pageQuery.extend({
 });
 
 const ACCEPTS_GZIP = /\bgzip\b(?!;\s*q=0(\.0*)?\s*(,|$))/;
-
-function sendJson(reply: FastifyReply, bytes: Buffer, compressed: boolean) {
-  if (compressed) reply.header('content-encoding', 'gzip');
-  return reply.type('application/json; charset=utf-8').send(bytes);
-}
 
 export const permitEndpoints: Endpoints = async (api, { context }) => {
   const config = { access: 'member' } as const;
@@ -76,7 +70,8 @@ export const permitEndpoints: Endpoints = async (api, { context }) => {
     async ({ caller, params, query, headers }, reply) => {
       const compressed = ACCEPTS_GZIP.test(String(headers['accept-encoding']));
       const bytes = await bundleBytes(context, caller, params.id, { ...query, compressed });
-      return sendJson(reply, bytes, compressed);
+      if (compressed) reply.header('content-encoding', 'gzip');
+      return sendJson(reply, bytes);
     },
   );
 
@@ -96,10 +91,9 @@ export const permitEndpoints: Endpoints = async (api, { context }) => {
         querystring: partQuery,
       },
     },
-    async ({ caller, params: { id, revision }, query }) => {
+    async ({ caller, params: { id, revision }, query }, reply) => {
       const permit = await findOwnPermit(context, caller, id);
-      const route = await approvedRoute(context, { id: permit.id, revision }, query.part);
-      return { format: REVISION_FORMAT, ...route };
+      return sendJson(reply, await routeJson(context, { id: permit.id, revision }, query.part));
     },
   );
 

@@ -1,9 +1,11 @@
 import { tripOverviewSchema, tripRecordSchema, tripReportSchema } from '@otn/domain';
 import * as z from 'zod';
 import { closeTrip, recordTrip } from '../../../services/trip-record.service';
-import { listTrips, tripReport } from '../../../services/trip.service';
+import { reportJson } from '../../../services/trip-report.service';
+import { findTrip, listTrips } from '../../../services/trip.service';
 import { idParams, type Endpoints } from '../../endpoints';
 import { paged, pageQuery } from '../../paging';
+import { sendJson } from '../../send-json';
 
 /** Room for the most events and announced conditions that a record may hold. */
 const RECORD_BYTES = 2 * 2 ** 20;
@@ -44,6 +46,7 @@ export const tripEndpoints: Endpoints = async (api, { context }) => {
   api.get(
     '/trips/:id',
     { config, schema: { params: idParams, response: { 200: tripReportSchema } } },
-    ({ caller, params }) => tripReport(context, caller, params.id),
+    async ({ caller, params }, reply) =>
+      sendJson(reply, await reportJson(context, await findTrip(context, caller, params.id))),
   );
 };
