@@ -13,7 +13,7 @@ export function LineDoubts({ check, part }: { check: Check; part: DraftPart }) {
   if (check.done) return null;
   return check.line?.doubts.map(({ code, words, fromM, toM }, index) => (
     <Notice key={index} tone="warning" text={t(`routeDoubt.${code}`, { words })}>
-      {isWhereRead && points.length > 0 && (
+      {isWhereRead && (
         <Button
           compact
           variant="secondary"

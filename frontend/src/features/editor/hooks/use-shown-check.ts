@@ -9,9 +9,11 @@ import {
 import { useEffect, useEffectEvent } from 'react';
 import { useEditor } from './use-editor';
 
-/** A route's doubted pieces. Once its line was changed, nobody knows where they lie. */
+/** A route's doubted pieces. With no line, or once it was changed, nobody knows where they lie. */
 export const doubtedPieces = ({ line }: Check, points: readonly RoutePoint[]) =>
-  line && Math.abs(line.lengthM - routeLengthM(points)) < 1 ? line.doubts : undefined;
+  line && points.length > 0 && Math.abs(line.lengthM - routeLengthM(points)) < 1
+    ? line.doubts
+    : undefined;
 
 /** Keeps the PDF, the map and the chosen part on the item in hand. */
 export function useShownCheck() {
