@@ -13,6 +13,11 @@ const BARE_QUERY = {
   selector: 'CallExpression[callee.name=/^use(Query|InfiniteQuery|Mutation)$/]',
   message: 'A query or mutation is a named hook under hooks/.',
 };
+const STRAY_SPACE = {
+  selector:
+    "JSXElement[openingElement.name.name=/^(View|Stack|Row|Card)$/] > JSXExpressionContainer > Literal[value=' ']",
+  message: 'A phone refuses text outside a Text.',
+};
 
 export default defineConfig([
   { ignores: ['**/dist', '**/.expo', 'data', 'frontend/{android,ios}', '**/expo-env.d.ts'] },
@@ -49,7 +54,7 @@ export default defineConfig([
     rules: {
       'no-empty': 'error',
       'no-console': 'error',
-      'no-restricted-syntax': ['error', EMPTY_CATCH, BARE_QUERY],
+      'no-restricted-syntax': ['error', EMPTY_CATCH, BARE_QUERY, STRAY_SPACE],
     },
   },
   {

@@ -25,7 +25,6 @@ export function ConditionCard({ condition, onPress, trailing, children }: Condit
   const phone = rules.find((rule) => rule.kind === 'phone')?.phone;
   return (
     <Stack gap="sm">
-      {' '}
       <Card onPress={onPress} testID="condition">
         <Row>
           <CategoryIcon category={category} />
