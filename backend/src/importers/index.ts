@@ -1,4 +1,3 @@
-import type { ReadingProgress } from '@otn/domain';
 import { tasksOf } from '../workers/tasks';
 import type * as conditionTable from './condition-table.task';
 import type * as permitPdf from './permit-pdf.task';
@@ -19,10 +18,8 @@ export const importConditionTable = (bytes: Uint8Array, encoding: string) =>
 export const importRegister = (input: Parameters<typeof register.read>[0]) =>
   tasksOf<typeof register>('importers/register.task', 'slow')('read', input);
 
-export const importPermitPdf = (
-  input: Parameters<typeof permitPdf.read>[0],
-  report: (progress: ReadingProgress) => void,
-) => tasksOf<typeof permitPdf>('importers/permit-pdf.task', 'slow')('read', input, report);
+export const importPermitPdf = (...call: Parameters<typeof permitPdf.read>) =>
+  tasksOf<typeof permitPdf>('importers/permit-pdf.task', 'slow')('read', ...call);
 
 /** Refuses a PDF that is damaged or locked. */
 export const openWholePdf = (bytes: Uint8Array) =>

@@ -1,8 +1,7 @@
 import { guidanceRequestSchema, inspectionRequestSchema, measureRoute } from '@otn/domain';
 import { checkedBody } from '../checked-input';
-import { createRouter } from '../geo/routing/router';
-import type { Valhalla } from '../geo/routing/valhalla/client';
 import { toJson } from '../json-bytes';
+import { taskRouter, type Matcher } from './task-router';
 
 interface SentLine {
   /** The request's body, unchecked. */
@@ -10,15 +9,13 @@ interface SentLine {
   roadsFile: string;
 }
 
-export async function guidance({ sent, roadsFile }: SentLine, valhalla: Valhalla) {
+export async function guidance({ sent, roadsFile }: SentLine, matcher: Matcher) {
   const routePoints = measureRoute(checkedBody(guidanceRequestSchema, sent).points);
   return toJson({
     routePoints,
-    ...(await createRouter(valhalla, roadsFile).describe(routePoints)),
+    ...(await taskRouter(matcher, roadsFile).describe(routePoints)),
   });
 }
 
-export const inspection = async ({ sent, roadsFile }: SentLine, valhalla: Valhalla) =>
-  toJson(
-    await createRouter(valhalla, roadsFile).inspect(checkedBody(inspectionRequestSchema, sent)),
-  );
+export const inspection = async ({ sent, roadsFile }: SentLine, matcher: Matcher) =>
+  toJson(await taskRouter(matcher, roadsFile).inspect(checkedBody(inspectionRequestSchema, sent)));

@@ -13,7 +13,7 @@ import { readOrDiscard } from './permit-pdf';
 import { findOwnPermit } from './permit.service';
 import { requireStorage } from './quota.service';
 import type { Caller } from './session.service';
-import { knownStructures } from './structure.service';
+import { structureLookup } from './structure.service';
 import { storeUpload, type Content } from './upload';
 
 type Report = (progress: ReadingProgress) => void;
@@ -37,8 +37,8 @@ export async function readPermit(
   permitId = '',
 ) {
   const { roadsFile, placesFile } = context.region;
-  const structures = await knownStructures(context, caller);
-  const draft = await importPermitPdf({ bytes, roadsFile, placesFile, structures }, report);
+  const helpers = { ...structureLookup(context, caller), onProgress: report };
+  const draft = await importPermitPdf({ bytes, roadsFile, placesFile }, helpers);
   const { cover, checks } = draft;
   const doubts: ReadingDoubt[] = checks.find(({ kind }) => kind === 'cover')!.doubts;
   if (validityAt(cover, context.clock.now().getTime()) === 'expired') doubts.push('expired');

@@ -6,7 +6,7 @@ import { blocked } from '../errors';
 import { tasksOf } from '../workers/tasks';
 import { audit } from './audit.service';
 import { staleDraft, storedDraft } from './draft.service';
-import { matcherOf } from './line.service';
+import { matcherOf } from './matcher';
 import { coverColumns, succeedParts, toPermit, type HeldPermit } from './permit-mapper';
 import { findOwnPermit, requireOwner, updatePermit, withPermit } from './permit.service';
 import type * as tasks from './release.task';

@@ -17,13 +17,12 @@ import { releaseBlockers, releasedConditions } from '@otn/domain/release';
 import { germany } from '../countries/de';
 import { blocked } from '../errors';
 import type { KnownStructure } from '../geo/roads';
-import { createRouter } from '../geo/routing/router';
 import type { Router } from '../geo/routing/router.types';
-import type { Valhalla } from '../geo/routing/valhalla/client';
 import { toJson } from '../json-bytes';
 import type { Transferred } from '../papers/transfer-record';
 import { parseStored } from './draft.task';
 import { approvedParts, type ApprovedPart, type StoredRevision } from './revision-file';
+import { taskRouter, type Matcher } from './task-router';
 
 /** A longer stretch is a section that was confirmed as it came, and no structure's place. */
 const LONGEST_STRUCTURE_M = 1_500;
@@ -72,12 +71,12 @@ function structureOf(condition: DraftCondition): KnownStructure[] {
 }
 
 /** All that a release stores of a draft. */
-export async function approve({ body, current, roadsFile }: Releasing, valhalla: Valhalla) {
+export async function approve({ body, current, roadsFile }: Releasing, matcher: Matcher) {
   const draft = parseStored(body);
   const blockers = releaseBlockers(draft);
   if (blockers.length > 0) throw blocked(blockers);
 
-  const router = createRouter(valhalla, roadsFile);
+  const router = taskRouter(matcher, roadsFile);
   const parts: ApprovedPart[] = [];
   for (const part of partDrafts(draft)) parts.push(await approvePart(router, part));
   const routes = parts.map(({ id: partId, route }) => ({ partId, route }));

@@ -9,7 +9,7 @@ import { toJson } from '../json-bytes';
 import { readWhole } from '../storage/read-whole';
 import { tasksOf } from '../workers/tasks';
 import { requirePart } from './permit-mapper';
-import { approvedParts as parse, type StoredRevision } from './revision-file';
+import type { StoredRevision } from './revision-file';
 import type * as tasks from './revision.task';
 
 type PermitRef = { id: string; revision: number };
@@ -87,9 +87,3 @@ export async function listRevisions({ db }: Context, permitId: string): Promise<
     .orderBy(desc(revisions.revision));
   return rows.map(({ at, ...row }) => ({ ...row, releasedAt: at.toISOString() }));
 }
-
-export const approvedParts = async (context: Context, permit: PermitRef) =>
-  parse(await storedRevision(context, permit));
-
-export const approvedRoute = async (context: Context, permit: PermitRef, part?: string) =>
-  requirePart(await approvedParts(context, permit), part).route;

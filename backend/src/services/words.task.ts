@@ -9,9 +9,9 @@ import {
   placeOnLine,
   surveyLine,
   withHouses,
-  type KnownStructure,
 } from '../geo/roads';
 import { toJson } from '../json-bytes';
+import { structuresNamedIn, type StructureLookup } from './structure-lookup';
 import { placesRequestSchema, surveyRequestSchema } from './words-requests';
 
 interface Index {
@@ -36,14 +36,9 @@ export function survey({ sent, roadsFile }: Sent) {
   return toJson({ kilometres: kilometresOn(surveyed), check } satisfies LineSurvey);
 }
 
-export async function places(
-  { sent, roadsFile }: Sent,
-  structuresNumbered: (numbers: string[]) => Promise<KnownStructure[]>,
-) {
+export async function places({ sent, roadsFile }: Sent, lookup: StructureLookup) {
   const { points, words: texts } = checkedBody(placesRequestSchema, sent);
-  const structures = await structuresNumbered(
-    texts.flatMap((text) => germany.structureNumberIn(text) ?? []),
-  );
+  const structures = await structuresNamedIn(texts, lookup);
   const surveyed = surveyLine(openRoads(roadsFile), points);
   return toJson(
     texts.map((text): PlaceAnswer => {

@@ -10,9 +10,9 @@ export interface Job {
 }
 
 /** What a task may call back on the API's thread, such as the router. */
-export type Helper = (...question: never[]) => unknown;
+export type Helpers = Record<string, (...question: never[]) => unknown>;
 
-export async function doJob({ sourcePath, name, input }: Job, helper?: Helper): Promise<unknown> {
+export async function doJob({ sourcePath, name, input }: Job, helpers?: Helpers): Promise<unknown> {
   const tasks = await import(pathToFileURL(threadFile(sourcePath)).href);
-  return tasks[name](input, helper);
+  return tasks[name](input, helpers);
 }

@@ -1,7 +1,8 @@
-import { MessageChannel, type MessagePort } from 'node:worker_threads';
+import { MessageChannel } from 'node:worker_threads';
 import { Piscina } from 'piscina';
 import { ApiError } from '../errors';
-import type { Helper, Job } from './job';
+import type { Helpers, Job } from './job';
+import type { HelperCall } from './job.worker';
 import { threadExecArgv, threadFile } from './launch';
 import { outcomeOf, valueOf } from './outcome';
 import { inCompanysTurn, THREADS, type Lane } from './turns';
@@ -36,35 +37,35 @@ function watchMemory(onExcess: () => void) {
   }, WATCH_INTERVAL_MS);
 }
 
-/** Each call of the helper starts the job's time limit anew. */
-async function runLimited(lane: Lane, job: Job, helper?: Helper) {
+/** Each call of a helper starts the job's time limit anew. */
+async function runLimited(lane: Lane, job: Job, helpers: Helpers = {}) {
   const stop = new AbortController();
   const { signal } = stop;
   const deadline = setTimeout(() => stop.abort(), TIME_LIMIT_MS);
   const watch = watchMemory(() => stop.abort());
-  const channel = helper && new MessageChannel();
-  channel?.port1.on('message', async (asked: { question: never[]; reply: MessagePort }) => {
+  const { port1, port2 } = new MessageChannel();
+  port1.on('message', async ({ name, question, reply }: HelperCall) => {
     deadline.refresh();
-    asked.reply.postMessage(await outcomeOf(() => helper!(...asked.question)));
+    reply.postMessage(await outcomeOf(() => helpers[name]!(...(question as never[]))));
   });
   runningCount++;
   try {
-    const transferList = channel && ([channel.port2] as never);
-    return valueOf(await poolOf(lane).run({ job, port: channel?.port2 }, { signal, transferList }));
+    const order = { job, helperNames: Object.keys(helpers), port: port2 };
+    return valueOf(await poolOf(lane).run(order, { signal, transferList: [port2] as never }));
   } catch (error) {
     const outOfMemory = (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';
     if (!signal.aborted && !outOfMemory) throw error;
     throw new ApiError(413, 'tooLarge', 'This takes more time or memory than the server allows.');
   } finally {
     runningCount--;
-    channel?.port1.removeAllListeners('message').close();
+    port1.removeAllListeners('message').close();
     clearTimeout(deadline);
     clearInterval(watch);
   }
 }
 
-export const runInThread = (lane: Lane, job: Job, helper?: Helper) =>
-  inCompanysTurn(lane, () => runLimited(lane, job, helper));
+export const runInThread = (lane: Lane, job: Job, helpers?: Helpers) =>
+  inCompanysTurn(lane, () => runLimited(lane, job, helpers));
 
 export async function stopTasks() {
   for (const lane of Object.keys(pools) as Lane[]) {

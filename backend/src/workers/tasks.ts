@@ -1,5 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
-import { doJob, type Helper, type Job } from './job';
+import { doJob, type Helpers, type Job } from './job';
 import { runInThread } from './pool';
 
 /** About 100 km of route. It holds the event loop for some 20 ms, which is not worth a thread. */
@@ -19,7 +19,7 @@ const starting = new AsyncLocalStorage<true>();
 /** For the server's own work before it listens: there is nobody to hold up, so it starts no thread. */
 export const withoutThreads = <Result>(work: () => Result) => starting.run(true, work);
 
-type Task = (input: never, helper: never) => unknown;
+type Task = (input: never, helpers: never) => unknown;
 
 /** The texts and bytes in an input, which is how all that can be large is handed to a task. */
 function sizeOf(input: unknown): number {
@@ -39,10 +39,10 @@ export const tasksOf =
     sourcePath: Job['sourcePath'],
     kind: keyof typeof KINDS,
   ) =>
-  <Name extends keyof Tasks & string>(name: Name, ...[input, helper]: Parameters<Tasks[Name]>) => {
+  <Name extends keyof Tasks & string>(name: Name, ...[input, helpers]: Parameters<Tasks[Name]>) => {
     const { lane, inlineBelowBytes } = KINDS[kind];
     const job = { sourcePath, name, input };
     const isInline = starting.getStore() || sizeOf(input) < inlineBelowBytes;
-    const running = isInline ? doJob(job, helper) : runInThread(lane, job, helper as Helper);
+    const running = isInline ? doJob(job, helpers) : runInThread(lane, job, helpers as Helpers);
     return running as Promise<Awaited<ReturnType<Tasks[Name]>>>;
   };

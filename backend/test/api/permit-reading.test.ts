@@ -104,6 +104,25 @@ test('reports its progress to a caller that asks for it', async () => {
   ).toBe(422);
 });
 
+test("places a structure by the company's register, which replaces the last one whole", async () => {
+  const permit = practicePermit();
+  const { lat, lon, chainageM } = (await propose(await printPermit(permit))).json().conditions[2];
+  async function register(first: number, count: number) {
+    const rows = Array.from({ length: count }, (_, at) => `${first + at};${lat} ${lon}`);
+    const form = new FormData();
+    form.set('file', new Blob([['Bauwerksnummer;Koordinaten', ...rows].join('\n')]), 'a.csv');
+    ok(await dispatcher.put('/structures/register', form));
+    return ok(await dispatcher.get('/structures')).register;
+  }
+  expect([await register(4_800_000, 700), await register(4_800_600, 300)]).toEqual([700, 300]);
+
+  const { part, road } = permit.conditions[1];
+  const structure = ['4800650', '9999001', '9999002'];
+  permit.conditions = [{ part, road, structure, text: 'Alleinfahrt.' }];
+  const placed = (await propose(await printPermit(permit))).json().conditions.at(-1);
+  expect(Math.abs(placed.chainageM - chainageM)).toBeLessThan(150);
+});
+
 test('an upload that is sent again finds its draft unread, even with the storage full', async () => {
   const pdf = await printPermit({ ...practicePermit(), number: '20277770009_B_01' });
   const send = (name: string, headers = {}) =>

@@ -54,7 +54,7 @@ async function matchedTurns(valhalla: Valhalla, route: readonly RoutePoint[], pi
 export async function describeRoute(
   valhalla: Valhalla,
   route: readonly RoutePoint[],
-  restPlaces: RestPlaces,
+  restPlaces: RestPlaces = () => [],
 ): Promise<RouteDescription> {
   const roads: MatchedRoad[] = [];
   const matched: Maneuver[] = [];

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { distanceM, placeAt, routeLengthM, type LatLon, type RoutePoint } from '@otn/domain';
 import { MAX_ROUTE_M, RoutingError } from './routing-error';
 import { bestMatch } from './trace';
@@ -10,6 +11,7 @@ const CLOSEST_SAMPLE_M = 10;
 const STRAIGHT = 0.98;
 /** Far under Valhalla's 200 km, and quick enough for other requests to get their turn. */
 const CHUNK_M = 20_000;
+const CHUNKS_AT_ONCE = 2;
 /** Matched beyond both ends of a chunk, so that a junction at its end is seen whole. */
 const OVERLAP_M = 1_000;
 /** Anything shorter is a road that the line only crosses. */
@@ -90,24 +92,39 @@ function clip<Part extends Span>(parts: Part[], { fromM, toM }: Span): Part[] {
     .filter((part) => part.toM > part.fromM);
 }
 
-/** A line in chunks, each with its stretches that follow the map's roads, at the line's chainage. */
-export async function* matchLine(valhalla: Valhalla, route: readonly RoutePoint[]) {
+async function matchChunk(valhalla: Valhalla, route: readonly RoutePoint[], fromM: number) {
+  const lengthM = routeLengthM(route);
+  const chunk = { fromM, toM: Math.min(lengthM, fromM + CHUNK_M) };
+  const firstM = Math.max(0, chunk.fromM - OVERLAP_M);
+  const spanM = Math.min(lengthM, chunk.toM + OVERLAP_M) - firstM;
+  const steps = Math.ceil(spanM / SAMPLE_M);
+  const atStep = (step: number) => firstM + (spanM * step) / steps;
+  const samplesM = Array.from({ length: steps }, (_, step) =>
+    samplesBetween(route, atStep(step), atStep(step + 1)),
+  ).flat();
+  samplesM.push(atStep(steps));
+  const pieces = clip(await matchSamples(valhalla, route, samplesM), chunk);
+  return {
+    ...chunk,
+    pieces: pieces.map((piece) => ({ ...piece, roads: clip(piece.roads, piece) })),
+  };
+}
+
+/**
+ * A line in chunks, each with its stretches that follow the map's roads, at the line's chainage.
+ * The next ones are matched while the caller works on one.
+ */
+export function matchLine(
+  valhalla: Valhalla,
+  route: readonly RoutePoint[],
+): AsyncIterable<Span & { pieces: Piece[] }> {
   const lengthM = routeLengthM(route);
   if (!(lengthM <= MAX_ROUTE_M)) throw new RoutingError('tooLong');
-  for (let fromM = 0; fromM < lengthM; fromM += CHUNK_M) {
-    const chunk = { fromM, toM: Math.min(lengthM, fromM + CHUNK_M) };
-    const firstM = Math.max(0, chunk.fromM - OVERLAP_M);
-    const spanM = Math.min(lengthM, chunk.toM + OVERLAP_M) - firstM;
-    const steps = Math.ceil(spanM / SAMPLE_M);
-    const atStep = (step: number) => firstM + (spanM * step) / steps;
-    const samplesM = Array.from({ length: steps }, (_, step) =>
-      samplesBetween(route, atStep(step), atStep(step + 1)),
-    ).flat();
-    samplesM.push(atStep(steps));
-    const pieces = clip(await matchSamples(valhalla, route, samplesM), chunk);
-    yield {
-      ...chunk,
-      pieces: pieces.map((piece) => ({ ...piece, roads: clip(piece.roads, piece) })),
-    };
-  }
+  const startsM = Array.from(
+    { length: Math.ceil(lengthM / CHUNK_M) },
+    (_, index) => index * CHUNK_M,
+  );
+  return Readable.from(startsM).map((fromM: number) => matchChunk(valhalla, route, fromM), {
+    concurrency: CHUNKS_AT_ONCE,
+  });
 }

@@ -8,8 +8,8 @@ import {
 import * as z from 'zod';
 import {
   countStructures,
-  knownStructures,
   replaceRegister,
+  structureLookup,
 } from '../../../services/structure.service';
 import { placesRequestSchema, surveyRequestSchema } from '../../../services/words-requests';
 import type * as tasks from '../../../services/words.task';
@@ -64,11 +64,8 @@ export const wordsEndpoints: Endpoints = async (api, { context }) => {
       },
     },
     async (request, reply) => {
-      const structures = (numbers: string[]) => knownStructures(context, request.caller, numbers);
-      return sendJson(
-        reply,
-        await run('places', { ...index, sent: sentBytes(request) }, structures),
-      );
+      const lookup = structureLookup(context, request.caller);
+      return sendJson(reply, await run('places', { ...index, sent: sentBytes(request) }, lookup));
     },
   );
 
