@@ -20,7 +20,8 @@ let runningCount = 0;
 const poolOf = (lane: Lane) =>
   (pools[lane] ??= new Piscina({
     filename: threadFile('workers/job.worker'),
-    minThreads: 0,
+    // One stays warm: starting it takes longer than a usual release.
+    minThreads: 1,
     maxThreads: THREADS,
     idleTimeout: 300_000,
     execArgv: threadExecArgv,
