@@ -64,7 +64,8 @@ export async function meetConvoy(
   if (!reported) return [];
 
   const nowMs = context.clock.now().getTime();
-  const sighting = { ...reported, atMs: Math.min(reported.atMs, nowMs) };
+  const atMs = Math.min(reported.atMs, nowMs);
+  const sighting = own.sighting && own.sighting.atMs > atMs ? own.sighting : { ...reported, atMs };
   const vehicles = others.map((other) => ({ ...other, sighting: other.sighting! }));
   const run = runOf(tripId, [{ ...own, sighting }, ...vehicles], nowMs);
   const follows = own.mode === 'escort' ? (run[0]?.tripId ?? null) : null;
@@ -72,7 +73,7 @@ export async function meetConvoy(
   await context.db
     .insert(sightings)
     .values({ tripId, ...row })
-    // A report that was held up on the way must not undo a newer one.
+    // A newer report may have reached another process meanwhile.
     .onConflictDoUpdate({
       target: sightings.tripId,
       set: row,

@@ -18,6 +18,8 @@ import { lockPermit, updatePermit } from './permit.service';
 import type { Caller } from './session.service';
 import { inTransaction } from './transaction';
 
+/** Other requests get the database between two inserts. */
+const EVENTS_PER_INSERT = 250;
 const END_STATES: TripState[] = ['finished', 'aborted'];
 const LEAVING_TYPES: TripEvent['type'][] = ['deviated', 'restStop'];
 const hasEnded = (state: TripState) => END_STATES.includes(state);
@@ -142,10 +144,11 @@ export async function recordTrip(context: Context, caller: Caller, record: TripR
     .returning({ state: trips.state });
   if (!stored) throw new ApiError(409, 'idTaken', 'Another trip has this ID.');
 
-  if (events.length > 0) {
+  for (let first = 0; first < events.length; first += EVENTS_PER_INSERT) {
+    const slice = events.slice(first, first + EVENTS_PER_INSERT);
     await db
       .insert(tripEvents)
-      .values(events.map((event) => ({ tripId: trip.id, seq: event.seq, event })))
+      .values(slice.map((event) => ({ tripId: trip.id, seq: event.seq, event })))
       .onConflictDoNothing();
   }
   if (events.some(({ type }) => LEAVING_TYPES.includes(type)))
