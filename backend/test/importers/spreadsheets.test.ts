@@ -86,6 +86,7 @@ it.each([
   ['Teil;Meter', '1,2;70', '1.2 | 70'],
   ['Teil;Meter', '01. Feb;70', '1.2 | 70'],
   ['Straße;km', 'A 6;12. Mai', 'A 6, km 12. Mai | unreadable(12. Mai)'],
+  ['Bauwerk', '6,52E+06\n-;-', 'BW 6,52E+06 | unreadable(6,52E+06)'],
   ['Meter;Tempo', '70;Fehler:502', '70 | unreadable(Fehler:502)'],
 ])('reads "%s" over "%s"', async (headings, cells, meant) =>
   expect(noted(await read(`Text;${headings}\nHalt;${cells}`))).toEqual([`Halt | ${meant}`]),

@@ -88,6 +88,14 @@ describe('the vehicle', () => {
     ]),
   );
 
+  it('in a table whose headings touch', async () => {
+    const page = new Typesetter({}, '');
+    page.paragraph('Länge [m] Breite [m] Gesamt [t]', { indent: 70 });
+    ['Lastfahrt', '31,5', '3,8', '60'].forEach((text, at) => page.put(text, [0, 90, 140, 190][at]));
+    const { vehicles } = await read(page.finish());
+    expect(vehicles.loaded.vehicle).toMatchObject({ lengthM: 31.5, widthM: 3.8, totalWeightT: 60 });
+  });
+
   it('is doubted where its spacings do not fit its axles', async () => {
     const { vehicles } = await readBlocks(SIZES, 'Achslast [t] 16 22 22', 'Achsabstand [m] 3,2');
     expect(vehicles.loaded.doubts).toEqual(['missing']);
@@ -172,6 +180,11 @@ describe('conditions', () => {
       'two points or one stretch',
       ['A 93, km 2,0, km 2,5: Tempo 30.'],
       ['A 93, km 2,0, km 2,5 | Tempo 30. | twoPlaces'],
+    ],
+    [
+      'a part that touches its road',
+      [table('Teil|Straße|km|Auflage', '|1.2 A 93|2,0|Tempo 30.')],
+      ['1.2 | A 93, km 2,0 | Tempo 30.'],
     ],
     [
       'a run of parts',

@@ -3,9 +3,7 @@ import type { Country } from '../../countries/stated-permit.types';
 import { bareEnds, isFigure } from './ends';
 import { columnsOf, holdsKilometres, saysMetres } from './headings';
 import type { RowCells } from './row';
-import { isDateOrTime, isFormulaError, type Cell } from './sheet';
-
-const isSpoilt = (text: string) => isFormulaError(text) || isDateOrTime(text);
+import { isSpoilt, type Cell } from './sheet';
 
 /** A German spreadsheet makes the first of February of a typed "1.2". */
 function partLabel(text: string) {

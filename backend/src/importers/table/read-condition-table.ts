@@ -8,8 +8,8 @@ import { readRow } from './row';
 import { isFilled, type Cell } from './sheet';
 import { sheetsOf } from './sheets';
 
-/** A formula that was filled down past the data shows 0. */
-const saysSomething = (cell: Cell) => isFilled(cell) && String(cell) !== '0';
+/** A formula that was filled down past the data shows 0, and people rule a row off with dashes. */
+const saysSomething = (cell: Cell) => !/^(?:0|\p{Pd}*)$/u.test(String(cell).trim());
 
 const FOOT = /^(total|sum|summe|gesamt|```):?$/i;
 

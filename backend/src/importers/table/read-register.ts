@@ -15,6 +15,7 @@ import {
 } from '../../geo/roads';
 import { Refusal } from '../refusal';
 import { columnsOf } from './headings';
+import { isSpoilt } from './sheet';
 import { sheetsOf } from './sheets';
 
 function statedPosition(cell: (column: ConditionColumn) => string): LatLon | null {
@@ -49,9 +50,11 @@ export async function readRegister(
   const structures: KnownStructure[] = [];
   const skippedRows: number[] = [];
   for (const [index, row] of best.sheet.rows().entries()) {
-    const cells = row.map((cell) => String(cell).trim());
+    const cells = row.map((cell) => String(cell).normalize('NFKC').trim());
     if (index <= best.at || !cells.some(Boolean)) continue;
-    const words = country.readPlaceWords(best.places.read(cells).placeWords);
+    const words = country.readPlaceWords(
+      best.places.read(cells.map((cell) => (isSpoilt(cell) ? '' : cell))).placeWords,
+    );
     const number = words?.structure?.number;
     const from =
       number &&

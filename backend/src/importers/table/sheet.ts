@@ -27,6 +27,10 @@ export const isDateOrTime = (text: string) =>
     text,
   );
 
+/** For a cell that should name a place. In a narrow column, 6517512 is cut down to "6,52E+06". */
+export const isSpoilt = (text: string) =>
+  isFormulaError(text) || isDateOrTime(text) || /\dE[+-]\d/i.test(text);
+
 export const TOP_ROWS = 50;
 /** Empty rows between the filled ones count too. */
 export const MAX_ROWS = 50_000;

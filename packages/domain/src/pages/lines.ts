@@ -71,7 +71,10 @@ function lineOf(runs: Run[], sheet: Sheet, shift: number): Line {
     cells.push({ text, left: words[0]!.left, right: words.at(-1)!.right });
   }
   for (const cell of cells) {
-    cell.text = cell.text.normalize().replace(/\s+/g, ' ');
+    cell.text = cell.text
+      .normalize()
+      .replace(/\s+/g, ' ')
+      .replace(/[\u2010\u2011]/g, '-');
     cell.left -= shift;
     cell.right -= shift;
   }

@@ -76,10 +76,11 @@ class Collector {
     const { last } = this;
     this.last = undefined;
     const isAttached = last && (piece.opening === 'tight' || last.text.endsWith(':'));
-    if (isAttached && !piece.place && last.placeWords) {
+    if (isAttached && piece.text && !piece.place && last.placeWords) {
       this.extend(last, piece, { text: `${last.text} ${piece.text}` });
     } else if (
       isAttached &&
+      piece.place &&
       !piece.text &&
       !this.place?.isUsed &&
       !this.order &&

@@ -134,6 +134,7 @@ export function statementsOf(paragraph: string): Statement[] {
 }
 
 const NOTHING = /^(?:[–—./-]*|k\. ?A\.|entfällt)$/;
+const PART_AND_ROAD = /^\d\d?\.\d\d? (?=\p{Lu})/u;
 const TICK = /^(?:x|ja|[✓✔☒☑])$/i;
 const PART_LABELS = /^\d{1,2}\.\d{1,2}(?:(?:, ?| und |\/)\d+\.\d+)*(?:\W+(?:Last|Leer)\w*\)?)?$/;
 
@@ -186,7 +187,11 @@ export function statementOfFields(fields: Field[]): Statement {
       found.text!.push(TICK.test(value) ? `${name}.` : `${name}: ${value} ${unit}`.trim());
     else if (role === 'part' && !/\d/.test(value)) continue;
     else if (role === 'part' && hasPlace(value)) found.place!.push(value);
-    else found[role]!.push(role === 'place' ? placeValue(value, meaning?.prefix) : value);
+    // Set flush right, a part's label touches the road beside it.
+    else if (role === 'road' && PART_AND_ROAD.test(value)) {
+      found.part!.push(value.split(' ')[0]!);
+      found.road!.push(value.replace(PART_AND_ROAD, ''));
+    } else found[role]!.push(role === 'place' ? placeValue(value, meaning?.prefix) : value);
   }
   const stated = joinPlace(...found.road!, ...found.place!).replace(/, (?=bis |nach )/g, ' ');
   // An order without a label of its own has run into the last field.

@@ -30,6 +30,8 @@ const BROKEN_SIZE = new RegExp(
   String.raw`\d\n(?:${UNIT}|Meter|Tonnen)\b|(?:länge|breite|höhe|gewicht|masse):?\n\d+(?!\d|\. )|\d m\n(?:lang|breit|hoch)\b`,
   'i',
 );
+const NEXT_HEADING =
+  /(?<=[\])]) (?=\p{Lu})|(?<=Länge|Breite|Höhe) (?=Länge|Breite|Höhe|Gesamt|Gewicht|Masse)/u;
 const ONLY_UNITS = new RegExp(String.raw`^(?:[[(]?${UNIT}[\])]?(?:\t|$))+$`);
 /** "L x B x H" or "Länge/Breite/Höhe", in any order. */
 const THREE_LABELS = /\b([LBH])\p{Ll}* ?[x×/] ?([LBH])\p{Ll}* ?[x×/] ?([LBH])/u;
@@ -125,12 +127,24 @@ function unwrapped(lines: readonly Line[]) {
   return joined;
 }
 
+/** In a table with little padding, neighbouring headings arrive as one cell. */
+function headingsApart({ text, left, right }: Cell): Cell[] {
+  const xAt = (index: number) => left + ((right - left) * index) / text.length;
+  let from = 0;
+  return text.split(NEXT_HEADING).map((heading) => {
+    const cell = { text: heading, left: xAt(from), right: xAt(from + heading.length) };
+    from += heading.length + 1;
+    return cell;
+  });
+}
+
 function statedIn(lines: readonly Line[]) {
   const sizes: Stated[] = [];
   const rows: AxleRow[] = [];
   let headingLines: Line[] = [];
   let headings: Cell[] = [];
   let context: Subject = 'unnamed';
+  let lastHeading = -1;
   let next = 0;
   lines.forEach((line, at) => {
     if (at < next) return;
@@ -148,13 +162,14 @@ function statedIn(lines: readonly Line[]) {
       const last = labels.findLast((label) => loadIn(label) !== undefined);
       return void (context = subjectIn(last ?? labels[0]!) ?? context);
     }
-    const isUnder = at > 0 && headingLines.at(-1) === lines[at - 1];
+    const apart = withCells(line, line.cells.flatMap(headingsApart));
+    const isUnder = at > 0 && lastHeading === at - 1;
     const goesOn = isUnder && (pitchOf(lines[at - 1]!, line)! < 1.55 || ONLY_UNITS.test(text));
     if (
       goesOn ||
-      line.cells.filter((cell) => sizeIn(cell.text) ?? subjectIn(cell.text)).length > 1
+      apart.cells.filter((cell) => sizeIn(cell.text) ?? subjectIn(cell.text)).length > 1
     ) {
-      headingLines = goesOn ? [...headingLines, line] : [line];
+      [headingLines, lastHeading] = [goesOn ? [...headingLines, apart] : [apart], at];
       headings = stackedCells(headingLines);
     } else [context, headings] = [subjectIn(text) ?? context, []];
   });
