@@ -9,6 +9,8 @@ export function watchForFaults(context: BrowserContext, serverUrl: string) {
   const errors: ConsoleMessage[] = [];
   /** Addresses that got no answer, or the API's refusal. A missing file of the site is a fault. */
   const denied = new Set<string>();
+  // Chromium asks for this by itself, also while offline, and Playwright does not report it.
+  denied.add(`${serverUrl}/favicon.ico`);
 
   context.on('weberror', (error) => faults.push(String(error.error().stack)));
   context.on('console', (message) => message.type() === 'error' && errors.push(message));

@@ -44,12 +44,12 @@ test('nothing is drawn in the background, and the newest state once on return', 
 });
 
 test('a broken screen says that the trip goes on, and can be tried again', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const noted = jest.spyOn(console, 'error').mockImplementation(() => {});
   const retry = jest.fn();
   storeTrip('running');
   render(<RootBoundary error={new Error('No such layer')} retry={retry} />);
   expect(await screen.findByText(/^Your trip goes on/)).toBeTruthy();
-  expect(warn).toHaveBeenCalledWith(
+  expect(noted).toHaveBeenCalledWith(
     'Could not show a screen:',
     expect.stringContaining('No such layer'),
   );

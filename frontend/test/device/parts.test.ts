@@ -71,7 +71,7 @@ test('a damaged slice is set aside, and the rest of the store opens', async () =
   const { readEntry, writeEntries } = require('@/store/entries');
   const key = `users/${app.state().account.user.id}/trip`;
   await writeEntries([[key, { latest: { id: 7 } }]]);
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
   const reopened = await fleet.boot(device);
   expect(reopened.state().trip.latest).toBeNull();
   expect(detailsOf(reopened).parts).toHaveLength(3);

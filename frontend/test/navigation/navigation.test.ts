@@ -85,7 +85,7 @@ test('a corrected height gets a new way at once, also at standstill', async () =
 });
 
 test('with no way for a corrected height, the old one is not guided on', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(console, 'error').mockImplementation(() => {});
   await navigate(way(0, 3_000));
   requestRoute.mockRejectedValue(new Error('no way'));
   await correctHeight(4.3);

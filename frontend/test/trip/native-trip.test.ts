@@ -5,7 +5,7 @@ import { condition, fixAt, planOf } from './road';
 let phone;
 beforeEach(() => {
   phone = androidPhone();
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(console, 'error').mockImplementation(() => {});
 });
 afterEach(() => jest.useRealTimers());
 

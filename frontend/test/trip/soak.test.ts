@@ -58,7 +58,7 @@ afterEach(() => jest.useRealTimers());
 
 test('ten hours on a locked Android phone', async () => {
   jest.spyOn(console, 'debug').mockImplementation(() => {});
-  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const noted = jest.spyOn(console, 'error').mockImplementation(() => {});
   const server = office(() => phone.app.store.getState());
   const phone = androidPhone(server.adapter);
   await phone.depart({ routePoints, conditions, maneuvers: [], roads: [] });
@@ -145,5 +145,5 @@ test('ten hours on a locked Android phone', async () => {
   const growths = sizes.slice(1).map((size, hour) => size - sizes[hour]);
   expect(Math.max(...growths)).toBeLessThan(12 * 100);
   expect(phone.jobs).toBeLessThan(at(10) / 7);
-  expect(warn.mock.calls.map(([what]) => what)).toEqual(['Could not switch the receiver:']);
+  expect(noted.mock.calls.map(([what]) => what)).toEqual(['Could not switch the receiver:']);
 }, 180_000);

@@ -9,16 +9,20 @@ export function useScreenAwake() {
   const tag = useId();
   useEffect(() => {
     const refused = logged('keep the screen awake');
-    const keepAwake = () => activateKeepAwakeAsync(tag).catch(refused);
-    void keepAwake();
+    let isHeld = false;
+    let asked = Promise.resolve();
+    const keepAwake = () => {
+      asked = activateKeepAwakeAsync(tag).then(() => void (isHeld = true), refused);
+    };
+    keepAwake();
     const returns = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void keepAwake();
+      if (state === 'active') keepAwake();
     });
     const stopAwaitingTap = needsTap.subscribe(keepAwake);
     return () => {
       stopAwaitingTap();
       returns.remove();
-      deactivateKeepAwake(tag).catch(refused);
+      asked.then(() => (isHeld ? deactivateKeepAwake(tag) : undefined)).catch(refused);
     };
   }, [tag]);
 }

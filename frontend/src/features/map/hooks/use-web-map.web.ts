@@ -11,7 +11,8 @@ import { BASE_SOURCE } from '../style/label-layers';
 function reportTiles(map: WebMap, { dataset }: HTMLElement) {
   const layers = map.getLayersOrder().filter((id) => id.startsWith('street-'));
   const check = () => {
-    if (!map.isSourceLoaded(BASE_SOURCE)) return;
+    // A map can be drawn while it has no style, as when the browser takes its WebGL context.
+    if (!map.getSource(BASE_SOURCE) || !map.isSourceLoaded(BASE_SOURCE)) return;
     const isDrawn = map.queryRenderedFeatures({ layers }).length > 0;
     dataset.tiles = isDrawn ? 'drawn' : 'empty';
     if (isDrawn) map.off('render', check);
