@@ -32,9 +32,11 @@ export function GlanceText({ size, heavy, color, style, ...props }: GlanceTextPr
   );
 }
 
-/** A formatted number and its unit, the number large and steady as it counts. */
+/** A formatted number among its unit and words, the number large and steady as it counts. */
 export function Figure({ value, size, ...props }: GlanceTextProps & { value: string }) {
-  const split = value.lastIndexOf('\u00a0');
+  const [start, end] = [value.search(/[≈–\d]/), value.lastIndexOf('\u00a0')];
+  const { color, tone } = props;
+  const small = { size: Math.max(16, size * 0.42), color, tone, style: { letterSpacing: 0 } };
   return (
     <GlanceText
       heavy
@@ -43,15 +45,9 @@ export function Figure({ value, size, ...props }: GlanceTextProps & { value: str
       style={{ fontVariant: ['tabular-nums'], letterSpacing: -size / 40, flexShrink: 0 }}
       {...props}
     >
-      {value.slice(0, split)}
-      <GlanceText
-        size={Math.max(16, size * 0.42)}
-        color={props.color}
-        tone={props.tone}
-        style={{ letterSpacing: 0 }}
-      >
-        {value.slice(split)}
-      </GlanceText>
+      <GlanceText {...small}>{value.slice(0, start)}</GlanceText>
+      {value.slice(start, end)}
+      <GlanceText {...small}>{value.slice(end)}</GlanceText>
     </GlanceText>
   );
 }

@@ -5,8 +5,14 @@ import { useRuleText } from '@/features/conditions/hooks/use-rule-text';
 import { useScale } from '../hooks/use-scale';
 import { GlanceText } from './Glance';
 
+interface GlanceRulesProps {
+  rules: (Rule | null)[];
+  worded: boolean;
+  large: boolean;
+}
+
 /** Pictograms to be read from a metre away, with their wording where there is room. */
-export function GlanceRules({ rules, worded }: { rules: (Rule | null)[]; worded: boolean }) {
+export function GlanceRules({ rules, worded, large }: GlanceRulesProps) {
   const scale = useScale();
   const textOf = useRuleText();
   return (
@@ -17,7 +23,7 @@ export function GlanceRules({ rules, worded }: { rules: (Rule | null)[]; worded:
           gap="sm"
           style={worded && { minWidth: '46%', maxWidth: '100%', flexGrow: 1 }}
         >
-          <RuleSign rule={rule} size={(worded ? 52 : 44) * scale} captioned={worded} />
+          <RuleSign rule={rule} size={(large ? 52 : 36) * scale} captioned={worded} />
           {worded && (
             <GlanceText heavy size={17}>
               {textOf(rule)}

@@ -6,18 +6,22 @@ import { GlanceText } from './Glance';
 interface TileProps {
   icon: IconName;
   label: string;
+  /** No word, where it would be cut short. */
+  bare?: boolean;
   onPress: () => void;
 }
 
 /** A button of the dashboard, known by its icon before its word is read. */
-export function Tile({ icon, label, onPress }: TileProps) {
+export function Tile({ icon, label, bare, onPress }: TileProps) {
   const styles = useStyles();
   return (
-    <Touchable onPress={onPress} style={styles.tile}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.tile}>
       <Icon name={icon} size={Math.max(24, 24 * useScale())} color={useTheme().colors.ink} />
-      <GlanceText size={12} numberOfLines={1}>
-        {label}
-      </GlanceText>
+      {!bare && (
+        <GlanceText size={12} numberOfLines={1}>
+          {label}
+        </GlanceText>
+      )}
     </Touchable>
   );
 }

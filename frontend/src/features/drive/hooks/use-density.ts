@@ -2,33 +2,41 @@ import { createContext, use, useLayoutEffect, useRef, useState } from 'react';
 import type { View } from 'react-native';
 
 interface Density {
-  /** Of the official text on the leading card. None makes that card small too. */
+  /** Of the official text on the leading card. */
   lines: number;
   /** Of the official text on the other cards. */
   otherLines: number;
-  /** Banners are smaller, pictograms lose their wording, and small cards are one row. */
+  /** Banners and pictograms are smaller, and the other cards' heads are one row with their first rule. */
   tight?: boolean;
   /** The cards may take the map's room too. */
   coversMap?: boolean;
   /** The condition after the next is left out. */
   onlyNext?: boolean;
-  /** Even the leading card is one row, with its first pictogram. */
-  oneRowEach?: boolean;
+  /** The leading card has such a head too, and this is what becomes of further rules. */
+  furtherRules?: 'worded' | 'signs' | 'hidden';
 }
 
-/** From roomy to cramped. Words give way first, then the map, and a card never does. */
-const DENSITIES: Density[] = [
+const CRAMPED = { lines: 0, otherLines: 0, tight: true, coversMap: true, onlyNext: true };
+
+/**
+ * From roomy to cramped. The official words give way before the rules' wording, which is in the
+ * driver's language. A card never does.
+ */
+export const DENSITIES: Density[] = [
   { lines: 9, otherLines: 4 },
   { lines: 6, otherLines: 2 },
   { lines: 6, otherLines: 0 },
   { lines: 4, otherLines: 0 },
   { lines: 3, otherLines: 0 },
   { lines: 2, otherLines: 0 },
-  { lines: 3, otherLines: 0, tight: true },
-  { lines: 2, otherLines: 0, tight: true, coversMap: true },
-  { lines: 2, otherLines: 0, tight: true, coversMap: true, onlyNext: true },
-  { lines: 0, otherLines: 0, tight: true, coversMap: true },
-  { lines: 0, otherLines: 0, tight: true, coversMap: true, oneRowEach: true },
+  { lines: 2, otherLines: 0, tight: true },
+  { lines: 2, otherLines: 0, tight: true, onlyNext: true },
+  { ...CRAMPED, lines: 2 },
+  { ...CRAMPED, lines: 1 },
+  CRAMPED,
+  { ...CRAMPED, furtherRules: 'worded' },
+  { ...CRAMPED, furtherRules: 'signs' },
+  { ...CRAMPED, furtherRules: 'hidden' },
 ];
 
 export const DensityContext = createContext(DENSITIES[0]!);
