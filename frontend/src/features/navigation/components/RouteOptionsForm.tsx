@@ -52,6 +52,6 @@ export function RouteOptionsForm({ value, onChange }: Props<OptionsDraft>) {
 }
 
 const styles = StyleSheet.create({
-  measures: { alignItems: 'flex-start' },
+  measures: { alignItems: 'flex-end' },
   measure: { flexGrow: 1, flexBasis: 120 },
 });

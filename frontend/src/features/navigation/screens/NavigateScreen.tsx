@@ -62,7 +62,7 @@ export function NavigateScreen() {
       )}
       {!isTooHeavy && !options && <Notice tone="warning" text={t('incomplete')} />}
       {start.error && <Notice tone="danger" text={errorText(start.error)} />}
-      {options && <ResumeButton />}
+      <ResumeButton disabled={!options} />
       <Button
         icon="navigate"
         label={t('start')}

@@ -47,6 +47,7 @@ function Guiding({ navigation }: { navigation: Navigation }) {
         <Banner tone="accent" icon="flag" title={t('drive:status.finished')} text={goal.label} />
       ) : (
         <Banner
+          flat
           tone="accent"
           icon="information-circle"
           title={t('notApproved')}
