@@ -175,6 +175,7 @@ test('a new revision is spoken at once, and taken at standstill', async ({ page,
     draft.conditions.find(({ text }) => text === FIRST_TEXT),
     'Rechte Spur benutzen.',
   );
+  draft.parts.find(({ id }) => id === 'main').vehicle.heightM = 4.45;
   const saved = await office('PUT', `/permits/${permit.id}/draft`, { draft, version });
   await office('POST', `/permits/${permit.id}/release`, {
     ...saved,
@@ -186,6 +187,7 @@ test('a new revision is spoken at once, and taken at standstill', async ({ page,
   await gps.stand(fixAt(routePoints, 310), 6);
   await button(page, 'See the changes').click();
   await expect(page.getByRole('dialog')).toContainText('Rechte Spur benutzen.');
+  await expect(page.getByRole('dialog')).toContainText('Height (m): 4.2 → 4.45');
   await button(page, 'Take this revision').click();
   await gps.drive(routePoints, { fromM: 315, toM: 800 });
   await expect.poll(speech.texts).toContain('Rechte Spur benutzen.');

@@ -1,7 +1,18 @@
 import { createContext, use } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { palettes } from './palette';
-import { font, radius, shadow, SHORT_BELOW_PX, size, space, type, WIDE_FROM_PX } from './tokens';
+import {
+  COLUMNS_FROM_PX,
+  font,
+  NARROW_BELOW_PX,
+  radius,
+  shadow,
+  SHORT_BELOW_PX,
+  size,
+  space,
+  type,
+  WIDE_FROM_PX,
+} from './tokens';
 
 export type Scheme = keyof typeof palettes;
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
@@ -43,7 +54,9 @@ export function useLayout() {
   return {
     width,
     height,
+    isNarrow: width < NARROW_BELOW_PX,
     isWide: width >= WIDE_FROM_PX,
+    fitsColumns: width >= COLUMNS_FROM_PX,
     isShort: height < SHORT_BELOW_PX,
     isLandscape: width > height,
   };

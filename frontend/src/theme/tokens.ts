@@ -3,7 +3,11 @@ import type { TextStyle } from 'react-native';
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 10, control: 14, card: 18, dialog: 20, pill: 999 } as const;
 export const size = { touch: 48, control: 54, content: 1000, form: 480, rail: 232 } as const;
+/** The smallest phones are narrower than this. */
+export const NARROW_BELOW_PX = 360;
 export const WIDE_FROM_PX = 768;
+/** A tablet on its side has room for two columns. */
+export const COLUMNS_FROM_PX = 1000;
 /** A phone on its side is lower than this. */
 export const SHORT_BELOW_PX = 480;
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, type Tone } from '@/theme';
+import { makeStyles, useLayout, type Tone } from '@/theme';
 import { Icon, IconChip, type IconName } from './Icon';
-import { Stack } from './Stack';
+import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,6 +11,8 @@ interface ListRowProps {
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
+  /** At the end of the title's line, which leaves the lines below their width. */
+  mark?: ReactNode;
   /** Stands beside the part that is tapped, so it may hold buttons of its own. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -19,15 +21,19 @@ interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps) {
-  const { title, subtitle, icon, tone, trailing, onPress, children } = props;
+  const { title, subtitle, icon, tone, mark, trailing, onPress, children } = props;
   const styles = useStyles();
+  const isCrowded = useLayout().isNarrow && !!(mark || trailing);
   const Main = onPress ? Touchable : View;
   return (
     <View style={styles.row}>
       <Main style={styles.main} {...(onPress && { onPress })}>
-        {icon && <IconChip name={icon} tone={tone} />}
+        {icon && !isCrowded && <IconChip name={icon} tone={tone} />}
         <Stack grow gap="xs">
-          <Text variant="strong">{title}</Text>
+          <Row gap="sm" style={styles.head}>
+            <Text variant="strong">{title}</Text>
+            {mark}
+          </Row>
           {subtitle ? (
             <Text variant="small" tone="neutral">
               {subtitle}
@@ -54,6 +60,7 @@ export function Fact({ label, value }: { label: string; value: string | null | u
 
 const useStyles = makeStyles(({ space, size }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
+  head: { justifyContent: 'space-between' },
   main: {
     flex: 1,
     minHeight: size.control,

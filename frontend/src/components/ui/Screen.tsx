@@ -21,9 +21,10 @@ interface HeaderProps {
 
 export function Header({ title, eyebrow, onBack, actions }: HeaderProps) {
   const { t } = useTranslation('common');
-  const { isShort } = useLayout();
+  const styles = useStyles();
+  const { isShort, isNarrow } = useLayout();
   return (
-    <Row>
+    <Row gap={isNarrow ? 'sm' : 'md'}>
       {onBack && <IconButton raised icon="chevron-back" label={t('back')} onPress={onBack} />}
       <Stack grow gap="xs">
         {eyebrow ? (
@@ -31,7 +32,11 @@ export function Header({ title, eyebrow, onBack, actions }: HeaderProps) {
             {eyebrow}
           </Text>
         ) : null}
-        <Text variant={onBack || isShort ? 'heading' : 'title'} numberOfLines={isShort ? 1 : 2}>
+        <Text
+          variant={onBack || isShort ? 'heading' : 'title'}
+          numberOfLines={isShort ? 1 : 2}
+          style={isNarrow && (onBack ? styles.smallHeading : styles.smallTitle)}
+        >
           {title}
         </Text>
       </Stack>
@@ -61,14 +66,21 @@ interface ScreenProps extends Partial<HeaderProps> {
 export function Screen(props: ScreenProps) {
   const { title, scroll = true, narrow, edges, footer, children, ...header } = props;
   const styles = useStyles();
-  const { isWide, isShort } = useLayout();
+  const { isWide, isNarrow, isShort } = useLayout();
   const scrollsFooter = scroll && isShort;
   const column = [styles.column, isWide && styles.wide, narrow && styles.narrow];
   return (
     <SafeAreaView edges={edges && onlyThese(edges)} style={styles.page}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && (
-          <View style={[column, styles.header, isShort && styles.lowHeader]}>
+          <View
+            style={[
+              column,
+              styles.header,
+              isNarrow && styles.narrowHeader,
+              isShort && styles.lowHeader,
+            ]}
+          >
             <Header title={title} {...header} />
           </View>
         )}
@@ -84,13 +96,17 @@ export function Screen(props: ScreenProps) {
         ) : (
           <View style={[column, styles.fill]}>{children}</View>
         )}
-        {footer && !scrollsFooter ? <View style={column}>{footer}</View> : null}
+        {footer && !scrollsFooter ? (
+          <View style={styles.footer}>
+            <View style={column}>{footer}</View>
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
 }
 
-const useStyles = makeStyles(({ colors, space, size }) => ({
+const useStyles = makeStyles(({ colors, space, size, type }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   column: {
@@ -104,6 +120,10 @@ const useStyles = makeStyles(({ colors, space, size }) => ({
   wide: { paddingHorizontal: space.xxl },
   narrow: { maxWidth: size.form + 2 * space.xxl },
   header: { paddingTop: space.xl, paddingBottom: space.sm },
+  narrowHeader: { paddingTop: space.md },
   lowHeader: { paddingTop: space.sm, paddingBottom: 0 },
+  smallTitle: { fontSize: 24, lineHeight: 30 },
+  smallHeading: { fontSize: type.strong.fontSize, lineHeight: type.strong.lineHeight },
+  footer: { borderTopWidth: 1, borderColor: colors.hairline },
   content: { flexGrow: 1, paddingBottom: space.xxl },
 }));

@@ -4,6 +4,11 @@ import { useErrorText } from '@/i18n';
 import { SignOutButton } from '../components/SignOutButton';
 import { useCheckSubscription } from '../hooks/use-session';
 
+const LOOKS = {
+  lapsed: { icon: 'lock-closed', title: 'subscription.title' },
+  unconfirmed: { icon: 'cloud-offline', title: 'subscription.connect' },
+} as const;
+
 /** It goes away by itself once a check finds the subscription active. */
 export function SubscriptionScreen({ reason }: { reason: 'lapsed' | 'unconfirmed' }) {
   const { t } = useTranslation(['auth', 'common']);
@@ -12,9 +17,9 @@ export function SubscriptionScreen({ reason }: { reason: 'lapsed' | 'unconfirmed
   return (
     <Screen narrow>
       <EmptyState
-        icon="lock-closed"
+        icon={LOOKS[reason].icon}
         tone="warning"
-        title={t('subscription.title')}
+        title={t(LOOKS[reason].title)}
         text={t(`subscription.${reason}`)}
       >
         {check.error && <Notice tone="danger" text={errorText(check.error)} />}

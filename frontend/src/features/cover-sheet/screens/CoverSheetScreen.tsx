@@ -12,12 +12,10 @@ import { useLayout } from '@/theme';
 import { CoverSheetFacts } from '../components/CoverSheetFacts';
 import { Notes } from '../components/Notes';
 
-const TWO_COLUMNS_FROM_PX = 1000;
-
 export function CoverSheetScreen() {
   const { permit } = useShownPermit();
   const isReleased = permit.revision > 0;
-  const hasColumns = useLayout().width >= TWO_COLUMNS_FROM_PX && isReleased;
+  const hasColumns = useLayout().fitsColumns && isReleased;
 
   return (
     <PermitTab>

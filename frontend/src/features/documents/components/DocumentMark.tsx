@@ -23,7 +23,7 @@ export function DocumentMark({ document, permit }: { document: PermitDocument; p
     <>
       <Toggle
         label={t(`mark.${mark}`)}
-        value={document[mark] ?? false}
+        value={(change.isPending ? Object.values(change.variables)[0] : document[mark]) ?? false}
         onChange={(isSet) =>
           change.mutate(mark === 'shared' ? { shared: isSet } : { superseded: isSet })
         }

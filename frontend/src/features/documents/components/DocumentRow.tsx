@@ -21,7 +21,7 @@ export function DocumentRow({ document, isLocked, isReceived, onDelete }: Docume
   const { id, permitId, kind, fileName, mimeType, sizeBytes, superseded, personal } = document;
   const { revision, shared } = document;
   const upload = useAppSelector((state) => selectUpload(state, id));
-  const isCompanys = kind === 'own' && !isReceived;
+  const isCompanys = kind === 'own' && !isReceived && !upload?.refusal;
   const edition = revision && t('revision', { revision });
   const type = mimeType.slice(mimeType.indexOf('/') + 1).toUpperCase();
 

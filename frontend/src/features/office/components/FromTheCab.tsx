@@ -1,6 +1,6 @@
 import type { PermitDetails } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
-import { Card, Fact, Notice, Section } from '@/components/ui';
+import { Card, Fact, Section } from '@/components/ui';
 import { VehicleChanges } from '@/features/trip/components/VehicleChanges';
 import { usePartTitle } from '@/i18n/part-title';
 
@@ -13,14 +13,13 @@ export function FromTheCab({ permit, parts }: PermitDetails) {
   return (
     <Section title={t('permit.fromTheCab')}>
       {edited.map((part) => (
-        <Notice
+        <VehicleChanges
           key={part.id}
-          tone="warning"
           title={parts.length > 1 ? titleOf(part) : undefined}
           text={t('permit.vehicleEdited')}
-        >
-          <VehicleChanges before={part.vehicleProfile} after={part.vehicleEdit} />
-        </Notice>
+          before={part.vehicleProfile}
+          after={part.vehicleEdit}
+        />
       ))}
       {permit.notes ? (
         <Card>

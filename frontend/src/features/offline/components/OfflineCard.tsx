@@ -61,7 +61,6 @@ export function OfflineCard({ permitId }: { permitId: string }) {
       {isReady && mayBeCleared && <Notice tone="neutral" text={t('browser:mayBeCleared')} />}
       {!isReady && !isBusy && (
         <Button
-          variant="soft"
           icon="download-outline"
           label={t('download')}
           onPress={() => void downloadForOffline(permitId)}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Row, Stack } from '@/components/ui';
+import { selectIsOfflineReady } from '@/data/offline';
 import { BackToTripButton } from '@/features/trip/components/BackToTripButton';
 import { useAppSelector } from '@/store';
 import { selectRunningTrip } from '@/store/slices/trip.slice';
@@ -11,11 +12,13 @@ import { selectRunningTrip } from '@/store/slices/trip.slice';
 export function TripActions({ permit }: { permit: Permit }) {
   const { t } = useTranslation('permit');
   const isDriving = useAppSelector((state) => selectRunningTrip(state)?.permitId === permit.id);
+  const isOfflineReady = useAppSelector((state) => selectIsOfflineReady(state, permit.id));
 
   if (isDriving) return <BackToTripButton />;
   return (
     <Stack>
       <Button
+        variant={isOfflineReady ? 'primary' : 'soft'}
         icon="navigate"
         label={t('actions.start')}
         onPress={() => router.push(`/permits/${permit.id}/depart`)}

@@ -20,9 +20,9 @@ interface CheckProps {
 /** One line of the list before departure. */
 export function Check({ icon, title, text, result, children }: CheckProps) {
   const { t } = useTranslation('drive');
-  const mark = <Icon {...MARKS[result]} size={26} label={t(`depart.result.${result}`)} />;
+  const mark = <Icon {...MARKS[result]} size={24} label={t(`depart.result.${result}`)} />;
   return (
-    <ListRow icon={icon} title={title} subtitle={text} trailing={mark}>
+    <ListRow icon={icon} title={title} subtitle={text} mark={mark}>
       {children}
     </ListRow>
   );

@@ -1,19 +1,22 @@
-import { dimensionsSchema, type VehicleProfile } from '@otn/domain';
+import { dimensionsSchema, type DraftVehicle } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
-import { Stack, Text } from '@/components/ui';
+import { Notice, Stack, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
 
-type Props = Record<'before' | 'after', VehicleProfile | null | undefined>;
+type Props = Record<'before' | 'after', DraftVehicle | null | undefined> & {
+  title?: string;
+  text?: string;
+};
 
 /** Each figure in which two vehicles differ, with its old and its new value. */
-export function VehicleChanges({ before, after }: Props) {
-  const { t } = useTranslation('vehicle');
+export function VehicleChanges({ before, after, title, text }: Props) {
+  const { t } = useTranslation(['vehicle', 'permit']);
   const { number } = useFormat();
   if (!before || !after) return null;
 
-  const line = (label: string, valueOf: (vehicle: VehicleProfile) => number | null | undefined) => {
+  const line = (label: string, valueOf: (vehicle: DraftVehicle) => number | null | undefined) => {
     const [was, is] = [before, after].map(valueOf).map((value) => (value ? number(value, 3) : '–'));
-    return was === is ? [] : [`${label}: ${was} → ${is}`];
+    return was === is ? [] : [`${label}: ${was}\u00a0→\u00a0${is}`];
   };
   const { axles } = before.axles.length > after.axles.length ? before : after;
   const lines = [
@@ -25,12 +28,14 @@ export function VehicleChanges({ before, after }: Props) {
   ];
   if (lines.length === 0) return null;
   return (
-    <Stack gap="xs">
-      {lines.map((text) => (
-        <Text key={text} variant="strong">
-          {text}
-        </Text>
-      ))}
-    </Stack>
+    <Notice tone="warning" title={title} text={text ?? t('permit:tabs.vehicle')}>
+      <Stack gap="xs">
+        {lines.map((change) => (
+          <Text key={change} variant="strong">
+            {change}
+          </Text>
+        ))}
+      </Stack>
+    </Notice>
   );
 }

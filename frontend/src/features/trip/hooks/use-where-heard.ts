@@ -11,8 +11,8 @@ export function useWhereHeard() {
   return ({ fromBeforeM, toBeforeM }: Heard) => {
     if (toBeforeM === null) return null;
     const to = place(toBeforeM);
-    return fromBeforeM === null
-      ? t('heard.until', { to })
-      : t('heard.between', { from: place(fromBeforeM), to });
+    if (fromBeforeM === null) return t('heard.until', { to });
+    const from = place(fromBeforeM);
+    return from === to ? to : t('heard.between', { from, to });
   };
 }

@@ -11,6 +11,7 @@ import {
   Notice,
   Screen,
   Section,
+  Stack,
   Text,
 } from '@/components/ui';
 import { OfflineCard } from '@/features/offline/components/OfflineCard';
@@ -21,6 +22,7 @@ import { allowsGuidance } from '@/runtime/positions/location-access';
 import { selectStartBlocker } from '@/runtime/trip/trips';
 import { useAppSelector } from '@/store';
 import { selectRunningTrip } from '@/store/slices/trip.slice';
+import { useLayout } from '@/theme';
 import { BackToTripButton } from '../components/BackToTripButton';
 import { Briefing } from '../components/Briefing';
 import { Check } from '../components/Check';
@@ -39,6 +41,7 @@ import { useStartTrip } from '../hooks/use-start-trip';
 export function DepartScreen({ permitId, part }: { permitId: string; part?: string }) {
   const { t } = useTranslation('drive');
   const { validity } = useFormat();
+  const { fitsColumns } = useLayout();
   const errorText = useErrorText();
   const { details, error, retry, choosePart } = usePartToDrive(permitId, part);
   const route = useApprovedRoute(permitId, details?.partId).data;
@@ -66,6 +69,7 @@ export function DepartScreen({ permitId, part }: { permitId: string; part?: stri
 
   const { permit } = details;
   const general = conditions.filter((condition) => condition.general);
+  const hasColumns = fitsColumns && general.length > 0;
   const needsDownload = blocker === 'notOffline' || blocker === 'outdated';
   const isInvalid = blocker !== null && blocker !== 'otherTrip' && !needsDownload;
   const footer = (
@@ -87,52 +91,61 @@ export function DepartScreen({ permitId, part }: { permitId: string; part?: stri
   );
 
   return (
-    <Screen {...frame} eyebrow={permit.title} footer={footer}>
-      {needsDownload && <OfflineCard permitId={permitId} />}
-      <PartToDrive details={details} onChange={choosePart} />
-      <Section title={t('depart.mode')}>
-        <ModeChoice value={mode} onChange={setMode} />
-        {mode === 'escort' && (
-          <Text variant="small" tone="neutral">
-            {t('depart.escortHint')}
-          </Text>
-        )}
-      </Section>
-      <Section title={t('depart.checks')}>
-        <ListCard>
-          {route && !isInvalid && (
-            <DrivingTimeCheck route={route} timeZone={permit.timeZone} nowMs={nowMs} />
-          )}
-          <CoDriverCheck details={details} conditions={conditions} />
-          <SoundCheck conditions={conditions} />
-          <VoicesCheck conditions={conditions} />
-          <LocationCheck access={access} onChanged={askAgain} />
-          {mayNotify === false && <NoticesCheck />}
-          <BatteryCheck />
-          <Check
-            icon="calendar"
-            title={t('depart.validity')}
-            text={validity(permit)}
-            result={isInvalid ? 'blocked' : 'ready'}
-          />
-          {!isInvalid && (
-            <Check
-              icon="cloud-download"
-              title={t('depart.offline.title')}
-              text={t(needsDownload ? 'depart.offline.missing' : 'depart.offline.ready')}
-              result={needsDownload ? 'blocked' : 'ready'}
+    <Screen {...frame} narrow={!hasColumns} eyebrow={permit.title} footer={footer}>
+      <Stack gap="xl" style={hasColumns && { flexDirection: 'row' }}>
+        <Stack gap="lg" grow={hasColumns}>
+          {needsDownload && <OfflineCard permitId={permitId} />}
+          <PartToDrive details={details} onChange={choosePart} />
+          <Section title={t('depart.mode')}>
+            <ModeChoice value={mode} onChange={setMode} />
+            {mode === 'escort' && (
+              <Text variant="small" tone="neutral">
+                {t('depart.escortHint')}
+              </Text>
+            )}
+          </Section>
+          <Section title={t('depart.checks')}>
+            <ListCard>
+              {route && !isInvalid && (
+                <DrivingTimeCheck route={route} timeZone={permit.timeZone} nowMs={nowMs} />
+              )}
+              <CoDriverCheck details={details} conditions={conditions} />
+              <SoundCheck conditions={conditions} />
+              <VoicesCheck conditions={conditions} />
+              <LocationCheck access={access} onChanged={askAgain} />
+              {mayNotify === false && <NoticesCheck />}
+              <BatteryCheck />
+              <Check
+                icon="calendar"
+                title={t('depart.validity')}
+                text={validity(permit)}
+                result={isInvalid ? 'blocked' : 'ready'}
+              />
+              {!isInvalid && (
+                <Check
+                  icon="cloud-download"
+                  title={t('depart.offline.title')}
+                  text={t(needsDownload ? 'depart.offline.missing' : 'depart.offline.ready')}
+                  result={needsDownload ? 'blocked' : 'ready'}
+                />
+              )}
+            </ListCard>
+          </Section>
+        </Stack>
+        {general.length > 0 && (
+          <Stack grow={hasColumns}>
+            {' '}
+            <Briefing
+              key={details.partId}
+              conditions={general}
+              heardIds={Object.keys(briefed)}
+              onHeard={(id) =>
+                setBriefed((heard) => ({ ...heard, [id]: new Date().toISOString() }))
+              }
             />
-          )}
-        </ListCard>
-      </Section>
-      {general.length > 0 && (
-        <Briefing
-          key={details.partId}
-          conditions={general}
-          heardIds={Object.keys(briefed)}
-          onHeard={(id) => setBriefed((heard) => ({ ...heard, [id]: new Date().toISOString() }))}
-        />
-      )}
+          </Stack>
+        )}
+      </Stack>
       {(access === 'denied' || access === 'off') && (
         <LocationDialog access={access} onRetry={askAgain} onClose={goBack} />
       )}

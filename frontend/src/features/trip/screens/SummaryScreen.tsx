@@ -22,6 +22,7 @@ import { TimeZoneContext, useFormat } from '@/i18n';
 import { useAppSelector } from '@/store';
 import { selectLatestTrip, type StoredTrip } from '@/store/slices/trip.slice';
 import { useTheme } from '@/theme';
+import { Figures } from '../components/Figures';
 import { RecordNotes } from '../components/RecordNotes';
 import { useDrivenPart } from '../hooks/use-driven-part';
 import { useWhereHeard } from '../hooks/use-where-heard';
@@ -95,9 +96,9 @@ function DeviationRow({ kind, at, chainageM, returnedAt }: Deviation) {
 }
 
 function Summary({ trip, endedAt }: { trip: StoredTrip; endedAt: string }) {
-  const { t } = useTranslation(['drive', 'common']);
+  const { t } = useTranslation(['drive', 'common', 'permit']);
   const { distance, dateTime, timeSince, number } = useFormat();
-  const { space, type } = useTheme();
+  const { space } = useTheme();
   const part = useDrivenPart(trip);
 
   const { conditions, joined, deviations, timeWarnings, counts } = summariseTrip(
@@ -113,15 +114,8 @@ function Summary({ trip, endedAt }: { trip: StoredTrip; endedAt: string }) {
   const header = (
     <Stack gap="lg">
       <Card>
-        <Row wrap style={{ justifyContent: 'space-between', alignItems: 'flex-start' }}>
-          {(['reached', 'spoken', 'deviations'] as const).map((name) => (
-            <Stack key={name} gap="xs" testID={`summary-${name}`}>
-              <Text variant="label">{t(`summary.${name}`)}</Text>
-              <Text style={type.title}>{figures[name]}</Text>
-            </Stack>
-          ))}
-        </Row>
-        <Text variant="small" tone="neutral">
+        <Figures figures={figures} />
+        <Text variant="small" tone="neutral" centred>
           {`${dateTime(trip.startedAt)} – ${timeSince(endedAt, trip.startedAt)}`}
         </Text>
         <RecordNotes joined={joined} />
@@ -137,6 +131,7 @@ function Summary({ trip, endedAt }: { trip: StoredTrip; endedAt: string }) {
         </Section>
       )}
       <TimeWarningList warnings={timeWarnings} />
+      {conditions.length > 0 && <Text variant="label">{t('permit:tabs.conditions')}</Text>}
     </Stack>
   );
 

@@ -68,6 +68,7 @@ export function VehicleForm(props: VehicleFormProps) {
 }
 
 const styles = StyleSheet.create({
-  dimensions: { alignItems: 'flex-start' },
+  // The boxes stay level where one label takes two lines.
+  dimensions: { alignItems: 'flex-end' },
   dimension: { flexGrow: 1, flexBasis: '40%', minWidth: 120 },
 });
