@@ -1,35 +1,19 @@
 import { measureRoute, routeLengthM } from '@otn/domain';
-import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { germany } from '../../src/countries/de';
 import { junctionName } from '../../src/countries/de/junction-names';
 import { sheetOf } from '../../src/countries/de/map-sheets';
 import { toLatLon } from '../../src/geo/practice/sketch';
-import { buildRoadIndex, findLine, placeOnLine, surveyLine } from '../../src/geo/roads';
-import { readRoads } from '../../src/geo/roads/roads';
+import { placeOnLine, surveyLine } from '../../src/geo/roads';
+import { inner, lineOf, lonLat, mapOf, road } from './maps';
 
-const lonLat = (spot) => [toLatLon(spot).lon, toLatLon(spot).lat];
-const road = (id, tags, ...spots) => ({
-  type: 'line',
-  id,
-  tags: { highway: 'secondary', ...tags },
-  line: spots.map(lonLat),
-});
 const post = (distance, spot) => ({
   type: 'point',
   id: 0,
   tags: { highway: 'milestone', distance },
   at: lonLat(spot),
 });
-
-function mapOf(...shapes) {
-  const db = new Sqlite(':memory:');
-  buildRoadIndex(shapes, db);
-  return readRoads(db);
-}
-const lineOf = (roads, words) => findLine(roads, germany.readRouteWords({ words }));
-const inner = ({ doubts }) => doubts.filter(({ code }) => code !== 'start' && code !== 'end');
 
 const WEST = road(1, { name: 'Westweg' }, [0, -200], [0, 0]);
 const L1 = road(2, { ref: 'L 1' }, [0, 0], [1000, 0], [3000, 0], [4000, 0]);

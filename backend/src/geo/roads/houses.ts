@@ -20,3 +20,11 @@ export function withHouses(words: RouteWords, placesFile: string): RouteWords {
   }
   return { ...words, start: located(words.start), end: located(words.end) };
 }
+
+/** A route part begins where the one before it ends, if both give one address. */
+export function goingOnFrom(before: RouteEnd | undefined, words: RouteWords): RouteWords {
+  const addressOf = ({ street, town }: RouteEnd) => street && labelKey(`${town} ${street.words}`);
+  const { start } = words;
+  if (start.at || !before || !start.street || addressOf(before) !== addressOf(start)) return words;
+  return { ...words, start: { ...start, at: before.at } };
+}

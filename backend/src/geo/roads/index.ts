@@ -8,4 +8,4 @@ export { findPlaces, withJunctionSize } from './find-places';
 export { findKilometre, kilometresOn } from './kilometres';
 export { checkLine } from './line/check-line';
 export { labelKey } from './way';
-export { withHouses } from './houses';
+export { goingOnFrom, withHouses } from './houses';

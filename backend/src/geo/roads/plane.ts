@@ -48,6 +48,13 @@ export function footOn(line: readonly LatLon[], place: LatLon): Foot {
   return { lat, lon, index, offsetM };
 }
 
+/** How far a line goes on from where it comes nearest to a place. */
+export function lengthBeyondM(line: readonly LatLon[], place: LatLon): number {
+  const foot = footOn(line, place);
+  const rest = line.slice(foot.index + 1);
+  return rest.reduce((sum, point, index) => sum + apartM(rest[index - 1] ?? foot, point), 0);
+}
+
 export const cellOf = ({ lat, lon }: LatLon): number =>
   Math.floor((lat + 90) * CELLS_PER_DEGREE) * COLUMNS + Math.floor((lon + 180) * CELLS_PER_DEGREE);
 

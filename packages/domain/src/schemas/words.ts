@@ -8,6 +8,8 @@ export const ROUTE_DOUBTS = [
   'unknownRoad',
   'spelling',
   'unnamedRoad',
+  /** A road that the text does not name would make the line much shorter. */
+  'shortcut',
   'twoWays',
   'turn',
   'turningBack',
@@ -22,7 +24,7 @@ export const routeDoubtSchema = z.object({
   code: z.enum(ROUTE_DOUBTS),
   fromM: z.number(),
   toM: z.number(),
-  /** The text's words that it is about. For `unnamedRoad`, the map's. */
+  /** The text's words that it is about. For `unnamedRoad` and `shortcut`, the map's. */
   words: z.string().max(LIMITS.lineChars),
 });
 export type RouteDoubt = z.infer<typeof routeDoubtSchema>;

@@ -1,15 +1,8 @@
-import {
-  measureRoute,
-  passesNear,
-  placeAt,
-  routeLengthM,
-  type LineCheck,
-  type RoutePoint,
-} from '@otn/domain';
+import { passesNear, placeAt, routeLengthM, type LineCheck, type RoutePoint } from '@otn/domain';
 import { passesOf } from '../place/landmarks';
 import { joinSpans, type Span, type Survey } from '../survey';
 import type { RouteWords } from '../words.types';
-import { findLine } from './find-line';
+import { traceLine } from './find-line';
 import { findSteps, type Step } from './steps';
 
 const SAMPLE_M = 40;
@@ -93,13 +86,13 @@ export function checkLine(survey: Survey, words: RouteWords): LineCheck {
     };
     return [own, ...unknown(step.after)];
   });
-  const { points } = findLine(network.roads, {
+  const meant = traceLine(network, steps, {
     ...words,
     start: { ...words.start, at: route[0] },
     end: { ...words.end, at: route.at(-1) },
   });
   return {
     items: [...unknown(before), ...items],
-    detours: points.length > 1 ? departures(route, measureRoute(points)) : [],
+    detours: meant ? departures(route, meant.route) : [],
   };
 }

@@ -3,7 +3,7 @@ import { groupBy } from '../../search/nearby';
 import type { Edge } from '../network';
 import { apartM, footOn } from '../plane';
 import { labelOf } from '../way';
-import { UNREMARKED_STRAY_M, type Driven, type Visit } from './moves';
+import { carries, UNREMARKED_STRAY_M, type Driven, type Visit } from './moves';
 import { rivalries } from './rivals';
 import type { Aside, Step } from './steps';
 
@@ -23,7 +23,10 @@ const isOnText = ({ visit: { standing, edge } }: Driven) =>
 function aroundGap(line: Driven[], steps: Step[], step: number) {
   const isRoad = (each: Driven) => isOnText(each) && !each.visit.edge.way.ramp;
   const isJunction = (index: number) => (steps[index]?.junctions.length ?? 0) > 0;
-  const before = line.findLast((each) => each.visit.step < step && isRoad(each));
+  // On a way with two of the text's names, the step may have begun already.
+  const isOwn = ({ visit }: Driven) =>
+    step >= 0 && !isJunction(step) && carries(steps[step]!, visit.edge);
+  const before = line.findLast((each) => each.visit.step < step && isRoad(each) && !isOwn(each));
   const after = line.find(
     (each) => each.visit.step > step + (isJunction(step + 1) ? 0 : 1) && isRoad(each),
   );
@@ -108,8 +111,11 @@ export function doubtsOf(
     const isStated = [step - 1, step].some((at) => steps[at]?.after.some(({ allows }) => allows));
     if (!fault || (fault === 'manoeuvre' && isStated)) return [];
     const { words } = steps[step]!.item;
-    // The line may have come to the turn from the wrong side.
-    if (fault === 'turn') return [{ code: fault, words, ...aroundGap(line, steps, step - 1) }];
+    if (fault === 'turn') {
+      // The line may have come from the wrong side, having joined the road before at a wrong place.
+      const [joined, turned] = [2, 1].map((back) => aroundGap(line, steps, step - back));
+      return [{ code: fault, words, fromM: joined!.fromM, toM: turned!.toM }];
+    }
     return [{ code: fault, words, fromM: fromM - SPOT_M, toM: Math.min(toM, fromM + 500) }];
   });
   const respelt = steps.flatMap(({ isRespelt, item: { words } }, index): RouteDoubt[] => {

@@ -12,9 +12,10 @@ import type { Roads } from '../roads';
 import { labelKey } from '../way';
 import type { RouteEnd, RouteWords } from '../words.types';
 import { doubtsOf, tidyDoubts } from './doubts';
-import type { Driven, Visit } from './moves';
-import { searchSteps, type EndHint } from './search';
-import { findSteps } from './steps';
+import { wayTo, type Driven, type Visit } from './moves';
+import { shortcuts } from './rivals';
+import { searchOf, type EndHint } from './search';
+import { findSteps, type Step } from './steps';
 
 /** A yard's coordinates lie beside its street. */
 const END_REACH_M = 150;
@@ -42,16 +43,12 @@ function piecesOf(visits: Visit[], start?: LatLon, end?: LatLon): LatLon[][] {
   return pieces;
 }
 
-/** The line that keeps to a text's roads in their order, and what a person has to check on it. */
-export function findLine(roads: Roads, words: RouteWords): LineFromWords {
-  const found = findSteps(roads, words);
-  const { steps } = found;
-  const [start, end] = [hintOf(roads, words.start), hintOf(roads, words.end)];
-  const [last, ...otherEnds] = steps[0] ? searchSteps(new Network(roads), steps, start, end) : [];
-  const visits: Visit[] = [];
-  for (let visit = last; visit; visit = visit.previous) visits.push(visit);
-  visits.reverse();
-
+/** The line that keeps to the steps in their order, with the search that found it. */
+export function traceLine(network: Network, steps: Step[], { start, end }: RouteWords) {
+  const { roads } = network;
+  const search = searchOf(network, steps, hintOf(roads, start), hintOf(roads, end));
+  const [last, ...otherEnds] = search(false);
+  const visits = wayTo(last);
   const unreached = steps[(last?.step ?? -1) + 1];
   const points: LatLon[] = [];
   const ends = piecesOf(visits, last && start.at, last && !unreached ? end.at : undefined).map(
@@ -62,27 +59,43 @@ export function findLine(roads: Roads, words: RouteWords): LineFromWords {
       return points.length - 1;
     },
   );
-  if (points.length < 2 || points.length > LIMITS.routePoints) {
-    return { points: [], doubts: [noLine('')] };
-  }
+  if (points.length < 2 || points.length > LIMITS.routePoints) return undefined;
   const route = measureRoute(points);
-  const lengthM = routeLengthM(route);
   const line = visits.map((visit, index): Driven => ({
     visit,
     fromM: route[ends[index - 1] ?? 0]!.chainageM,
     toM: route[ends[index]!]!.chainageM,
   }));
+  return { points, route, line, unreached, otherEnds, search };
+}
 
-  const doubts = doubtsOf(line, found, end.at ? [] : otherEnds, start.at !== undefined);
-  const isMissed = ({ at }: EndHint, point: LatLon) => !at || apartM(at, point) > END_REACH_M;
-  if (isMissed(start, points[0]!)) {
+/** An end has no position, or the line stops further from it than its street does. */
+function isMissed(network: Network, { keys }: Step, { at }: RouteEnd, point: LatLon): boolean {
+  if (!at || apartM(at, point) > END_REACH_M) return true;
+  const nearer = network.waysNear(at, Math.max(0, apartM(at, point) - END_DOUBT_M));
+  return nearer.some(({ way }) => way.keys.some((key) => keys.has(key)));
+}
+
+/** The line that keeps to a text's roads in their order, and what a person has to check on it. */
+export function findLine(roads: Roads, words: RouteWords): LineFromWords {
+  const found = findSteps(roads, words);
+  const { steps } = found;
+  const network = new Network(roads);
+  const traced = traceLine(network, steps, words);
+  if (!traced) return { points: [], doubts: [noLine('')] };
+  const { points, route, line, unreached, otherEnds, search } = traced;
+  const lengthM = routeLengthM(route);
+
+  const doubts = doubtsOf(line, found, otherEnds, words.start.at !== undefined);
+  if (!unreached) doubts.push(...shortcuts(line, wayTo(search(true)[0])));
+  if (isMissed(network, steps[0]!, words.start, points[0]!)) {
     const toM = Math.max(END_DOUBT_M, line.findLast(({ visit }) => visit.step === 0)?.toM ?? 0);
     doubts.push({ code: 'start', fromM: 0, toM, words: steps[0]!.item.words });
   }
-  const lastStreetM = line.find(({ visit }) => visit.step === last!.step)!.fromM;
+  const lastStreetM = line.find(({ visit }) => visit.step === line.at(-1)!.visit.step)!.fromM;
   const atEnd = { fromM: Math.min(lastStreetM, lengthM - END_DOUBT_M), toM: lengthM };
   if (unreached) doubts.push({ ...noLine(unreached.item.words), ...atEnd });
-  else if (isMissed(end, points.at(-1)!)) {
+  else if (isMissed(network, steps.at(-1)!, words.end, points.at(-1)!)) {
     doubts.push({ code: 'end', ...atEnd, words: steps.at(-1)!.item.words });
   }
   return {

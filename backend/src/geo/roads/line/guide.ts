@@ -8,6 +8,8 @@ const TARGETS_PER_DEGREE = 50;
 
 /** No street without a number is longer than this many cells, which is about 15 km. */
 const STREET_CELLS = 40;
+/** Of targets of one step and the next. Two whole motorways that do not meet make 250,000. */
+const MOST_PAIRS = 5_000_000;
 
 /** A place where the next road may be taken, and the least that is left to drive from there. */
 export interface Target extends LatLon {
@@ -68,13 +70,14 @@ function nearAny(places: LatLon[], others: LatLon[]): LatLon[] {
 
 /**
  * For each step, where the next may begin. This keeps the search from following a long road the
- * wrong way, so that its cost grows with the route and not with the map.
+ * wrong way, so that its cost grows with the route and not with the map. There are none for
+ * a text of names that meet all over the map.
  */
 export function guidesOf(
   steps: readonly { cells: Set<number>; keys: Set<string> }[],
   starts: LatLon[],
   end?: LatLon,
-): Guide[] {
+): Guide[] | undefined {
   const changes = steps.slice(1).map((next, index) => {
     const met = meeting(steps[index]!.cells, next.cells);
     return { places: thinned(met.length > 0 ? met : next.cells), meetsNext: met.length > 0 };
@@ -89,6 +92,10 @@ export function guidesOf(
   for (const index of streets.filter((each) => each > 0).reverse()) {
     changes[index - 1]!.places = nearAny(changes[index - 1]!.places, changes[index]!.places);
   }
+
+  const counts = changes.map(({ places }) => places.length);
+  const pairs = counts.reduce((sum, count, index) => sum + count * (counts[index + 1] ?? 1), 0);
+  if (pairs > MOST_PAIRS) return undefined;
 
   const guides: Guide[] = [{ targets: end ? [{ ...end, restM: 0 }] : [], meetsNext: true }];
   for (const { places, meetsNext } of changes.reverse()) {

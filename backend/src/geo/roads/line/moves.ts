@@ -1,7 +1,7 @@
 import { angleBetween, turnDeg } from '@otn/domain';
 import { isReverse, type Edge, type Network } from '../network';
 import { apartM, footOn } from '../plane';
-import { rankOf } from '../way';
+import { rankOf, type Way } from '../way';
 import type { Manoeuvre } from '../words.types';
 import type { Step } from './steps';
 
@@ -17,6 +17,8 @@ export interface Visit {
   /** Metres and degrees since the last named road, to tell a left turn from a right one. */
   sinceM: number;
   turnedDeg: number;
+  /** The one road that the text is taken to have left out before the next step. */
+  omitted?: Way;
   /** What is wrong with the move onto this edge. */
   fault?: 'turn' | 'manoeuvre';
   /** Other ways to get here, at a higher cost. */
@@ -28,6 +30,13 @@ export interface Driven {
   visit: Visit;
   fromM: number;
   toM: number;
+}
+
+/** The visits that lead to one, in driving order. */
+export function wayTo(last?: Visit): Visit[] {
+  const visits: Visit[] = [];
+  for (let visit = last; visit; visit = visit.previous) visits.push(visit);
+  return visits.reverse();
 }
 
 /** Texts leave out a few metres of a square or a crossing. */
@@ -44,12 +53,18 @@ export interface Stage {
   allows: Set<Manoeuvre['allows']>;
   /** Nothing fitted the text here, so any way will do. */
   isLastResort: boolean;
+  /** The text is read as one that leaves out a road here and there. */
+  mayOmit: boolean;
+  /** What is left to all stages of one search. */
+  budget: { visits: number };
 }
 
 /** By road class. Large roads are preferred, as an applicant would. */
 const COST_PER_M = [1, 1.1, 1.25, 1.35, 1.5, 1.8, 2, 3, 3, 4];
 const RAMP_COST_PER_M = 1.4;
 const STRAY = { factor: 7, namelessFactor: 4, freeFactor: 1.15, first: 40, longestM: 1_500 };
+/** A road counts as left out after `leastM`. That costs `first`, which it has to save. */
+const OMITTED = { first: 700, leastM: 80, longestM: 6_000 };
 const CLOSED_FACTOR = 2;
 const FULL_SPEED_KMH = 80;
 /** A crossing of the central reservation is at most this long. */
@@ -142,10 +157,17 @@ export function move(
     fault = 'manoeuvre';
   }
   const strayM = standing === 'named' ? 0 : from.strayM + (standing === 'stray' ? edge.lengthM : 0);
+  let omitted = standing === 'named' ? undefined : from.omitted;
   if (standing === 'stray' && isFree(stage)) perM *= STRAY.freeFactor;
   else if (standing === 'stray') {
-    if (strayM > STRAY.longestM) return undefined;
-    perM *= edge.way.keys.length > 0 ? STRAY.factor : STRAY.namelessFactor;
+    const { keys } = edge.way;
+    if (stage.mayOmit && !omitted && keys.length > 0 && strayM > OMITTED.leastM) {
+      omitted = edge.way;
+      cost += OMITTED.first;
+    }
+    const isOmitted = omitted?.keys.some((key) => keys.includes(key));
+    if (strayM > (isOmitted ? OMITTED : STRAY).longestM) return undefined;
+    if (!isOmitted) perM *= keys.length > 0 ? STRAY.factor : STRAY.namelessFactor;
     if (from.strayM === 0) cost += STRAY.first;
   }
 
@@ -168,6 +190,7 @@ export function move(
     previous: from,
     standing,
     strayM,
+    omitted,
     sinceM: isNamed ? 0 : from.sinceM + edge.lengthM,
     turnedDeg: isNamed ? 0 : turnedDeg + turnDeg(edge.startDeg, edge.endDeg),
     fault,

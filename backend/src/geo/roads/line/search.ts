@@ -1,8 +1,8 @@
 import type { LatLon } from '@otn/domain';
 import TinyQueue from 'tinyqueue';
 import { least } from '../../search/nearby';
-import type { Edge, Network } from '../network';
-import { apartM, footOn, middleOfCell } from '../plane';
+import { isReverse, type Edge, type Network } from '../network';
+import { apartM, footOn, lengthBeyondM, middleOfCell } from '../plane';
 import { guidesOf, restFrom, type Guide, type Target } from './guide';
 import {
   begins,
@@ -26,8 +26,11 @@ export interface EndHint {
 /** A stage goes on until its ways cost this much more than the best one to the next step. */
 const BEAM = 6_000;
 const FREE_BEAM = 2_000;
-/** A stage that needs more has lost its way. */
-const MOST_VISITS = 200_000;
+/**
+ * A search that needs more has lost its way. A kilometre of named roads takes about 110,
+ * and twice that where roads may be left out.
+ */
+const MOST_VISITS = 250_000;
 const MOST_TARGETS = 48;
 const MOST_FIRST_CELLS = 150;
 /** With no position for the start, streets of its name are tried this much further away… */
@@ -80,7 +83,7 @@ function firstVisits(
       const cost =
         missCost(start, edge.points) +
         (start.at
-          ? apartM(footOn(edge.points, start.at), end) * plainCostPerM(edge)
+          ? lengthBeyondM(edge.points, start.at) * plainCostPerM(edge)
           : (isNext ? SAME_ROAD_COST : 0) - NAMESAKE_SHARE * restFrom(end, targets));
       return { edge, step: 0, cost, standing: 'named', strayM: 0, sinceM: 0, turnedDeg: 0 };
     });
@@ -118,17 +121,18 @@ function explore(
   let limit = Infinity;
   for (let top = queue.pop(); top && top.rank <= limit; top = queue.pop()) {
     const { visit } = top;
-    if (visits.size > MOST_VISITS) break;
     if (visits.get(visit.edge) !== visit) continue;
     limit = Math.min(limit, promiseOf(visit) + beam);
+    if (visits.size > stage.budget.visits) break;
     for (const edge of network.edgesFrom(visit.edge.to)) {
       const moved = move(network, stage, visit, edge, false);
       if (moved && !isTooSmall(moved, targets) && keep(visits, moved)) queue.push(ranked(moved));
     }
   }
+  stage.budget.visits -= visits.size;
 }
 
-function stageOf(steps: Step[], index: number, { meetsNext }: Guide): Stage {
+function stageOf(steps: Step[], index: number, { meetsNext }: Guide) {
   const [step, next] = [steps[index]!, steps[index + 1]];
   const allows = new Set(step.after.flatMap((aside) => aside.allows ?? []));
   // "Against the traffic" stands before the road that is entered so.
@@ -172,7 +176,7 @@ function finish(network: Network, stage: Stage, entries: Visit[], end: EndHint):
   const ends: Visit[] = [];
   const note = (visit: Visit) => {
     const { points } = visit.edge;
-    const spareM = end.at ? apartM(footOn(points, end.at), endOf(visit)) : visit.edge.lengthM;
+    const spareM = end.at ? lengthBeyondM(points, end.at) : visit.edge.lengthM;
     const isLast =
       !end.at && stage.previous?.junctions.length === 0 && carries(stage.previous, visit.edge);
     const cost =
@@ -189,26 +193,42 @@ function finish(network: Network, stage: Stage, entries: Visit[], end: EndHint):
   };
   if (end.at) explore(network, stage, entries, [{ ...end.at, restM: 0 }], note);
   else entries.forEach(note);
-  return ends.sort((a, b) => a.cost - b.cost);
+  const [best, ...others] = ends.sort((a, b) => a.cost - b.cost);
+  if (!best || !end.at) return ends;
+  // A position can be reached from either side, and the two ways then share none of its edge.
+  const rivals = others.flatMap(({ edge, previous, cost }) =>
+    previous && isReverse(best.edge, edge) ? { ...previous, cost } : [],
+  );
+  return [{ ...best, rivals: [...(best.rivals ?? []), ...rivals] }];
 }
 
 /**
- * The cheapest ways that drive each step in its order, best first. Where no way leads on, they end
- * at an earlier step.
+ * Gives the cheapest ways that drive each step in its order, best first. Where no way leads on,
+ * they end at an earlier step.
  */
-export function searchSteps(network: Network, steps: Step[], start: EndHint, end: EndHint) {
+export function searchOf(network: Network, steps: Step[], start: EndHint, end: EndHint) {
   const guides = guidesOf(steps, start.at ? [start.at] : start.towns, end.at);
-  let visits = firstVisits(network, stageOf(steps, 0, guides[0]!), guides[0]!, start);
-  for (let index = 0; visits.length > 0; index++) {
-    const stage = stageOf(steps, index, guides[index]!);
-    if (!stage.next) return finish(network, stage, visits, end);
-    const ahead = guides.slice(index, index + 2);
-    let exits = advance(network, stage, visits, ahead);
-    if (exits.length === 0) {
-      exits = advance(network, { ...stage, isLastResort: true }, visits, ahead);
+  return (mayOmit: boolean): Visit[] => {
+    if (!steps[0] || !guides) return [];
+    const budget = { visits: mayOmit ? 2 * MOST_VISITS : MOST_VISITS };
+    const stageAt = (index: number) => ({
+      ...stageOf(steps, index, guides[index]!),
+      mayOmit,
+      budget,
+    });
+    let visits = firstVisits(network, stageAt(0), guides[0]!, start);
+    for (let index = 0; visits.length > 0; index++) {
+      const stage = stageAt(index);
+      if (!stage.next) return finish(network, stage, visits, end);
+      const ahead = guides.slice(index, index + 2);
+      let exits = advance(network, stage, visits, ahead);
+      if (exits.length === 0) {
+        exits = advance(network, { ...stage, isLastResort: true }, visits, ahead);
+      }
+      if (exits.length === 0 || budget.visits < 0)
+        return finish(network, stage, visits, { towns: [] });
+      visits = exits;
     }
-    if (exits.length === 0) return finish(network, stage, visits, { towns: [] });
-    visits = exits;
-  }
-  return [];
+    return [];
+  };
 }

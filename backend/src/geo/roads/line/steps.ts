@@ -30,6 +30,9 @@ export interface Aside {
 /** A first or last street may lie this far from the road that the text names next to it. */
 const END_GAP_M = 15_000;
 
+/** A text with more names that the map lacks there is no route on it. */
+const MOST_UNKNOWN = 50;
+
 const keysOf = ({ labels }: Named) => labels.map(labelKey);
 
 const isKnown = (roads: Roads, item: Named): boolean =>
@@ -157,6 +160,7 @@ export function findSteps(roads: Roads, words: RouteWords): { before: Aside[]; s
       first.slice(index + 1).find(({ cells }) => cells.size),
     ];
     readings.push(fittingReading(roads, step, sides));
+    if (readings.filter((each) => !each).length > MOST_UNKNOWN) return { before: [], steps: [] };
   }
   // An end has one neighbour, and a road between the two may be missing or misnamed.
   for (const [index, side] of [

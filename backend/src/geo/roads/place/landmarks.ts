@@ -9,6 +9,8 @@ import type { Named } from '../words.types';
 export interface Found {
   spans: Span[];
   isRespelt?: boolean;
+  /** The side road runs together with the road, so that they meet at both ends of that. */
+  isShared?: boolean;
 }
 
 /** From the end of one road to the start of the next, over a slip road or roundabout. */
@@ -65,7 +67,12 @@ function corners(survey: Survey, road: Span[], keys: string[]): Span[] {
 /** Each time that the line passes a junction or side road while it is on, or at an end of, `road`. */
 export function landmark(survey: Survey, road: Span[], { labels, junction }: Named): Found {
   const found = bySpelling(labels, (keys) => corners(survey, road, keys));
-  if (!junction || (found.spans.length > 0 && !found.isRespelt)) return found;
+  if (!junction || (found.spans.length > 0 && !found.isRespelt)) {
+    const isShared = stretchesOn(survey, labels.map(labelKey)).some((side) =>
+      road.some((span) => overlap(span, side, -ONE_CROSSING_M / 2)),
+    );
+    return { ...found, isShared };
+  }
   const passed = survey.junctions.flatMap((each) => {
     const misfit = misfitOf(junction, each);
     if (misfit === Infinity) return [];

@@ -89,9 +89,10 @@ function byKilometre(
 function byLandmarks(survey: Survey, road: Span[], { at, open, structure }: PlaceWords): Clue {
   const [first, second] = at!.map((named) => landmark(survey, road, named));
   const isRespelt = first!.isRespelt || second?.isRespelt;
+  const doubt = first!.isShared || second?.isShared ? 'shared' : undefined;
   if (second) {
     const spans = betweenLandmarks(road, first!.spans, second.spans);
-    return { exact: !structure, spans, isRespelt };
+    return { exact: !structure, spans, isRespelt, doubt };
   }
   const reachM = structure || at![0]!.junction ? 2 * AGREEMENT_M : 0;
   const spans = first!.spans.map(({ fromM, toM }) => ({
@@ -103,6 +104,7 @@ function byLandmarks(survey: Survey, road: Span[], { at, open, structure }: Plac
     exact: reachM === 0 || open !== undefined,
     spans: open ? clipped(spans, road) : spans,
     isRespelt,
+    doubt,
   };
 }
 
