@@ -21,6 +21,7 @@ function office(state: () => any) {
   const [held, account] = [() => state().permits, () => state().account];
   const server = { isReachable: true, records: [], waiting: [], change: {} };
   const permit = () => ({ ...held().byId[PERMIT_ID], ...server.change });
+  const alone = () => ({ nowMs: Date.now(), nextInMs: 20_000, vehicles: [] });
   const answers = {
     '/trips': ({ data }) => server.records.push({ ...JSON.parse(data), atMs: Date.now() }),
     '/push': ({ params }) =>
@@ -38,7 +39,7 @@ function office(state: () => any) {
     new (require('axios').AxiosError)('Network Error', 'ERR_NETWORK', config);
   async function adapter(config) {
     if (!server.isReachable) throw offline(config);
-    const answer = answers[config.url];
+    const answer = config.url.endsWith('/convoy') ? alone : answers[config.url];
     const data = await Promise.resolve(answer(config)).catch(() => Promise.reject(offline(config)));
     return { status: config.url === '/trips' ? 204 : 200, headers: {}, config, data };
   }
