@@ -60,6 +60,8 @@ export function Head({ condition, when, figure, tone, large }: HeadProps & { lar
   const scale = useScale();
   const caption = useCaption(condition, when);
   const size = large ? 56 : 34;
+  // A stretch's figure comes with a word, for which the icon makes room.
+  const isCrowded = large && when === 'inForce';
   const limit = rulesOf(condition).find(isLimit);
   const heading = (
     <GlanceText heavy size={large ? 19 : 17} tone={tone}>
@@ -70,10 +72,12 @@ export function Head({ condition, when, figure, tone, large }: HeadProps & { lar
     <View>
       {large && heading}
       <Row>
-        <CategoryIcon category={condition.category} tone={tone} size={size * scale} />
+        {!isCrowded && (
+          <CategoryIcon category={condition.category} tone={tone} size={size * scale} />
+        )}
         <Stack grow style={{ gap: 0 }}>
           {!large && heading}
-          <Figure value={figure} size={size} />
+          <Figure value={figure} size={isCrowded ? 46 : size} />
         </Stack>
         {limit && <RuleSign rule={limit} size={(size + 12) * scale} />}
       </Row>

@@ -134,7 +134,6 @@ export function DepartScreen({ permitId, part }: { permitId: string; part?: stri
         </Stack>
         {general.length > 0 && (
           <Stack grow={hasColumns}>
-            {' '}
             <Briefing
               key={details.partId}
               conditions={general}
