@@ -167,6 +167,15 @@ describe('routes', () => {
 
 describe('the cover', () => {
   it.each([
+    ['Ladung: Trafo, 2 Kühler', '34117 Kassel, Hafenweg {Tor 2}', 'Trafo, Hanau – Kassel'],
+    ['Ladung: Trafo', '63450 Hanau, Hafenweg', 'Trafo, Hanau'],
+    ['Keine Angaben', 'Hafenweg', 'Hanau'],
+  ])('takes its title from %s and %s', async (load, end, title) => {
+    const route = ['Start: 63450 Hanau, Werkweg', 'Werkweg - B43 - Hafenweg', `Ziel: ${end}`];
+    expect((await readText(load, ...route)).cover.values.title).toBe(title);
+  });
+
+  it.each([
     ['gültig vom 6.1.27 bis einschließlich 05.02.2027', []],
     ['Geltungszeitraum: 6. Januar 2027, 0.00 Uhr, bis 5. Februar 2027', []],
     ['Valid from 2027-01-06 to 2027-02-05', []],

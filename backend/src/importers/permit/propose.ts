@@ -19,7 +19,14 @@ import type {
   StatedPart,
   StatedPermit,
 } from '../../countries/stated-permit.types';
-import { findLine, surveyLine, withHouses, type KnownStructure, type Roads } from '../../geo/roads';
+import {
+  findLine,
+  goingOnFrom,
+  surveyLine,
+  withHouses,
+  type KnownStructure,
+  type Roads,
+} from '../../geo/roads';
 import { Refusal } from '../refusal';
 import { placedConditions, type SurveyedPart } from './propose-conditions';
 
@@ -88,10 +95,10 @@ function surveyed(
     words: words.slice(0, LIMITS.notesChars),
     end: end?.slice(0, LIMITS.conditionChars),
   };
-  const { points, doubts } = findLine(
-    roads,
-    withHouses(country.readRouteWords(routeText), placesFile),
-  );
+  const endBefore = permit.parts[index - 1]?.end?.slice(0, LIMITS.conditionChars);
+  const before = country.readRouteWords({ words: '', end: endBefore }).end;
+  const asked = withHouses(country.readRouteWords(routeText), placesFile);
+  const { points, doubts } = findLine(roads, goingOnFrom(before, asked));
   const id = index === 0 ? FIRST_PART.id : randomUUID();
   const route = routeAlong(points);
   const { vehicle } = permit.vehicles[loaded ? 'loaded' : 'empty'];

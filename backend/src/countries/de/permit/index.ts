@@ -10,6 +10,16 @@ import { printedVehicles } from './vehicles';
 
 const COMPARED: (keyof CoverSheet)[] = ['number', 'validFrom', 'validTo'];
 const address = (words = '') => words.replace(/\{(.*)\}/, '($1)').slice(0, LIMITS.lineChars);
+const townOf = (words = '') => /\b\d{5} ([^,(]+)/.exec(words)?.[1]?.trim();
+const LOAD_IN_TITLE_CHARS = 40;
+
+/** What a driver knows a transport by: "Trafo, Hanau – Kassel". */
+function titleOf({ loadDescription = '', startAddress, endAddress }: Partial<CoverSheet>) {
+  const load = loadDescription.split(/[\n;(]|, /)[0]!.trim();
+  const towns = [...new Set([startAddress, endAddress].flatMap((each) => townOf(each) ?? []))];
+  const names = [load.length <= LOAD_IN_TITLE_CHARS && load, towns.join(' – ')];
+  return names.filter(Boolean).join(', ').slice(0, LIMITS.lineChars);
+}
 
 /** A German permit (VEMAGS Bescheid): from its XML where it has one, and from its pages. */
 export function readGermanPermit({ lines, overlays, attachments }: PermitFile): StatedPermit {
@@ -34,6 +44,7 @@ export function readGermanPermit({ lines, overlays, attachments }: PermitFile): 
     ...cover.values,
     ...stated,
   };
+  cover.values.title = titleOf(cover.values);
   if (cover.values.number?.includes('_A_')) cover.doubts.push('application');
 
   const { conditions, leftovers } = printedConditions(routes.left, parts);
