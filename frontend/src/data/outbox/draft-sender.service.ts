@@ -74,8 +74,11 @@ export const sendDrafts = createLane(() =>
   }),
 );
 
-// The list is brought up to date at once, since the lane may hang on a dead connection.
-onEditsWritten(() => void findUnsentDrafts().then(sendDrafts, logged('read the unsent drafts')));
+// The list does not wait for the lane, which may hang on a dead connection.
+const takeUpChanges = () =>
+  void findUnsentDrafts().then(sendDrafts, logged('read the unsent drafts'));
+onEditsWritten(takeUpChanges);
+takeUpChanges();
 
 export function retryDraft({ key }: UnsentDraft) {
   refusals.delete(String(key));

@@ -20,6 +20,10 @@ import { PlaceField } from './PlaceField';
 import { RowLeftovers } from './RowLeftovers';
 import { RuleFields } from './RuleFields';
 
+/** The wording is compared with the PDF, so its field grows to show it. */
+const LINE_CHARS = 32;
+const MOST_LINES = 12;
+
 export function ConditionForm({ condition }: { condition: DraftCondition }) {
   const { t } = useTranslation(['editor', 'conditions', 'common']);
   const { conditions, points, pdf } = useEditor();
@@ -45,6 +49,7 @@ export function ConditionForm({ condition }: { condition: DraftCondition }) {
     <Card testID="condition-form">
       <TextField
         multiline
+        numberOfLines={Math.min(MOST_LINES, Math.ceil(condition.text.length / LINE_CHARS) + 1)}
         label={t('condition.text')}
         value={condition.text}
         maxLength={LIMITS.conditionChars}

@@ -12,8 +12,8 @@ function Pieces({
 }: {
   title: string;
   pieces: DraftPiece[];
-  /** The draft as each choice would leave it. */
-  outcomes?: Record<'myValue' | 'theirValue', Draft>;
+  /** The drafts whose values are shown. */
+  outcomes: [side: 'myValue' | 'theirValue', Draft][];
 }) {
   const { t } = useTranslation('editor');
   const { nameOf, valueIn } = usePieceWords();
@@ -23,15 +23,14 @@ function Pieces({
       <ShortList items={pieces}>
         {(piece, index) => (
           <Stack key={index} gap="xs">
-            <Text variant={outcomes ? 'smallStrong' : 'small'} numberOfLines={2}>
+            <Text variant="smallStrong" numberOfLines={2}>
               {nameOf(piece)}
             </Text>
-            {outcomes &&
-              (['myValue', 'theirValue'] as const).map((side) => (
-                <Text key={side} variant="small" selectable>
-                  {t(`conflict.${side}`, { value: valueIn(outcomes[side], piece) || '–' })}
-                </Text>
-              ))}
+            {outcomes.map(([side, draft]) => (
+              <Text key={side} variant="small" selectable>
+                {t(`conflict.${side}`, { value: valueIn(draft, piece) || '–' })}
+              </Text>
+            ))}
           </Stack>
         )}
       </ShortList>
@@ -46,7 +45,7 @@ export function ConflictDialog() {
   if (!conflict) return null;
   const versions = { base: base.draft, mine: draft, theirs: conflict.draft };
   const { theirs, clashes, draft: myValue } = mergeDrafts(versions, 'mine');
-  const outcomes = { myValue, theirValue: mergeDrafts(versions, 'theirs').draft };
+  const theirValue = mergeDrafts(versions, 'theirs').draft;
   const settle = (winner: 'mine' | 'theirs', label: string) => (
     <Button
       key={winner}
@@ -61,8 +60,15 @@ export function ConflictDialog() {
       : settle('mine', t('conflict.combine'));
   return (
     <Dialog title={t('conflict.title')} actions={actions} onClose={() => {}}>
-      <Pieces title={t('conflict.taken')} pieces={theirs} />
-      <Pieces title={t('conflict.both')} pieces={clashes} outcomes={outcomes} />
+      <Pieces title={t('conflict.taken')} pieces={theirs} outcomes={[['theirValue', theirValue]]} />
+      <Pieces
+        title={t('conflict.both')}
+        pieces={clashes}
+        outcomes={[
+          ['myValue', myValue],
+          ['theirValue', theirValue],
+        ]}
+      />
     </Dialog>
   );
 }

@@ -61,7 +61,7 @@ function Doubt({ leg, doubt }: { leg: number; doubt: LegDoubt }) {
       {roadless === part.route && <Text variant="smallStrong">{t('doubt.noRoad')}</Text>}
       <Row wrap gap="sm">
         {act(t('show'), () => show(part.route.legs[leg]!.points))}
-        {act(t('doubt.route'), () => routing.change(routeIt, 'routed'))}
+        {roadless !== part.route && act(t('doubt.route'), () => routing.change(routeIt, 'routed'))}
         {doubt.confirmable &&
           act(t('doubt.confirm'), () => routing.change((route) => confirmLegs(route, [leg])))}
       </Row>

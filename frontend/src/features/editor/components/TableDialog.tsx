@@ -1,6 +1,7 @@
 import { LIMITS, type ConditionTable } from '@otn/domain';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, ErrorState, Notice, Stack, Text } from '@/components/ui';
+import { makeStyles } from '@/theme';
 import { useEditor } from '../hooks/use-editor';
 import { useTableRows } from '../hooks/use-table-rows';
 import { guessLanguage } from '../services/language';
@@ -14,6 +15,7 @@ const needsALook = ({ problems, check, unknownPart, unplaced, isRepeat }: TakenR
 /** A table as it would be taken, with each cell that could not be. */
 export function TableDialog({ table, onClose }: { table: ConditionTable; onClose: () => void }) {
   const { t } = useTranslation(['editor', 'errors', 'words']);
+  const styles = useStyles();
   const { points, pdf, session, part, draft, goTo } = useEditor();
   const language = guessLanguage(table.rows.map(({ text }) => text).join(' ')) ?? pdf.language;
   const {
@@ -59,8 +61,7 @@ export function TableDialog({ table, onClose }: { table: ConditionTable; onClose
       {leftOut.length > 0 && <Notice tone="warning" text={leftOut.join('\n')} />}
       <ShortList items={problemsFirst}>
         {({ row, condition, problems, check, unknownPart, unplaced, isRepeat }, index) => (
-          <Stack key={index} gap="xs">
-            {condition && <ConditionLine condition={condition} />}
+          <Stack key={index} gap="xs" style={styles.row}>
             {check?.place?.doubt && (
               <Text variant="small" tone="warning">
                 {t(`words:placeDoubt.${check.place.doubt}`)}
@@ -87,9 +88,12 @@ export function TableDialog({ table, onClose }: { table: ConditionTable; onClose
                 })}
               </Text>
             ))}
+            {condition && <ConditionLine condition={condition} />}
           </Stack>
         )}
       </ShortList>
     </ConfirmDialog>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({ row: { marginBottom: space.md } }));

@@ -9,11 +9,13 @@ import { leavingForm } from '../services/refused-entry';
 function SaveState() {
   const { t } = useTranslation('editor');
   const errorText = useErrorText();
-  const { draft, base, saveError } = useEditor();
+  const { draft, base, saveError, conflict } = useEditor();
   if (saveError)
     return (
       <Badge tone="danger" icon="warning" label={`${t('save.failed')} ${errorText(saveError)}`} />
     );
+  if (conflict && draft !== base.draft)
+    return <Badge tone="warning" icon="warning" label={t('save.failed')} />;
   if (draft !== base.draft) return <Badge icon="sync" label={t('save.saving')} />;
   return <Badge tone="success" icon="checkmark" label={t('save.saved')} />;
 }

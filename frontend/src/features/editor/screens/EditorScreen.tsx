@@ -33,6 +33,7 @@ const PANELS = {
 };
 /** Below this the PDF stands over the map instead of beside it. */
 const THREE_PANES_FROM_PX = 1200;
+const PANEL_PX = 400;
 const PANE = { display: 'flex', height: '100%' };
 
 function Editor(props: Parameters<typeof useEditorState>[0]) {
@@ -72,7 +73,12 @@ function Editor(props: Parameters<typeof useEditorState>[0]) {
             </>
           )}
         </Group>
-        <View style={[styles.panel, isWide ? { width: needsMap ? 400 : '45%' } : styles.fill]}>
+        <View
+          style={[
+            styles.panel,
+            isWide ? { width: Math.max(PANEL_PX, needsMap ? 0 : 0.45 * width) } : styles.fill,
+          ]}
+        >
           {step === 'check' && <CheckBar />}
           {(step === 'check' ? needsPart : needsMap || step === 'vehicle') && <PartBar />}
           <FileImport />
