@@ -45,8 +45,9 @@ export function androidPhone(server?: (request) => Promise<unknown>) {
       NotificationFeedbackType: { Error: 'error' },
       notificationAsync: async (type) => phone.vibrations.push(type),
     }));
-    if (server) require('@/api/client').api.defaults.adapter = server;
-    else {
+    require('@/api/client').api.defaults.adapter =
+      server ?? (() => Promise.reject(new (require('@/lib/failure').AppError)('offline')));
+    if (!server) {
       jest.doMock('@/data/sync/sync.service', () => ({ startSync: () => () => {} }));
       jest.doMock('@/data/outbox/queue.service', () => ({
         queueTripRecord: (record) => phone.records.push(record),

@@ -9,6 +9,17 @@ export interface MapVehicle extends LatLon {
   estimated?: boolean;
 }
 
+/** Another vehicle of the convoy. */
+interface MapCompanion extends LatLon {
+  label: string;
+  /** Drawn larger. */
+  isTransport: boolean;
+  /** Drawn grey and hollow. */
+  isOld: boolean;
+  /** Drawn red. */
+  isAstray: boolean;
+}
+
 /** In pixels. */
 export interface MapPadding {
   top: number;
@@ -31,6 +42,8 @@ export interface RouteMapProps {
   corridorPath?: string | null;
   /** An arrow that glides to each new value while followed, and else a dot. */
   vehicle?: MapVehicle | null;
+  /** While the vehicle is not followed, the view holds it and all of these. */
+  companions?: readonly MapCompanion[];
   /** Keeps the vehicle low in the view, heading up. The map then ignores touches. */
   follow?: boolean;
   /** The part of the route to show when not following. The default is all of it. */

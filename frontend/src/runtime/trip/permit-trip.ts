@@ -14,6 +14,7 @@ import { logged } from '@/lib/log';
 import { sayText } from '@/runtime/speech/say-text';
 import { store } from '@/store';
 import type { StoredTrip } from '@/store/slices/trip.slice';
+import { Convoy } from './convoy';
 import { LiveGuidance } from './live-guidance';
 import { permitTrouble } from './permit-trouble';
 import { Recording } from './recording';
@@ -34,10 +35,11 @@ const isFinishByHand = (event: GuidanceEvent) =>
 const endsLongRest = (event: GuidanceEvent) =>
   event.type === 'resumed' && event.restMs >= LONG_REST_MS;
 
-/** A running trip on a permit: live guidance, its record, and a watch on the permit. */
+/** A running trip on a permit: live guidance, its record, its convoy, and a watch on the permit. */
 export class PermitTrip {
   readonly guidance: LiveGuidance;
   readonly times: TimeWatch;
+  readonly convoy: Convoy;
   private readonly journal: TripJournal;
   private readonly recording: Recording;
   private wasCutOff = false;
@@ -53,6 +55,7 @@ export class PermitTrip {
       onHeard: (hearing) => this.heard(hearing),
     });
     this.times = new TimeWatch(trip.events);
+    this.convoy = new Convoy(trip.id, this.guidance, () => this.journal.trip.revision);
     this.recording = new Recording(trip.id, route, trip.guidance.vehicleLengthM);
     this.journal = new TripJournal(trip, () => ({
       guidance: this.guidance.state,
@@ -125,6 +128,7 @@ export class PermitTrip {
     this.watchPermit();
     this.watchTimes();
     this.watchSession();
+    this.convoy.stepped();
   }
 
   private giveWay() {

@@ -67,6 +67,12 @@ export class Narrator {
     this.say([this.line({ words, rank, topic })]);
   }
 
+  /** Says something in a silence that no condition or turn needs, and cuts off nothing for it. */
+  mention(words: Remark['words'], topic: string, onDelivered: () => void) {
+    const line = this.line({ words, rank: 'notice', topic });
+    this.say([{ ...line, patienceMs: Infinity, onDelivered }]);
+  }
+
   /** Takes back all that was not said yet. */
   hush() {
     this.readings.forgetOwed();

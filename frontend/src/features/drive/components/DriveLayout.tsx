@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RouteMap } from '@/features/map/components/RouteMap';
+import type { RouteMapProps } from '@/features/map/map.types';
 import type { Observable } from '@/lib/observable';
 import { useObservable } from '@/lib/use-observable';
 import type { Scene } from '@/runtime/trip/scene';
@@ -18,7 +19,7 @@ import { NightButton } from './NightButton';
 import { TurnPanel } from './TurnPanel';
 import { WholeText } from './WholeText';
 
-interface DriveLayoutProps {
+interface DriveLayoutProps extends Pick<RouteMapProps, 'companions' | 'follow'> {
   scene: Observable<Scene>;
   /** False for a routed way: it is drawn differently, and leaving it is no alarm. */
   approved?: boolean;
@@ -91,7 +92,8 @@ export function DriveLayout(props: DriveLayoutProps) {
           approved={approved}
           corridorPath={corridorPath}
           vehicle={position && { ...position, headingDeg, speedKmh, estimated }}
-          follow
+          companions={props.companions}
+          follow={props.follow ?? true}
           selectedConditionId={view.next?.condition.id}
           leftRouteAt={leftAt}
           padding={{

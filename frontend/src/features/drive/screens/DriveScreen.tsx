@@ -3,31 +3,18 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 import { Button, EmptyState, ErrorState, Loading, Row, Screen } from '@/components/ui';
-import { selectOfflineCopy } from '@/data/offline';
-import { useDrivenPart } from '@/features/trip/hooks/use-driven-part';
 import { useObservable } from '@/lib/use-observable';
 import { abandonTrip, activeTrip } from '@/runtime/trip/trips';
 import { useAppSelector } from '@/store';
 import { selectLatestTrip, type StoredTrip } from '@/store/slices/trip.slice';
-import { BrowserBanners } from '../components/BrowserBanners';
-import { CallDispatcher } from '../components/CallDispatcher';
-import { CutOffBanner } from '../components/CutOffBanner';
-import { DriveLayout } from '../components/DriveLayout';
-import { ArrivalRow, TimeBanner } from '../components/DrivingTimes';
+import { GuidedTrip } from '../components/GuidedTrip';
 import { HoldButton } from '../components/HoldButton';
-import { LocationBanner } from '../components/LocationBanner';
-import { PermitBanners } from '../components/PermitBanners';
-import { TripControls } from '../components/TripControls';
 import { useResumedTrip } from '../hooks/use-resumed-trip';
 
 function RunningTrip({ stored }: { stored: StoredTrip }) {
   const { t } = useTranslation('drive');
-  const { id, permitId, revision, mode } = stored;
+  const { id } = stored;
   const trip = useObservable(activeTrip);
-  const corridorPath = useAppSelector(
-    (state) => selectOfflineCopy(state, permitId, revision)?.corridorPath,
-  );
-  const part = useDrivenPart(stored);
   const resumed = useResumedTrip(id);
   useFocusEffect(
     useCallback(() => {
@@ -59,29 +46,7 @@ function RunningTrip({ stored }: { stored: StoredTrip }) {
       </Screen>
     );
   }
-  return (
-    <DriveLayout
-      scene={trip.guidance.scene}
-      corridorPath={corridorPath}
-      label={[mode === 'escort' && t('mode.escort'), part].filter(Boolean).join(' · ')}
-      banners={
-        <>
-          <LocationBanner />
-          <BrowserBanners />
-          <PermitBanners trip={trip} stored={stored} />
-          <CutOffBanner trip={trip} />
-          <TimeBanner watch={trip.times} />
-        </>
-      }
-      help={<CallDispatcher permitId={permitId} />}
-      controls={
-        <>
-          <ArrivalRow watch={trip.times} />
-          <TripControls guidance={trip.guidance} permitId={permitId} />
-        </>
-      }
-    />
-  );
+  return <GuidedTrip trip={trip} stored={stored} />;
 }
 
 export function DriveScreen() {

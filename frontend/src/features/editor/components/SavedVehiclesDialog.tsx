@@ -60,7 +60,7 @@ export function SavedVehiclesDialog({ entered, onUse, onClose }: SavedVehiclesDi
         onConfirm={() => onUse(asking.saved)}
         onClose={close}
       >
-        <VehicleChanges before={entered as SavedVehicle['vehicle']} after={asking.saved.vehicle} />
+        <VehicleChanges before={entered} after={asking.saved.vehicle} />
       </ConfirmDialog>
     );
   }

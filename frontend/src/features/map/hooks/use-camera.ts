@@ -1,6 +1,6 @@
 import { lineBetween } from '@otn/domain';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { mapInfoQuery } from '../api/map.api';
 import type { MapSurfaceProps } from '../map.types';
 import {
@@ -16,11 +16,15 @@ const REFIT_MS = 600;
 
 /** Tells a platform's map where to look. `move` is missing until the map is ready. */
 export function useCamera(props: MapSurfaceProps, move: ((to: CameraMove) => void) | undefined) {
-  const { route, focus, vehicle, follow, size } = props;
+  const { route, focus, vehicle, companions, follow, size } = props;
   const { top, right, bottom, left } = props.padding ?? {};
   const { fromM, toM } = focus ?? {};
   const { lat, lon, headingDeg = 0, speedKmh } = (follow && vehicle) || {};
   const isFollowing = lat !== undefined;
+  const convoyBounds = useMemo(
+    () => (!follow && vehicle && companions ? boundsOf([vehicle, ...companions]) : undefined),
+    [follow, vehicle, companions],
+  );
   const hasRoute = route.length > 1;
   const { data: regionBounds } = useQuery({
     ...mapInfoQuery,
@@ -33,9 +37,9 @@ export function useCamera(props: MapSurfaceProps, move: ((to: CameraMove) => voi
   useEffect(() => {
     if (!move || isFollowing) return;
     const isPart = hasRoute && fromM !== undefined && toM !== undefined;
-    const bounds = hasRoute
-      ? boundsOf(isPart ? lineBetween(route, fromM, toM) : route)
-      : regionBounds;
+    const bounds =
+      convoyBounds ??
+      (hasRoute ? boundsOf(isPart ? lineBetween(route, fromM, toM) : route) : regionBounds);
     if (!bounds) return;
     const duration = lastMoved.current === move ? REFIT_MS : 0;
     move(fitMove(bounds, size, { top, right, bottom, left }, duration));
@@ -44,6 +48,7 @@ export function useCamera(props: MapSurfaceProps, move: ((to: CameraMove) => voi
   }, [
     move,
     isFollowing,
+    convoyBounds,
     hasRoute,
     route,
     fromM,

@@ -42,7 +42,14 @@ function conditionFeatures(route: readonly RoutePoint[], conditions: readonly Co
 
 /** What is drawn over the map, split by how often it changes: a fix renews only the last part. */
 export function useOverlays(props: RouteMapProps): [Overlay, Overlay, Overlay, Overlay] {
-  const { route, approved = true, conditions, selectedConditionId, leftRouteAt } = props;
+  const {
+    route,
+    approved = true,
+    conditions,
+    selectedConditionId,
+    leftRouteAt,
+    companions,
+  } = props;
   const dot = props.follow ? undefined : props.vehicle;
   const { lat: leftLat, lon: leftLon } = leftRouteAt ?? {};
 
@@ -63,8 +70,13 @@ export function useOverlays(props: RouteMapProps): [Overlay, Overlay, Overlay, O
   }, [markers, selectedConditionId, leftLat, leftLon]);
   const vehicle = useMemo(
     () =>
-      collectionOf(dot ? [pointFeature(dot, { kind: 'vehicle', estimated: !!dot.estimated })] : []),
-    [dot],
+      collectionOf([
+        ...(dot ? [pointFeature(dot, { kind: 'vehicle', estimated: !!dot.estimated })] : []),
+        ...(companions ?? []).map(({ lat, lon, label, isTransport, isOld, isAstray }) =>
+          pointFeature({ lat, lon }, { kind: 'companion', label, isTransport, isOld, isAstray }),
+        ),
+      ]),
+    [dot, companions],
   );
 
   return [

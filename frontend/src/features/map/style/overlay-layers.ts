@@ -147,10 +147,46 @@ export const highlightLayers = ({ marker, markerText, danger, onPin }: MapColors
   ...pin('highlights', 'left-route', 'left', { radius: 15, fill: danger, edge: onPin, ink: onPin }),
 ];
 
-export const vehicleLayers = ({ vehicle, vehicleEstimated, onPin }: MapColors) =>
+function companionLayers(colors: MapColors): OverlayLayer[] {
+  const { end, danger, vehicleEstimated, onPin, label, halo } = colors;
+  const shared = { source: 'vehicle', filter: is('companion') };
+  return [
+    {
+      ...shared,
+      id: 'companion',
+      type: 'circle',
+      paint: {
+        'circle-radius': ['case', ['get', 'isTransport'], 13, 9],
+        'circle-color': ['case', ['get', 'isOld'], onPin, ['get', 'isAstray'], danger, end],
+        'circle-stroke-color': ['case', ['get', 'isOld'], vehicleEstimated, onPin],
+        'circle-stroke-width': 3,
+      },
+    },
+    {
+      ...shared,
+      id: 'companion-label',
+      type: 'symbol',
+      layout: {
+        'text-field': ['get', 'label'],
+        'text-font': MAP_FONT,
+        'text-size': 16,
+        'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
+        'text-radial-offset': 1.3,
+      },
+      paint: { 'text-color': label, 'text-halo-color': halo, 'text-halo-width': 2.5 },
+    },
+  ];
+}
+
+const ownLayers = ({ vehicle, vehicleEstimated, onPin }: MapColors) =>
   pin('vehicle', 'vehicle-dot', 'vehicle', {
     radius: 9,
     fill: ['case', ['get', 'estimated'], onPin, vehicle],
     edge: ['case', ['get', 'estimated'], vehicleEstimated, onPin],
     ink: onPin,
   }).slice(0, 1);
+
+export const vehicleLayers = (colors: MapColors) => [
+  ...companionLayers(colors),
+  ...ownLayers(colors),
+];

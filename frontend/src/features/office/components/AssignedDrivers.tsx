@@ -72,7 +72,9 @@ export function AssignedDrivers({ permit }: { permit: Permit }) {
           return (
             <Row wrap gap="sm">
               {assigned.map((user) => (
-                <Badge key={user.id} tone="accent" icon="person" label={nameOf(user)} />
+                <Row key={user.id}>
+                  <Badge tone="accent" icon="person" label={nameOf(user)} />
+                </Row>
               ))}
               {assigned.length === 0 && <Text tone="neutral">{t('drivers.none')}</Text>}
               <Button
