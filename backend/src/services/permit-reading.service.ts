@@ -48,7 +48,7 @@ export async function readPermit(
 
 const withPdf = (draft: Draft, permitDocumentId: string, fileName: string): Draft => ({
   ...draft,
-  cover: { ...draft.cover, title: fileName.replace(/\.pdf$/i, '') },
+  cover: { ...draft.cover, title: draft.cover.title || fileName.replace(/\.pdf$/i, '') },
   permitDocumentId,
 });
 
