@@ -41,6 +41,11 @@ test('proposes parts and places, and stores nothing', async () => {
   expect((await dispatcher.get('/permits')).json()).toEqual(before);
 });
 
+test('a draft is named after its load and towns, not after its file', async () => {
+  const permit = { ...practicePermit(), number: '20277770005_B_01' };
+  expect(ok(await upload(permit)).title).toContain('Eschenfurt');
+});
+
 test('refuses what is no PDF, and a driver', async () => {
   expect((await propose(Buffer.from('no PDF'))).statusCode).toBe(422);
   expect((await propose(Buffer.from('no PDF'), await server.signIn('driver'))).statusCode).toBe(
