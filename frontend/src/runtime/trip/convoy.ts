@@ -49,7 +49,7 @@ export class Convoy {
   stepped() {
     const nowMs = this.now();
     this.sight(nowMs);
-    if (nowMs + HALF_A_STEP_MS >= this.dueAtMs) void this.report(nowMs);
+    if (this.own && nowMs + HALF_A_STEP_MS >= this.dueAtMs) void this.report(this.own, nowMs);
     this.show(nowMs);
     const transport = this.others?.find(({ mode }) => mode === 'transport');
     this.news.observe(this.guidance.narrator, transport, nowMs);
@@ -83,9 +83,9 @@ export class Convoy {
     };
   }
 
-  private async report(sentAtMs: number) {
-    const { own, serverAheadMs } = this;
-    const sighting = own && serverAheadMs !== undefined ? shifted(own, serverAheadMs) : null;
+  private async report(own: Sighting, sentAtMs: number) {
+    const { serverAheadMs } = this;
+    const sighting = serverAheadMs === undefined ? null : shifted(own, serverAheadMs);
     this.dueAtMs = Infinity;
     try {
       const { nowMs, nextInMs, vehicles } = await reportSighting(this.tripId, sighting);

@@ -17,7 +17,7 @@ export const sightingSchema = latLonSchema.extend({
 });
 export type Sighting = z.infer<typeof sightingSchema>;
 
-/** Null until the device has both a fix and the server's time. */
+/** Null until the device knows the server's time. */
 export const convoyReportSchema = z.object({ sighting: sightingSchema.nullable() });
 
 const convoyVehicleSchema = z.object({
@@ -37,4 +37,3 @@ export const convoySchema = z.object({
   /** The others of the run, the transport first. */
   vehicles: z.array(convoyVehicleSchema),
 });
-export type Convoy = z.infer<typeof convoySchema>;
