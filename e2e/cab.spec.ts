@@ -59,7 +59,7 @@ test('the office sees what the cab entered, is warned of a trip, and closes it',
   await page.clock.install({ time: Date.now() + 10 * 60_000 });
   await signIn(page, DISPATCHER, { at: `/office/permits/${permit.id}` });
   await expect(page.getByText('Gate 3 is shut')).toBeVisible();
-  await expect(page.getByText(/^Axle 1: load \(t\): .+ → /)).toBeVisible();
+  await expect(page.getByText(/^Axle 1: load \(t\): .+\s→\s/)).toBeVisible();
 
   await page.goto('/office/company');
   await page.getByRole('row').filter({ hasText: DRIVER }).getByText('Reset password').click();
