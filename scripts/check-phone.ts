@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { EXPO } from './expo';
 
 const OFFICE =
-  /\/features\/(office|editor)\/[^/]+\/|\/(office|editor)\.json$|^(?!.*node_modules).*\.web\.tsx?$|node_modules\/(maplibre-gl|pdfjs-dist)\//;
+  /\/features\/(office|editor)\/[^/]+\/|\/(office|editor)\.json$|^(?!.*node_modules).*\.web\.tsx?$|node_modules\/(maplibre-gl|pdfjs-dist|idb-keyval)\//;
 
 const out = mkdtempSync(join(tmpdir(), 'phone-bundles-'));
 try {
