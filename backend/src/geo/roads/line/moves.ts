@@ -64,7 +64,7 @@ const COST_PER_M = [1, 1.1, 1.25, 1.35, 1.5, 1.8, 2, 3, 3, 4];
 const RAMP_COST_PER_M = 1.4;
 const STRAY = { factor: 7, namelessFactor: 4, freeFactor: 1.15, first: 40, longestM: 1_500 };
 /** A road counts as left out after `leastM`. That costs `first`, which it has to save. */
-const OMITTED = { first: 700, leastM: 80, longestM: 6_000 };
+const OMITTED = { first: 700, leastM: 80, longestM: 20_000 };
 const CLOSED_FACTOR = 2;
 const FULL_SPEED_KMH = 80;
 /** A crossing of the central reservation is at most this long. */
