@@ -105,4 +105,3 @@ export const registerImportSchema = z.object({
   /** The rows, as a spreadsheet numbers them, with no structure number or no place. */
   skippedRows: z.array(z.int()),
 });
-export type RegisterImport = z.infer<typeof registerImportSchema>;
