@@ -54,8 +54,8 @@ it.each([
   ['Tempo', 'Schritt', 'speedLimitKmh', 'unreadable'],
   ['Tempo', '500', 'speedLimitKmh', 'outOfRange'],
   ['Lat;Lon', '49,5;', 'lon', 'missing'],
-  ['Allgemein;Meter', 'ja;900', 'general', 'unreadable'],
-  ['Allgemein;Meter;Bis (m)', 'ja;0;900', 'general', 'unreadable'],
+  ['Allgemein;Meter', 'ja;900', 'general', 'generalWithPlace'],
+  ['Allgemein;Meter;Bis (m)', 'ja;0;900', 'general', 'generalWithPlace'],
 ])('names the cell that it leaves out: %s %s', async (headings, cells, column, code) => {
   const row = await firstRow(`Text;${headings}\n\nHalt;${cells}`);
   expect(row).toMatchObject({ row: 3, text: 'Halt', general: false, problems: [{ column, code }] });

@@ -68,6 +68,9 @@ export async function refreshUser() {
 
 let renewal: Promise<void> | undefined;
 
+/** Gets a new access token. Callers that come meanwhile share the one request. */
+export const renewAccess = () => (renewal ??= renewTokens().finally(() => (renewal = undefined)));
+
 withSession.interceptors.request.use(async (config) => {
   config.userId ??= currentUserId();
   config.headers.Authorization = bearer(await readTokens());
@@ -89,7 +92,7 @@ withSession.interceptors.response.use(
     if (status === 403 && code === 'forbidden') refreshUser().catch(logged('check the role'));
     if (status !== 401 || config.isRetry) throw error;
     const isRenewedAlready = bearer(await readTokens()) !== config.headers.Authorization;
-    if (!isRenewedAlready) await (renewal ??= renewTokens().finally(() => (renewal = undefined)));
+    if (!isRenewedAlready) await renewAccess();
     return api.request({ ...config, isRetry: true });
   },
 );

@@ -3,7 +3,7 @@ import { measureRoute, placeAt } from '@otn/domain';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
-import { api } from '@/api/client';
+import { api, renewAccess } from '@/api/client';
 import { readTokens } from '@/api/tokens';
 import { RouteMap } from '@/features/map/components/RouteMap';
 import { GLYPH_RANGES } from '@/features/map/style/glyph-ranges';
@@ -46,7 +46,7 @@ jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
 jest.mock('react-native-blob-util', () => ({}));
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 jest.mock('@/config/env', () => ({ API_URL: 'https://otn.example/api/v1' }));
-jest.mock('@/api/client', () => ({ api: { get: jest.fn() } }));
+jest.mock('@/api/client', () => ({ api: { get: jest.fn() }, renewAccess: jest.fn() }));
 jest.mock('@/api/tokens', () => ({ readTokens: jest.fn() }));
 
 const route = measureRoute(
@@ -120,8 +120,13 @@ it('gives the token to our own tiles only, renews it, and takes it back', async 
   for (const foreign of [template.replace('otn.', 'otn-'), `https://other.example/?${template}`]) {
     expect(foreign).not.toMatch(new RegExp(match));
   }
-  jest.mocked(readTokens).mockResolvedValue({ accessToken: 'second' } as any);
-  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  // Long before its 15 minutes are over, and not at every check.
+  jest.mocked(renewAccess).mockClear();
+  jest.mocked(renewAccess).mockImplementationOnce(async () => {
+    jest.mocked(readTokens).mockResolvedValue({ accessToken: 'second' } as any);
+  });
+  await act(() => jest.advanceTimersByTimeAsync(6 * 60_000));
+  expect(renewAccess).toHaveBeenCalledTimes(1);
   expect([...mockHeaders.values()].map((header) => header.value)).toEqual(['Bearer second']);
   screen.unmount();
   expect(mockHeaders.size).toBe(0);

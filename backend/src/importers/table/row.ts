@@ -111,7 +111,7 @@ export function readRow(
     named.placeWords !== undefined ||
     (chainageM !== 0 && !isEmpty('chainageM')) ||
     !(['endChainageM', 'lat', 'lon', 'coordinates', 'roadMarker'] as const).every(isEmpty);
-  if (saysGeneral && hasPlace) refuse('general', 'unreadable');
+  if (saysGeneral && hasPlace) refuse('general', 'generalWithPlace');
   const general = (saysGeneral || category === 'general') && !hasPlace;
 
   return {

@@ -37,6 +37,7 @@ export const cellProblemSchema = z.object({
     'struckOut',
     'outOfRange',
     'endBeforeStart',
+    'generalWithPlace',
   ]),
   value: z.string(),
 });

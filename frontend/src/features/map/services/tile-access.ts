@@ -1,5 +1,5 @@
 import { TransformRequestManager } from '@maplibre/maplibre-react-native';
-import { api } from '@/api/client';
+import { renewAccess } from '@/api/client';
 import { readTokens } from '@/api/tokens';
 import { API_URL } from '@/config/env';
 import { logged } from '@/lib/log';
@@ -8,13 +8,22 @@ import { TILES_PATH } from '../api/map.api';
 export const SERVER_TILES = `${API_URL}${TILES_PATH}`;
 
 const HEADER_ID = 'server-tiles';
-const RENEW_EVERY_MS = 30_000;
+const CHECK_EVERY_MS = 30_000;
+/** A third of a token's life. MapLibre does not ask again for a tile that was refused. */
+const RENEW_AFTER_MS = 5 * 60_000;
 
 let openMaps = 0;
+let renewedAtMs = -Infinity;
+
+async function renewInTime() {
+  if (Math.abs(Date.now() - renewedAtMs) < RENEW_AFTER_MS) return;
+  await renewAccess();
+  renewedAtMs = Date.now();
+}
 
 async function renewHeader() {
-  // Any call renews a token that has run out. Offline, the map shows what it has cached.
-  await api.get('/map').catch(logged('renew access to the map'));
+  // Offline, the map shows what it has cached.
+  await renewInTime().catch(logged('renew access to the map'));
   const tokens = await readTokens();
   if (!tokens || openMaps === 0) return;
   TransformRequestManager.addHeader({
@@ -28,7 +37,7 @@ async function renewHeader() {
 /** MapLibre Native fetches tiles by itself. Until released, it has the token for those alone. */
 export function holdTileAccess(): { ready: Promise<void>; release: () => void } {
   openMaps++;
-  const timer = setInterval(renewHeader, RENEW_EVERY_MS);
+  const timer = setInterval(renewHeader, CHECK_EVERY_MS);
   return {
     ready: renewHeader(),
     release() {
