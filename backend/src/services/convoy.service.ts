@@ -1,4 +1,4 @@
-import { LOST_AFTER_MS, runOf, type ConvoyVehicle, type Sighting } from '@otn/domain';
+import { isLost, LOST_AFTER_MS, runOf, type ConvoyVehicle, type Sighting } from '@otn/domain';
 import { and, desc, eq, gte, isNotNull, isNull, lte, not, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { fromNow } from '../clock';
@@ -7,8 +7,10 @@ import { users } from '../db/schema/accounts';
 import { holders } from '../db/schema/permits';
 import { sightings, trips } from '../db/schema/trips';
 import { notFound } from '../errors';
+import { announceChange } from './change.service';
 import type { Caller } from './session.service';
 import { isEnded } from './trip-record.service';
+import { inTransaction } from './transaction';
 
 /** Of the vehicles under way on one route part, those sighted last. */
 const MOST_VEHICLES = 100;
@@ -21,6 +23,8 @@ function tripsBeside({ db, clock }: Context, caller: Caller, tripId: string) {
   return db
     .select({
       tripId: trips.id,
+      permitId: trips.permitId,
+      userId: trips.userId,
       mode: trips.mode,
       // Never the e-mail address that stands in for a name elsewhere: other companies see this.
       name: users.name,
@@ -52,16 +56,25 @@ function tripsBeside({ db, clock }: Context, caller: Caller, tripId: string) {
     .limit(MOST_VEHICLES);
 }
 
-/** Keeps a running trip's newest sighting, and gives the other vehicles of its run. */
+interface Meeting {
+  vehicles: ConvoyVehicle[];
+  /** Whether there are others to keep up with, to look out for, or none until one is announced. */
+  company: 'present' | 'possible' | 'none';
+}
+
+/**
+ * Keeps a running trip's newest sighting, and gives the other vehicles of its run. A transport
+ * with no escort on its route part seldom asks, so a new escort is announced to it by push.
+ */
 export async function meetConvoy(
   context: Context,
   caller: Caller,
   tripId: string,
   reported: Sighting | null,
-): Promise<ConvoyVehicle[]> {
+): Promise<Meeting> {
   const [own, ...others] = await tripsBeside(context, caller, tripId);
   if (own?.tripId !== tripId) throw notFound('running trip');
-  if (!reported) return [];
+  if (!reported) return { vehicles: [], company: 'present' };
 
   const nowMs = context.clock.now().getTime();
   const atMs = Math.min(reported.atMs, nowMs);
@@ -79,5 +92,21 @@ export async function meetConvoy(
       set: row,
       setWhere: lte(sightings.at, row.at),
     });
-  return run.filter((vehicle) => vehicle.tripId !== tripId).map(({ follows, ...shown }) => shown);
+
+  const isNew = (!own.sighting || isLost(own.sighting, nowMs)) && !isLost(sighting, nowMs);
+  // Two that start in the same instant miss each other, and meet at the escort's next report.
+  const hasJoined = follows !== null && follows !== own.follows;
+  const transports = others.filter(({ mode }) => mode === 'transport');
+  const wakes = own.mode === 'escort' && (isNew || hasJoined) && transports.length > 0;
+  if (wakes) {
+    const userIds = transports.map(({ userId }) => userId);
+    await inTransaction(context, (tx) => announceChange(tx, own.permitId, userIds));
+  }
+  const hasEscort = [own, ...others].some(({ mode }) => mode === 'escort');
+  return {
+    vehicles: run
+      .filter((vehicle) => vehicle.tripId !== tripId)
+      .map(({ tripId, mode, name, sighting }) => ({ tripId, mode, name, sighting })),
+    company: run.length > 1 || wakes ? 'present' : hasEscort ? 'possible' : 'none',
+  };
 }

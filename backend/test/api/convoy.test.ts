@@ -57,6 +57,21 @@ test("another company's escort starts first, and the two find each other", async
   ]);
 });
 
+test('a transport alone seldom asks, and is woken once when an escort starts', async () => {
+  const permitId = await sharedPermit();
+  const transport = await startTrip(driver, permitId);
+  expect(ok(await transport.report(0)).nextInMs).toBe(600_000);
+  const escort = await startTrip(partner, permitId, { mode: 'escort' });
+  const { cursor } = ok(await driver.get('/push'));
+  await escort.sees(50_000);
+  await escort.sees(50_000);
+  expect(ok(await driver.get(`/push?cursor=${cursor}`))).toEqual({
+    cursor: String(Number(cursor) + 1),
+    messages: [{ type: 'permitChanged', permitId }],
+  });
+  expect(ok(await transport.report(0)).nextInMs).toBeLessThanOrEqual(40_000);
+});
+
 test('two transports on a permit keep their own escorts, and other parts stay apart', async () => {
   const permitId = await sharedPermit();
   const { transport, escort } = await convoyOn(permitId);

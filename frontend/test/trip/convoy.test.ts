@@ -1,5 +1,5 @@
 import { AxiosError } from 'axios';
-import { androidPhone, START_MS } from './phone';
+import { androidPhone, PERMIT_ID, START_MS } from './phone';
 import { condition, fixAt, planOf } from './road';
 
 afterEach(() => jest.useRealTimers());
@@ -9,7 +9,13 @@ const SERVER_MS = START_MS + 80_000_000;
 
 /** A server on which a transport drives 300 m behind the escort, until it is told otherwise. */
 async function escortOnTheRoad() {
-  const road = { status: 200, reports: [], change: {}, passedMs: () => performance.now() - zero };
+  const road = {
+    status: 200,
+    nextInMs: 2_000,
+    reports: [],
+    change: {},
+    passedMs: () => performance.now() - zero,
+  };
   const serverMs = () => Math.round(SERVER_MS + road.passedMs());
   async function adapter(config) {
     if (!config.url.endsWith('/convoy')) throw new AxiosError('Offline', 'ERR_NETWORK', config);
@@ -26,7 +32,7 @@ async function escortOnTheRoad() {
       ...{ revision: 1, course: 'onRoute', stopped: false, ...road.change },
     };
     const vehicles = [{ tripId: 't', mode: 'transport', name: '', sighting: transport }];
-    const data = { nowMs: serverMs(), nextInMs: 2_000, vehicles };
+    const data = { nowMs: serverMs(), nextInMs: road.nextInMs, vehicles };
     return { status: 200, headers: {}, config, data };
   }
   const phone = androidPhone(adapter);
@@ -47,6 +53,21 @@ test('with no screen, an escort reports every 2 s and hears that the transport s
   road.change = { stopped: true, speedKmh: 0 };
   await phone.drive(600, 700);
   expect(phone.texts().at(-1)).toBe('The transport has stopped.');
+});
+
+test('a vehicle that was told to wait reports as soon as there is news of its permit', async () => {
+  const { phone, road } = await escortOnTheRoad();
+  road.nextInMs = 600_000;
+  await phone.drive(600, 660);
+  road.reports = [];
+  await phone.drive(660, 1_400);
+  expect(road.reports).toHaveLength(0);
+
+  const { byId, details } = phone.app.store.getState().permits;
+  const { detailsReceived } = require('@/store/slices/permits.slice');
+  phone.app.store.dispatch(detailsReceived({ permit: byId[PERMIT_ID], ...details[PERMIT_ID] }));
+  await phone.drive(1_400, 1_500);
+  expect(road.reports).toHaveLength(1);
 });
 
 test('another revision is measured on the route in hand', async () => {

@@ -1,5 +1,5 @@
 import {
-  LOST_AFTER_MS,
+  isLost,
   standstillAfter,
   type ConvoyVehicle,
   type Sighting,
@@ -37,6 +37,7 @@ export class Convoy {
   private standstill?: Standstill;
   private others: ConvoyVehicle[] | null = null;
   private dueAtMs = 0;
+  private isAsking = false;
   private failures = 0;
 
   constructor(
@@ -49,10 +50,16 @@ export class Convoy {
   stepped() {
     const nowMs = this.now();
     this.sight(nowMs);
-    if (this.own && nowMs + HALF_A_STEP_MS >= this.dueAtMs) void this.report(this.own, nowMs);
+    if (this.own && !this.isAsking && nowMs + HALF_A_STEP_MS >= this.dueAtMs)
+      void this.report(this.own, nowMs);
     this.show(nowMs);
     const transport = this.others?.find(({ mode }) => mode === 'transport');
     this.news.observe(this.guidance.narrator, transport, nowMs);
+  }
+
+  /** Reports at the next step, without waiting for its turn. */
+  wake() {
+    this.dueAtMs = 0;
   }
 
   private now() {
@@ -86,6 +93,7 @@ export class Convoy {
   private async report(own: Sighting, sentAtMs: number) {
     const { serverAheadMs } = this;
     const sighting = serverAheadMs === undefined ? null : shifted(own, serverAheadMs);
+    this.isAsking = true;
     this.dueAtMs = Infinity;
     try {
       const { nowMs, nextInMs, vehicles } = await reportSighting(this.tripId, sighting);
@@ -94,7 +102,7 @@ export class Convoy {
         sighting &&
         vehicles.map((each) => ({ ...each, sighting: shifted(each.sighting, -aheadMs) }));
       this.failures = 0;
-      this.dueAtMs = sentAtMs + nextInMs;
+      this.dueAtMs = Math.min(this.dueAtMs, sentAtMs + nextInMs);
     } catch (error) {
       const isRefused = REFUSALS.includes(failureOf(error).status ?? 0);
       if (!isRefused) logFailure('reach the convoy', error);
@@ -102,13 +110,15 @@ export class Convoy {
       const longestMs = LONGEST_RETRY_MS[this.others ? 'inConvoy' : 'alone'];
       this.dueAtMs = this.now() + Math.min(longestMs, backoffMs(++this.failures));
     }
+    this.isAsking = false;
     this.show(this.now());
   }
 
   private show(nowMs: number) {
     const { route, scene } = this.guidance;
     const { view } = scene.get();
-    if (this.others?.length && this.others.every((each) => isLost(each, nowMs))) this.others = null;
+    if (this.others?.length && this.others.every((each) => isLost(each.sighting, nowMs)))
+      this.others = null;
     if (!this.others?.length || !view.position) {
       // A vehicle that is alone redraws nothing.
       const next = this.others && NOBODY;
@@ -127,5 +137,3 @@ export class Convoy {
 
 const NOBODY: Companion[] = [];
 const shifted = (sighting: Sighting, byMs: number) => ({ ...sighting, atMs: sighting.atMs + byMs });
-const isLost = ({ sighting }: ConvoyVehicle, nowMs: number) =>
-  nowMs - sighting.atMs > LOST_AFTER_MS;

@@ -43,6 +43,7 @@ export class PermitTrip {
   private readonly journal: TripJournal;
   private readonly recording: Recording;
   private wasCutOff = false;
+  private lastDetails?: object;
 
   constructor(
     trip: StoredTrip,
@@ -128,7 +129,7 @@ export class PermitTrip {
     this.watchPermit();
     this.watchTimes();
     this.watchSession();
-    this.convoy.stepped();
+    this.watchConvoy();
   }
 
   private giveWay() {
@@ -170,6 +171,14 @@ export class PermitTrip {
     if (!warning) return;
     this.journal.write([this.entry({ ...warning, position: view.position ?? undefined })]);
     this.guidance.narrator.tell(warningWords(warning), 'notice', 'drivingTime');
+  }
+
+  /** The server announces a new escort as news of the permit, whose details are then fetched anew. */
+  private watchConvoy() {
+    const details = store.getState().permits.details[this.journal.trip.permitId];
+    if (details !== this.lastDetails) this.convoy.wake();
+    this.lastDetails = details;
+    this.convoy.stepped();
   }
 
   /** Without a session no withdrawal arrives, and silence would pass for all being well. */

@@ -1,9 +1,9 @@
 import { distanceM } from '../geometry/chainage';
-import type { ConvoyVehicle } from '../schemas/convoy';
+import type { ConvoyVehicle, Sighting } from '../schemas/convoy';
 
 /** A vehicle that has not been sighted for this long belongs to no run. */
 export const LOST_AFTER_MS = 30 * 60_000;
-/** Longer than between two reports of any vehicle that has a network and GPS. */
+/** Longer than between two reports, wherever an escort is under way. */
 const SILENT_AFTER_MS = 60_000;
 /** In a straight line: an escort takes up a transport within the first, and lets go past the second. */
 export const RUN_REACH_M = { joins: 20_000, leaves: 30_000 };
@@ -17,6 +17,8 @@ export interface RunningVehicle extends ConvoyVehicle {
   /** Of an escort: the transport's trip that it was last with. */
   follows: string | null;
 }
+
+export const isLost = ({ atMs }: Sighting, nowMs: number) => nowMs - atMs > LOST_AFTER_MS;
 
 const isSilent = ({ sighting }: RunningVehicle, nowMs: number) =>
   nowMs - sighting.atMs > SILENT_AFTER_MS;
@@ -48,7 +50,7 @@ function transportOf(escort: RunningVehicle, transports: RunningVehicle[], nowMs
  * @returns the run that a trip belongs to, with the transport first
  */
 export function runOf(tripId: string, vehicles: readonly RunningVehicle[], nowMs: number) {
-  const present = vehicles.filter(({ sighting }) => nowMs - sighting.atMs <= LOST_AFTER_MS);
+  const present = vehicles.filter(({ sighting }) => !isLost(sighting, nowMs));
   const transports = present.filter(({ mode }) => mode === 'transport');
   const leaderOf = (vehicle: RunningVehicle) => {
     if (vehicle.mode === 'transport') return vehicle;

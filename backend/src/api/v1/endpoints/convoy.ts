@@ -2,9 +2,8 @@ import { convoyReportSchema, convoySchema } from '@otn/domain';
 import { meetConvoy } from '../../../services/convoy.service';
 import { idParams, type Endpoints } from '../../endpoints';
 
-/** A sighting waits this long at its sender and again at its receiver, and has to stay under 5 s. */
-const IN_CONVOY_MS = 2_000;
-const ALONE_MS = 20_000;
+/** In a convoy a sighting waits at its sender and again at its receiver, and has to stay under 5 s. */
+const WAIT_MS = { present: 2_000, possible: 20_000, none: 600_000 };
 const SLOWEST_MS = 40_000;
 /** While answers take over 50 ms, vehicles report less often and leave room for trip records. */
 const WAIT_PER_ANSWER_MS = 40;
@@ -21,12 +20,11 @@ export const convoyEndpoints: Endpoints = async (api, { context }) => {
       schema: { params: idParams, body: convoyReportSchema, response: { 200: convoySchema } },
     },
     async ({ caller, params, body }, reply) => {
-      const vehicles = await meetConvoy(context, caller, params.id, body.sighting);
+      const { vehicles, company } = await meetConvoy(context, caller, params.id, body.sighting);
       usualAnswerMs += SMOOTHING * (reply.elapsedTime - usualAnswerMs);
-      const wantedMs = vehicles.length > 0 || !body.sighting ? IN_CONVOY_MS : ALONE_MS;
       const bearableMs = Math.min(SLOWEST_MS, Math.round(WAIT_PER_ANSWER_MS * usualAnswerMs));
       const nowMs = context.clock.now().getTime();
-      return { nowMs, nextInMs: Math.max(wantedMs, bearableMs), vehicles };
+      return { nowMs, nextInMs: Math.max(WAIT_MS[company], bearableMs), vehicles };
     },
   );
 };
