@@ -12,7 +12,7 @@ const plainHost = /^http:\/\/./.test(SERVER) ? new URL(SERVER).hostname : undefi
 const config: ExpoConfig = {
   name: 'Oversize Navigation',
   slug: 'oversize-navigation',
-  version: '0.1.1',
+  version: '0.2.0',
   scheme: 'oversizenav',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
