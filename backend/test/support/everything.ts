@@ -4,7 +4,10 @@ import { ok } from './samples';
 
 /** All that a dispatcher can read and that does not depend on the time, to compare servers by. */
 export async function everythingSeenBy(office: ReturnType<typeof httpClient>) {
-  const seen: Record<string, unknown> = { users: ok(await office.get('/company/users')) };
+  const seen: Record<string, unknown> = {
+    users: ok(await office.get('/company/users')),
+    vehicles: ok(await office.get('/vehicles')),
+  };
   const hashOf = async (path: string) =>
     createHash('md5')
       .update((await office.get(path)).rawPayload)

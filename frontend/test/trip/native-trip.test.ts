@@ -183,7 +183,7 @@ test.each([
   );
   expect(phone.texts()).toContain('Slow down to 5 kilometres per hour.');
   expect(phone.texts()).toContain('Too fast. Limit: 5 kilometres per hour.');
-  expect(phone.texts().includes('End of the bridge condition.')).toBe(isSpoken);
+  expect(phone.texts().includes('End of the speed limit.')).toBe(isSpoken);
 });
 
 test('passing a limit without a stretch too fast is spoken', async () => {

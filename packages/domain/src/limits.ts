@@ -23,5 +23,7 @@ export const LIMITS = {
   axles: 100,
   contacts: 100,
   documents: 200,
+  /** A trip with the most conditions that a permit may hold has about a third of this. */
+  tripEvents: 100_000,
   tripEventsPerRecord: 2_000,
 } as const;

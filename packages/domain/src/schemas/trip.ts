@@ -3,9 +3,6 @@ import { LIMITS } from '../limits';
 import { idSchema, instantSchema, latLonSchema } from './common';
 import { partHeadSchema } from './part';
 
-/** A trip with the most conditions that a permit may hold has about a third of this. */
-const MAX_TRIP_EVENTS = 100_000;
-
 /** Any time that a device's clock can show, also one that is set wrong. */
 const clockReadingSchema = instantSchema.refine(
   (instant) => Date.parse(instant) >= 0 && Date.parse(instant) < Date.UTC(9000),
@@ -19,7 +16,7 @@ export type TripMode = z.infer<typeof tripModeSchema>;
 
 export const tripEventSchema = z.object({
   /** Counts up from 0 within a trip, so that an event sent twice is stored once. */
-  seq: z.int32().min(0).lt(MAX_TRIP_EVENTS),
+  seq: z.int32().min(0).lt(LIMITS.tripEvents),
   at: instantSchema,
   type: z.enum([
     'joined',

@@ -161,7 +161,9 @@ export class Narrator {
 
   /** No stretch ends before it was read out. */
   private stretchEnd(condition: Condition): Message {
-    const line = this.line({ words: `stretchEnded.${condition.category}`, rank: 'notice' });
+    // Of all that ends, the driver waits for the limit.
+    const ended = condition.speedLimitKmh === undefined ? condition.category : 'speed';
+    const line = this.line({ words: `stretchEnded.${ended}`, rank: 'notice' });
     return { ...line, next: () => (this.readings.openReading(condition) ? 'later' : line.next()) };
   }
 
