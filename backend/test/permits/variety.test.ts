@@ -251,3 +251,12 @@ it('reads filled-in fields, and points to notes and large pictures', async () =>
     { text: 'A 93, km 2: nur nachts' },
   ]);
 });
+
+it('doubts a general condition that only a road number places', async () => {
+  const { conditions } = await readText(
+    '# Allgemeine Auflagen',
+    'A3 Bei Nebel ist die Fahrt zu unterbrechen.',
+    'Auf der A5 ist bei km 480,2 allein zu fahren.',
+  );
+  expect(conditions.map(({ doubts }) => doubts)).toEqual([['noPlace'], []]);
+});

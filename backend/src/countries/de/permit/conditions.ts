@@ -198,6 +198,8 @@ class Collector {
     const isOnRoadAbove = placeWords && !road && !hasRoad(withoutCorner(placeWords));
     if (isOnRoadAbove) placeWords = joinPlace(this.road, placeWords);
     else if (road) this.road = couldBePlace(road) ? road : '';
+    // Among the general ones, a bare "A3" may be an entry's number, or one road of several meant.
+    const isUnclear = placeWords ? section === 'general' && !hasLocator(placeWords) : isBound;
     const numbered = this.known.find(
       ({ label }) => label === number || (label.includes('.') && number?.startsWith(`${label}.`)),
     );
@@ -213,7 +215,7 @@ class Collector {
       doubts: [
         ...doubts,
         ...(isOutside && !isCited ? (['outside'] as const) : []),
-        ...(isBound && !placeWords ? (['noPlace'] as const) : []),
+        ...(isUnclear ? (['noPlace'] as const) : []),
       ],
     };
     if (this.isPlaceLeft) this.last.doubts.push('twoPlaces');
