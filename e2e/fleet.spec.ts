@@ -1,3 +1,4 @@
+import { passedEvent, tripRecord } from '../backend/test/support/samples';
 import { goToStep } from './support/editor';
 import {
   button,
@@ -70,4 +71,18 @@ test('a vehicle is saved, used on another permit and deleted', async ({ page, se
   await button(page, 'Delete Low loader').click();
   await button(page, 'Delete').click();
   await expect(page.getByText('No saved vehicles yet')).toBeVisible();
+});
+
+test('the office shows a rest beside the route as a rest, and counts only the deviation before it', async ({
+  page,
+  server,
+}) => {
+  const { permit } = await server.demoBundle();
+  const types = ['deviated', 'deviated', 'restStop'] as const;
+  const events = types.map((type, seq) => ({ ...passedEvent(seq), type }));
+  const driver = await server.as(DRIVER);
+  const record = tripRecord(permit.id, { state: 'deviated', deviationCount: 2, events });
+  await driver('POST', '/trips', record);
+  await signIn(page, DISPATCHER, { at: '/office/trips' });
+  await expect(page.getByRole('row').filter({ hasText: 'Resting' })).toContainText('1 deviation');
 });
