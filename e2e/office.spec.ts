@@ -14,8 +14,9 @@ import {
 
 test.use({ viewport: { width: 1440, height: 900 } });
 
-const dialogButton = (page: Page, name: string) =>
-  page.getByRole('dialog').last().getByRole('button', { name, exact: true });
+/** Over another dialog, give its title: the one below stays the page's dialog for a moment. */
+const dialogButton = (page: Page, name: string, title?: string) =>
+  page.getByRole('dialog', { name: title }).getByRole('button', { name, exact: true });
 const rows = (page: Page, table: string) =>
   page
     .getByRole('table', { name: table })
@@ -106,7 +107,7 @@ test('a permit is shared, printed, revoked and withdrawn, and a dropped PDF open
   const escort = await server.as(ESCORT);
   await escort('POST', '/permits/redeem', { permitId: permit.id, code });
   await button(page, 'Revoke').click();
-  await dialogButton(page, 'Revoke').click();
+  await dialogButton(page, 'Revoke', 'Take the permit').click();
   await expect(page.getByText('Nobody from another company')).toBeVisible();
   expect(await escort('GET', '/permits')).toEqual([]);
   await button(page, 'Revoke code').click();

@@ -16,6 +16,8 @@ test("a PDF's picture and note wait to be checked", async ({ page }) => {
   await chooseFile(page, 'New from PDF', 'Anlage.pdf', await permit.finish());
 
   const card = page.getByTestId('check-card');
+  const icon = page.locator('.textAnnotation img');
+  await expect.poll(() => icon.evaluate((image: any) => image.naturalWidth)).toBeGreaterThan(0);
   await page.getByText('Text left over').first().click({ timeout: 30_000 });
   await expect(card).toContainText('This picture was not read.');
   await expect(button(page, 'Make it a condition')).toBeHidden();

@@ -169,7 +169,7 @@ test('over plain HTTP a condition is added and kept, and a refusal waits for a p
   await restoreDrafts(page);
   await expect(page.getByText('They could not be sent. This does not exist')).toBeVisible();
   await button(page, 'Discard').click();
-  await button(page, 'Discard').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
   await expect(waiting(page)).toBeHidden();
 });
 

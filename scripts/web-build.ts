@@ -21,6 +21,11 @@ const finished = join(root, 'dist/web');
 // Built beside the last build, so that a failed one leaves it whole.
 const out = join(root, 'dist/web-next');
 
+const PDF_IMAGES = 'pdfjs-dist/legacy/web/images';
+const noteIcons = readdirSync(join(root, 'node_modules', PDF_IMAGES))
+  .filter((name) => name.startsWith('annotation-'))
+  .map((name) => [`pdf-images/${name}`, `${PDF_IMAGES}/${name}`] as const);
+
 /** Files that libraries load by address. They would otherwise come from a foreign host. */
 const VENDOR = {
   'pdf.mjs': 'pdfjs-dist/legacy/build/pdf.min.mjs',
@@ -29,6 +34,7 @@ const VENDOR = {
   'pdf_viewer.css': 'pdfjs-dist/legacy/web/pdf_viewer.css',
   'pdf-wasm': 'pdfjs-dist/wasm',
   'pdf-fonts': 'pdfjs-dist/standard_fonts',
+  ...Object.fromEntries(noteIcons),
   'zxing_reader.wasm': 'zxing-wasm/dist/reader/zxing_reader.wasm',
 };
 

@@ -80,6 +80,7 @@ export async function showPdf({ container, uri, signal, ...listeners }: Options)
     // Stamps and filled-in forms are drawn, but a permit cannot be typed into.
     annotationMode: core.AnnotationMode.ENABLE,
     annotationEditorMode: core.AnnotationEditorType.DISABLE,
+    imageResourcesPath: `${VENDOR}pdf-images/`,
     enableAutoLinking: false,
   };
   const viewer = new parts.PDFViewer(options);
